@@ -1,0 +1,7 @@
+const appConfig = require('./jest.config');
+
+module.exports = {
+  ...appConfig,
+  roots: ['__tests__/corpus'],
+  testPathIgnorePatterns: [],
+};
