@@ -1,0 +1,58 @@
+import memoize from 'lodash/memoize';
+import {parseReplayRows} from '../../dev/replay/parseReplayRows';
+import {replayRecording} from '../../dev/replay/replayRecording';
+import {EXPECTED, readCorpusFile} from './corpusFiles';
+
+const OUTDOOR_FILE_NAMES = Object.keys(EXPECTED.activities).filter(
+  fileName => EXPECTED.activities[fileName].isOutdoor,
+);
+
+const replayFile = memoize(async fileName => {
+  const {replayCsv, sport} = EXPECTED.activities[fileName];
+  const {activity} = await replayRecording(
+    parseReplayRows(readCorpusFile(replayCsv)),
+    {
+      sport: sport === 'running' ? 'run' : 'ride',
+      weightKg: 75,
+      isAutoPauseEnabled: false,
+    },
+  );
+  return activity;
+});
+
+async function measureRelativeError(fileName, field) {
+  const activity = await replayFile(fileName);
+  return Math.abs(
+    activity[field] / EXPECTED.activities[fileName].deviceTotals[field] - 1,
+  );
+}
+
+async function listSortedAscentErrors() {
+  const errors = await Promise.all(
+    OUTDOOR_FILE_NAMES.map(fileName =>
+      measureRelativeError(fileName, 'ascentM'),
+    ),
+  );
+  return errors.sort((first, second) => first - second);
+}
+
+it.each(OUTDOOR_FILE_NAMES)(
+  "measures %s within 1%% of the head unit's distance",
+  async fileName => {
+    expect(await measureRelativeError(fileName, 'distanceM')).toBeLessThan(
+      0.01,
+    );
+  },
+);
+
+it("measures ascent within 5% of the head unit's at the median", async () => {
+  const errors = await listSortedAscentErrors();
+
+  expect(errors[Math.floor(errors.length / 2)]).toBeLessThan(0.05);
+});
+
+it("measures ascent within 20% of the head unit's on all but one recording", async () => {
+  const errors = await listSortedAscentErrors();
+
+  expect(errors.at(-2)).toBeLessThan(0.2);
+});

@@ -1,0 +1,11 @@
+/** Prints the result as one JSON object, or the error's message with exit code 1. */
+export function runCommand(command: () => Promise<object>): void {
+  command().then(
+    result =>
+      console.log(JSON.stringify(result, (_key, value) => value ?? null)),
+    (error: Error) => {
+      console.error(error.message);
+      process.exitCode = 1;
+    },
+  );
+}

@@ -1,0 +1,67 @@
+import type {Activity} from '../../src/domain/activity/activity';
+import {hasPosition} from '../../src/domain/geo/point';
+import type {Sport} from '../../src/domain/sport';
+import {launchPhone, type SimulatedPhone} from '../simulators/simulatedPhone';
+import type {ReplayRow} from './parseReplayRows';
+
+/** A longer jump in `t` is a manual pause. */
+const MAX_ROW_INTERVAL_S = 5;
+const ACCURACY_M = 5;
+
+export interface ReplayOptions {
+  sport: Sport;
+  weightKg: number;
+  isAutoPauseEnabled: boolean;
+}
+
+function emitRow({device}: SimulatedPhone, row: ReplayRow): void {
+  if (hasPosition(row)) {
+    const {lat, lon, ele, speedMs} = row;
+    // Like iOS, a recording can mark an unknown speed as negative.
+    const isSpeedKnown = speedMs !== undefined && speedMs >= 0;
+    device.location.emitFix({
+      lat,
+      lon,
+      ele,
+      speedMs: isSpeedKnown ? speedMs : undefined,
+      accuracyM: ACCURACY_M,
+    });
+  }
+}
+
+function skipPause({device, runtime}: SimulatedPhone, durationS: number): void {
+  runtime.recorder.pauseRecording();
+  device.clock.areTimersStalled = true;
+  device.clock.advanceTime(durationS * 1000);
+  device.clock.areTimersStalled = false;
+  runtime.recorder.resumeRecording();
+}
+
+/** Feeds `rows` through the fakes into the real controllers and saves the activity. */
+export async function replayRecording(
+  rows: ReplayRow[],
+  {sport, weightKg, isAutoPauseEnabled}: ReplayOptions,
+): Promise<{activity: Activity; phone: SimulatedPhone}> {
+  const phone = await launchPhone({
+    profile: {weightKg},
+    settings: {isAutoPauseEnabled},
+  });
+  phone.rider.hasSignal = false;
+  phone.device.appState.setInForeground(false);
+  phone.runtime.recorder.startRecording(sport);
+
+  let previousT = rows[0].t - 1;
+  for (const row of rows) {
+    const intervalS = row.t - previousT;
+    if (intervalS > MAX_ROW_INTERVAL_S) {
+      skipPause(phone, intervalS - 1);
+    } else {
+      await phone.advanceTime(intervalS - 1);
+    }
+    const unsubscribe = phone.ticks.subscribe(() => emitRow(phone, row));
+    await phone.advanceTime(Math.min(intervalS, 1));
+    unsubscribe();
+    previousT = row.t;
+  }
+  return {activity: await phone.saveActivity(), phone};
+}

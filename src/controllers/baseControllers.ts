@@ -1,0 +1,42 @@
+import {AudioQueue} from './audio/audioQueue';
+import type {ControllerContext} from './controllerContext';
+import {LocationController} from './location/locationController';
+import {PermissionController} from './permissions/permissionController';
+import {announceRecording} from './recording/announceRecording';
+import {announceSplits} from './recording/announceSplits';
+import {RecordingController} from './recording/recordingController';
+import {SnapshotPublisher} from './recording/snapshotPublisher';
+import {syncActiveRecording} from './recording/syncActiveRecording';
+import {syncForegroundService} from './recording/syncForegroundService';
+import {syncKeepAwake} from './recording/syncKeepAwake';
+
+/** The controllers that features build on. None of them knows any feature. */
+export interface BaseControllers {
+  audio: AudioQueue;
+  location: LocationController;
+  permissions: PermissionController;
+  recorder: RecordingController;
+  snapshots: SnapshotPublisher;
+}
+
+export function createBaseControllers(
+  context: ControllerContext,
+): BaseControllers {
+  const audio = new AudioQueue(context);
+  const location = new LocationController(context);
+  const recorder = new RecordingController(context, location);
+
+  syncActiveRecording(context, recorder);
+  syncForegroundService(context, recorder);
+  syncKeepAwake(context, recorder);
+  announceRecording(context, recorder, audio);
+  announceSplits(context, recorder, audio);
+
+  return {
+    audio,
+    location,
+    permissions: new PermissionController(context),
+    recorder,
+    snapshots: new SnapshotPublisher(context, recorder),
+  };
+}

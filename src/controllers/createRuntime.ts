@@ -1,0 +1,55 @@
+import type {Persistor} from 'redux-persist';
+import {createStore} from '../core/createStore';
+import {updateDeviceStatus} from '../core/slices/deviceStatus.slice';
+import {clearActiveRecording} from '../core/slices/recording.slice';
+import type {DeviceServices} from '../device/deviceServices';
+import {openRepositories} from '../storage/repositories';
+import {type BaseControllers, createBaseControllers} from './baseControllers';
+import type {ControllerContext} from './controllerContext';
+import {SubscriptionController} from './subscription/subscriptionController';
+
+/** The running app without its UI. It keeps working while no React tree is mounted. */
+export interface Runtime extends ControllerContext, BaseControllers {
+  persistor: Persistor;
+  subscription: SubscriptionController;
+}
+
+function syncConnectivity({device, store}: ControllerContext): void {
+  store.dispatch(
+    updateDeviceStatus({isOnline: device.connectivity.isOnline()}),
+  );
+  device.connectivity.subscribe(isOnline =>
+    store.dispatch(updateDeviceStatus({isOnline})),
+  );
+}
+
+/** Rejects if stored data cannot be read. Nothing has been started or changed by then. */
+export async function createRuntime(device: DeviceServices): Promise<Runtime> {
+  const repositories = await openRepositories(device.database);
+  const unfinishedActivity =
+    await repositories.recordings.findUnfinishedActivity();
+  const {store, persistor} = await createStore({device, repositories});
+  const context = {device, repositories, store};
+
+  // Android stops the timer that redux-persist writes on when the app is hidden.
+  device.appState.subscribe(() => persistor.flush());
+  syncConnectivity(context);
+
+  const controllers = createBaseControllers(context);
+  await controllers.permissions.refreshStatuses();
+  const runtime: Runtime = {
+    ...context,
+    ...controllers,
+    persistor,
+    subscription: new SubscriptionController(context),
+  };
+
+  controllers.snapshots.startPublishing();
+  // SQLite decides whether an activity is in progress, whatever was persisted.
+  if (unfinishedActivity) {
+    controllers.recorder.recoverRecording(unfinishedActivity);
+  } else {
+    store.dispatch(clearActiveRecording());
+  }
+  return runtime;
+}

@@ -1,0 +1,88 @@
+import {
+  selectHasWriteFailure,
+  updateDeviceStatus,
+} from '../../core/slices/deviceStatus.slice';
+import type {ActivityHeader} from '../../domain/activity/activity';
+import type {RecordingEvent} from '../../domain/recording/recording';
+import type {RecordingChanges} from '../../storage/recordingRepository';
+import type {ControllerContext} from '../controllerContext';
+
+const RETRY_DELAY_MS = 5000;
+
+/** Writes one activity's changes in order, and keeps them in memory until they are stored. */
+export class RecordingWriter {
+  private pendingChanges?: RecordingChanges;
+  private lastWrite: Promise<unknown> = Promise.resolve();
+  private retryAtMs = 0;
+
+  constructor(
+    private readonly context: ControllerContext,
+    private readonly activityId: string,
+  ) {}
+
+  queueHeader(header: ActivityHeader): void {
+    this.getPendingChanges().header = header;
+  }
+
+  queueEvents(events: RecordingEvent[]): void {
+    this.getPendingChanges().events.push(...events);
+  }
+
+  /** Starts a write of everything that is queued before the next microtask. */
+  queueProgress(key: string, value: unknown): void {
+    const {clock, logger} = this.context.device;
+    this.getPendingChanges().progress[key] = value;
+    if (clock.getMonotonicMs() >= this.retryAtMs) {
+      this.flushChanges().catch(error =>
+        logger.logError(`Writing activity ${this.activityId} failed`, error),
+      );
+    }
+  }
+
+  /** Resolves when everything queued so far is stored. */
+  flushChanges(): Promise<void> {
+    const write = this.lastWrite.then(() => this.writePendingChanges());
+    this.lastWrite = Promise.allSettled([write]);
+    return write;
+  }
+
+  /** Resolves when no write is in progress. */
+  async waitUntilIdle(): Promise<void> {
+    await this.lastWrite;
+  }
+
+  private getPendingChanges(): RecordingChanges {
+    this.pendingChanges ??= {events: [], progress: {}};
+    return this.pendingChanges;
+  }
+
+  private async writePendingChanges(): Promise<void> {
+    const {device, repositories} = this.context;
+    const changes = this.pendingChanges;
+    if (changes === undefined) {
+      return;
+    }
+    this.pendingChanges = undefined;
+    try {
+      await repositories.recordings.writeChanges(this.activityId, changes);
+      this.setWriteFailure(false);
+    } catch (error) {
+      const newerChanges = this.getPendingChanges();
+      this.pendingChanges = {
+        header: changes.header,
+        events: changes.events.concat(newerChanges.events),
+        progress: {...changes.progress, ...newerChanges.progress},
+      };
+      this.retryAtMs = device.clock.getMonotonicMs() + RETRY_DELAY_MS;
+      this.setWriteFailure(true);
+      throw error;
+    }
+  }
+
+  private setWriteFailure(hasWriteFailure: boolean): void {
+    const {store} = this.context;
+    if (hasWriteFailure !== selectHasWriteFailure(store.getState())) {
+      store.dispatch(updateDeviceStatus({hasWriteFailure}));
+    }
+  }
+}

@@ -1,0 +1,45 @@
+import {
+  createMigrate,
+  getStoredState,
+  type MigrationManifest,
+  type PersistConfig,
+  type PersistedState,
+} from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+import type {DeviceServices} from '../device/deviceServices';
+import {PERSISTED_SLICES, type RootState} from './rootReducer';
+
+const STATE_VERSION = 1;
+
+/**
+ * Migrations by target version. A new slice, or a new top-level field with an
+ * initial value, needs none.
+ */
+const STATE_MIGRATIONS: MigrationManifest = {};
+
+/**
+ * Reads and migrates the stored state before any store exists, and rejects if
+ * that fails. Left to itself, redux-persist answers a read error or a slow read
+ * by overwriting the stored state with the defaults.
+ */
+export async function loadPersistConfig({
+  keyValueStorage,
+  logger,
+}: DeviceServices): Promise<PersistConfig<RootState>> {
+  const config: PersistConfig<RootState> = {
+    key: 'root',
+    version: STATE_VERSION,
+    storage: keyValueStorage,
+    whitelist: PERSISTED_SLICES.map(slice => slice.name),
+    stateReconciler: autoMergeLevel2,
+    timeout: 0,
+    writeFailHandler: error =>
+      logger.logError('Persisting state failed', error),
+  };
+  const storedState = (await getStoredState(config)) as PersistedState;
+  const state = await createMigrate(STATE_MIGRATIONS)(
+    storedState,
+    STATE_VERSION,
+  );
+  return {...config, getStoredState: async () => state};
+}

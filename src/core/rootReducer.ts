@@ -1,0 +1,31 @@
+import {combineSlices} from '@reduxjs/toolkit';
+import {localApi} from './queries/localApi';
+import {bikesSlice} from './slices/bikes.slice';
+import {dataScreensSlice} from './slices/dataScreens.slice';
+import {deviceStatusSlice} from './slices/deviceStatus.slice';
+import {liveSlice} from './slices/live.slice';
+import {profileSlice} from './slices/profile.slice';
+import {recordingSlice} from './slices/recording.slice';
+import {settingsSlice} from './slices/settings.slice';
+import {subscriptionSlice} from './slices/subscription.slice';
+import {upgradeSlice} from './slices/upgrade.slice';
+
+/** Stored by redux-persist as one value, so each must stay small. */
+export const PERSISTED_SLICES = [
+  bikesSlice,
+  dataScreensSlice,
+  profileSlice,
+  recordingSlice,
+  settingsSlice,
+  subscriptionSlice,
+] as const;
+
+export const rootReducer = combineSlices(
+  ...PERSISTED_SLICES,
+  deviceStatusSlice,
+  liveSlice,
+  localApi,
+  upgradeSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,48 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {includesTier, type Tier} from '../../../contract/entitlements';
+import type {Subscription} from '../../domain/subscription';
+import {clearActiveRecording, setActiveRecording} from './recording.slice';
+
+interface SubscriptionState {
+  subscription: Subscription;
+  /** The highest tier since the active recording started. */
+  recordingTier?: Tier;
+}
+
+const initialState: SubscriptionState = {subscription: {tier: 'free'}};
+
+function getEffectiveTier({
+  subscription,
+  recordingTier = 'free',
+}: SubscriptionState): Tier {
+  return includesTier(subscription.tier, recordingTier)
+    ? subscription.tier
+    : recordingTier;
+}
+
+export const subscriptionSlice = createSlice({
+  name: 'subscription',
+  initialState,
+  reducers: {
+    setSubscription(state, {payload}: PayloadAction<Subscription>) {
+      state.subscription = payload;
+      state.recordingTier &&= getEffectiveTier(state);
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(setActiveRecording, state => {
+        state.recordingTier = getEffectiveTier(state);
+      })
+      .addCase(clearActiveRecording, state => {
+        delete state.recordingTier;
+      }),
+  selectors: {
+    selectSubscription: state => state.subscription,
+    /** Never drops during a recording. */
+    selectTier: getEffectiveTier,
+  },
+});
+
+export const {setSubscription} = subscriptionSlice.actions;
+export const {selectSubscription, selectTier} = subscriptionSlice.selectors;

@@ -1,0 +1,6 @@
+/** For small values only: Android fails to read a value above about 2 MB. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type {Logger} from '../logger';
+
+export const nativeLogger: Logger = {
+  logError: (message, error) => console.error(message, error),
+};

@@ -1,0 +1,39 @@
+import Tts from 'react-native-tts';
+import {flushMicrotasks} from '../../../dev/simulators/simulation';
+import {nativeSpeech} from './speech';
+
+jest.mock('react-native-tts', () => ({
+  getInitStatus: jest.fn(),
+  setDucking: jest.fn(),
+  speak: jest.fn(),
+  addListener: jest.fn(() => ({remove() {}})),
+}));
+
+async function speakUntil(eventName) {
+  Tts.addListener.mockClear();
+  const utterance = nativeSpeech.speakText('Turn left');
+  await flushMicrotasks();
+  const [, reportEnd] = Tts.addListener.mock.calls.find(
+    ([name]) => name === eventName,
+  );
+  reportEnd();
+  return utterance;
+}
+
+it('ducks other audio', async () => {
+  await speakUntil('tts-finish');
+
+  expect(Tts.setDucking).toHaveBeenCalledWith(true);
+});
+
+it.each(['tts-finish', 'tts-cancel'])('resolves on %s', async eventName => {
+  await expect(speakUntil(eventName)).resolves.toBeUndefined();
+});
+
+it('rejects when audio focus is refused', async () => {
+  Tts.speak.mockRejectedValueOnce(new Error('failed to request audio focus'));
+
+  await expect(nativeSpeech.speakText('Turn left')).rejects.toThrow(
+    'audio focus',
+  );
+});

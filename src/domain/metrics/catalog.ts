@@ -1,0 +1,36 @@
+import type {Sport} from '../sport';
+import {DISTANCE_METRICS} from './families/distance';
+import {ELEVATION_METRICS} from './families/elevation';
+import {ENERGY_METRICS} from './families/energy';
+import {PACE_METRICS} from './families/pace';
+import {SPEED_METRICS} from './families/speed';
+import {TIME_METRICS} from './families/time';
+import type {Metric} from './metric';
+
+export const METRIC_CATALOG: readonly Metric[] = [
+  ...TIME_METRICS,
+  ...DISTANCE_METRICS,
+  ...SPEED_METRICS,
+  ...PACE_METRICS,
+  ...ELEVATION_METRICS,
+  ...ENERGY_METRICS,
+];
+
+const METRICS_BY_KEY = new Map(
+  METRIC_CATALOG.map(metric => [metric.key, metric]),
+);
+
+export function getMetric(key: string): Metric {
+  const metric = METRICS_BY_KEY.get(key);
+  if (metric === undefined) {
+    throw new RangeError(`key must be in METRIC_CATALOG, received ${key}`);
+  }
+  return metric;
+}
+
+/** Returns what a tile with `key` shows for `sport`, or nothing if it cannot apply. */
+export function resolveMetric(key: string, sport: Sport): Metric | undefined {
+  const {runKey} = getMetric(key);
+  const metric = getMetric(sport === 'run' && runKey ? runKey : key);
+  return metric.sports.includes(sport) ? metric : undefined;
+}

@@ -1,0 +1,62 @@
+import type {Tier} from '../../../contract/entitlements';
+import type {Statistics} from '../activity/statistics';
+import {type Sport, SPORTS} from '../sport';
+import type {Quantity} from '../units';
+import type {MetricContext} from './metricContext';
+
+export type MetricFamily =
+  'time' | 'distance' | 'speed' | 'pace' | 'elevation' | 'energy';
+
+export interface Metric {
+  /** Stored in data screens, and the key of its text in the `metrics` namespace. */
+  key: string;
+  family: MetricFamily;
+  quantity: Quantity;
+  sports: readonly Sport[];
+  tier: Tier;
+  /** The metric that a tile shows in place of this one on a run. */
+  runKey?: string;
+  /** Returns the value in the stored unit of `quantity`, if it has a source. */
+  getValue(context: MetricContext): number | undefined;
+}
+
+/** Unless stated otherwise, a metric is free and applies to every sport. */
+export type MetricDefinition = Omit<Metric, 'family' | 'sports' | 'tier'> &
+  Partial<Pick<Metric, 'sports' | 'tier'>>;
+
+export function defineFamily(
+  defaults: Pick<Metric, 'family'> & Partial<Pick<Metric, 'sports' | 'tier'>>,
+  definitions: MetricDefinition[],
+): Metric[] {
+  return definitions.map(definition => ({
+    sports: SPORTS,
+    tier: 'free',
+    ...defaults,
+    ...definition,
+  }));
+}
+
+interface ScopedDefinition extends Omit<MetricDefinition, 'getValue'> {
+  getValue(statistics: Statistics, context: MetricContext): number | undefined;
+}
+
+const SCOPES = [
+  {keySuffix: '', field: 'activityStatistics'},
+  {keySuffix: 'Lap', field: 'lapStatistics'},
+  {keySuffix: 'LastLap', field: 'lastLapStatistics'},
+] as const;
+
+/** Defines `<key>` for the activity, `<key>Lap` and `<key>LastLap`. */
+export function definePerScope(
+  definition: ScopedDefinition,
+): MetricDefinition[] {
+  return SCOPES.map(({keySuffix, field}) => ({
+    ...definition,
+    key: definition.key + keySuffix,
+    runKey: definition.runKey && definition.runKey + keySuffix,
+    getValue: context => {
+      const statistics = context.recording[field];
+      return statistics && definition.getValue(statistics, context);
+    },
+  }));
+}

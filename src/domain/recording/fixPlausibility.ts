@@ -1,0 +1,47 @@
+import {measureDistanceM} from '../geo/point';
+import type {Sport} from '../sport';
+import type {TimedFix} from './fix';
+
+const MIN_POSITION_TOLERANCE_M = 25;
+/** How fast the average speed between two fixes can depart from both speeds. */
+const MAX_ACCELERATION_MS2 = 1;
+
+const RUNNING_LIMITS = {peakSpeedMs: 12.5, sustainedSpeedMs: 7};
+const CYCLING_LIMITS = {peakSpeedMs: 40, sustainedSpeedMs: 22};
+
+function getSpeedLimits(sport: Sport): typeof CYCLING_LIMITS {
+  return sport === 'run' ? RUNNING_LIMITS : CYCLING_LIMITS;
+}
+
+/** Returns the displacement that position error alone can explain. */
+export function getPositionToleranceM(from: TimedFix, to: TimedFix): number {
+  return Math.max(MIN_POSITION_TOLERANCE_M, from.accuracyM + to.accuracyM);
+}
+
+export function removeImplausibleSpeed(fix: TimedFix, sport: Sport): TimedFix {
+  return (fix.speedMs ?? 0) > getSpeedLimits(sport).peakSpeedMs
+    ? {...fix, speedMs: undefined}
+    : fix;
+}
+
+/** Returns whether an athlete can have travelled between the two fixes. */
+export function isPlausibleMove(
+  from: TimedFix,
+  to: TimedFix,
+  sport: Sport,
+): boolean {
+  const {sustainedSpeedMs} = getSpeedLimits(sport);
+  const durationS = to.timeS - from.timeS;
+  const reportedSpeedMs = Math.max(
+    from.speedMs ?? sustainedSpeedMs,
+    to.speedMs ?? 0,
+  );
+  const reachableSpeedMs = Math.min(
+    reportedSpeedMs + MAX_ACCELERATION_MS2 * durationS,
+    sustainedSpeedMs,
+  );
+  const maxDistanceM =
+    Math.max(reportedSpeedMs, reachableSpeedMs) * durationS +
+    getPositionToleranceM(from, to);
+  return measureDistanceM(from, to) <= maxDistanceM;
+}

@@ -1,0 +1,17 @@
+import type {Sample} from '../activity/activity';
+import type {TimedFix} from './fix';
+
+/** Current values from sources other than the location receiver. */
+export type SensorReadings = Pick<
+  Sample,
+  'hr' | 'powerW' | 'estPowerW' | 'cadence' | 'radarCars'
+>;
+
+/** The input of one step of a recording. */
+export interface Readings {
+  /** Whole seconds since the start of the activity. */
+  t: number;
+  /** The newest fix since the previous step, if any arrived. */
+  fix?: TimedFix;
+  sensors: SensorReadings;
+}

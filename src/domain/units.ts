@@ -1,0 +1,48 @@
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+/** A kind of value that has its own display unit. Comments give stored units. */
+export type Quantity =
+  | 'angle' // degrees
+  | 'cadence' // revolutions per minute
+  | 'calories' // kcal
+  | 'count'
+  | 'distance' // m, shown in km or mi
+  | 'duration' // s
+  | 'elevation' // m, shown in m or ft
+  | 'grade' // percent
+  | 'heartRate' // beats per minute
+  | 'mass' // kg
+  | 'pace' // s/m
+  | 'percent'
+  | 'power' // W
+  | 'ratio'
+  | 'speed' // m/s
+  | 'stepRate' // steps per minute
+  | 'timeOfDay' // ms since the Unix epoch
+  | 'totalDistance' // m, shown in whole km or mi
+  | 'verticalSpeed'; // m/s, shown per hour
+
+export const METERS_PER_KILOMETER = 1000;
+export const METERS_PER_MILE = 1609.344;
+export const METERS_PER_FOOT = 0.3048;
+export const KILOGRAMS_PER_POUND = 0.45359237;
+export const SECONDS_PER_HOUR = 3600;
+
+/** Slower than 33 min/km counts as standing, which has no pace. */
+const MIN_PACE_SPEED_MS = 0.5;
+
+/** Returns the length of a kilometer or a mile. */
+export function getDistanceUnitM(units: UnitSystem): number {
+  return units === 'metric' ? METERS_PER_KILOMETER : METERS_PER_MILE;
+}
+
+/** Returns the pace in seconds per meter. */
+export function convertSpeedToPace(
+  speedMs: number | undefined,
+): number | undefined {
+  return speedMs === undefined || speedMs < MIN_PACE_SPEED_MS
+    ? undefined
+    : 1 / speedMs;
+}

@@ -1,0 +1,29 @@
+import common from './common.json';
+import history from './history.json';
+import home from './home.json';
+import {metrics} from './metrics';
+import onboarding from './onboarding.json';
+import recording from './recording.json';
+import routes from './routes.json';
+import save from './save.json';
+import settings from './settings.json';
+import speech from './speech.json';
+import training from './training.json';
+import units from './units.json';
+import upgrade from './upgrade.json';
+
+export const en = {
+  common,
+  history,
+  home,
+  metrics,
+  onboarding,
+  recording,
+  routes,
+  save,
+  settings,
+  speech,
+  training,
+  units,
+  upgrade,
+};

@@ -1,0 +1,24 @@
+// Intl.NumberFormat crosses into Java on Android, which is too slow for 24 tiles a second.
+export function formatDecimal(value: number, fractionDigits: number): string {
+  const [integerPart, fraction] = Math.abs(value)
+    .toFixed(fractionDigits)
+    .split('.');
+  const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, ',');
+  const text = fraction ? `${groupedPart}.${fraction}` : groupedPart;
+  return value < 0 && /[1-9]/.test(text) ? `-${text}` : text;
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Returns "m:ss", or "h:mm:ss" from one hour. */
+export function formatDuration(durationS: number): string {
+  const totalS = Math.round(durationS);
+  const hours = Math.floor(totalS / 3600);
+  const minutes = Math.floor(totalS / 60) % 60;
+  const secondsText = padTwoDigits(totalS % 60);
+  return hours > 0
+    ? `${hours}:${padTwoDigits(minutes)}:${secondsText}`
+    : `${minutes}:${secondsText}`;
+}

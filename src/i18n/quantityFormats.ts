@@ -1,0 +1,115 @@
+import moment from 'moment';
+import {
+  KILOGRAMS_PER_POUND,
+  METERS_PER_FOOT,
+  METERS_PER_KILOMETER,
+  METERS_PER_MILE,
+  type Quantity,
+  SECONDS_PER_HOUR,
+} from '../domain/units';
+import type {en} from './en';
+import {formatDecimal, formatDuration} from './formatNumber';
+
+export interface DisplayUnit {
+  key: keyof typeof en.units;
+  /** One display unit, in the quantity's stored unit. */
+  size: number;
+}
+
+interface QuantityFormat {
+  formatNumber(displayValue: number): string;
+  /** A tile sizes its figure for this text, so that the size stays constant. */
+  widestText: string;
+  unit?: DisplayUnit;
+  /** Replaces `unit` in the imperial system. */
+  imperialUnit?: DisplayUnit;
+}
+
+const DISTANCE_UNITS = {
+  unit: {key: 'kilometer', size: METERS_PER_KILOMETER},
+  imperialUnit: {key: 'mile', size: METERS_PER_MILE},
+} as const;
+
+function formatInteger(value: number): string {
+  return formatDecimal(value, 0);
+}
+
+function formatTenths(value: number): string {
+  return formatDecimal(value, 1);
+}
+
+function createIntegerFormat(
+  key: DisplayUnit['key'],
+  widestText = '888',
+): QuantityFormat {
+  return {formatNumber: formatInteger, widestText, unit: {key, size: 1}};
+}
+
+export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
+  angle: createIntegerFormat('degree'),
+  cadence: createIntegerFormat('revolutionsPerMinute'),
+  calories: createIntegerFormat('kilocalorie', '8,888'),
+  count: {formatNumber: formatInteger, widestText: '888'},
+  distance: {
+    formatNumber: value => formatDecimal(value, value < 9.995 ? 2 : 1),
+    widestText: '888.8',
+    ...DISTANCE_UNITS,
+  },
+  duration: {formatNumber: formatDuration, widestText: '8:88:88'},
+  elevation: {
+    ...createIntegerFormat('meter', '8,888'),
+    imperialUnit: {key: 'foot', size: METERS_PER_FOOT},
+  },
+  grade: {
+    formatNumber: formatTenths,
+    widestText: '-88.8',
+    unit: {key: 'percent', size: 1},
+  },
+  heartRate: createIntegerFormat('beatsPerMinute'),
+  mass: {
+    formatNumber: formatTenths,
+    widestText: '888.8',
+    unit: {key: 'kilogram', size: 1},
+    imperialUnit: {key: 'pound', size: KILOGRAMS_PER_POUND},
+  },
+  pace: {
+    formatNumber: formatDuration,
+    widestText: '88:88',
+    unit: {key: 'perKilometer', size: 1 / METERS_PER_KILOMETER},
+    imperialUnit: {key: 'perMile', size: 1 / METERS_PER_MILE},
+  },
+  percent: createIntegerFormat('percent'),
+  power: createIntegerFormat('watt', '8,888'),
+  ratio: {formatNumber: value => formatDecimal(value, 2), widestText: '8.88'},
+  speed: {
+    formatNumber: formatTenths,
+    widestText: '88.8',
+    unit: {
+      key: 'kilometersPerHour',
+      size: METERS_PER_KILOMETER / SECONDS_PER_HOUR,
+    },
+    imperialUnit: {
+      key: 'milesPerHour',
+      size: METERS_PER_MILE / SECONDS_PER_HOUR,
+    },
+  },
+  stepRate: createIntegerFormat('stepsPerMinute'),
+  timeOfDay: {
+    formatNumber: timeMs => moment(timeMs).format('H:mm'),
+    widestText: '88:88',
+  },
+  totalDistance: {
+    formatNumber: formatInteger,
+    widestText: '8,888',
+    ...DISTANCE_UNITS,
+  },
+  verticalSpeed: {
+    formatNumber: formatInteger,
+    widestText: '8,888',
+    unit: {key: 'metersPerHour', size: 1 / SECONDS_PER_HOUR},
+    imperialUnit: {
+      key: 'feetPerHour',
+      size: METERS_PER_FOOT / SECONDS_PER_HOUR,
+    },
+  },
+};

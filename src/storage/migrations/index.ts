@@ -1,0 +1,7 @@
+import {CREATE_ACTIVITY_TABLES} from './activities';
+
+/**
+ * The schema version is the number of migrations applied. Append new ones; never
+ * edit or reorder one that has been released.
+ */
+export const MIGRATIONS: readonly string[][] = [CREATE_ACTIVITY_TABLES];

@@ -1,0 +1,148 @@
+import type {Database, SqlStatement} from '../device/database';
+import type {ActivityHeader, Sample} from '../domain/activity/activity';
+import type {Gap, RecordingEvent} from '../domain/recording/recording';
+import {
+  type ActivityResult,
+  createHeaderInsert,
+  createLapInsert,
+  createPauseUpsert,
+  createResultUpdate,
+  createSampleInsert,
+  HEADER_COLUMNS,
+  parseHeaderRow,
+} from './activityRows';
+import {createUpsert} from './sql';
+
+/** JSON values that let each feature continue after a restart, by feature key. */
+export type Progress = Record<string, unknown>;
+
+export interface RecordingChanges {
+  /** Present until the activity's row has been written. */
+  header?: ActivityHeader;
+  events: RecordingEvent[];
+  progress: Progress;
+}
+
+export interface UnfinishedActivity {
+  header: ActivityHeader;
+  progress: Progress;
+}
+
+function createStateUpdate(
+  activityId: string,
+  state: 'recording' | 'paused',
+): SqlStatement {
+  return {
+    sql: 'UPDATE activities SET state = ? WHERE id = ?',
+    parameters: [state, activityId],
+  };
+}
+
+/** Spreads the distance of a gap over its samples, so that no second has a spike. */
+function createGapUpdate(activityId: string, gap: Gap): SqlStatement {
+  return {
+    sql: `UPDATE samples
+          SET distanceM = ?4 + (t - ?2) * ?5, speedMs = coalesce(speedMs, ?5)
+          WHERE activityId = ?1 AND t > ?2 AND t < ?3`,
+    parameters: [
+      activityId,
+      gap.startT,
+      gap.endT,
+      gap.startDistanceM,
+      gap.speedMs,
+    ],
+  };
+}
+
+function convertEvent(
+  activityId: string,
+  event: RecordingEvent,
+): SqlStatement[] {
+  switch (event.type) {
+    case 'sampleAdded':
+      return [createSampleInsert(activityId, event.interval.sample)];
+    case 'gapBridged':
+      return [createGapUpdate(activityId, event.gap)];
+    case 'lapCompleted':
+      return [createLapInsert(activityId, event.lap)];
+    case 'paused':
+    case 'finished':
+      return [createStateUpdate(activityId, 'paused')];
+    case 'resumed':
+      return [
+        createPauseUpsert(activityId, event.pause),
+        createStateUpdate(activityId, 'recording'),
+      ];
+  }
+}
+
+/** The activity in progress. */
+export class RecordingRepository {
+  constructor(private readonly database: Database) {}
+
+  async findUnfinishedActivity(): Promise<UnfinishedActivity | undefined> {
+    const [row] = await this.database.execute(
+      `SELECT ${HEADER_COLUMNS} FROM activities
+       WHERE state IN ('recording', 'paused') ORDER BY startedAt DESC LIMIT 1`,
+    );
+    if (row === undefined) {
+      return undefined;
+    }
+    const entries = await this.database.execute<{key: string; value: string}>(
+      'SELECT key, value FROM progress WHERE activityId = ?',
+      [row.id],
+    );
+    return {
+      header: parseHeaderRow(row),
+      progress: Object.fromEntries(
+        entries.map(({key, value}) => [key, JSON.parse(value)]),
+      ),
+    };
+  }
+
+  /** Writes in one transaction, so that progress always matches the samples. */
+  writeChanges(
+    activityId: string,
+    {header, events, progress}: RecordingChanges,
+  ): Promise<void> {
+    return this.database.executeBatch([
+      ...(header ? [createHeaderInsert(header)] : []),
+      ...events.flatMap(event => convertEvent(activityId, event)),
+      ...Object.entries(progress).map(([key, value]) =>
+        createUpsert('progress', {
+          activityId,
+          key,
+          value: JSON.stringify(value),
+        }),
+      ),
+    ]);
+  }
+
+  /** Returns about `maxCount` evenly spaced samples that have a position. */
+  listTrackSamples(activityId: string, maxCount: number): Promise<Sample[]> {
+    return this.database.execute<Sample>(
+      `SELECT t, distanceM, lat, lon FROM (
+         SELECT t, distanceM, lat, lon,
+           row_number() OVER (ORDER BY t) - 1 AS rowIndex, count(*) OVER () AS rowCount
+         FROM samples WHERE activityId = ?1 AND lat IS NOT NULL
+       ) WHERE rowIndex % (rowCount / ?2 + 1) = 0 OR rowIndex = rowCount - 1`,
+      [activityId, maxCount],
+    );
+  }
+
+  /** Writes the last `events` and moves the activity into the history. */
+  completeActivity(
+    activityId: string,
+    events: RecordingEvent[],
+    result: ActivityResult,
+  ): Promise<void> {
+    return this.database.executeBatch([
+      ...events.flatMap(event => convertEvent(activityId, event)),
+      createResultUpdate(activityId, result),
+      {
+        sql: 'DELETE FROM progress WHERE activityId = ?',
+        parameters: [activityId],
+      },
+    ]);
+  }
+}
