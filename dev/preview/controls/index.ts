@@ -1,0 +1,14 @@
+import type {ControlGroup} from '../previewSimulation';
+import {PERMISSION_CONTROLS} from './permissionControls';
+import {PHONE_CONTROLS} from './phoneControls';
+import {RIDER_CONTROLS} from './riderControls';
+import {SUBSCRIPTION_CONTROLS} from './subscriptionControls';
+import {TIME_CONTROLS} from './timeControls';
+
+export const CONTROL_GROUPS: ControlGroup[] = [
+  RIDER_CONTROLS,
+  TIME_CONTROLS,
+  PHONE_CONTROLS,
+  PERMISSION_CONTROLS,
+  SUBSCRIPTION_CONTROLS,
+];

@@ -1,0 +1,84 @@
+import type {Page} from '@playwright/test';
+import type {AppDriver} from './appDriver';
+
+const OUTPUT_DIRECTORY = 'artifacts/screenshots';
+const TRANSITION_DURATION_MS = 350;
+
+const STANDARD_VARIANT = {
+  viewport: {width: 390, height: 844},
+  insets: {top: 47, bottom: 24, left: 0, right: 0},
+  colorScheme: 'light',
+  fontScale: 1,
+};
+
+const VARIANTS = {
+  light: STANDARD_VARIANT,
+  dark: {...STANDARD_VARIANT, colorScheme: 'dark'},
+  small: {
+    ...STANDARD_VARIANT,
+    viewport: {width: 320, height: 568},
+    insets: {top: 20, bottom: 0, left: 0, right: 0},
+  },
+  largeText: {...STANDARD_VARIANT, fontScale: 1.3},
+  landscape: {
+    ...STANDARD_VARIANT,
+    viewport: {width: 844, height: 390},
+    insets: {top: 0, bottom: 21, left: 47, right: 47},
+  },
+};
+
+type VariantName = keyof typeof VARIANTS;
+
+/** Runs in the page. react-native-web has no text size setting, so this applies one as a phone would. */
+function scaleText(fontScale: number) {
+  for (const element of document.querySelectorAll('[dir=auto]')) {
+    if (element.dataset.unscaledStyle) {
+      Object.assign(element.style, JSON.parse(element.dataset.unscaledStyle));
+      delete element.dataset.unscaledStyle;
+    }
+    const fiberKey = Object.keys(element).find(key =>
+      key.startsWith('__reactFiber'),
+    );
+    let fiber = element[fiberKey].return;
+    while (
+      typeof fiber.type !== 'string' &&
+      fiber.memoizedProps?.allowFontScaling !== false
+    ) {
+      fiber = fiber.return;
+    }
+    if (fontScale !== 1 && typeof fiber.type === 'string') {
+      const {fontSize, lineHeight} = getComputedStyle(element);
+      element.dataset.unscaledStyle = JSON.stringify({
+        fontSize: element.style.fontSize,
+        lineHeight: element.style.lineHeight,
+      });
+      element.style.fontSize = `${parseFloat(fontSize) * fontScale}px`;
+      element.style.lineHeight = `${parseFloat(lineHeight) * fontScale}px`;
+    }
+  }
+}
+
+async function applyVariant(page: Page, name: VariantName) {
+  const {viewport, insets, colorScheme, fontScale} = VARIANTS[name];
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({colorScheme});
+  await page.evaluate(scaleText, fontScale);
+}
+
+/** Writes `<name>.<variant>.png` for both themes and for each of `extraVariants`. */
+export async function captureScreen(
+  {page}: AppDriver,
+  name: string,
+  extraVariants: VariantName[] = [],
+) {
+  await page.evaluate(() => window.hideToast());
+  for (const variant of [...extraVariants, 'dark', 'light']) {
+    await applyVariant(page, variant);
+    await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png`});
+  }
+}
+
+export const DENSE_VARIANTS: VariantName[] = ['small', 'largeText'];

@@ -1,0 +1,37 @@
+import {defineConfig} from '@playwright/test';
+import which from 'which';
+
+const previewUrl = `http://localhost:${process.env.PREVIEW_PORT ?? 8090}`;
+
+export default defineConfig({
+  outputDir: 'artifacts/playwright',
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  workers: 2,
+  projects: [
+    {name: 'browser', testDir: 'e2e', testIgnore: 'screenshots/**'},
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      fullyParallel: true,
+      use: {deviceScaleFactor: 2},
+    },
+  ],
+  use: {
+    actionTimeout: 20_000,
+    baseURL: previewUrl,
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    },
+    viewport: {width: 390, height: 844},
+  },
+  webServer: [
+    {
+      command: 'npm run preview',
+      url: `${previewUrl}/dev/preview/main.bundle?platform=web&dev=true`,
+      reuseExistingServer: !process.env.CI,
+      timeout: 600_000,
+    },
+  ],
+});

@@ -1,0 +1,156 @@
+import {
+  type ComponentRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Animated, Easing, ScrollView, StyleSheet, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import RawBottomSheet from 'react-native-raw-bottom-sheet';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {RADII, SPACING} from '../theme/sizes';
+import {useTheme} from '../theme/theme';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+/** iOS cannot present a modal while another one is still being dismissed. */
+const OPEN_DELAY_MS = 60;
+const SLIDE_DISTANCE = 320;
+const SLIDE_DURATION_MS = 220;
+
+interface Props extends PropsWithChildren {
+  isOpen: boolean;
+  onClose(): void;
+  title?: string;
+  /** Shown at the end of the title's row, in place of the close button. */
+  accessory?: ReactNode;
+  /** For content with its own FlatList: a fixed height and no scroll view. */
+  hasList?: boolean;
+}
+
+/** A bottom sheet as high as its content. It hides toasts, so show errors inside it. */
+export function Sheet({isOpen, ...sheetProps}: Props): ReactElement | null {
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  accessory,
+  hasList,
+  children,
+}: Omit<Props, 'isOpen'>): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
+  const [offset] = useState(
+    () => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE),
+  );
+
+  useEffect(() => {
+    // The library animates to a fixed height, so the slide is our own.
+    const slide = Animated.timing(offset, {
+      toValue: 0,
+      duration: SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: false,
+    });
+    const timerId = setTimeout(() => {
+      sheetRef.current?.open();
+      slide.start();
+    }, OPEN_DELAY_MS);
+    return () => {
+      clearTimeout(timerId);
+      slide.stop();
+    };
+  }, [offset]);
+
+  const contentStyle = [
+    styles.content,
+    {paddingBottom: Math.max(insets.bottom, SPACING.l)},
+  ];
+  return (
+    <RawBottomSheet
+      ref={sheetRef}
+      draggable
+      closeOnPressBack
+      openDuration={0}
+      closeDuration={0}
+      onClose={() => onClose()}
+      customModalProps={{supportedOrientations: ['portrait', 'landscape']}}
+      customAvoidingViewProps={{behavior: 'padding'}}
+      customStyles={{
+        wrapper: {
+          backgroundColor: colors.scrim,
+          paddingTop: insets.top + SPACING.l,
+        },
+        container: [
+          styles.sheet,
+          hasList && styles.listSheet,
+          {backgroundColor: colors.surface, top: offset},
+        ],
+        draggableIcon: {backgroundColor: colors.border},
+      }}>
+      <GestureHandlerRootView style={hasList ? styles.fill : styles.shrink}>
+        {title !== undefined && (
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.fill}>
+              {title}
+            </Text>
+            {accessory ?? (
+              <IconButton
+                icon="close"
+                label={t('close')}
+                variant="muted"
+                onPress={onClose}
+              />
+            )}
+          </View>
+        )}
+        {hasList ? (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        ) : (
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={contentStyle}>
+            {children}
+          </ScrollView>
+        )}
+      </GestureHandlerRootView>
+    </RawBottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    alignSelf: 'center',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    flexShrink: 1,
+    height: 'auto',
+    maxWidth: 560,
+  },
+  listSheet: {height: 560},
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.s,
+    paddingBottom: SPACING.xs,
+    paddingHorizontal: SPACING.xl,
+  },
+  content: {
+    gap: SPACING.m,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.s,
+  },
+  fill: {flex: 1},
+  shrink: {flexShrink: 1},
+});

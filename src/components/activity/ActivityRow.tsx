@@ -1,0 +1,63 @@
+import type {ReactElement} from 'react';
+import type {Activity} from '../../domain/activity/activity';
+import {convertSpeedToPace, type UnitSystem} from '../../domain/units';
+import {formatStartTime} from '../../i18n/formatDate';
+import {formatQuantity} from '../../i18n/formatQuantity';
+import {i18n} from '../../i18n/i18n';
+import {joinDetails} from '../../i18n/joinDetails';
+import {useUnits} from '../../i18n/unitsContext';
+import {ListRow} from '../ListRow';
+import {QuantityFigure} from '../QuantityFigure';
+import {TrackThumbnail} from '../map/TrackThumbnail';
+import {SPORT_ICONS} from '../sportIcons';
+
+interface Props {
+  activity: Activity;
+  onPress(): void;
+}
+
+function formatHighlight(
+  {sport, avgSpeedMs, ascentM, avgPowerW}: Activity,
+  units: UnitSystem,
+): string | undefined {
+  if (sport === 'run') {
+    return formatQuantity('pace', convertSpeedToPace(avgSpeedMs), units);
+  }
+  if (ascentM !== undefined) {
+    return i18n.t('ascentUp', {
+      ascent: formatQuantity('elevation', ascentM, units),
+    });
+  }
+  return avgPowerW === undefined
+    ? undefined
+    : formatQuantity('power', avgPowerW, units);
+}
+
+export function ActivityRow({activity, onPress}: Props): ReactElement {
+  const units = useUnits();
+  return (
+    <ListRow
+      title={activity.name}
+      subtitle={joinDetails([
+        formatStartTime(activity, 'day'),
+        formatQuantity('duration', activity.movingS, units),
+        formatHighlight(activity, units),
+      ])}
+      leading={
+        <TrackThumbnail
+          outline={activity.outline}
+          icon={SPORT_ICONS[activity.sport]}
+          color={activity.sport === 'run' ? 'cadence' : 'primary'}
+        />
+      }
+      trailing={
+        <QuantityFigure
+          quantity="distance"
+          value={activity.distanceM}
+          size={22}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {type ReactElement, useState} from 'react';
+import type {RootState} from '../core/rootReducer';
+import {selectActiveRecording} from '../core/slices/recording.slice';
+import {useRuntime} from '../hooks/useRuntime';
+import {useSettings} from '../hooks/useSettings';
+import {ActivityDetailScreen} from '../screens/history/ActivityDetailScreen';
+import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
+import {RecordingScreen} from '../screens/recording/RecordingScreen';
+import {getRecordingRouteName} from '../screens/recording/getRecordingRouteName';
+import {SaveActivityScreen} from '../screens/save/SaveActivityScreen';
+import {UpgradeSheet} from '../screens/upgrade/UpgradeSheet';
+import {useTheme} from '../theme/theme';
+import {TabNavigator} from './TabNavigator';
+import {STACK_OPTIONS} from './stackOptions';
+import type {RootStackParams} from './types';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+/** Opens on the activity in progress, if there is one. */
+function createInitialState(state: RootState): InitialState | undefined {
+  const recording = selectActiveRecording(state);
+  return (
+    recording && {
+      routes: [{name: 'Tabs'}, {name: getRecordingRouteName(recording)}],
+    }
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const {store} = useRuntime();
+  const {colors, isDark} = useTheme();
+  const [{isOnboarded}] = useSettings();
+  const [initialState] = useState(() => createInitialState(store.getState()));
+
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...baseTheme,
+    colors: {...baseTheme.colors, background: colors.background},
+  };
+
+  return (
+    <NavigationContainer theme={theme} initialState={initialState}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="Recording"
+              component={RecordingScreen}
+              // The back gesture would compete with the swipe between data screens.
+              options={{
+                animation: 'slide_from_bottom',
+                gestureEnabled: false,
+                orientation: 'default',
+              }}
+            />
+            <Stack.Screen name="SaveActivity" component={SaveActivityScreen} />
+            <Stack.Screen
+              name="ActivityDetail"
+              component={ActivityDetailScreen}
+            />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+      <UpgradeSheet />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,74 @@
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+  ParamListBase,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type HomeStackParams = {
+  Home: undefined;
+};
+
+export type RoutesStackParams = {
+  Routes: undefined;
+};
+
+export type TrainingStackParams = {
+  Training: undefined;
+};
+
+export type HistoryStackParams = {
+  History: undefined;
+};
+
+export type SettingsStackParams = {
+  Settings: undefined;
+  Profile: undefined;
+  Zones: undefined;
+  Thresholds: undefined;
+  ZoneEditor: {kind: 'hr' | 'power'};
+  Bikes: undefined;
+  BikeEditor: {bikeId?: string};
+  RecordingSettings: undefined;
+  Voice: undefined;
+};
+
+export type TabParams = {
+  HomeTab: NavigatorScreenParams<HomeStackParams> | undefined;
+  RoutesTab: NavigatorScreenParams<RoutesStackParams> | undefined;
+  TrainingTab: NavigatorScreenParams<TrainingStackParams> | undefined;
+  HistoryTab: NavigatorScreenParams<HistoryStackParams> | undefined;
+  SettingsTab: NavigatorScreenParams<SettingsStackParams> | undefined;
+};
+
+/** Holds the screens that open from more than one tab or during a recording. */
+export type RootStackParams = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Recording: undefined;
+  SaveActivity: undefined;
+  ActivityDetail: {activityId: string};
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> =
+  NativeStackScreenProps<RootStackParams, Name>;
+
+/** The props of a screen in a tab's stack, which can also open root screens. */
+export type TabScreenProps<
+  Params extends ParamListBase,
+  Name extends keyof Params & string,
+> = CompositeScreenProps<
+  NativeStackScreenProps<Params, Name>,
+  NativeStackScreenProps<RootStackParams>
+>;
+
+export type SettingsScreenProps<Name extends keyof SettingsStackParams> =
+  TabScreenProps<SettingsStackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParams {}
+  }
+}

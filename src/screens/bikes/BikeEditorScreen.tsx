@@ -1,0 +1,123 @@
+import {type ReactElement, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
+import {Card} from '../../components/Card';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {IconButton} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import {QuantityField} from '../../components/form/QuantityField';
+import {SegmentedField} from '../../components/form/SegmentedField';
+import {TextField} from '../../components/form/TextField';
+import {deleteBike, saveBike, selectBikes} from '../../core/slices/bikes.slice';
+import {
+  DEFAULT_BIKE_SETUP,
+  MAX_BIKE_NAME_LENGTH,
+  RIDING_POSITIONS,
+  SURFACES,
+} from '../../domain/bike';
+import {useSheet} from '../../hooks/useSheet';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import type {SettingsScreenProps} from '../../navigation/types';
+import {FormScreen} from '../shared/FormScreen';
+import {useBikeForm} from './useBikeForm';
+
+export function BikeEditorScreen({
+  navigation,
+  route,
+}: SettingsScreenProps<'BikeEditor'>): ReactElement {
+  const {bikeId} = route.params;
+  const {t} = useTranslation(['settings', 'common', 'units']);
+  const dispatch = useAppDispatch();
+  const bikes = useAppSelector(selectBikes);
+  const storedBike = bikes.find(({id}) => id === bikeId);
+  const [bike] = useState(
+    () => storedBike ?? {...DEFAULT_BIKE_SETUP, id: createUuid(), name: ''},
+  );
+  const {openSheet, sheetProps} = useSheet();
+  const {form, inputs, setPosition, setSurface} = useBikeForm(
+    bike,
+    editedBike => {
+      dispatch(saveBike(editedBike));
+      navigation.goBack();
+    },
+  );
+
+  const isDeleted = bikeId !== undefined && storedBike === undefined;
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
+
+  function handleDelete(): void {
+    // Without edits, the screen closes with no second question.
+    form.resetForm();
+    dispatch(deleteBike(bike.id));
+  }
+
+  return (
+    <FormScreen
+      title={bikeId ? t('bikes.edit') : t('bikes.new')}
+      form={form}
+      actions={
+        storedBike &&
+        bikes.length > 1 && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('bikes.delete')}
+            variant="header"
+            onPress={openSheet}
+          />
+        )
+      }>
+      <Card>
+        <TextField
+          name="name"
+          label={t('bikes.name')}
+          maxLength={MAX_BIKE_NAME_LENGTH}
+        />
+        <QuantityField
+          name="mass"
+          label={t('bikes.mass')}
+          hint={t('bikes.massHint')}
+          input={inputs.mass}
+        />
+        <SegmentedField
+          label={t('bikes.position')}
+          options={RIDING_POSITIONS.map(value => ({
+            value,
+            label: t(`bikes.positions.${value}`),
+          }))}
+          value={form.values.position}
+          onChange={setPosition}
+        />
+        <SegmentedField
+          label={t('bikes.surface')}
+          options={SURFACES.map(value => ({
+            value,
+            label: t(`bikes.surfaces.${value}`),
+          }))}
+          value={form.values.surface}
+          onChange={setSurface}
+        />
+      </Card>
+      <Card title={t('bikes.advanced')}>
+        <Text color="textSecondary">{t('bikes.advancedHint')}</Text>
+        <QuantityField
+          name="cda"
+          label={t('bikes.cda')}
+          input={inputs.cda}
+          unit={t('units:squareMeter')}
+        />
+        <QuantityField name="crr" label={t('bikes.crr')} input={inputs.crr} />
+      </Card>
+      <ConfirmSheet
+        {...sheetProps}
+        title={t('bikes.deleteTitle', {name: bike.name})}
+        message={t('bikes.deleteMessage')}
+        confirmLabel={t('common:delete')}
+        onConfirm={handleDelete}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,13 @@
+import type {Bike} from '../../domain/bike';
+import type {UnitSystem} from '../../domain/units';
+import {formatQuantity} from '../../i18n/formatQuantity';
+import {i18n} from '../../i18n/i18n';
+import {joinDetails} from '../../i18n/joinDetails';
+
+export function formatBikeDetails(bike: Bike, units: UnitSystem): string {
+  return joinDetails([
+    formatQuantity('mass', bike.massKg, units),
+    i18n.t(`settings:bikes.positions.${bike.position}`),
+    i18n.t(`settings:bikes.surfaces.${bike.surface}`),
+  ]);
+}

@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {RowGroup} from '../../components/RowGroup';
+import {SportPicker} from '../../components/SportPicker';
+import {isCyclingSport} from '../../domain/sport';
+import {useSettings} from '../../hooks/useSettings';
+import {SPACING} from '../../theme/sizes';
+import {BikeSelector} from './BikeSelector';
+import {GpsIndicator} from './GpsIndicator';
+import {RouteRow} from './RouteRow';
+import {SensorChips} from './SensorChips';
+import {RING_SIZE} from './StartButton';
+
+/** Everything that applies to the next recording. */
+export function SetupCard(): ReactElement {
+  const [{sport}, updateSettings] = useSettings();
+  return (
+    <Card>
+      <View style={styles.statusRow}>
+        <View style={styles.start}>
+          <GpsIndicator sport={sport} />
+        </View>
+        <View style={styles.end}>
+          {isCyclingSport(sport) && <BikeSelector />}
+        </View>
+      </View>
+      <SportPicker
+        value={sport}
+        onChange={value => updateSettings({sport: value})}
+      />
+      <SensorChips />
+      <RowGroup>
+        <RouteRow />
+      </RowGroup>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The gap leaves room for the Start button.
+  statusRow: {
+    flexDirection: 'row',
+    gap: RING_SIZE - SPACING.m,
+    height: 0.38 * RING_SIZE,
+    marginHorizontal: -SPACING.xs,
+    marginTop: -SPACING.m,
+  },
+  start: {alignItems: 'flex-start', flex: 1},
+  end: {alignItems: 'flex-end', flex: 1},
+});

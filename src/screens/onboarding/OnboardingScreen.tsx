@@ -1,0 +1,73 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Gradient} from '../../components/Gradient';
+import {PageDots} from '../../components/PageDots';
+import {Text} from '../../components/Text';
+import {useSettings} from '../../hooks/useSettings';
+import {RADII, SPACING} from '../../theme/sizes';
+import {useTheme} from '../../theme/theme';
+import {OnboardingHero} from './OnboardingHero';
+import {PermissionsStep} from './PermissionsStep';
+import {ProfileStep} from './ProfileStep';
+
+const STEPS = ['profile', 'permissions'] as const;
+const GRADIENT_HEIGHT = 640;
+
+export function OnboardingScreen(): ReactElement {
+  const {t} = useTranslation('onboarding');
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const [, updateSettings] = useSettings();
+  const [step, setStep] = useState<(typeof STEPS)[number]>('profile');
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, {backgroundColor: colors.surface}]}>
+      <Gradient height={GRADIENT_HEIGHT} />
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        <OnboardingHero />
+        <View
+          style={[
+            styles.card,
+            {
+              backgroundColor: colors.surface,
+              paddingBottom: Math.max(insets.bottom, SPACING.xl),
+            },
+          ]}>
+          <PageDots pageCount={STEPS.length} pageIndex={STEPS.indexOf(step)} />
+          <View>
+            <Text role="heading" variant="heading">
+              {t(`${step}.title`)}
+            </Text>
+            <Text color="textSecondary">{t(`${step}.subtitle`)}</Text>
+          </View>
+          {step === 'profile' ? (
+            <ProfileStep onDone={() => setStep('permissions')} />
+          ) : (
+            <PermissionsStep
+              onDone={() => updateSettings({isOnboarded: true})}
+            />
+          )}
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  content: {flexGrow: 1, justifyContent: 'flex-end'},
+  card: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    gap: SPACING.l,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.xxl,
+  },
+});

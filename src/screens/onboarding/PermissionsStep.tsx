@@ -1,0 +1,104 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
+import {IconBadge} from '../../components/IconBadge';
+import {ListRow} from '../../components/ListRow';
+import {RowGroup} from '../../components/RowGroup';
+import {selectPermissions} from '../../core/slices/deviceStatus.slice';
+import {PERMISSION_NAMES, type PermissionName} from '../../device/permissions';
+import {useRuntime} from '../../hooks/useRuntime';
+import {useAppSelector} from '../../hooks/useStore';
+
+const ICONS = {
+  location: 'crosshairs-gps',
+  bluetooth: 'bluetooth',
+  notifications: 'bell-outline',
+} as const;
+
+interface Props {
+  onDone(): void;
+}
+
+export function PermissionsStep({onDone}: Props): ReactElement {
+  const {t} = useTranslation(['onboarding', 'common']);
+  const {permissions, device} = useRuntime();
+  const [status, setStatus] = useState<'explaining' | 'requesting' | 'refused'>(
+    'explaining',
+  );
+
+  async function requestPermissions(): Promise<void> {
+    setStatus('requesting');
+    const results = [];
+    // The system shows one prompt at a time.
+    for (const name of PERMISSION_NAMES) {
+      results.push(await permissions.requestPermission(name));
+    }
+    if (results.every(result => result === 'granted')) {
+      onDone();
+    } else {
+      setStatus('refused');
+    }
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {PERMISSION_NAMES.map(name => (
+          <PermissionRow
+            key={name}
+            name={name}
+            isRequested={status === 'refused'}
+          />
+        ))}
+      </RowGroup>
+      {status === 'refused' ? (
+        <>
+          <Button
+            label={t('common:openSettings')}
+            variant="tinted"
+            onPress={() => device.permissions.openSettings()}
+          />
+          <Button label={t('permissions.finish')} onPress={onDone} />
+        </>
+      ) : (
+        <Button
+          label={t('continue')}
+          isLoading={status === 'requesting'}
+          onPress={requestPermissions}
+        />
+      )}
+    </>
+  );
+}
+
+interface PermissionRowProps {
+  name: PermissionName;
+  isRequested: boolean;
+}
+
+function PermissionRow({name, isRequested}: PermissionRowProps): ReactElement {
+  const {t} = useTranslation('onboarding');
+  const status = useAppSelector(selectPermissions)[name];
+  const isRefused = isRequested && status !== 'granted';
+  const consequence =
+    status === 'approximate'
+      ? t('permissions.approximate')
+      : t(`permissions.${name}.denied`);
+  return (
+    <ListRow
+      title={t(`permissions.${name}.title`)}
+      subtitle={isRefused ? consequence : t(`permissions.${name}.reason`)}
+      leading={
+        <IconBadge
+          icon={ICONS[name]}
+          color={isRefused ? 'danger' : 'primary'}
+        />
+      }
+      trailing={
+        isRequested &&
+        !isRefused && <Icon name="check-circle" color="success" />
+      }
+    />
+  );
+}

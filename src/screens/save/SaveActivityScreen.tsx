@@ -1,0 +1,94 @@
+import {FormikProvider} from 'formik';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {Screen} from '../../components/Screen';
+import type {RecorderState} from '../../controllers/recording/recorderEvent';
+import {isRecordingAbandoned} from '../../domain/recording/recovery';
+import {useRuntime} from '../../hooks/useRuntime';
+import {useSheet} from '../../hooks/useSheet';
+import {SPACING} from '../../theme/sizes';
+import {ActivityFields} from '../shared/ActivityFields';
+import {DiscardGuard} from '../shared/DiscardGuard';
+import {RecordingSummaryCard} from './RecordingSummaryCard';
+import {useSaveForm} from './useSaveForm';
+
+export function SaveActivityScreen(): ReactElement | null {
+  const {recorder} = useRuntime();
+  // Read once: the recorder is already closed while this screen animates out.
+  const [state] = useState(() => recorder.getState());
+  return state ? <SaveForm {...state} /> : null;
+}
+
+function SaveForm({activity, recording}: RecorderState): ReactElement {
+  const {t} = useTranslation(['save', 'common']);
+  const {form, isClosing, discardActivity, resumeRecording} =
+    useSaveForm(activity);
+  const {openSheet, sheetProps} = useSheet();
+
+  const isAbandoned = isRecordingAbandoned(recording, recording.sample.t);
+  return (
+    <FormikProvider value={form}>
+      <Screen
+        title={t(`title.${activity.sport}`)}
+        actions={
+          !isAbandoned && (
+            <Button
+              icon="play"
+              label={t('resume')}
+              size="small"
+              variant="header"
+              onPress={resumeRecording}
+            />
+          )
+        }
+        footer={
+          <View style={styles.footer}>
+            <Button
+              label={t('discard.label')}
+              accessibilityLabel={t('discard.action')}
+              variant="danger"
+              isDisabled={isClosing}
+              onPress={openSheet}
+            />
+            <Button
+              label={t('common:save')}
+              accessibilityLabel={t('save')}
+              isLoading={isClosing}
+              onPress={form.submitForm}
+              style={styles.saveButton}
+            />
+          </View>
+        }>
+        {isAbandoned && (
+          <Banner
+            icon="history"
+            title={t('abandoned.title')}
+            message={t('abandoned.message')}
+          />
+        )}
+        <RecordingSummaryCard activity={activity} recording={recording} />
+        <Card>
+          <ActivityFields sport={activity.sport} />
+        </Card>
+      </Screen>
+      <ConfirmSheet
+        {...sheetProps}
+        title={t('discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('discard.confirm')}
+        onConfirm={discardActivity}
+      />
+      <DiscardGuard hasUnsavedChanges={form.dirty && !isClosing} />
+    </FormikProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {flexDirection: 'row', gap: SPACING.s},
+  saveButton: {flex: 1},
+});

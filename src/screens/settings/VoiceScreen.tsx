@@ -1,0 +1,58 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {RowGroup} from '../../components/RowGroup';
+import {Screen} from '../../components/Screen';
+import {ToggleRow} from '../../components/ToggleRow';
+import {useRuntime} from '../../hooks/useRuntime';
+import {useSettings} from '../../hooks/useSettings';
+import type {SettingsScreenProps} from '../../navigation/types';
+import {DistanceIntervalCard} from './DistanceIntervalCard';
+import {VoiceRow} from './VoiceRow';
+
+export function VoiceScreen({
+  navigation,
+}: SettingsScreenProps<'Voice'>): ReactElement {
+  const {t} = useTranslation(['settings', 'speech']);
+  const {audio} = useRuntime();
+  const [settings, updateSettings] = useSettings();
+
+  function playSample(): void {
+    audio.enqueueCue({
+      priority: 'split',
+      key: 'sample',
+      text: t('speech:sample'),
+    });
+  }
+
+  return (
+    <Screen title={t('voice.title')} onBack={navigation.goBack}>
+      <Card>
+        <RowGroup>
+          <VoiceRow />
+          <ToggleRow
+            title={t('voice.laps')}
+            subtitle={t('voice.lapsHint')}
+            isOn={settings.isLapAnnounced}
+            isDisabled={!settings.isVoiceEnabled}
+            onChange={isLapAnnounced => updateSettings({isLapAnnounced})}
+          />
+        </RowGroup>
+        <Button
+          icon="volume-high"
+          label={t('voice.playSample')}
+          variant="tinted"
+          isDisabled={!settings.isVoiceEnabled}
+          onPress={playSample}
+        />
+      </Card>
+      <DistanceIntervalCard
+        title={t('voice.splits')}
+        description={t('voice.splitsHint')}
+        interval={settings.splitInterval}
+        onChange={splitInterval => updateSettings({splitInterval})}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {includesTier, type PaidTier} from '../../../contract/entitlements';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {ListSkeleton} from '../../components/ListSkeleton';
+import {Text} from '../../components/Text';
+import {useListProductsQuery} from '../../core/queries/billing.queries';
+import {selectTier} from '../../core/slices/subscription.slice';
+import {useAppSelector} from '../../hooks/useStore';
+import {ProductOption} from './ProductOption';
+import {usePurchase} from './usePurchase';
+
+interface Props {
+  initialTier: PaidTier;
+}
+
+export function PurchaseOptions({initialTier}: Props): ReactElement {
+  const {t} = useTranslation(['upgrade', 'common']);
+  const currentTier = useAppSelector(selectTier);
+  const {data: products, isError, refetch} = useListProductsQuery();
+  const {status, purchaseProduct, restorePurchases} = usePurchase();
+  const [tier, setTier] = useState(initialTier);
+
+  if (isError) {
+    return (
+      <Banner
+        icon="cloud-off-outline"
+        title={t('loadFailed.title')}
+        message={t('loadFailed.message')}
+        action={{label: t('common:retry'), onPress: refetch}}
+      />
+    );
+  }
+  if (products === undefined) {
+    return <ListSkeleton rowCount={2} />;
+  }
+  const selectedProduct = products.find(product => product.tier === tier);
+  if (selectedProduct === undefined) {
+    return (
+      <Banner
+        icon="store-off-outline"
+        title={t('unavailable.title')}
+        message={t('unavailable.message')}
+      />
+    );
+  }
+  const isOwned = includesTier(currentTier, tier);
+  return (
+    <>
+      {products.map(product => (
+        <ProductOption
+          key={product.id}
+          product={product}
+          isSelected={product === selectedProduct}
+          onPress={() => setTier(product.tier)}
+        />
+      ))}
+      {(status === 'pending' ||
+        status === 'failed' ||
+        status === 'nothingToRestore') && (
+        <Banner
+          icon="information"
+          title={t(`${status}.title`)}
+          message={t(`${status}.message`)}
+        />
+      )}
+      <Button
+        label={t(isOwned ? 'owned' : 'continue', {
+          tier: t(`common:tiers.${tier}`),
+        })}
+        isDisabled={isOwned}
+        isLoading={status === 'inProgress'}
+        onPress={() => purchaseProduct(selectedProduct.id)}
+      />
+      <View>
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('terms')}
+        </Text>
+        <Button
+          label={t('restore')}
+          size="small"
+          variant="link"
+          isDisabled={status === 'inProgress'}
+          onPress={restorePurchases}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import {
+  createQuantityInput,
+  type QuantityInput,
+} from '../../components/form/quantityInput';
+import {
+  FTP_RANGE_W,
+  MAX_HR_RANGE,
+  THRESHOLD_PACE_RANGE_S_PER_M,
+} from '../../domain/profile';
+import type {UnitSystem} from '../../domain/units';
+
+export function createThresholdInputs(
+  units: UnitSystem,
+): Record<'ftp' | 'maxHr' | 'pace', QuantityInput> {
+  return {
+    ftp: createQuantityInput({quantity: 'power', units, range: FTP_RANGE_W}),
+    maxHr: createQuantityInput({
+      quantity: 'heartRate',
+      units,
+      range: MAX_HR_RANGE,
+    }),
+    pace: createQuantityInput({
+      quantity: 'pace',
+      units,
+      range: THRESHOLD_PACE_RANGE_S_PER_M,
+    }),
+  };
+}
