@@ -16,7 +16,7 @@ import {localApi} from '../../src/core/queries/localApi';
 
 const LAYOUT = {x: 0, y: 0, width: 378, height: 600};
 
-configure({asyncUtilTimeout: 20_000});
+configure({asyncUtilTimeout: 15_000});
 AppState.currentState = 'active';
 // A dropdown opens only after this has called back.
 View.prototype.measureInWindow = callback => callback(0, 0, 148, 44);

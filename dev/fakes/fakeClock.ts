@@ -1,5 +1,6 @@
 import minBy from 'lodash/minBy';
-import type {CancelTimer, Clock} from '../../src/device/clock';
+import type {CancelTimer, Clock, TimeSlice} from '../../src/device/clock';
+import {nativeClock} from '../../src/device/native/clock';
 import type {FakeProcess} from './fakeProcess';
 
 interface Timer {
@@ -44,6 +45,11 @@ export class FakeClock implements Clock {
       dueMs: this.monotonicMs + intervalMs,
       intervalMs,
     });
+  }
+
+  /** Computation takes real time, however simulated time moves. */
+  requestTimeSlice(): Promise<TimeSlice> {
+    return nativeClock.requestTimeSlice();
   }
 
   /** Changes the time of day, as the user or the network can. */

@@ -1,5 +1,12 @@
 export type CancelTimer = () => void;
 
+/** How long a task may block the JavaScript thread before it must yield. */
+export const TIME_SLICE_MS = 16;
+
+export interface TimeSlice {
+  isExpired(): boolean;
+}
+
 export interface Clock {
   /** Wall-clock time since the Unix epoch. The user can change it. */
   getTimeMs(): number;
@@ -8,4 +15,6 @@ export interface Clock {
   getUtcOffsetMin(): number;
   setTimeout(callback: () => void, delayMs: number): CancelTimer;
   setInterval(callback: () => void, intervalMs: number): CancelTimer;
+  /** Resolves after pending events and timers have run. */
+  requestTimeSlice(): Promise<TimeSlice>;
 }

@@ -17,17 +17,26 @@ export type Quantity =
   | 'pace' // s/m
   | 'percent'
   | 'power' // W
+  | 'powerPerMass' // W/kg
+  | 'pressure' // Pa
   | 'ratio'
+  | 'seconds' // s, shown as a plain number
+  | 'shortDistance' // m, shown in m or ft
   | 'speed' // m/s
   | 'stepRate' // steps per minute
+  | 'temperature' // °C
+  | 'timeGap' // s, shown with its sign
   | 'timeOfDay' // ms since the Unix epoch
   | 'totalDistance' // m, shown in whole km or mi
-  | 'verticalSpeed'; // m/s, shown per hour
+  | 'verticalSpeed' // m/s, shown per hour
+  | 'work'; // J
 
 export const METERS_PER_KILOMETER = 1000;
 export const METERS_PER_MILE = 1609.344;
 export const METERS_PER_FOOT = 0.3048;
 export const KILOGRAMS_PER_POUND = 0.45359237;
+export const PASCALS_PER_BAR = 100_000;
+export const PASCALS_PER_PSI = 6894.757;
 export const SECONDS_PER_HOUR = 3600;
 
 /** Slower than 33 min/km counts as standing, which has no pace. */

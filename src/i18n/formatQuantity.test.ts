@@ -12,6 +12,8 @@ it.each([
   ['mass', 72.5, 'imperial', '159.8 lb'],
   ['pace', 0.3, 'metric', '5:00 /km'],
   ['pace', 0.3, 'imperial', '8:03 /mi'],
+  ['temperature', 20, 'imperial', '68 °F'],
+  ['timeGap', -75, 'metric', '-1:15'],
   ['speed', 9, 'metric', '32.4 km/h'],
   ['speed', 9, 'imperial', '20.1 mph'],
 ])('formats %s %d in %s units as "%s"', (quantity, value, units, expected) => {

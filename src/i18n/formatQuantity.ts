@@ -32,9 +32,8 @@ export function formatValue(
   if (value === undefined || !Number.isFinite(value)) {
     return MISSING_VALUE_TEXT;
   }
-  return QUANTITY_FORMATS[quantity].formatNumber(
-    value / getUnitSize(quantity, units),
-  );
+  const {size = 1, offset = 0} = getDisplayUnit(quantity, units) ?? {};
+  return QUANTITY_FORMATS[quantity].formatNumber(value / size + offset);
 }
 
 /** Formats a stored value with its unit: "17.9 km". */

@@ -4,6 +4,8 @@ import {
   METERS_PER_FOOT,
   METERS_PER_KILOMETER,
   METERS_PER_MILE,
+  PASCALS_PER_BAR,
+  PASCALS_PER_PSI,
   type Quantity,
   SECONDS_PER_HOUR,
 } from '../domain/units';
@@ -14,6 +16,8 @@ export interface DisplayUnit {
   key: keyof typeof en.units;
   /** One display unit, in the quantity's stored unit. */
   size: number;
+  /** The displayed value of a stored 0. */
+  offset?: number;
 }
 
 interface QuantityFormat {
@@ -38,12 +42,25 @@ function formatTenths(value: number): string {
   return formatDecimal(value, 1);
 }
 
+function formatHundredths(value: number): string {
+  return formatDecimal(value, 2);
+}
+
+function formatTimeGap(gapS: number): string {
+  return (Math.round(gapS) < 0 ? '-' : '+') + formatDuration(Math.abs(gapS));
+}
+
 function createIntegerFormat(
   key: DisplayUnit['key'],
   widestText = '888',
 ): QuantityFormat {
   return {formatNumber: formatInteger, widestText, unit: {key, size: 1}};
 }
+
+const SHORT_LENGTH_FORMAT: QuantityFormat = {
+  ...createIntegerFormat('meter', '8,888'),
+  imperialUnit: {key: 'foot', size: METERS_PER_FOOT},
+};
 
 export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
   angle: createIntegerFormat('degree'),
@@ -56,10 +73,7 @@ export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
     ...DISTANCE_UNITS,
   },
   duration: {formatNumber: formatDuration, widestText: '8:88:88'},
-  elevation: {
-    ...createIntegerFormat('meter', '8,888'),
-    imperialUnit: {key: 'foot', size: METERS_PER_FOOT},
-  },
+  elevation: SHORT_LENGTH_FORMAT,
   grade: {
     formatNumber: formatTenths,
     widestText: '-88.8',
@@ -80,7 +94,20 @@ export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
   },
   percent: createIntegerFormat('percent'),
   power: createIntegerFormat('watt', '8,888'),
-  ratio: {formatNumber: value => formatDecimal(value, 2), widestText: '8.88'},
+  powerPerMass: {
+    formatNumber: formatHundredths,
+    widestText: '88.88',
+    unit: {key: 'wattsPerKilogram', size: 1},
+  },
+  pressure: {
+    formatNumber: formatTenths,
+    widestText: '888.8',
+    unit: {key: 'bar', size: PASCALS_PER_BAR},
+    imperialUnit: {key: 'psi', size: PASCALS_PER_PSI},
+  },
+  ratio: {formatNumber: formatHundredths, widestText: '8.88'},
+  seconds: createIntegerFormat('second'),
+  shortDistance: SHORT_LENGTH_FORMAT,
   speed: {
     formatNumber: formatTenths,
     widestText: '88.8',
@@ -94,6 +121,11 @@ export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
     },
   },
   stepRate: createIntegerFormat('stepsPerMinute'),
+  temperature: {
+    ...createIntegerFormat('celsius'),
+    imperialUnit: {key: 'fahrenheit', size: 5 / 9, offset: 32},
+  },
+  timeGap: {formatNumber: formatTimeGap, widestText: '+88:88'},
   timeOfDay: {
     formatNumber: timeMs => moment(timeMs).format('H:mm'),
     widestText: '88:88',
@@ -111,5 +143,10 @@ export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
       key: 'feetPerHour',
       size: METERS_PER_FOOT / SECONDS_PER_HOUR,
     },
+  },
+  work: {
+    formatNumber: formatInteger,
+    widestText: '8,888',
+    unit: {key: 'kilojoule', size: 1000},
   },
 };

@@ -1,4 +1,4 @@
-import type {Clock} from '../clock';
+import {type Clock, TIME_SLICE_MS} from '../clock';
 
 export const nativeClock: Clock = {
   getTimeMs: () => Date.now(),
@@ -11,5 +11,10 @@ export const nativeClock: Clock = {
   setInterval(callback, intervalMs) {
     const timerId = setInterval(callback, intervalMs);
     return () => clearInterval(timerId);
+  },
+  async requestTimeSlice() {
+    await new Promise(resolve => setTimeout(resolve, 0));
+    const endMs = performance.now() + TIME_SLICE_MS;
+    return {isExpired: () => performance.now() >= endMs};
   },
 };

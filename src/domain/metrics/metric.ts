@@ -4,8 +4,31 @@ import {type Sport, SPORTS} from '../sport';
 import type {Quantity} from '../units';
 import type {MetricContext} from './metricContext';
 
-export type MetricFamily =
-  'time' | 'distance' | 'speed' | 'pace' | 'elevation' | 'energy';
+export const METRIC_FAMILIES = [
+  'time',
+  'distance',
+  'speed',
+  'pace',
+  'heartRate',
+  'power',
+  'estimatedPower',
+  'pedalling',
+  'cadence',
+  'elevation',
+  'climb',
+  'navigation',
+  'workout',
+  'trainer',
+  'segment',
+  'radar',
+  'shifting',
+  'tires',
+  'weather',
+  'energy',
+  'device',
+] as const;
+
+export type MetricFamily = (typeof METRIC_FAMILIES)[number];
 
 export interface Metric {
   /** Stored in data screens, and the key of its text in the `metrics` namespace. */
