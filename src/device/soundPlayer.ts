@@ -1,5 +1,13 @@
 /** Each name has a WAV file in assets/sounds. */
-export type SoundName = 'lap' | 'pause' | 'resume';
+export type SoundName =
+  | 'countdown'
+  | 'lap'
+  | 'pause'
+  | 'radarCar'
+  | 'radarClear'
+  | 'radarClose'
+  | 'resume'
+  | 'stepStart';
 
 export interface SoundPlayer {
   /** Resolves when the sound has finished. */
