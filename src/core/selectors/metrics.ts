@@ -1,5 +1,5 @@
 import {getMetric} from '../../domain/metrics/catalog';
-import {formatValue} from '../../i18n/formatQuantity';
+import {formatValue, MISSING_VALUE_TEXT} from '../../i18n/formatQuantity';
 import type {RootState} from '../rootReducer';
 import {selectSnapshot} from '../slices/live.slice';
 import {selectUnits} from '../slices/profile.slice';
@@ -7,7 +7,10 @@ import {selectUnits} from '../slices/profile.slice';
 /** Returns a string, so that a tile renders only when its text changes. */
 export function selectMetricText(state: RootState, metricKey: string): string {
   const snapshot = selectSnapshot(state);
-  const {quantity, getValue} = getMetric(metricKey);
+  const {quantity, getValue, getText} = getMetric(metricKey);
+  if (getText) {
+    return (snapshot && getText(snapshot)) ?? MISSING_VALUE_TEXT;
+  }
   return formatValue(
     quantity,
     snapshot && getValue(snapshot),

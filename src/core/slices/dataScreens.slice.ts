@@ -1,11 +1,19 @@
 import {createSlice} from '@reduxjs/toolkit';
-import type {DataScreen} from '../../domain/dataScreens/dataScreen';
-import {DEFAULT_DATA_SCREENS} from '../../domain/dataScreens/defaultDataScreens';
+import {
+  type DataScreen,
+  INTERVAL_SCREEN_ID,
+} from '../../domain/dataScreens/dataScreen';
+import {
+  DEFAULT_DATA_SCREENS,
+  DEFAULT_INTERVAL_SCREEN,
+} from '../../domain/dataScreens/defaultDataScreens';
 import {SPORTS} from '../../domain/sport';
 import {i18n} from '../../i18n/i18n';
 
 interface DataScreensState {
   screens: DataScreen[];
+  /** The tiles under the fixed panels of a workout's interval screen. */
+  intervalScreen: DataScreen;
 }
 
 function createInitialState(): DataScreensState {
@@ -16,6 +24,13 @@ function createInitialState(): DataScreensState {
       name: i18n.t(`recording:defaultScreens.${screen.id}`),
       sports: [...SPORTS],
     })),
+    intervalScreen: {
+      ...DEFAULT_INTERVAL_SCREEN,
+      id: INTERVAL_SCREEN_ID,
+      order: 0,
+      name: '',
+      sports: [...SPORTS],
+    },
   };
 }
 
@@ -25,7 +40,9 @@ export const dataScreensSlice = createSlice({
   reducers: {},
   selectors: {
     selectDataScreens: state => state.screens,
+    selectIntervalScreen: state => state.intervalScreen,
   },
 });
 
-export const {selectDataScreens} = dataScreensSlice.selectors;
+export const {selectDataScreens, selectIntervalScreen} =
+  dataScreensSlice.selectors;

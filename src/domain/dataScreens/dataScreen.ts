@@ -2,6 +2,8 @@ import sortBy from 'lodash/sortBy';
 import {resolveMetric} from '../metrics/catalog';
 import type {Sport} from '../sport';
 
+export const INTERVAL_SCREEN_ID = 'interval';
+
 export type TileSize = 's' | 'm' | 'l';
 
 export type DataScreenLayout =
@@ -12,17 +14,21 @@ export interface MetricTile {
   size: TileSize;
 }
 
-export interface DataScreen {
+export interface TileArrangement {
+  layout: DataScreenLayout;
+  tiles: MetricTile[];
+}
+
+export interface DataScreen extends TileArrangement {
   id: string;
   name: string;
   order: number;
-  layout: DataScreenLayout;
-  tiles: MetricTile[];
   /** The sports during which the screen is shown. */
   sports: Sport[];
 }
 
-function resolveTiles(tiles: MetricTile[], sport: Sport): MetricTile[] {
+/** Returns `tiles` as they apply to `sport`. */
+export function resolveTiles(tiles: MetricTile[], sport: Sport): MetricTile[] {
   return tiles.flatMap(tile => {
     const metric = resolveMetric(tile.metricKey, sport);
     return metric ? [{...tile, metricKey: metric.key}] : [];

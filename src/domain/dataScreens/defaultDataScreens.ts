@@ -1,6 +1,6 @@
-import type {DataScreen, MetricTile, TileSize} from './dataScreen';
+import type {MetricTile, TileArrangement, TileSize} from './dataScreen';
 
-interface DefaultDataScreen extends Pick<DataScreen, 'layout' | 'tiles'> {
+interface DefaultDataScreen extends TileArrangement {
   /** Also the translation key of its name. */
   id: 'overview' | 'lap' | 'details';
 }
@@ -62,3 +62,8 @@ export const DEFAULT_DATA_SCREENS: readonly DefaultDataScreen[] = [
     ]),
   },
 ];
+
+export const DEFAULT_INTERVAL_SCREEN: TileArrangement = {
+  layout: 'threeColumns',
+  tiles: createTiles('s', ['speed', 'distanceLap', 'movingTime']),
+};

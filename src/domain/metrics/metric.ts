@@ -30,6 +30,9 @@ export const METRIC_FAMILIES = [
 
 export type MetricFamily = (typeof METRIC_FAMILIES)[number];
 
+/** The shape of a graphical tile. It sets the tile's height and its picture in the editor. */
+export type GraphicKind = 'map' | 'profile' | 'chart' | 'bars' | 'dial';
+
 export interface Metric {
   /** Stored in data screens, and the key of its text in the `metrics` namespace. */
   key: string;
@@ -39,8 +42,14 @@ export interface Metric {
   tier: Tier;
   /** The metric that a tile shows in place of this one on a run. */
   runKey?: string;
+  /** Present if a component in `GRAPHIC_TILES` draws the tile; `getValue` is then its main figure. */
+  graphic?: GraphicKind;
+  /** The zones that the tile shows as a bar under the value. */
+  zoneKind?: 'hr' | 'power';
   /** Returns the value in the stored unit of `quantity`, if it has a source. */
   getValue(context: MetricContext): number | undefined;
+  /** Replaces the formatted value where that is not one number, as in "34×25". */
+  getText?(context: MetricContext): string | undefined;
 }
 
 /** Unless stated otherwise, a metric is free and applies to every sport. */

@@ -1,13 +1,10 @@
 import {memo, type ReactElement} from 'react';
-import {ValueTile} from '../../components/tiles/ValueTile';
-import {selectMetricText} from '../../core/selectors/metrics';
+import {StyleSheet, View} from 'react-native';
 import type {TileFrame} from '../../domain/dataScreens/tileLayout';
-import {getMetric} from '../../domain/metrics/catalog';
-import {useAppSelector} from '../../hooks/useStore';
-import {getUnitLabel} from '../../i18n/formatQuantity';
-import {getMetricLabel} from '../../i18n/metricText';
-import {QUANTITY_FORMATS} from '../../i18n/quantityFormats';
-import {useUnits} from '../../i18n/unitsContext';
+import {RADII} from '../../theme/sizes';
+import {useTheme} from '../../theme/theme';
+import {LiveValueTile} from './LiveValueTile';
+import {GRAPHIC_TILES} from './graphicTiles';
 
 interface Props {
   metricKey: string;
@@ -15,16 +12,18 @@ interface Props {
 }
 
 export const LiveTile = memo(({metricKey, frame}: Props): ReactElement => {
-  const units = useUnits();
-  const text = useAppSelector(state => selectMetricText(state, metricKey));
-  const {quantity} = getMetric(metricKey);
+  const {colors} = useTheme();
+  const Content = GRAPHIC_TILES[metricKey] ?? LiveValueTile;
   return (
-    <ValueTile
-      frame={frame}
-      label={getMetricLabel(metricKey)}
-      unit={getUnitLabel(quantity, units)}
-      text={text}
-      widestText={QUANTITY_FORMATS[quantity].widestText}
-    />
+    <View style={[styles.tile, frame, {backgroundColor: colors.surface}]}>
+      <Content
+        metricKey={metricKey}
+        size={{width: frame.width, height: frame.height}}
+      />
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  tile: {borderRadius: RADII.tile, overflow: 'hidden', position: 'absolute'},
 });
