@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'internmap',
   'react-redux',
+  'saxen',
   'standard-navigation',
   'toggle-switch-react-native',
   'uuid',

@@ -6,6 +6,8 @@ import {FakeClock} from './fakeClock';
 import {FakeConnectivity} from './fakeConnectivity';
 import {FakeDatabase} from './fakeDatabase';
 import {FakeDeviceInfo} from './fakeDeviceInfo';
+import {FakeDocumentPicker} from './fakeDocumentPicker';
+import {FakeFileSystem} from './fakeFileSystem';
 import {FakeForegroundService} from './fakeForegroundService';
 import {FakeKeepAwake} from './fakeKeepAwake';
 import {FakeKeyValueStorage} from './fakeKeyValueStorage';
@@ -13,6 +15,7 @@ import {FakeLocation} from './fakeLocation';
 import {FakeLogger} from './fakeLogger';
 import {FakePermissions} from './fakePermissions';
 import {FakeProcess} from './fakeProcess';
+import {FakeShareSheet} from './fakeShareSheet';
 import {FakeSoundPlayer} from './fakeSoundPlayer';
 import {FakeSpeech} from './fakeSpeech';
 
@@ -31,12 +34,15 @@ export class FakeDevice implements DeviceServices {
   readonly connectivity = new FakeConnectivity(this.process);
   readonly database: FakeDatabase;
   readonly deviceInfo = new FakeDeviceInfo();
+  readonly fileSystem = new FakeFileSystem();
+  readonly documentPicker = new FakeDocumentPicker(this.fileSystem);
   readonly foregroundService = new FakeForegroundService(this.process);
   readonly keepAwake = new FakeKeepAwake();
   readonly keyValueStorage = new FakeKeyValueStorage();
   readonly location = new FakeLocation(this.process);
   readonly logger = new FakeLogger();
   readonly permissions = new FakePermissions();
+  readonly shareSheet = new FakeShareSheet(this.fileSystem);
   readonly soundPlayer = new FakeSoundPlayer();
   readonly speech: FakeSpeech;
 

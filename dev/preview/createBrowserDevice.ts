@@ -1,6 +1,7 @@
 import {get, set} from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import {FakeDevice} from '../fakes/fakeDevice';
+import {connectBrowserFiles} from './connectBrowserFiles';
 
 const SNAPSHOT_KEY = 'device';
 const SNAPSHOT_INTERVAL_MS = 1000;
@@ -30,6 +31,7 @@ export async function createBrowserDevice(): Promise<FakeDevice> {
     timeMs: Math.max(Date.now(), snapshot?.timeMs ?? 0),
   });
   device.keyValueStorage.values = snapshot?.values ?? new Map();
+  await connectBrowserFiles(device);
   const timerId = setInterval(
     () => saveDeviceSnapshot(device),
     SNAPSHOT_INTERVAL_MS,

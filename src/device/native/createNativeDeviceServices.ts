@@ -8,11 +8,14 @@ import {nativeClock} from './clock';
 import {createNativeConnectivity} from './connectivity';
 import {nativeDatabase} from './database';
 import {nativeDeviceInfo} from './deviceInfo';
+import {nativeDocumentPicker} from './documentPicker';
+import {nativeFileSystem} from './fileSystem';
 import {createNativeForegroundService} from './foregroundService';
 import {nativeKeepAwake} from './keepAwake';
 import {nativeLocation} from './location';
 import {nativeLogger} from './logger';
 import {nativePermissions} from './permissions';
+import {nativeShareSheet} from './shareSheet';
 import {nativeSoundPlayer} from './soundPlayer';
 import {nativeSpeech} from './speech';
 
@@ -24,12 +27,15 @@ export function createNativeDeviceServices(): DeviceServices {
     connectivity: createNativeConnectivity(),
     database: nativeDatabase,
     deviceInfo: nativeDeviceInfo,
+    documentPicker: nativeDocumentPicker,
+    fileSystem: nativeFileSystem,
     foregroundService: createNativeForegroundService(),
     keepAwake: nativeKeepAwake,
     keyValueStorage: AsyncStorage,
     location: nativeLocation,
     logger: nativeLogger,
     permissions: nativePermissions,
+    shareSheet: nativeShareSheet,
     soundPlayer: nativeSoundPlayer,
     speech: nativeSpeech,
   };

@@ -1,4 +1,5 @@
 import common from './common.json';
+import files from './files.json';
 import history from './history.json';
 import home from './home.json';
 import {metrics} from './metrics';
@@ -14,6 +15,7 @@ import upgrade from './upgrade.json';
 
 export const en = {
   common,
+  files,
   history,
   home,
   metrics,

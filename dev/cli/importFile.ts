@@ -1,0 +1,39 @@
+import {readFile, stat} from 'node:fs/promises';
+import {basename} from 'node:path';
+import {parseArgs} from 'node:util';
+import {ImportError} from '../../src/domain/formats/importError';
+import {
+  assertImportSize,
+  type FileFormat,
+  type ImportFile,
+  selectImporter,
+} from '../../src/domain/formats/importFile';
+import {formatImportError} from '../../src/i18n/formatImportError';
+import {runCommand} from './runCommand';
+
+const USAGE = 'Usage: npm run -s import-file -- FILE';
+
+interface Importer {
+  format: FileFormat;
+  summarizeFile(file: ImportFile): object | Promise<object>;
+}
+
+const IMPORTERS: Importer[] = [];
+
+async function importFile(path: string): Promise<object> {
+  assertImportSize((await stat(path)).size);
+  const file = {name: basename(path), bytes: await readFile(path)};
+  return selectImporter(IMPORTERS, file).summarizeFile(file);
+}
+
+runCommand(async () => {
+  const {positionals} = parseArgs({allowPositionals: true});
+  if (positionals.length !== 1) {
+    throw new Error(USAGE);
+  }
+  return importFile(positionals[0]).catch(error => {
+    throw error instanceof ImportError
+      ? new Error(formatImportError(error))
+      : error;
+  });
+});

@@ -1,0 +1,9 @@
+import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
+import {getEncoding} from 'encoding-sniffer/sniffer';
+
+/** Honors a byte order mark and an XML declaration at the start of `bytes`. */
+export function createTextDecoder(
+  bytes: Uint8Array,
+): InstanceType<typeof TextDecoder> {
+  return new TextDecoder(getEncoding(bytes, {defaultEncoding: 'utf-8'}));
+}

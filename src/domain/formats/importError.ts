@@ -1,0 +1,20 @@
+/** Each reason is a key under `errors` in `i18n/en/files.json`. */
+export type ImportErrorReason =
+  | 'invalidValue'
+  | 'malformedXml'
+  | 'noTrack'
+  | 'tooLarge'
+  | 'truncated'
+  | 'unreadable'
+  | 'wrongFormat';
+
+/** A file was rejected. `formatImportError` returns the message for the user. */
+export class ImportError extends Error {
+  constructor(
+    readonly reason: ImportErrorReason,
+    /** The values that the message interpolates. */
+    readonly parameters: Record<string, string | number> = {},
+  ) {
+    super(`The file was rejected with reason ${reason}`);
+  }
+}

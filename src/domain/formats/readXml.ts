@@ -1,0 +1,82 @@
+import {Parser} from 'saxen';
+import type {Task} from '../task';
+import {createTextDecoder} from './createTextDecoder';
+import {ImportError} from './importError';
+import {unescapeXml} from './xmlText';
+
+const CHUNK_BYTES = 16 * 1024;
+/** Declarations, processing instructions and comments, which may precede the root. */
+const PROLOG_PATTERN = /<!--[^]*?-->|<[?!][^>]*>/g;
+
+/** Element names have no namespace prefix. */
+export interface XmlHandler {
+  /** Attribute values are still escaped: pass those that hold text to `unescapeXml`. */
+  onOpenElement(
+    name: string,
+    getAttributes: () => Partial<Record<string, string>>,
+    parentName: string | undefined,
+  ): void;
+  /** `text` is unescaped and trimmed, and empty for an element with children. */
+  onCloseElement(
+    name: string,
+    text: string,
+    parentName: string | undefined,
+  ): void;
+}
+
+/** Absent if `bytes` do not start like an XML document. */
+export function readRootElementName(bytes: Uint8Array): string | undefined {
+  const head = createTextDecoder(bytes)
+    .decode(bytes.subarray(0, CHUNK_BYTES))
+    .trimStart();
+  return head.startsWith('<')
+    ? head.replace(PROLOG_PATTERN, '').match(/<(?:[\w.-]+:)?([\w.-]+)/)?.[1]
+    : undefined;
+}
+
+function createParser(handler: XmlHandler): Parser {
+  const ancestorNames: (string | undefined)[] = [];
+  let currentName: string | undefined;
+  let isLeaf = false;
+  let text = '';
+  return new Parser()
+    .on('openTag', (qualifiedName, getAttributes) => {
+      const parentName = currentName;
+      ancestorNames.push(parentName);
+      currentName = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+      isLeaf = true;
+      text = '';
+      handler.onOpenElement(currentName, getAttributes, parentName);
+    })
+    .on('text', escapedText => {
+      if (isLeaf) {
+        text += unescapeXml(escapedText);
+      }
+    })
+    .on('cdata', literalText => {
+      text += literalText;
+    })
+    .on('closeTag', () => {
+      const name = currentName as string;
+      currentName = ancestorNames.pop();
+      handler.onCloseElement(name, isLeaf ? text.trim() : '', currentName);
+      isLeaf = false;
+    });
+}
+
+/** Streams the elements of a document to `handler`, without building a tree. */
+export function* readXml(bytes: Uint8Array, handler: XmlHandler): Task<void> {
+  const decoder = createTextDecoder(bytes);
+  const parser = createParser(handler).on('error', error => {
+    throw new ImportError('malformedXml', {detail: error.message});
+  });
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    yield offset / bytes.length;
+    const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
+    parser.write(decoder.decode(chunk, {stream: true}));
+  }
+  parser.on('error', () => {
+    throw new ImportError('truncated');
+  });
+  parser.end();
+}

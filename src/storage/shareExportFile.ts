@@ -1,0 +1,36 @@
+import truncate from 'lodash/truncate';
+import type {DeviceServices} from '../device/deviceServices';
+
+/** At 4 bytes a character, this stays below the 255 bytes that file systems allow. */
+const MAX_BASE_NAME_LENGTH = 60;
+const RESERVED_CHARACTER_PATTERN = /^\.+|[\s/\\:*?"<>|#%]+/g;
+
+interface ExportFile {
+  /** The user's name for the content; any text. */
+  title: string;
+  extension: string;
+  mimeType: string;
+  /** The content, in order. */
+  chunks: readonly Uint8Array[];
+}
+
+export function createFileName(title: string, extension: string): string {
+  const baseName = truncate(title.replace(RESERVED_CHARACTER_PATTERN, ' '), {
+    length: MAX_BASE_NAME_LENGTH,
+    omission: '',
+  }).trim();
+  return `${baseName || 'export'}.${extension}`;
+}
+
+/** The file stays in the caches, because the receiving app may read it after the sheet closes. */
+export async function shareExportFile(
+  {fileSystem, shareSheet}: Pick<DeviceServices, 'fileSystem' | 'shareSheet'>,
+  {title, extension, mimeType, chunks}: ExportFile,
+): Promise<void> {
+  const path = `caches/exports/${createFileName(title, extension)}` as const;
+  await fileSystem.deletePath(path);
+  for (const chunk of chunks) {
+    await fileSystem.appendFile(path, chunk);
+  }
+  await shareSheet.shareFile(path, mimeType);
+}
