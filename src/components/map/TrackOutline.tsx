@@ -4,6 +4,7 @@ import {decodePolyline} from '../../domain/geo/polyline';
 import {fitPoints, type Size} from '../../domain/geo/projection';
 import type {ColorName} from '../../theme/colors';
 import {useTheme} from '../../theme/theme';
+import {formatSvgPoints} from './formatSvgPoints';
 
 interface Props extends Size {
   /** An encoded polyline of at least one point. */
@@ -36,9 +37,7 @@ export const TrackOutline = memo(
     return (
       <Svg width={width} height={height}>
         <Polyline
-          points={points
-            .map(({x, y}) => `${x.toFixed(1)},${y.toFixed(1)}`)
-            .join(' ')}
+          points={formatSvgPoints(points)}
           fill="none"
           stroke={colors[color]}
           strokeLinecap="round"

@@ -2,6 +2,7 @@ import common from './common.json';
 import files from './files.json';
 import history from './history.json';
 import home from './home.json';
+import maps from './maps.json';
 import {metrics} from './metrics';
 import onboarding from './onboarding.json';
 import recording from './recording.json';
@@ -18,6 +19,7 @@ export const en = {
   files,
   history,
   home,
+  maps,
   metrics,
   onboarding,
   recording,

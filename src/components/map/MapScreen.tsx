@@ -1,0 +1,103 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {RADII, SPACING} from '../../theme/sizes';
+import {useTheme} from '../../theme/theme';
+import {Touchable} from '../Touchable';
+import {ActivityMap, type ActivityMapProps} from './ActivityMap';
+import {MAP_HEADER_HEIGHT, MapHeader, type MapHeaderProps} from './MapHeader';
+
+/** How far the first card covers the map. */
+const CARD_OVERLAP = RADII.card;
+
+interface Props extends MapHeaderProps {
+  /** Absent while the content loads. */
+  map?: Omit<ActivityMapProps, 'insets' | 'isInteractive' | 'style'>;
+  /** The map's share of the window's height. */
+  mapHeightFraction?: number;
+  footer?: ReactNode;
+  /** Cards. */
+  children: ReactNode;
+}
+
+/** The frame of a screen that starts with a map. A press on the map expands it, to pan and zoom. */
+export function MapScreen({
+  map,
+  mapHeightFraction = 0.41,
+  footer,
+  children,
+  ...headerProps
+}: Props): ReactElement {
+  const {t} = useTranslation('maps');
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const mapHeight = useWindowDimensions().height * mapHeightFraction;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isMapScrolledOut, setIsMapScrolledOut] = useState(false);
+  usePreventRemove(isExpanded, () => setIsExpanded(false));
+
+  const headerHeight = insets.top + MAP_HEADER_HEIGHT;
+  const bottomPadding = Math.max(insets.bottom, SPACING.m);
+  const mapTopInset = headerHeight - SPACING.l;
+
+  function handleScroll(offsetY: number): void {
+    setIsMapScrolledOut(offsetY > mapHeight - CARD_OVERLAP - headerHeight);
+  }
+
+  return (
+    <View style={[styles.fill, {backgroundColor: colors.background}]}>
+      <View aria-hidden={isExpanded} style={styles.fill}>
+        <ScrollView
+          contentContainerStyle={{
+            paddingBottom: footer ? SPACING.m : bottomPadding,
+          }}
+          keyboardShouldPersistTaps="handled"
+          onScroll={event => handleScroll(event.nativeEvent.contentOffset.y)}
+          scrollEventThrottle={32}
+          showsVerticalScrollIndicator={false}>
+          <Touchable
+            aria-label={t('expand')}
+            disabled={map === undefined}
+            onPress={() => setIsExpanded(true)}
+            style={{backgroundColor: colors.border, height: mapHeight}}>
+            {map && (
+              <ActivityMap
+                {...map}
+                insets={{top: mapTopInset, bottom: CARD_OVERLAP}}
+                isInteractive={false}
+              />
+            )}
+          </Touchable>
+          <View style={styles.cards}>{children}</View>
+        </ScrollView>
+        {footer ? (
+          <View style={[styles.footer, {paddingBottom: bottomPadding}]}>
+            {footer}
+          </View>
+        ) : null}
+        <MapHeader {...headerProps} isOpaque={isMapScrolledOut} />
+      </View>
+      {map && isExpanded && (
+        <View style={StyleSheet.absoluteFill}>
+          <ActivityMap
+            {...map}
+            insets={{top: mapTopInset, bottom: insets.bottom}}
+          />
+          <MapHeader onBack={() => setIsExpanded(false)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  cards: {
+    gap: SPACING.m,
+    marginHorizontal: SPACING.m,
+    marginTop: -CARD_OVERLAP,
+  },
+  footer: {gap: SPACING.s, paddingHorizontal: SPACING.l, paddingTop: SPACING.s},
+});

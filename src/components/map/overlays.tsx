@@ -1,0 +1,73 @@
+import type {
+  CircleOverlay,
+  LineOverlay,
+  MarkerOverlay,
+} from '../../device/mapView';
+import type {ColorName, Colors} from '../../theme/colors';
+import {MarkerSymbol} from './MarkerSymbol';
+import type {MapCircle, MapMarker, MapPolyline} from './mapContent';
+
+const DEFAULT_LINE_WIDTH = 4;
+const CASING_WIDTH = 1.5;
+/** 18% as the alpha channel of a hex color. */
+const CIRCLE_FILL_ALPHA = '2E';
+const MARKER_COLORS: Partial<Record<MapMarker['kind'], ColorName>> = {
+  start: 'success',
+  end: 'text',
+};
+
+/** A solid line lies on a casing that separates it from the roads underneath. */
+export function createLineOverlays(
+  {isDashed, width = DEFAULT_LINE_WIDTH, ...polyline}: MapPolyline,
+  colors: Colors,
+): LineOverlay[] {
+  const line = {...polyline, width, color: colors[polyline.color]};
+  // Google on iOS keeps the previous path when it is given an empty one.
+  if (line.points.length < 2) {
+    return [];
+  }
+  if (isDashed) {
+    return [{...line, dashPattern: [width * 1.5, width * 2]}];
+  }
+  const casing = {
+    ...line,
+    id: `${line.id}-casing`,
+    color: colors.surface,
+    width: width + 2 * CASING_WIDTH,
+  };
+  return [casing, line];
+}
+
+export function createCircleOverlay(
+  {color = 'primary', ...circle}: MapCircle,
+  colors: Colors,
+): CircleOverlay {
+  return {
+    ...circle,
+    strokeColor: colors[color],
+    fillColor: colors[color] + CIRCLE_FILL_ALPHA,
+  };
+}
+
+export function createMarkerOverlay(
+  marker: MapMarker,
+  colors: Colors,
+): MarkerOverlay {
+  const {kind} = marker;
+  const color = colors[marker.color ?? MARKER_COLORS[kind] ?? 'primary'];
+  const headingDeg = kind === 'rider' ? marker.headingDeg : undefined;
+  const symbolProps = {
+    kind,
+    color,
+    number: kind === 'waypoint' ? marker.number : undefined,
+    icon: kind === 'icon' ? marker.icon : undefined,
+    hasHeading: headingDeg !== undefined,
+  };
+  return {
+    ...marker,
+    color,
+    headingDeg,
+    isAnimated: kind === 'rider',
+    symbol: <MarkerSymbol key={JSON.stringify(symbolProps)} {...symbolProps} />,
+  };
+}

@@ -1,0 +1,110 @@
+import clamp from 'lodash/clamp';
+import minBy from 'lodash/minBy';
+import sumBy from 'lodash/sumBy';
+import simplify from 'simplify-js';
+import {downsampleEvenly} from '../downsample';
+import type {GeoPoint} from '../geo/point';
+import type {PlanePoint} from '../geo/projection';
+import {getPathIndex, type PathChunk} from './pathIndex';
+import {
+  convertToScreen,
+  getWorldSize,
+  type MapFrame,
+  type Viewport,
+} from './viewport';
+
+/** How far content is drawn beyond the frame, in screen points. */
+export const OVERSCAN = 96;
+export const MAX_DRAWN_POINT_COUNT = 3000;
+const SIMPLIFY_TOLERANCE = 0.5;
+const PRESS_RADIUS = 22;
+
+function isChunkVisible(
+  chunk: PathChunk,
+  viewport: Viewport,
+  frame: MapFrame,
+): boolean {
+  const {x, y} = convertToScreen(chunk.center, viewport, frame);
+  const margin = OVERSCAN + chunk.radius * getWorldSize(viewport.zoom);
+  return (
+    x > -margin &&
+    x < frame.width + margin &&
+    y > -margin &&
+    y < frame.height + margin
+  );
+}
+
+/** Returns the visible parts of a line in screen coordinates, without the detail that cannot be seen. */
+export function listVisibleSubpaths(
+  points: readonly GeoPoint[],
+  viewport: Viewport,
+  frame: MapFrame,
+): (readonly PlanePoint[])[] {
+  const subpaths: PlanePoint[][] = [];
+  let isPreviousVisible = false;
+  for (const chunk of getPathIndex(points).chunks) {
+    const isVisible = isChunkVisible(chunk, viewport, frame);
+    if (isVisible && !isPreviousVisible) {
+      subpaths.push([]);
+    }
+    if (isVisible) {
+      const diameter = 2 * chunk.radius * getWorldSize(viewport.zoom);
+      subpaths[subpaths.length - 1].push(
+        ...downsampleEvenly(chunk.points, 2 + Math.floor(diameter)).map(point =>
+          convertToScreen(point, viewport, frame),
+        ),
+      );
+    }
+    isPreviousVisible = isVisible;
+  }
+  return limitPointCount(
+    subpaths.map(subpath => simplify(subpath, SIMPLIFY_TOLERANCE)),
+  );
+}
+
+function limitPointCount(subpaths: PlanePoint[][]): (readonly PlanePoint[])[] {
+  const fraction = MAX_DRAWN_POINT_COUNT / sumBy(subpaths, 'length');
+  return subpaths.map(subpath =>
+    downsampleEvenly(
+      subpath,
+      Math.max(2, Math.floor(subpath.length * fraction)),
+    ),
+  );
+}
+
+function measureDistanceToSegment(
+  point: PlanePoint,
+  from: PlanePoint,
+  to: PlanePoint,
+): number {
+  const [segmentX, segmentY] = [to.x - from.x, to.y - from.y];
+  const [offsetX, offsetY] = [point.x - from.x, point.y - from.y];
+  const fraction = clamp(
+    (offsetX * segmentX + offsetY * segmentY) /
+      (segmentX ** 2 + segmentY ** 2 || 1),
+    0,
+    1,
+  );
+  return Math.hypot(
+    offsetX - fraction * segmentX,
+    offsetY - fraction * segmentY,
+  );
+}
+
+/** Returns the line nearest to `screenPoint`, if one is within half a touch target. */
+export function findPressedLine<Line extends {points: readonly GeoPoint[]}>(
+  lines: readonly Line[],
+  screenPoint: PlanePoint,
+  {viewport, frame}: {viewport: Viewport; frame: MapFrame},
+): Line | undefined {
+  const candidates = lines.flatMap(line =>
+    listVisibleSubpaths(line.points, viewport, frame).flatMap(subpath =>
+      subpath.slice(1).map((point, index) => ({
+        line,
+        distance: measureDistanceToSegment(screenPoint, subpath[index], point),
+      })),
+    ),
+  );
+  const nearest = minBy(candidates, 'distance');
+  return nearest && nearest.distance <= PRESS_RADIUS ? nearest.line : undefined;
+}
