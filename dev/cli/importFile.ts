@@ -1,6 +1,7 @@
 import {readFile, stat} from 'node:fs/promises';
 import {basename} from 'node:path';
 import {parseArgs} from 'node:util';
+import {GPX_FORMAT} from '../../src/domain/formats/gpx/gpxFormat';
 import {ImportError} from '../../src/domain/formats/importError';
 import {
   assertImportSize,
@@ -10,6 +11,7 @@ import {
 } from '../../src/domain/formats/importFile';
 import {formatImportError} from '../../src/i18n/formatImportError';
 import {runCommand} from './runCommand';
+import {summarizeRouteFile} from './summarizeRouteFile';
 
 const USAGE = 'Usage: npm run -s import-file -- FILE';
 
@@ -18,7 +20,9 @@ interface Importer {
   summarizeFile(file: ImportFile): object | Promise<object>;
 }
 
-const IMPORTERS: Importer[] = [];
+const IMPORTERS: Importer[] = [
+  {format: GPX_FORMAT, summarizeFile: summarizeRouteFile},
+];
 
 async function importFile(path: string): Promise<object> {
   assertImportSize((await stat(path)).size);

@@ -6,11 +6,13 @@ import type {DeviceServices} from '../device/deviceServices';
 import {openRepositories} from '../storage/repositories';
 import {type BaseControllers, createBaseControllers} from './baseControllers';
 import type {ControllerContext} from './controllerContext';
+import {RouteController} from './routes/routeController';
 import {SubscriptionController} from './subscription/subscriptionController';
 
 /** The running app without its UI. It keeps working while no React tree is mounted. */
 export interface Runtime extends ControllerContext, BaseControllers {
   persistor: Persistor;
+  routes: RouteController;
   subscription: SubscriptionController;
 }
 
@@ -41,6 +43,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
     ...context,
     ...controllers,
     persistor,
+    routes: new RouteController(context),
     subscription: new SubscriptionController(context),
   };
 

@@ -6,6 +6,7 @@ import {deviceStatusSlice} from './slices/deviceStatus.slice';
 import {liveSlice} from './slices/live.slice';
 import {profileSlice} from './slices/profile.slice';
 import {recordingSlice} from './slices/recording.slice';
+import {routesSlice} from './slices/routes.slice';
 import {settingsSlice} from './slices/settings.slice';
 import {subscriptionSlice} from './slices/subscription.slice';
 import {upgradeSlice} from './slices/upgrade.slice';
@@ -16,6 +17,7 @@ export const PERSISTED_SLICES = [
   dataScreensSlice,
   profileSlice,
   recordingSlice,
+  routesSlice,
   settingsSlice,
   subscriptionSlice,
 ] as const;

@@ -4,6 +4,20 @@
  */
 export type Task<Result> = Generator<number, Result, void>;
 
+/** Maps the progress of `task`, one step of a larger task, to the range from `start` to `end`. */
+export function* scaleProgress<Result>(
+  task: Task<Result>,
+  start: number,
+  end: number,
+): Task<Result> {
+  let step = task.next();
+  while (!step.done) {
+    yield start + step.value * (end - start);
+    step = task.next();
+  }
+  return step.value;
+}
+
 /** Runs `task` without suspending it. */
 export function completeTask<Result>(task: Task<Result>): Result {
   let step = task.next();

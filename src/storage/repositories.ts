@@ -3,10 +3,12 @@ import {ActivityRepository} from './activityRepository';
 import {migrateDatabase} from './migrateDatabase';
 import {MIGRATIONS} from './migrations';
 import {RecordingRepository} from './recordingRepository';
+import {RouteRepository} from './routeRepository';
 
 export interface Repositories {
   activities: ActivityRepository;
   recordings: RecordingRepository;
+  routes: RouteRepository;
 }
 
 export async function openRepositories(
@@ -16,5 +18,6 @@ export async function openRepositories(
   return {
     activities: new ActivityRepository(database),
     recordings: new RecordingRepository(database),
+    routes: new RouteRepository(database),
   };
 }

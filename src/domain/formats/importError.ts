@@ -3,6 +3,7 @@ export type ImportErrorReason =
   | 'invalidValue'
   | 'malformedXml'
   | 'noTrack'
+  | 'singlePosition'
   | 'tooLarge'
   | 'truncated'
   | 'unreadable'

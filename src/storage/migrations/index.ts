@@ -1,7 +1,11 @@
 import {CREATE_ACTIVITY_TABLES} from './activities';
+import {CREATE_ROUTE_TABLES} from './routes';
 
 /**
  * The schema version is the number of migrations applied. Append new ones; never
  * edit or reorder one that has been released.
  */
-export const MIGRATIONS: readonly string[][] = [CREATE_ACTIVITY_TABLES];
+export const MIGRATIONS: readonly string[][] = [
+  CREATE_ACTIVITY_TABLES,
+  CREATE_ROUTE_TABLES,
+];

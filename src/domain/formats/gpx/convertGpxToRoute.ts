@@ -1,0 +1,45 @@
+import truncate from 'lodash/truncate';
+import {measureDistanceM} from '../../geo/point';
+import {analyzeRoute, type RouteDraft} from '../../routes/analyzeRoute';
+import {MAX_ROUTE_NAME_LENGTH} from '../../routes/route';
+import type {Task} from '../../task';
+import {ImportError} from '../importError';
+import type {GpxDocument} from './readGpx';
+
+const MAX_TRACK_GAP_M = 1000;
+const FOOT_TYPE_PATTERN = /run|hik|walk|jog/i;
+
+/** Whether joining the tracks would draw a straight line of more than 1 km. */
+export function hasDistantTracks({tracks}: GpxDocument): boolean {
+  return tracks.slice(0, -1).some(({points}, index) => {
+    const nextStart = tracks[index + 1].points[0];
+    return (
+      measureDistanceM(points[points.length - 1], nextStart) > MAX_TRACK_GAP_M
+    );
+  });
+}
+
+/** Joins the tracks in document order. Throws `ImportError`. */
+export function* convertGpxToRoute(
+  {name, tracks, instructions}: GpxDocument,
+  fallbackName: string,
+): Task<RouteDraft> {
+  const points = tracks.flatMap(track => track.points);
+  if (
+    points.every(({lat, lon}) => lat === points[0].lat && lon === points[0].lon)
+  ) {
+    throw new ImportError('singlePosition');
+  }
+  return {
+    ...(yield* analyzeRoute(points, instructions)),
+    name: truncate(name ?? fallbackName, {
+      length: MAX_ROUTE_NAME_LENGTH,
+      omission: '…',
+    }),
+    source: 'gpx',
+    // Of the two bike profiles, gravel may use more ways, so it matches more tracks.
+    routingProfile: FOOT_TYPE_PATTERN.test(tracks[0].type ?? '')
+      ? 'foot'
+      : 'gravel',
+  };
+}
