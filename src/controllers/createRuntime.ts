@@ -6,6 +6,7 @@ import type {DeviceServices} from '../device/deviceServices';
 import {openRepositories} from '../storage/repositories';
 import {type BaseControllers, createBaseControllers} from './baseControllers';
 import type {ControllerContext} from './controllerContext';
+import {startMetricSources} from './metrics/startMetricSources';
 import {RouteController} from './routes/routeController';
 import {SubscriptionController} from './subscription/subscriptionController';
 
@@ -47,6 +48,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
     subscription: new SubscriptionController(context),
   };
 
+  startMetricSources(context, controllers);
   controllers.snapshots.startPublishing();
   // SQLite decides whether an activity is in progress, whatever was persisted.
   if (unfinishedActivity) {

@@ -9,6 +9,8 @@ export interface Profile {
   units: UnitSystem;
   weeklyGoalM: number;
   ftpW?: number;
+  /** W′: the work that is available above FTP. */
+  wPrimeJ?: number;
   maxHr?: number;
   /** The threshold running pace, as a speed. */
   thresholdSpeedMs?: number;
@@ -34,6 +36,7 @@ export interface Athlete extends Omit<
 export const WEIGHT_RANGE_KG = {min: 20, max: 250};
 export const WEEKLY_GOAL_RANGE_M = {min: 1000, max: 2_000_000};
 export const FTP_RANGE_W = {min: 30, max: 700};
+export const W_PRIME_RANGE_J = {min: 3000, max: 60_000};
 export const MAX_HR_RANGE = {min: 100, max: 230};
 export const THRESHOLD_PACE_RANGE_S_PER_M = {min: 0.12, max: 0.9};
 
@@ -76,6 +79,7 @@ export function createAthlete(profile: Profile, timeMs: number): Athlete {
     maxHr,
     thresholdSpeedMs,
     sex,
+    wPrimeJ: profile.wPrimeJ,
     hrZones: getHrZones(profile),
     powerZones: getPowerZones(profile),
     ageYears: birthYear && new Date(timeMs).getFullYear() - birthYear,

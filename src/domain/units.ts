@@ -7,6 +7,8 @@ export type Quantity =
   | 'angle' // degrees
   | 'cadence' // revolutions per minute
   | 'calories' // kcal
+  | 'compassPoint' // degrees clockwise from north
+  | 'coordinate' // degrees
   | 'count'
   | 'distance' // m, shown in km or mi
   | 'duration' // s
@@ -24,12 +26,15 @@ export type Quantity =
   | 'shortDistance' // m, shown in m or ft
   | 'speed' // m/s
   | 'stepRate' // steps per minute
+  | 'strideLength' // m
   | 'temperature' // °C
   | 'timeGap' // s, shown with its sign
   | 'timeOfDay' // ms since the Unix epoch
   | 'totalDistance' // m, shown in whole km or mi
   | 'verticalSpeed' // m/s, shown per hour
-  | 'work'; // J
+  | 'windSpeed' // m/s, shown without a fraction
+  | 'work' // J
+  | 'workReserve'; // J, shown in tenths of a kJ
 
 export const METERS_PER_KILOMETER = 1000;
 export const METERS_PER_MILE = 1609.344;

@@ -10,6 +10,7 @@ import {
   SECONDS_PER_HOUR,
 } from '../domain/units';
 import type {en} from './en';
+import {formatCompassPoint} from './formatCompassPoint';
 import {formatDecimal, formatDuration} from './formatNumber';
 
 export interface DisplayUnit {
@@ -62,10 +63,23 @@ const SHORT_LENGTH_FORMAT: QuantityFormat = {
   imperialUnit: {key: 'foot', size: METERS_PER_FOOT},
 };
 
+const SPEED_UNITS = {
+  unit: {
+    key: 'kilometersPerHour',
+    size: METERS_PER_KILOMETER / SECONDS_PER_HOUR,
+  },
+  imperialUnit: {key: 'milesPerHour', size: METERS_PER_MILE / SECONDS_PER_HOUR},
+} as const;
+
 export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
   angle: createIntegerFormat('degree'),
   cadence: createIntegerFormat('revolutionsPerMinute'),
   calories: createIntegerFormat('kilocalorie', '8,888'),
+  compassPoint: {formatNumber: formatCompassPoint, widestText: 'NW'},
+  coordinate: {
+    formatNumber: value => formatDecimal(value, 4),
+    widestText: '-888.8888',
+  },
   count: {formatNumber: formatInteger, widestText: '888'},
   distance: {
     formatNumber: value => formatDecimal(value, value < 9.995 ? 2 : 1),
@@ -108,19 +122,9 @@ export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
   ratio: {formatNumber: formatHundredths, widestText: '8.88'},
   seconds: createIntegerFormat('second'),
   shortDistance: SHORT_LENGTH_FORMAT,
-  speed: {
-    formatNumber: formatTenths,
-    widestText: '88.8',
-    unit: {
-      key: 'kilometersPerHour',
-      size: METERS_PER_KILOMETER / SECONDS_PER_HOUR,
-    },
-    imperialUnit: {
-      key: 'milesPerHour',
-      size: METERS_PER_MILE / SECONDS_PER_HOUR,
-    },
-  },
+  speed: {formatNumber: formatTenths, widestText: '88.8', ...SPEED_UNITS},
   stepRate: createIntegerFormat('stepsPerMinute'),
+  strideLength: {...SHORT_LENGTH_FORMAT, formatNumber: formatHundredths},
   temperature: {
     ...createIntegerFormat('celsius'),
     imperialUnit: {key: 'fahrenheit', size: 5 / 9, offset: 32},
@@ -144,9 +148,15 @@ export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
       size: METERS_PER_FOOT / SECONDS_PER_HOUR,
     },
   },
+  windSpeed: {formatNumber: formatInteger, widestText: '-88', ...SPEED_UNITS},
   work: {
     formatNumber: formatInteger,
     widestText: '8,888',
+    unit: {key: 'kilojoule', size: 1000},
+  },
+  workReserve: {
+    formatNumber: formatTenths,
+    widestText: '-88.8',
     unit: {key: 'kilojoule', size: 1000},
   },
 };

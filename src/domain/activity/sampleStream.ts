@@ -3,6 +3,7 @@ import type {ActivityHeader, Pause, Sample, Summary} from './activity';
 import {estimateCalorieRate} from './calories';
 import {type ElevationFilter, updateElevationFilter} from './elevationFilter';
 import {appendToGradeWindow, getGradePct, type GradeWindow} from './grade';
+import {getRunningCostFactor} from './gradeAdjustment';
 import {
   appendToWindow,
   getWindowAverage,
@@ -84,14 +85,20 @@ export function advanceSampleStream(
   const stream = appendSample(previousStream, timedSample);
   const elevation = sample.ele === undefined ? undefined : stream.elevation;
   const isPowerWindowFull = stream.powerWindow.length === ROLLING_WINDOW_S;
+  const distanceM = sample.distanceM - previousStream.distanceM;
+  const gradePct = elevation && getGradePct(stream.gradeWindow);
   const interval: Interval = {
     sample,
     durationS,
-    distanceM: sample.distanceM - previousStream.distanceM,
+    distanceM,
+    levelDistanceM:
+      sport === 'run'
+        ? distanceM * getRunningCostFactor(gradePct ?? 0)
+        : undefined,
     eleChangeM: elevation?.changeM ?? 0,
     calories: estimateCalorieRate(sample, sport, athlete) * durationS,
     smoothedEleM: elevation?.smoothedEleM,
-    gradePct: elevation && getGradePct(stream.gradeWindow),
+    gradePct,
     rollingPowerW: isPowerWindowFull
       ? getWindowAverage(stream.powerWindow, ROLLING_WINDOW_S)
       : undefined,
@@ -102,15 +109,15 @@ export function advanceSampleStream(
 }
 
 /** Replays stored samples through the same steps as a live recording. */
-export function listIntervals(
+export function* iterateIntervals(
   samples: readonly Sample[],
   pauses: readonly Pause[],
   options: StreamOptions,
-): Interval[] {
+): Generator<Interval> {
   let stream = EMPTY_SAMPLE_STREAM;
   let previousT = 0;
   let pauseIndex = 0;
-  return samples.map(sample => {
+  for (const sample of samples) {
     let durationS = sample.t - previousT;
     while (pauseIndex < pauses.length && pauses[pauseIndex].endT < sample.t) {
       durationS -= pauses[pauseIndex].endT - pauses[pauseIndex].startT;
@@ -119,8 +126,16 @@ export function listIntervals(
     const result = advanceSampleStream(stream, {sample, durationS}, options);
     stream = result.stream;
     previousT = sample.t;
-    return result.interval;
-  });
+    yield result.interval;
+  }
+}
+
+export function listIntervals(
+  samples: readonly Sample[],
+  pauses: readonly Pause[],
+  options: StreamOptions,
+): Interval[] {
+  return Array.from(iterateIntervals(samples, pauses, options));
 }
 
 export function summarizeIntervals(intervals: readonly Interval[]): Summary {

@@ -6,6 +6,8 @@ export interface Interval {
   sample: Sample;
   durationS: number;
   distanceM: number;
+  /** On a run: the distance on level ground that costs the same energy. */
+  levelDistanceM?: number;
   /** Filtered: ascent if positive, descent if negative. */
   eleChangeM: number;
   calories: number;
@@ -17,10 +19,14 @@ export interface Interval {
   powerZoneIndex?: number;
 }
 
+/** Seconds by zone index. A zone that was never entered is absent. */
+export type ZoneDurations = Partial<Record<number, number>>;
+
 /** Constant-size totals over a run of intervals: an activity, a lap or a split. */
 export interface Statistics {
   movingS: number;
   distanceM: number;
+  levelDistanceM: number;
   ascentM: number;
   descentM: number;
   calories: number;
@@ -33,14 +39,14 @@ export interface Statistics {
   estPowerW?: Aggregate;
   /** The fourth power of `Interval.rollingPowerW`. */
   quarticPower?: Aggregate;
-  /** Seconds by zone index. A zone that was never entered is absent. */
-  hrZoneS: Partial<Record<number, number>>;
-  powerZoneS: Partial<Record<number, number>>;
+  hrZoneS: ZoneDurations;
+  powerZoneS: ZoneDurations;
 }
 
 export const EMPTY_STATISTICS: Statistics = {
   movingS: 0,
   distanceM: 0,
+  levelDistanceM: 0,
   ascentM: 0,
   descentM: 0,
   calories: 0,
@@ -48,11 +54,11 @@ export const EMPTY_STATISTICS: Statistics = {
   powerZoneS: {},
 };
 
-function addZoneTime(
-  zoneS: Statistics['hrZoneS'],
+export function addZoneTime(
+  zoneS: ZoneDurations,
   zoneIndex: number | undefined,
   durationS: number,
-): Statistics['hrZoneS'] {
+): ZoneDurations {
   return zoneIndex === undefined
     ? zoneS
     : {...zoneS, [zoneIndex]: (zoneS[zoneIndex] ?? 0) + durationS};
@@ -69,6 +75,9 @@ export function addInterval(
   return {
     movingS: statistics.movingS + durationS,
     distanceM: statistics.distanceM + interval.distanceM,
+    levelDistanceM:
+      statistics.levelDistanceM +
+      (interval.levelDistanceM ?? interval.distanceM),
     ascentM: statistics.ascentM + Math.max(0, eleChangeM),
     descentM: statistics.descentM + Math.max(0, -eleChangeM),
     calories: statistics.calories + interval.calories,
@@ -104,7 +113,9 @@ export function getAverageSpeedMs(statistics: Statistics): number | undefined {
   return hasSource && movingS > 0 ? distanceM / movingS : undefined;
 }
 
-export function getWeightedPowerW(statistics: Statistics): number | undefined {
+export function getWeightedPowerW(
+  statistics: Pick<Statistics, 'quarticPower'>,
+): number | undefined {
   const average = getAverage(statistics.quarticPower);
   return average && average ** 0.25;
 }

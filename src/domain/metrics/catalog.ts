@@ -1,10 +1,16 @@
 import type {Sport} from '../sport';
+import {CADENCE_METRICS} from './families/cadence';
+import {DEVICE_METRICS} from './families/device';
 import {DISTANCE_METRICS} from './families/distance';
 import {ELEVATION_METRICS} from './families/elevation';
 import {ENERGY_METRICS} from './families/energy';
+import {ESTIMATED_POWER_METRICS} from './families/estimatedPower';
+import {HEART_RATE_METRICS} from './families/heartRate';
 import {PACE_METRICS} from './families/pace';
+import {POWER_METRICS} from './families/power';
 import {SPEED_METRICS} from './families/speed';
 import {TIME_METRICS} from './families/time';
+import {WEATHER_METRICS} from './families/weather';
 import type {Metric} from './metric';
 
 export const METRIC_CATALOG: readonly Metric[] = [
@@ -12,8 +18,14 @@ export const METRIC_CATALOG: readonly Metric[] = [
   ...DISTANCE_METRICS,
   ...SPEED_METRICS,
   ...PACE_METRICS,
+  ...HEART_RATE_METRICS,
+  ...POWER_METRICS,
+  ...ESTIMATED_POWER_METRICS,
+  ...CADENCE_METRICS,
   ...ELEVATION_METRICS,
+  ...WEATHER_METRICS,
   ...ENERGY_METRICS,
+  ...DEVICE_METRICS,
 ];
 
 const METRICS_BY_KEY = new Map(

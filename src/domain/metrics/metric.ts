@@ -33,6 +33,8 @@ export type MetricFamily = (typeof METRIC_FAMILIES)[number];
 /** The shape of a graphical tile. It sets the tile's height and its picture in the editor. */
 export type GraphicKind = 'map' | 'profile' | 'chart' | 'bars' | 'dial';
 
+export type ZoneKind = 'hr' | 'power';
+
 export interface Metric {
   /** Stored in data screens, and the key of its text in the `metrics` namespace. */
   key: string;
@@ -45,7 +47,7 @@ export interface Metric {
   /** Present if a component in `GRAPHIC_TILES` draws the tile; `getValue` is then its main figure. */
   graphic?: GraphicKind;
   /** The zones that the tile shows as a bar under the value. */
-  zoneKind?: 'hr' | 'power';
+  zoneKind?: ZoneKind;
   /** Returns the value in the stored unit of `quantity`, if it has a source. */
   getValue(context: MetricContext): number | undefined;
   /** Replaces the formatted value where that is not one number, as in "34×25". */
@@ -68,6 +70,42 @@ export function defineFamily(
   }));
 }
 
+function appendKeySuffix(
+  {key, runKey}: Pick<Metric, 'key' | 'runKey'>,
+  suffix: string,
+): Pick<Metric, 'key' | 'runKey'> {
+  return {key: key + suffix, runKey: runKey && runKey + suffix};
+}
+
+/** Defines `<key>` and `<key>Chart`. */
+export function defineWithChart(
+  definition: MetricDefinition,
+): MetricDefinition[] {
+  return [
+    definition,
+    {...definition, ...appendKeySuffix(definition, 'Chart'), graphic: 'chart'},
+  ];
+}
+
+interface WindowedDefinition extends Omit<MetricDefinition, 'getValue'> {
+  getValue(windowS: number, context: MetricContext): number | undefined;
+}
+
+/** Defines one metric per window, with keys such as `<key>30s` and `<key>5min`. */
+export function definePerWindow(
+  windowsS: readonly number[],
+  definition: WindowedDefinition,
+): MetricDefinition[] {
+  return windowsS.map(windowS => ({
+    ...definition,
+    ...appendKeySuffix(
+      definition,
+      windowS < 60 ? `${windowS}s` : `${windowS / 60}min`,
+    ),
+    getValue: context => definition.getValue(windowS, context),
+  }));
+}
+
 interface ScopedDefinition extends Omit<MetricDefinition, 'getValue'> {
   getValue(statistics: Statistics, context: MetricContext): number | undefined;
 }
@@ -84,8 +122,7 @@ export function definePerScope(
 ): MetricDefinition[] {
   return SCOPES.map(({keySuffix, field}) => ({
     ...definition,
-    key: definition.key + keySuffix,
-    runKey: definition.runKey && definition.runKey + keySuffix,
+    ...appendKeySuffix(definition, keySuffix),
     getValue: context => {
       const statistics = context.recording[field];
       return statistics && definition.getValue(statistics, context);

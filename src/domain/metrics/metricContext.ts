@@ -1,5 +1,8 @@
 import type {ActivityHeader} from '../activity/activity';
 import type {Recording} from '../recording/recording';
+import type {Weather} from '../weather';
+import type {LiveAnalysis} from './analysis/liveAnalyzer';
+import type {PhoneBattery} from './phoneBattery';
 
 /** Everything that a tile can show: the live snapshot of one second. */
 export interface MetricContext {
@@ -7,4 +10,7 @@ export interface MetricContext {
   recording: Recording;
   /** Wall-clock time. */
   timeMs: number;
+  analysis?: LiveAnalysis;
+  phoneBattery?: PhoneBattery;
+  weather?: Weather;
 }

@@ -1,4 +1,5 @@
 import common from './common.json';
+import dataScreens from './dataScreens.json';
 import files from './files.json';
 import history from './history.json';
 import home from './home.json';
@@ -16,6 +17,7 @@ import upgrade from './upgrade.json';
 
 export const en = {
   common,
+  dataScreens,
   files,
   history,
   home,

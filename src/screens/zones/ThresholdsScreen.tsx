@@ -11,7 +11,7 @@ import type {SettingsScreenProps} from '../../navigation/types';
 import {FormScreen} from '../shared/FormScreen';
 import {createThresholdInputs} from './createThresholdInputs';
 
-const FIELD_NAMES = ['ftp', 'maxHr', 'pace'] as const;
+const FIELD_NAMES = ['ftp', 'maxHr', 'pace', 'wPrime'] as const;
 
 export function ThresholdsScreen({
   navigation,
@@ -28,11 +28,13 @@ export function ThresholdsScreen({
       pace: inputs.pace.formatText(
         convertSpeedToPace(profile.thresholdSpeedMs),
       ),
+      wPrime: inputs.wPrime.formatText(profile.wPrimeJ),
     },
     validationSchema: object({
       ftp: inputs.ftp.optionalSchema,
       maxHr: inputs.maxHr.optionalSchema,
       pace: inputs.pace.optionalSchema,
+      wPrime: inputs.wPrime.optionalSchema,
     }),
     onSubmit(values) {
       const pace = inputs.pace.parseOptionalText(values.pace);
@@ -41,6 +43,7 @@ export function ThresholdsScreen({
           ftpW: inputs.ftp.parseOptionalText(values.ftp),
           maxHr: inputs.maxHr.parseOptionalText(values.maxHr),
           thresholdSpeedMs: pace && 1 / pace,
+          wPrimeJ: inputs.wPrime.parseOptionalText(values.wPrime),
         }),
       );
       navigation.goBack();

@@ -1,3 +1,4 @@
+import {getPercentage} from '../arithmetic';
 import {defineFamily, definePerScope} from '../metric';
 
 export const TIME_METRICS = defineFamily({family: 'time'}, [
@@ -12,10 +13,21 @@ export const TIME_METRICS = defineFamily({family: 'time'}, [
     getValue: ({recording}) => recording.sample.t,
   },
   {
+    key: 'elapsedTimeLap',
+    quantity: 'duration',
+    getValue: ({recording}) => recording.sample.t - recording.lapStartT,
+  },
+  {
     key: 'pausedTime',
     quantity: 'duration',
     getValue: ({recording}) =>
       recording.sample.t - recording.activityStatistics.movingS,
+  },
+  {
+    key: 'movingShare',
+    quantity: 'percent',
+    getValue: ({recording}) =>
+      getPercentage(recording.activityStatistics.movingS, recording.sample.t),
   },
   {
     key: 'avgLapTime',

@@ -1,16 +1,28 @@
+import cadence from './cadence.json';
+import device from './device.json';
 import distance from './distance.json';
 import elevation from './elevation.json';
 import energy from './energy.json';
+import estimatedPower from './estimatedPower.json';
+import heartRate from './heartRate.json';
 import pace from './pace.json';
+import power from './power.json';
 import speed from './speed.json';
 import time from './time.json';
+import weather from './weather.json';
 
 /** The label and description of each metric, by its key. */
 export const metrics = {
+  ...cadence,
+  ...device,
   ...distance,
   ...elevation,
   ...energy,
+  ...estimatedPower,
+  ...heartRate,
   ...pace,
+  ...power,
   ...speed,
   ...time,
+  ...weather,
 };
