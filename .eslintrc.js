@@ -21,6 +21,7 @@ const NATIVE_LIBRARIES = [
   '@react-native-documents/picker',
   '@sayem314/react-native-keep-awake',
   'react-native-ble-plx',
+  'react-native-config',
   'react-native-device-info',
   'react-native-geolocation-service',
   'react-native-get-random-values',

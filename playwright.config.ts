@@ -28,6 +28,13 @@ export default defineConfig({
   },
   webServer: [
     {
+      command: 'npm run dev:server -- --temporary-database',
+      url: `http://127.0.0.1:${process.env.PORT ?? 4000}/health`,
+      gracefulShutdown: {signal: 'SIGTERM', timeout: 15_000},
+      reuseExistingServer: !process.env.CI,
+      timeout: 600_000,
+    },
+    {
       command: 'npm run preview',
       url: `${previewUrl}/dev/preview/main.bundle?platform=web&dev=true`,
       reuseExistingServer: !process.env.CI,

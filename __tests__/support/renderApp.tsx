@@ -13,6 +13,7 @@ import {
 } from '../../dev/simulators/simulatedPhone';
 import {App} from '../../src/App';
 import {localApi} from '../../src/core/queries/localApi';
+import {backendApi} from '../../src/services/backendApi';
 
 const LAYOUT = {x: 0, y: 0, width: 378, height: 600};
 
@@ -27,6 +28,7 @@ let renderedPhones: SimulatedPhone[] = [];
 afterEach(() => {
   for (const {runtime} of renderedPhones) {
     runtime.store.dispatch(localApi.util.resetApiState());
+    runtime.store.dispatch(backendApi.util.resetApiState());
   }
   renderedPhones = [];
 });

@@ -9,6 +9,7 @@ const SNAPSHOT_INTERVAL_MS = 1000;
 interface DeviceSnapshot {
   databaseBytes: Uint8Array;
   values: Map<string, string>;
+  secrets: Map<string, string>;
   timeMs: number;
 }
 
@@ -16,6 +17,7 @@ export function saveDeviceSnapshot(device: FakeDevice): Promise<void> {
   const snapshot: DeviceSnapshot = {
     databaseBytes: device.database.exportBytes(),
     values: device.keyValueStorage.values,
+    secrets: device.secureStorage.secrets,
     timeMs: device.clock.getTimeMs(),
   };
   return set(SNAPSHOT_KEY, snapshot);
@@ -27,10 +29,13 @@ export async function createBrowserDevice(): Promise<FakeDevice> {
   const snapshot = await get<DeviceSnapshot>(SNAPSHOT_KEY);
   const device = new FakeDevice({
     connection: new sqlJs.Database(snapshot?.databaseBytes),
+    // metro.config.js forwards this path to the dev server.
+    serverUrl: `${window.location.origin}/api`,
     // Simulated time can be ahead of real time.
     timeMs: Math.max(Date.now(), snapshot?.timeMs ?? 0),
   });
   device.keyValueStorage.values = snapshot?.values ?? new Map();
+  device.secureStorage.secrets = snapshot?.secrets ?? new Map();
   await connectBrowserFiles(device);
   const timerId = setInterval(
     () => saveDeviceSnapshot(device),

@@ -1,10 +1,12 @@
 const path = require('node:path');
 const {mergeConfig} = require('@react-native/metro-config');
 const express = require('express');
+const {createProxyMiddleware} = require('http-proxy-middleware');
 const phoneConfig = require('../../metro.config');
 
 const projectRoot = path.resolve(__dirname, '../..');
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
+const serverUrl = `http://127.0.0.1:${process.env.PORT ?? 4000}`;
 
 const STATIC_DIRECTORIES = [
   'dev/preview/public',
@@ -13,8 +15,9 @@ const STATIC_DIRECTORIES = [
   'node_modules/sql.js/dist',
 ];
 
-function serveStaticFiles(metroMiddleware) {
+function enhanceMiddleware(metroMiddleware) {
   return express()
+    .use('/api', createProxyMiddleware({target: serverUrl}))
     .use(
       STATIC_DIRECTORIES.map(directory =>
         express.static(path.join(projectRoot, directory)),
@@ -41,7 +44,7 @@ module.exports = mergeConfig(phoneConfig, {
     unstable_conditionNames: ['browser'],
   },
   serializer: {getModulesRunBeforeMainModule: () => []},
-  server: {port, enhanceMiddleware: serveStaticFiles},
+  server: {port, enhanceMiddleware},
   transformer: {
     assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
   },

@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 import initSqlJs from 'sql.js';
+import type {SignInResponse} from '../../contract/accounts';
 import type {Tier} from '../../contract/entitlements';
 import {createRuntime, type Runtime} from '../../src/controllers/createRuntime';
 import {selectMetricText} from '../../src/core/selectors/metrics';
@@ -10,6 +11,8 @@ import type {Activity} from '../../src/domain/activity/activity';
 import type {Profile} from '../../src/domain/profile';
 import type {Settings} from '../../src/domain/settings';
 import {FakeDevice, type FakeDeviceOptions} from '../fakes/fakeDevice';
+import type {TestLogin} from '../server/devApp';
+import {signInTestAccount} from './signInTestAccount';
 import {flushMicrotasks, Simulation} from './simulation';
 
 const DEFAULT_TIME_MS = Date.parse('2026-09-12T08:00:00Z');
@@ -49,6 +52,11 @@ export class SimulatedPhone extends Simulation {
       this.ticks.emit();
     }
     this.runtime = await createRuntime(this.device);
+  }
+
+  /** Needs the option `serverUrl`. The account's tier replaces the option `tier`. */
+  signIn(login: TestLogin = {}): Promise<SignInResponse> {
+    return signInTestAccount(this.runtime, login);
   }
 
   /** Returns what the tile of `metricKey` shows. */

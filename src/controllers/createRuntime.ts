@@ -3,7 +3,9 @@ import {createStore} from '../core/createStore';
 import {updateDeviceStatus} from '../core/slices/deviceStatus.slice';
 import {clearActiveRecording} from '../core/slices/recording.slice';
 import type {DeviceServices} from '../device/deviceServices';
+import {BackendClient} from '../services/backendClient';
 import {openRepositories} from '../storage/repositories';
+import {AccountController} from './account/accountController';
 import {type BaseControllers, createBaseControllers} from './baseControllers';
 import type {ControllerContext} from './controllerContext';
 import {startMetricSources} from './metrics/startMetricSources';
@@ -12,6 +14,7 @@ import {SubscriptionController} from './subscription/subscriptionController';
 
 /** The running app without its UI. It keeps working while no React tree is mounted. */
 export interface Runtime extends ControllerContext, BaseControllers {
+  account: AccountController;
   persistor: Persistor;
   routes: RouteController;
   subscription: SubscriptionController;
@@ -31,8 +34,9 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
   const repositories = await openRepositories(device.database);
   const unfinishedActivity =
     await repositories.recordings.findUnfinishedActivity();
-  const {store, persistor} = await createStore({device, repositories});
-  const context = {device, repositories, store};
+  const backend = new BackendClient(device.http);
+  const {store, persistor} = await createStore({backend, device, repositories});
+  const context = {backend, device, repositories, store};
 
   // Android stops the timer that redux-persist writes on when the app is hidden.
   device.appState.subscribe(() => persistor.flush());
@@ -40,15 +44,18 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
 
   const controllers = createBaseControllers(context);
   await controllers.permissions.refreshStatuses();
+  const account = new AccountController(context);
   const runtime: Runtime = {
     ...context,
     ...controllers,
+    account,
     persistor,
     routes: new RouteController(context),
     subscription: new SubscriptionController(context),
   };
 
   startMetricSources(context, controllers);
+  await account.restoreSession();
   controllers.snapshots.startPublishing();
   // SQLite decides whether an activity is in progress, whatever was persisted.
   if (unfinishedActivity) {

@@ -5,6 +5,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {type Persistor, persistReducer, persistStore} from 'redux-persist';
+import {backendApi} from '../services/backendApi';
 import {loadPersistConfig} from './persistence';
 import {localApi} from './queries/localApi';
 import {rootReducer, type RootState} from './rootReducer';
@@ -33,7 +34,7 @@ export async function createStore(
         // These development checks would walk the whole state every second.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(localApi.middleware),
+      }).concat(backendApi.middleware, localApi.middleware),
     // The default waits for an animation frame, which Android withholds in the background.
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers({autoBatch: {type: 'tick'}}),

@@ -1,5 +1,7 @@
 import {combineSlices} from '@reduxjs/toolkit';
+import {backendApi} from '../services/backendApi';
 import {localApi} from './queries/localApi';
+import {accountSlice} from './slices/account.slice';
 import {bikesSlice} from './slices/bikes.slice';
 import {dataScreensSlice} from './slices/dataScreens.slice';
 import {deviceStatusSlice} from './slices/deviceStatus.slice';
@@ -13,6 +15,7 @@ import {upgradeSlice} from './slices/upgrade.slice';
 
 /** Stored by redux-persist as one value, so each must stay small. */
 export const PERSISTED_SLICES = [
+  accountSlice,
   bikesSlice,
   dataScreensSlice,
   profileSlice,
@@ -24,6 +27,7 @@ export const PERSISTED_SLICES = [
 
 export const rootReducer = combineSlices(
   ...PERSISTED_SLICES,
+  backendApi,
   deviceStatusSlice,
   liveSlice,
   localApi,

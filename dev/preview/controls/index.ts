@@ -1,4 +1,5 @@
 import type {ControlGroup} from '../previewSimulation';
+import {ACCOUNT_CONTROLS} from './accountControls';
 import {PERMISSION_CONTROLS} from './permissionControls';
 import {PHONE_CONTROLS} from './phoneControls';
 import {RIDER_CONTROLS} from './riderControls';
@@ -10,5 +11,6 @@ export const CONTROL_GROUPS: ControlGroup[] = [
   TIME_CONTROLS,
   PHONE_CONTROLS,
   PERMISSION_CONTROLS,
+  ACCOUNT_CONTROLS,
   SUBSCRIPTION_CONTROLS,
 ];

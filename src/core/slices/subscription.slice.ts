@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {includesTier, type Tier} from '../../../contract/entitlements';
 import type {Subscription} from '../../domain/subscription';
+import {clearAccount, setAccount} from './account.slice';
 import {clearActiveRecording, setActiveRecording} from './recording.slice';
 
 interface SubscriptionState {
@@ -20,17 +21,28 @@ function getEffectiveTier({
     : recordingTier;
 }
 
+function applySubscription(
+  state: SubscriptionState,
+  subscription: Subscription,
+): void {
+  state.subscription = subscription;
+  state.recordingTier &&= getEffectiveTier(state);
+}
+
 export const subscriptionSlice = createSlice({
   name: 'subscription',
   initialState,
   reducers: {
     setSubscription(state, {payload}: PayloadAction<Subscription>) {
-      state.subscription = payload;
-      state.recordingTier &&= getEffectiveTier(state);
+      applySubscription(state, payload);
     },
   },
   extraReducers: builder =>
     builder
+      .addCase(setAccount, (state, {payload: {tier, tierExpiresAt}}) =>
+        applySubscription(state, {tier, expiresAt: tierExpiresAt ?? undefined}),
+      )
+      .addCase(clearAccount, state => applySubscription(state, {tier: 'free'}))
       .addCase(setActiveRecording, state => {
         state.recordingTier = getEffectiveTier(state);
       })

@@ -2,8 +2,11 @@
 import 'react-native-get-random-values';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {DeviceServices} from '../deviceServices';
+import {createHttpClient} from '../http';
 import {nativeAppState} from './appState';
 import {nativeBilling} from './billing';
+import {nativeBuildConfiguration} from './buildConfiguration';
+import {nativeClipboard} from './clipboard';
 import {nativeClock} from './clock';
 import {createNativeConnectivity} from './connectivity';
 import {nativeDatabase} from './database';
@@ -12,9 +15,11 @@ import {nativeDocumentPicker} from './documentPicker';
 import {nativeFileSystem} from './fileSystem';
 import {createNativeForegroundService} from './foregroundService';
 import {nativeKeepAwake} from './keepAwake';
+import {nativeLinking} from './linking';
 import {nativeLocation} from './location';
 import {nativeLogger} from './logger';
 import {nativePermissions} from './permissions';
+import {nativeSecureStorage} from './secureStorage';
 import {nativeShareSheet} from './shareSheet';
 import {nativeSoundPlayer} from './soundPlayer';
 import {nativeSpeech} from './speech';
@@ -23,6 +28,8 @@ export function createNativeDeviceServices(): DeviceServices {
   return {
     appState: nativeAppState,
     billing: nativeBilling,
+    buildConfiguration: nativeBuildConfiguration,
+    clipboard: nativeClipboard,
     clock: nativeClock,
     connectivity: createNativeConnectivity(),
     database: nativeDatabase,
@@ -30,11 +37,14 @@ export function createNativeDeviceServices(): DeviceServices {
     documentPicker: nativeDocumentPicker,
     fileSystem: nativeFileSystem,
     foregroundService: createNativeForegroundService(),
+    http: createHttpClient(nativeBuildConfiguration),
     keepAwake: nativeKeepAwake,
     keyValueStorage: AsyncStorage,
+    linking: nativeLinking,
     location: nativeLocation,
     logger: nativeLogger,
     permissions: nativePermissions,
+    secureStorage: nativeSecureStorage,
     shareSheet: nativeShareSheet,
     soundPlayer: nativeSoundPlayer,
     speech: nativeSpeech,

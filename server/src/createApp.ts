@@ -1,0 +1,28 @@
+import express, {type Express} from 'express';
+import helmet from 'helmet';
+import {createAccountRouter} from './accounts/accountRouter';
+import type {ServerDependencies} from './dependencies';
+import {createErrorHandler, rejectUnknownRoute} from './http/errorHandler';
+import {createHealthRouter} from './http/healthRouter';
+import {createRequestLogger} from './http/requestLogger';
+import {scheduleCleanup} from './scheduleJob';
+
+const MAX_JSON_BODY_SIZE = '2mb';
+
+/** Routers declare their full paths, so that the log has the whole route pattern. */
+export function createApp(dependencies: ServerDependencies): Express {
+  const {configuration, logger} = dependencies;
+  const app = express();
+  app.set('trust proxy', configuration.TRUSTED_PROXY_COUNT);
+  scheduleCleanup(dependencies, 'rate_limits');
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+  app.use(express.json({limit: MAX_JSON_BODY_SIZE}));
+
+  app.use(createHealthRouter(dependencies));
+  app.use(createAccountRouter(dependencies));
+
+  app.use(rejectUnknownRoute);
+  app.use(createErrorHandler(logger));
+  return app;
+}

@@ -1,0 +1,11 @@
+/** Thrown by a handler to answer with `status` and the error format of contract/errors.ts. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,50 @@
+import type {ErrorRequestHandler} from 'express';
+import type {Logger} from 'pino';
+import type {ErrorResponse} from '../../../contract/errors';
+import {ApiError} from './apiError';
+
+/** Express and its body parsers add these properties to their errors. */
+interface HttpError extends Error {
+  status?: number;
+  expose?: boolean;
+  limit?: number;
+}
+
+function convertClientError(error: HttpError): ApiError | undefined {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error.expose && error.status === 413) {
+    const message = `The body must be at most ${error.limit} bytes`;
+    return new ApiError(413, 'payloadTooLarge', message);
+  }
+  if (error.status && (error.expose || error.name === 'URIError')) {
+    return new ApiError(error.status, 'invalidRequest', error.message);
+  }
+  return undefined;
+}
+
+export function rejectUnknownRoute(): never {
+  throw new ApiError(404, 'notFound', 'No route matches the method and path');
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error, request, response, _next) => {
+    const apiError = convertClientError(error);
+    if (apiError === undefined) {
+      logger.error({err: error, route: request.route?.path}, 'Request failed');
+    }
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    const {status, code, message, headers} =
+      apiError ?? new ApiError(500, 'internal', 'Internal server error');
+    const body: ErrorResponse = {error: {code, message}};
+    response
+      .status(status)
+      .set({...headers, 'Cache-Control': 'no-store'})
+      .type('json')
+      .json(body);
+  };
+}

@@ -1,0 +1,27 @@
+import {configurationSchema, parseEnvironment} from './configuration';
+import {createLogger} from './createLogger';
+import {startServer, waitForTerminationSignal} from './startServer';
+
+const logger = createLogger('info');
+
+async function runServer(): Promise<void> {
+  const configuration = parseEnvironment(configurationSchema, process.env);
+  const server = await startServer({
+    clock: {getTimeMs: Date.now},
+    configuration,
+    logger,
+    receiptVerifiers: {},
+  });
+  const termination = waitForTerminationSignal();
+  logger.info(
+    {host: configuration.HOST, port: configuration.PORT},
+    'Listening',
+  );
+  logger.info({signal: await termination}, 'Shutting down');
+  await server.stopServer();
+}
+
+runServer().catch(error => {
+  logger.fatal({err: error}, error.message);
+  process.exit(1);
+});
