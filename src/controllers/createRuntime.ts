@@ -10,6 +10,7 @@ import {type BaseControllers, createBaseControllers} from './baseControllers';
 import type {ControllerContext} from './controllerContext';
 import {startMetricSources} from './metrics/startMetricSources';
 import {RouteController} from './routes/routeController';
+import {publishLiveTrack} from './recording/publishLiveTrack';
 import {SubscriptionController} from './subscription/subscriptionController';
 
 /** The running app without its UI. It keeps working while no React tree is mounted. */
@@ -56,6 +57,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
 
   startMetricSources(context, controllers);
   await account.restoreSession();
+  publishLiveTrack(context, controllers);
   controllers.snapshots.startPublishing();
   // SQLite decides whether an activity is in progress, whatever was persisted.
   if (unfinishedActivity) {

@@ -15,6 +15,7 @@ import type {KeyValueStorage} from './keyValueStorage';
 import type {Linking} from './linking';
 import type {LocationReceiver} from './location';
 import type {Logger} from './logger';
+import type {MapViewComponent} from './mapView';
 import type {Permissions} from './permissions';
 import type {SecureStorage} from './secureStorage';
 import type {ShareSheet} from './shareSheet';
@@ -33,6 +34,8 @@ export interface DeviceServices {
   deviceInfo: DeviceInfo;
   documentPicker: DocumentPicker;
   fileSystem: FileSystem;
+  /** Absent on a device without Google's map SDK. */
+  GoogleMapView?: MapViewComponent;
   foregroundService: ForegroundService;
   http: HttpClient;
   keepAwake: KeepAwake;

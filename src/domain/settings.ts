@@ -18,6 +18,7 @@ export interface Settings {
   appearance: Appearance;
   isAutoPauseEnabled: boolean;
   isScreenKeptAwake: boolean;
+  isMapHeadingUp: boolean;
   autoLapInterval: DistanceInterval;
   isVoiceEnabled: boolean;
   isLapAnnounced: boolean;

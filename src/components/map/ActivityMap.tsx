@@ -49,9 +49,7 @@ export function ActivityMap({
   const [size, handleLayout] = useLayoutSize();
   const shapes = useMemo(
     () => ({
-      lines: (polylines ?? []).flatMap(line =>
-        createLineOverlays(line, colors),
-      ),
+      lines: createLineOverlays(polylines ?? [], colors),
       circles: (circles ?? []).map(circle =>
         createCircleOverlay(circle, colors),
       ),

@@ -16,26 +16,29 @@ const MARKER_COLORS: Partial<Record<MapMarker['kind'], ColorName>> = {
   end: 'text',
 };
 
-/** A solid line lies on a casing that separates it from the roads underneath. */
+/** Solid lines lie on casings that separate them from the roads underneath. */
 export function createLineOverlays(
-  {isDashed, width = DEFAULT_LINE_WIDTH, ...polyline}: MapPolyline,
+  polylines: readonly MapPolyline[],
   colors: Colors,
 ): LineOverlay[] {
-  const line = {...polyline, width, color: colors[polyline.color]};
-  // Google on iOS keeps the previous path when it is given an empty one.
-  if (line.points.length < 2) {
-    return [];
-  }
-  if (isDashed) {
-    return [{...line, dashPattern: [width * 1.5, width * 2]}];
-  }
-  const casing = {
-    ...line,
-    id: `${line.id}-casing`,
-    color: colors.surface,
-    width: width + 2 * CASING_WIDTH,
-  };
-  return [casing, line];
+  const lines = polylines
+    // Google on iOS keeps the previous path when it is given an empty one.
+    .filter(({points}) => points.length > 1)
+    .map(({isDashed, width = DEFAULT_LINE_WIDTH, ...polyline}) => ({
+      ...polyline,
+      width,
+      color: colors[polyline.color],
+      dashPattern: isDashed ? [width * 1.5, width * 2] : undefined,
+    }));
+  const casings = lines
+    .filter(line => line.dashPattern === undefined)
+    .map(line => ({
+      ...line,
+      id: `${line.id}-casing`,
+      color: colors.surface,
+      width: line.width + 2 * CASING_WIDTH,
+    }));
+  return [...casings, ...lines];
 }
 
 export function createCircleOverlay(

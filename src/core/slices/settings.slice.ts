@@ -7,6 +7,7 @@ const initialState: Settings = {
   appearance: 'automatic',
   isAutoPauseEnabled: true,
   isScreenKeptAwake: true,
+  isMapHeadingUp: false,
   autoLapInterval: {ride: 5, run: 1},
   isVoiceEnabled: true,
   isLapAnnounced: true,

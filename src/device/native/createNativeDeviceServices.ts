@@ -14,6 +14,7 @@ import {nativeDeviceInfo} from './deviceInfo';
 import {nativeDocumentPicker} from './documentPicker';
 import {nativeFileSystem} from './fileSystem';
 import {createNativeForegroundService} from './foregroundService';
+import {GoogleMapView} from './googleMap/GoogleMapView';
 import {nativeKeepAwake} from './keepAwake';
 import {nativeLinking} from './linking';
 import {nativeLocation} from './location';
@@ -36,6 +37,7 @@ export function createNativeDeviceServices(): DeviceServices {
     deviceInfo: nativeDeviceInfo,
     documentPicker: nativeDocumentPicker,
     fileSystem: nativeFileSystem,
+    GoogleMapView,
     foregroundService: createNativeForegroundService(),
     http: createHttpClient(nativeBuildConfiguration),
     keepAwake: nativeKeepAwake,

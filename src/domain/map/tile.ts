@@ -1,30 +1,32 @@
 import range from 'lodash/range';
-import type {PlaneBounds} from '../geo/projection';
+import type {TileAddress} from '../../../contract/tiles';
+import type {GeoPoint} from '../geo/point';
+import {type PlaneBounds, projectPoint} from '../geo/projection';
 
-/** A tile in the XYZ scheme. */
-export interface Tile {
-  z: number;
-  x: number;
-  y: number;
+export type Tile = Omit<TileAddress, 'theme'>;
+
+export function getTileAt(point: GeoPoint, zoom: number): Tile {
+  const {x, y} = projectPoint(point);
+  return {zoom, x: Math.floor(x * 2 ** zoom), y: Math.floor(y * 2 ** zoom)};
 }
 
-export function formatTileKey({z, x, y}: Tile): string {
-  return `${z}/${x}/${y}`;
+export function formatTileKey({zoom, x, y}: Tile): string {
+  return `${zoom}/${x}/${y}`;
 }
 
-export function getParentTile({z, x, y}: Tile): Tile {
-  return {z: z - 1, x: Math.floor(x / 2), y: Math.floor(y / 2)};
+export function getParentTile({zoom, x, y}: Tile): Tile {
+  return {zoom: zoom - 1, x: Math.floor(x / 2), y: Math.floor(y / 2)};
 }
 
-/** Lists the tiles of zoom level `z` that `bounds` on the unit square touches. */
-export function listTilesInBounds(bounds: PlaneBounds, z: number): Tile[] {
-  const count = 2 ** z;
+/** Lists the tiles of zoom level `zoom` that `bounds` on the unit square touches. */
+export function listTilesInBounds(bounds: PlaneBounds, zoom: number): Tile[] {
+  const count = 2 ** zoom;
   const listIndexes = (min: number, max: number): number[] =>
     range(Math.floor(min * count), Math.floor(max * count) + 1);
   const rows = listIndexes(bounds.minY, bounds.maxY).filter(
     y => y >= 0 && y < count,
   );
   return listIndexes(bounds.minX, bounds.maxX).flatMap(x =>
-    rows.map(y => ({z, x: ((x % count) + count) % count, y})),
+    rows.map(y => ({zoom, x: ((x % count) + count) % count, y})),
   );
 }

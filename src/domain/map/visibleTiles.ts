@@ -42,8 +42,8 @@ function findNearestImage(
   start: Tile,
   locateTile: TileLocator,
 ): TileImage | undefined {
-  const minZoom = Math.max(0, start.z - MAX_OVERZOOM_LEVELS);
-  for (let tile = start; tile.z >= minZoom; tile = getParentTile(tile)) {
+  const minZoom = Math.max(0, start.zoom - MAX_OVERZOOM_LEVELS);
+  for (let tile = start; tile.zoom >= minZoom; tile = getParentTile(tile)) {
     const uri = locateTile(tile);
     if (uri !== undefined) {
       return {tile, uri};
@@ -61,8 +61,12 @@ export function listTileImages(
   tiles: Tile[],
   locateTile: TileLocator,
 ): TileImage[] {
-  const images = [...tiles, ...tiles.map(getParentTile)].flatMap(
+  const parents = uniqBy(tiles.map(getParentTile), formatTileKey);
+  const images = [...tiles, ...parents].flatMap(
     tile => findNearestImage(tile, locateTile) ?? [],
   );
-  return sortBy(uniqBy(images, 'uri'), image => image.tile.z);
+  return sortBy(
+    uniqBy(images, image => formatTileKey(image.tile)),
+    image => image.tile.zoom,
+  );
 }

@@ -6,6 +6,7 @@ import {ELEVATION_METRICS} from './families/elevation';
 import {ENERGY_METRICS} from './families/energy';
 import {ESTIMATED_POWER_METRICS} from './families/estimatedPower';
 import {HEART_RATE_METRICS} from './families/heartRate';
+import {MAP_METRICS} from './families/map';
 import {PACE_METRICS} from './families/pace';
 import {POWER_METRICS} from './families/power';
 import {SPEED_METRICS} from './families/speed';
@@ -23,6 +24,7 @@ export const METRIC_CATALOG: readonly Metric[] = [
   ...ESTIMATED_POWER_METRICS,
   ...CADENCE_METRICS,
   ...ELEVATION_METRICS,
+  ...MAP_METRICS,
   ...WEATHER_METRICS,
   ...ENERGY_METRICS,
   ...DEVICE_METRICS,

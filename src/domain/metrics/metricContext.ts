@@ -1,4 +1,5 @@
 import type {ActivityHeader} from '../activity/activity';
+import type {LiveTrack} from '../map/liveTrack';
 import type {Recording} from '../recording/recording';
 import type {Weather} from '../weather';
 import type {LiveAnalysis} from './analysis/liveAnalyzer';
@@ -8,6 +9,7 @@ import type {PhoneBattery} from './phoneBattery';
 export interface MetricContext {
   activity: ActivityHeader;
   recording: Recording;
+  track?: LiveTrack;
   /** Wall-clock time. */
   timeMs: number;
   analysis?: LiveAnalysis;

@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import {MapTile} from './map/MapTile';
 import type {TileProps} from './tileProps';
 
 /**
@@ -6,4 +7,6 @@ import type {TileProps} from './tileProps';
  * positions, clips and locks it; `TilePanel` gives it the shared label row.
  */
 export const GRAPHIC_TILES: Partial<Record<string, ComponentType<TileProps>>> =
-  {};
+  {
+    map: MapTile,
+  };

@@ -15,9 +15,9 @@ import {
 } from '../../../domain/map/viewport';
 import {listVisibleSubpaths, OVERSCAN} from '../../../domain/map/visiblePath';
 import {formatSvgPoints} from '../formatSvgPoints';
-import type {ViewportControl} from './useViewport';
+import type {RenderedLayerProps} from './useViewport';
 
-type ShapeProps = Pick<ViewportControl, 'frame' | 'renderedViewport'>;
+type ShapeProps = Pick<RenderedLayerProps, 'frame' | 'renderedViewport'>;
 
 const LineShape = memo(
   ({
@@ -66,8 +66,7 @@ function CircleShape({
   );
 }
 
-type Props = Omit<ViewportControl, 'animateTo'> &
-  Pick<MapViewProps, 'lines' | 'circles'>;
+type Props = RenderedLayerProps & Pick<MapViewProps, 'lines' | 'circles'>;
 
 /** Draws lines and circles for `renderedViewport`, and transforms the drawing to the current viewport. */
 export const ShapeLayer = memo(

@@ -10,7 +10,7 @@ import {
   type TileLocator,
 } from '../../../domain/map/visibleTiles';
 import {useTheme} from '../../../theme/theme';
-import type {LayerProps, ViewportControl} from './useViewport';
+import type {LayerProps, RenderedLayerProps} from './useViewport';
 
 const GRID_OFFSETS = range(0, TILE_SIZE, TILE_SIZE / 4);
 /** Tiles overlap by this many screen points, because antialiased edges would show as seams. */
@@ -34,7 +34,7 @@ function Grid(): ReactElement[] {
 /** Draws the image at `uri`, or without one the blank grid. */
 const TileView = memo(
   ({
-    z,
+    zoom,
     x,
     y,
     uri,
@@ -44,7 +44,7 @@ const TileView = memo(
     const positionStyle = useAnimatedStyle(() => {
       const current = viewport.get();
       const center = convertToScreen(
-        {x: (x + 0.5) / 2 ** z, y: (y + 0.5) / 2 ** z},
+        {x: (x + 0.5) / 2 ** zoom, y: (y + 0.5) / 2 ** zoom},
         current,
         frame,
       );
@@ -53,7 +53,7 @@ const TileView = memo(
           {translateX: center.x - TILE_SIZE / 2},
           {translateY: center.y - TILE_SIZE / 2},
           {rotate: `${-current.headingDeg}deg`},
-          {scale: 2 ** (current.zoom - z) + TILE_OVERLAP / TILE_SIZE},
+          {scale: 2 ** (current.zoom - zoom) + TILE_OVERLAP / TILE_SIZE},
         ],
       };
     });
@@ -74,7 +74,7 @@ const TileView = memo(
   },
 );
 
-interface Props extends Omit<ViewportControl, 'animateTo'> {
+interface Props extends RenderedLayerProps {
   locateTile: TileLocator;
 }
 
@@ -88,7 +88,12 @@ export const TileLayer = memo(
           <TileView key={formatTileKey(tile)} {...layerProps} {...tile} />
         ))}
         {listTileImages(tiles, locateTile).map(({tile, uri}) => (
-          <TileView key={uri} {...layerProps} {...tile} uri={uri} />
+          <TileView
+            key={formatTileKey(tile)}
+            {...layerProps}
+            {...tile}
+            uri={uri}
+          />
         ))}
       </>
     );

@@ -27,7 +27,7 @@ const DOUBLE_TAP_MAX_DELAY_MS = 220;
 /** Pan, pinch and double tap run on the UI thread; only a press reaches JavaScript. */
 export function useMapGestures(
   {target: {isFollowing}, lines, isInteractive, onPress}: MapViewProps,
-  {frame, viewport, animateTo}: ViewportControl,
+  {frame, viewport, jumpTo, animateTo}: ViewportControl,
 ): ReturnType<typeof useSimultaneousGestures> {
   function handlePress(screenPoint: PlanePoint): void {
     const current = viewport.get();
@@ -49,9 +49,7 @@ export function useMapGestures(
     minDistance: TAP_MAX_DISTANCE,
     onUpdate: ({changeX, changeY}) => {
       'worklet';
-      viewport.set(
-        panViewport(viewport.get(), {x: changeX, y: changeY}, frame),
-      );
+      jumpTo(panViewport(viewport.get(), {x: changeX, y: changeY}, frame));
     },
     onDeactivate: ({velocityX, velocityY}) => {
       'worklet';
@@ -71,9 +69,7 @@ export function useMapGestures(
     onUpdate: ({scaleChange, focalX, focalY}) => {
       'worklet';
       const pivot = isFollowing ? frame.focus : {x: focalX, y: focalY};
-      viewport.set(
-        zoomViewport(viewport.get(), {scale: scaleChange, pivot}, frame),
-      );
+      jumpTo(zoomViewport(viewport.get(), {scale: scaleChange, pivot}, frame));
     },
     onDeactivate: () => {
       'worklet';

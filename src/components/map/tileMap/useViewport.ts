@@ -26,10 +26,14 @@ export interface LayerProps {
   viewport: SharedValue<Viewport>;
 }
 
-export interface ViewportControl extends LayerProps {
+export interface RenderedLayerProps extends LayerProps {
   /** The viewport that tiles and lines were last rendered for. */
   renderedViewport: Viewport;
-  /** A worklet. */
+}
+
+/** Its functions are worklets. */
+export interface ViewportControl extends RenderedLayerProps {
+  jumpTo(destination: Viewport): void;
   animateTo(destination: Viewport, config: WithTimingConfig): void;
 }
 
@@ -46,21 +50,28 @@ export function useViewport(
   });
   const viewport = useSharedValue(renderedViewport);
   const requestedViewport = useSharedValue(renderedViewport);
+  // A following camera must not interrupt the user's zoom halfway.
+  const destinationZoom = useSharedValue(zoom);
 
   function handleRest(current: Viewport): void {
     setRenderedViewport(current);
     onCenterChange?.(unprojectPoint(current));
   }
 
+  const jumpTo = (destination: Viewport): void => {
+    'worklet';
+    destinationZoom.set(destination.zoom);
+    viewport.set(destination);
+  };
+
   const animateTo = (destination: Viewport, config: WithTimingConfig): void => {
     'worklet';
+    destinationZoom.set(destination.zoom);
     viewport.set(
       withTiming(destination, config, isFinished => {
         // A following camera stops every second, which needs no render.
-        if (
-          isFinished &&
-          !(isFollowing && destination.zoom === requestedViewport.get().zoom)
-        ) {
+        const hasZoomed = destination.zoom !== requestedViewport.get().zoom;
+        if (isFinished && (hasZoomed || !isFollowing)) {
           requestedViewport.set(destination);
           scheduleOnRN(handleRest, destination);
         }
@@ -88,7 +99,7 @@ export function useViewport(
       {
         x: x - Math.round(x - current.x),
         y,
-        zoom: isFollowing ? current.zoom : zoom,
+        zoom: isFollowing ? destinationZoom.get() : zoom,
         headingDeg: unwrapAngleDeg(headingDeg, current.headingDeg),
       },
       CAMERA_ANIMATION,
@@ -99,5 +110,5 @@ export function useViewport(
     [lat, lon, zoom, headingDeg, isFollowing, revision],
   );
 
-  return {frame, viewport, renderedViewport, animateTo};
+  return {frame, viewport, renderedViewport, jumpTo, animateTo};
 }

@@ -5,6 +5,7 @@ import elevation from './elevation.json';
 import energy from './energy.json';
 import estimatedPower from './estimatedPower.json';
 import heartRate from './heartRate.json';
+import map from './map.json';
 import pace from './pace.json';
 import power from './power.json';
 import speed from './speed.json';
@@ -20,6 +21,7 @@ export const metrics = {
   ...energy,
   ...estimatedPower,
   ...heartRate,
+  ...map,
   ...pace,
   ...power,
   ...speed,
