@@ -6,6 +6,7 @@ import type {DeviceServices} from '../device/deviceServices';
 import {BackendClient} from '../services/backendClient';
 import {openRepositories} from '../storage/repositories';
 import {AccountController} from './account/accountController';
+import {ActivityController} from './activities/activityController';
 import {type BaseControllers, createBaseControllers} from './baseControllers';
 import type {ControllerContext} from './controllerContext';
 import {startMetricSources} from './metrics/startMetricSources';
@@ -17,6 +18,7 @@ import {SubscriptionController} from './subscription/subscriptionController';
 export interface Runtime extends ControllerContext, BaseControllers {
   account: AccountController;
   persistor: Persistor;
+  activities: ActivityController;
   routes: RouteController;
   subscription: SubscriptionController;
 }
@@ -51,6 +53,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
     ...controllers,
     account,
     persistor,
+    activities: new ActivityController(context, controllers.recorder),
     routes: new RouteController(context),
     subscription: new SubscriptionController(context),
   };

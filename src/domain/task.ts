@@ -4,6 +4,21 @@
  */
 export type Task<Result> = Generator<number, Result, void>;
 
+const ITEMS_PER_STEP = 250;
+
+/** Calls `visitItem` for each of `items`. One call should take microseconds. */
+export function* visitItems<Item>(
+  items: readonly Item[],
+  visitItem: (item: Item) => void,
+): Task<void> {
+  for (let index = 0; index < items.length; index++) {
+    if (index % ITEMS_PER_STEP === 0) {
+      yield index / items.length;
+    }
+    visitItem(items[index]);
+  }
+}
+
 /** Maps the progress of `task`, one step of a larger task, to the range from `start` to `end`. */
 export function* scaleProgress<Result>(
   task: Task<Result>,

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import type {SqlRow, SqlStatement} from '../device/database';
 import type {
   Activity,
@@ -8,20 +9,39 @@ import type {
   Sample,
   Summary,
 } from '../domain/activity/activity';
+import type {ActivityData} from '../domain/activity/activityData';
+import {normalizeSearchText} from '../domain/searchText';
 import {convertRow, createInsert, createUpsert} from './sql';
 
 export const HEADER_COLUMNS =
   'id, sport, startedAt, utcOffsetMin, athlete, bikeId';
-export const ACTIVITY_COLUMNS = `${HEADER_COLUMNS}, name, notes, elapsedS, summary, outline`;
-export const SAMPLE_COLUMNS =
-  't, distanceM, lat, lon, ele, eleAccuracyM, speedMs, hr, powerW, estPowerW, cadence, radarCars';
+export const ACTIVITY_COLUMNS = `${HEADER_COLUMNS}, name, notes, localDate, estimateSetup, elapsedS, summary, outline`;
+export const SAMPLE_FIELDS: (keyof Sample)[] = [
+  't',
+  'distanceM',
+  'lat',
+  'lon',
+  'ele',
+  'eleAccuracyM',
+  'speedMs',
+  'hr',
+  'powerW',
+  'estPowerW',
+  'cadence',
+  'radarCars',
+];
 
-/** What Save adds to an activity. */
-export interface ActivityResult extends ActivityDetails {
+/** SQLite allows 32,766 parameters in a statement. */
+const SAMPLES_PER_INSERT = 500;
+
+interface Totals {
   elapsedS: number;
   summary: Summary;
   outline: string;
 }
+
+/** What Save adds to an activity. */
+export type ActivityResult = ActivityDetails & Totals;
 
 export function parseHeaderRow(row: SqlRow): ActivityHeader {
   return {
@@ -30,40 +50,93 @@ export function parseHeaderRow(row: SqlRow): ActivityHeader {
   };
 }
 
-export function parseActivityRow({summary, ...row}: SqlRow): Activity {
+export function parseActivityRow({
+  summary,
+  estimateSetup,
+  ...row
+}: SqlRow): Activity {
   const activity = {...parseHeaderRow(row), ...JSON.parse(String(summary))};
-  return {...activity, hasEstPower: activity.avgEstPowerW !== undefined};
+  return {
+    ...activity,
+    hasEstPower: activity.avgEstPowerW !== undefined,
+    estimateSetup: estimateSetup
+      ? JSON.parse(String(estimateSetup))
+      : undefined,
+  };
 }
 
 export function parseLapRow({summary, ...row}: SqlRow): Lap {
   return {...row, ...JSON.parse(String(summary))};
 }
 
+function convertHeader(header: ActivityHeader): SqlRow {
+  const {id, sport, startedAt, utcOffsetMin, bikeId = null} = header;
+  const athlete = JSON.stringify(header.athlete);
+  return {id, sport, startedAt, utcOffsetMin, athlete, bikeId};
+}
+
+function convertDetails({name, notes, bikeId}: ActivityDetails): SqlRow {
+  const searchText = normalizeSearchText(`${name} ${notes}`);
+  return {name, notes, searchText, bikeId: bikeId ?? null};
+}
+
+function convertTotals({elapsedS, summary, outline}: Totals): SqlRow {
+  return {state: 'saved', elapsedS, summary: JSON.stringify(summary), outline};
+}
+
+function createActivityUpdate(activityId: string, row: SqlRow): SqlStatement {
+  const assignments = Object.keys(row).map(column => `${column} = ?`);
+  return {
+    sql: `UPDATE activities SET ${assignments.join()} WHERE id = ?`,
+    parameters: [...Object.values(row), activityId],
+  };
+}
+
 export function createHeaderInsert(header: ActivityHeader): SqlStatement {
   return createInsert('activities', {
-    ...header,
-    athlete: JSON.stringify(header.athlete),
+    ...convertHeader(header),
     state: 'recording',
   });
 }
 
 export function createResultUpdate(
   activityId: string,
-  {name, notes, bikeId, elapsedS, summary, outline}: ActivityResult,
+  result: ActivityResult,
+): SqlStatement {
+  return createActivityUpdate(activityId, {
+    ...convertDetails(result),
+    ...convertTotals(result),
+  });
+}
+
+export function createDetailsUpdate(
+  activityId: string,
+  details: ActivityDetails,
+): SqlStatement {
+  return createActivityUpdate(activityId, convertDetails(details));
+}
+
+export function createActivityUpsert(
+  activity: ActivityData['activity'],
+  totals: Totals,
+): SqlStatement {
+  const {estimateSetup} = activity;
+  return createUpsert('activities', {
+    ...convertHeader(activity),
+    ...convertDetails(activity),
+    ...convertTotals(totals),
+    estimateSetup: estimateSetup && JSON.stringify(estimateSetup),
+  });
+}
+
+/** Deletes an activity's rows from `table`, which must not be user input. */
+export function createRowsDelete(
+  table: string,
+  activityId: string,
 ): SqlStatement {
   return {
-    sql: `UPDATE activities
-          SET state = 'saved', name = ?, notes = ?, bikeId = ?, elapsedS = ?, summary = ?, outline = ?
-          WHERE id = ?`,
-    parameters: [
-      name,
-      notes,
-      bikeId ?? null,
-      elapsedS,
-      JSON.stringify(summary),
-      outline,
-      activityId,
-    ],
+    sql: `DELETE FROM ${table} WHERE activityId = ?`,
+    parameters: [activityId],
   };
 }
 
@@ -72,6 +145,21 @@ export function createSampleInsert(
   sample: Sample,
 ): SqlStatement {
   return createInsert('samples', {activityId, ...sample});
+}
+
+export function listSampleInserts(
+  activityId: string,
+  samples: Sample[],
+): SqlStatement[] {
+  const placeholders = `(?1, ${SAMPLE_FIELDS.map(() => '?').join()})`;
+  return chunk(samples, SAMPLES_PER_INSERT).map(rows => ({
+    sql: `INSERT INTO samples (activityId, ${SAMPLE_FIELDS.join()})
+          VALUES ${rows.map(() => placeholders).join()}`,
+    parameters: [
+      activityId,
+      ...rows.flatMap(row => SAMPLE_FIELDS.map(field => row[field] ?? null)),
+    ],
+  }));
 }
 
 export function createLapInsert(

@@ -1,5 +1,7 @@
 import type {Database} from '../device/database';
+import {ActivityDataRepository} from './activityDataRepository';
 import {ActivityRepository} from './activityRepository';
+import {AnalysisRepository} from './analysisRepository';
 import {migrateDatabase} from './migrateDatabase';
 import {MIGRATIONS} from './migrations';
 import {RecordingRepository} from './recordingRepository';
@@ -7,6 +9,8 @@ import {RouteRepository} from './routeRepository';
 
 export interface Repositories {
   activities: ActivityRepository;
+  activityData: ActivityDataRepository;
+  analyses: AnalysisRepository;
   recordings: RecordingRepository;
   routes: RouteRepository;
 }
@@ -17,6 +21,8 @@ export async function openRepositories(
   await migrateDatabase(database, MIGRATIONS);
   return {
     activities: new ActivityRepository(database),
+    activityData: new ActivityDataRepository(database),
+    analyses: new AnalysisRepository(database),
     recordings: new RecordingRepository(database),
     routes: new RouteRepository(database),
   };

@@ -1,10 +1,8 @@
 import range from 'lodash/range';
 import {launchRecording} from '../../../__tests__/support/recordingFixtures';
 import {selectHasWriteFailure} from '../../core/slices/deviceStatus.slice';
-import {
-  listIntervals,
-  summarizeIntervals,
-} from '../../domain/activity/sampleStream';
+import {analyzeActivity} from '../../domain/analysis/analysis';
+import {completeTask} from '../../domain/task';
 
 async function saveSamples(phone) {
   const {id} = await phone.saveActivity();
@@ -79,19 +77,16 @@ it("spreads a tunnel's distance over its stored samples", async () => {
 
 it('gives the same totals when the stored samples are summarized again', async () => {
   const phone = await launchRecording();
-  const {activities} = phone.runtime.repositories;
+  const {activityData} = phone.runtime.repositories;
   await phone.moveRider(8, 200);
   await phone.moveRider(0, 30);
   await phone.moveRider(6, 200);
   const activity = await phone.saveActivity();
 
-  const intervals = listIntervals(
-    await activities.listSamples(activity.id),
-    await activities.listPauses(activity.id),
-    activity,
-  );
+  const data = await activityData.getActivityData(activity.id);
+  const {summary} = completeTask(analyzeActivity(data));
 
-  expect(activity).toEqual({...activity, ...summarizeIntervals(intervals)});
+  expect(activity).toEqual({...activity, ...summary});
 });
 
 it('saves the unfinished lap as the last lap', async () => {

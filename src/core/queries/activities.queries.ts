@@ -12,7 +12,7 @@ import {createLocalQuery, localApi} from './localApi';
 const PAGE_SIZE = 30;
 
 export const activitiesApi = localApi
-  .enhanceEndpoints({addTagTypes: ['ActivityList']})
+  .enhanceEndpoints({addTagTypes: ['Activity', 'ActivityList']})
   .injectEndpoints({
     endpoints: build => ({
       listActivities: build.infiniteQuery<Activity[], void, ActivityCursor>({

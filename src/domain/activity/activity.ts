@@ -1,3 +1,4 @@
+import type {Bike} from '../bike';
 import type {Athlete} from '../profile';
 import type {Sport} from '../sport';
 
@@ -50,6 +51,8 @@ export interface Summary {
   avgPowerW?: number;
   maxPowerW?: number;
   weightedPowerW?: number;
+  /** The moving time with measured power. */
+  powerS?: number;
   avgEstPowerW?: number;
 }
 
@@ -79,10 +82,20 @@ export interface ActivityDetails {
   bikeId?: string;
 }
 
+/** The bike that an estimate of power assumed, as it was then. */
+export type EstimateSetup = Pick<
+  Bike,
+  'id' | 'name' | 'massKg' | 'position' | 'surface' | 'cda' | 'crr'
+>;
+
 /** A saved activity. Its samples, laps and pauses are loaded separately. */
 export interface Activity extends ActivityHeader, ActivityDetails, Summary {
+  /** YYYY-MM-DD at the start, in the time zone where it was recorded. */
+  localDate: string;
   elapsedS: number;
   hasEstPower: boolean;
+  /** Absent if power was estimated during the ride, or not at all. */
+  estimateSetup?: EstimateSetup;
   /** An encoded polyline of the simplified track; empty without positions. */
   outline: string;
 }

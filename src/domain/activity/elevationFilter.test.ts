@@ -1,5 +1,6 @@
 import range from 'lodash/range';
 import {createNoise} from '../../../__tests__/support/recordingFixtures';
+import {completeTask} from '../task';
 import {listIntervals, summarizeIntervals} from './sampleStream';
 
 const SEEDS = ['a', 'b', 'c', 'd', 'e'];
@@ -12,11 +13,14 @@ function listRideIntervals(getEleM, values = {}) {
     ele: getEleM(8 * t),
     ...values,
   }));
-  return listIntervals(samples, [], {sport: 'ride', athlete: {weightKg: 70}});
+  return completeTask(
+    listIntervals(samples, [], {sport: 'ride', athlete: {weightKg: 70}}),
+  );
 }
 
 function measureAscentM(getEleM, values?) {
-  return summarizeIntervals(listRideIntervals(getEleM, values)).ascentM;
+  const intervals = listRideIntervals(getEleM, values);
+  return completeTask(summarizeIntervals(intervals)).ascentM;
 }
 
 function getHillEleM(distanceM, heightM) {

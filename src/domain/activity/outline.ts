@@ -5,9 +5,12 @@ import type {Sample} from './activity';
 
 export const OUTLINE_POINT_COUNT = 200;
 
-/** Returns the encoded track that thumbnails draw. */
-export function createOutline(samples: readonly Sample[]): string {
+/** Returns the encoded track, by default with the detail that thumbnails need. */
+export function createOutline(
+  samples: readonly Sample[],
+  maxPointCount = OUTLINE_POINT_COUNT,
+): string {
   return encodePolyline(
-    downsampleEvenly(samples.filter(hasPosition), OUTLINE_POINT_COUNT),
+    downsampleEvenly(samples.filter(hasPosition), maxPointCount),
   );
 }

@@ -1,3 +1,4 @@
+import {type Task, visitItems} from '../task';
 import {findZoneIndex} from '../zones';
 import type {ActivityHeader, Pause, Sample, Summary} from './activity';
 import {estimateCalorieRate} from './calories';
@@ -130,14 +131,23 @@ export function* iterateIntervals(
   }
 }
 
-export function listIntervals(
+export function* listIntervals(
   samples: readonly Sample[],
   pauses: readonly Pause[],
   options: StreamOptions,
-): Interval[] {
-  return Array.from(iterateIntervals(samples, pauses, options));
+): Task<Interval[]> {
+  const iterator = iterateIntervals(samples, pauses, options);
+  const intervals: Interval[] = [];
+  yield* visitItems(samples, () => intervals.push(iterator.next().value));
+  return intervals;
 }
 
-export function summarizeIntervals(intervals: readonly Interval[]): Summary {
-  return summarizeStatistics(intervals.reduce(addInterval, EMPTY_STATISTICS));
+export function* summarizeIntervals(
+  intervals: readonly Interval[],
+): Task<Summary> {
+  let statistics = EMPTY_STATISTICS;
+  yield* visitItems(intervals, interval => {
+    statistics = addInterval(statistics, interval);
+  });
+  return summarizeStatistics(statistics);
 }

@@ -139,6 +139,7 @@ export function summarizeStatistics(statistics: Statistics): Summary {
     avgPowerW: getAverage(powerW),
     maxPowerW: powerW?.max,
     weightedPowerW: getWeightedPowerW(statistics),
+    powerS: powerW?.durationS,
     avgEstPowerW: getAverage(statistics.estPowerW),
   };
 }

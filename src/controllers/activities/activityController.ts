@@ -1,0 +1,175 @@
+import {activitiesApi} from '../../core/queries/activities.queries';
+import {Emitter, type Listener, type Unsubscribe} from '../../device/emitter';
+import {runTask, type TaskOptions} from '../../device/runTask';
+import type {
+  ActivityDetails,
+  EstimateSetup,
+} from '../../domain/activity/activity';
+import type {
+  ActivityData,
+  SavedActivityData,
+} from '../../domain/activity/activityData';
+import {
+  type SampleRange,
+  trimActivity,
+} from '../../domain/activity/trimActivity';
+import {analyzeActivity} from '../../domain/analysis/analysis';
+import {replaceEstimatedPower} from '../../domain/analysis/estimateActivityPower';
+import type {ControllerContext} from '../controllerContext';
+import type {RecordingController} from '../recording/recordingController';
+
+/** Fires after the change is stored. `edited` leaves time and position untouched. */
+export interface ActivityEvent {
+  type: 'saved' | 'imported' | 'trimmed' | 'edited' | 'deleted';
+  activityId: string;
+}
+
+/**
+ * Makes every change to saved activities, one at a time. A method that rejects,
+ * or is cancelled through its `TaskOptions`, has changed nothing.
+ */
+export class ActivityController {
+  private readonly events = new Emitter<ActivityEvent>();
+  private lastOperation: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly context: ControllerContext,
+    recorder: RecordingController,
+  ) {
+    recorder.subscribe((event, {activity}) => {
+      if (event.type === 'closed' && event.outcome === 'saved') {
+        this.completeAnalyses();
+        this.events.emit({type: 'saved', activityId: activity.id});
+      }
+    });
+    // An earlier process may have ended between Save and the analysis.
+    this.completeAnalyses();
+  }
+
+  subscribe(listener: Listener<ActivityEvent>): Unsubscribe {
+    return this.events.subscribe(event => {
+      try {
+        listener(event);
+      } catch (error) {
+        this.logError(`A listener failed on event ${event.type}`, error);
+      }
+    });
+  }
+
+  /** Stores an activity that was not recorded here, replacing one with the same id. */
+  importActivity(data: ActivityData, options?: TaskOptions): Promise<void> {
+    const activityId = data.activity.id;
+    return this.applyChange({type: 'imported', activityId}, () =>
+      this.storeActivity(data, options),
+    );
+  }
+
+  trimActivity(
+    activityId: string,
+    range: SampleRange,
+    options?: TaskOptions,
+  ): Promise<void> {
+    return this.applyChange({type: 'trimmed', activityId}, async () => {
+      const data = await this.loadActivity(activityId);
+      await this.storeActivity(trimActivity(data, range), options);
+    });
+  }
+
+  /** An absent `setup` removes the estimate. */
+  setEstimatedPower(
+    activityId: string,
+    setup: EstimateSetup | undefined,
+    options?: TaskOptions,
+  ): Promise<void> {
+    const {device, repositories} = this.context;
+    return this.applyChange({type: 'edited', activityId}, async () => {
+      const savedData = await this.loadActivity(activityId);
+      const task = replaceEstimatedPower(savedData, setup);
+      const {data, derivedData} = await runTask(task, device.clock, options);
+      await repositories.activityData.saveActivityData(data, derivedData);
+    });
+  }
+
+  updateDetails(activityId: string, details: ActivityDetails): Promise<void> {
+    return this.applyChange({type: 'edited', activityId}, () =>
+      this.context.repositories.activities.updateDetails(activityId, details),
+    );
+  }
+
+  deleteActivity(activityId: string): Promise<void> {
+    return this.applyChange({type: 'deleted', activityId}, () =>
+      this.context.repositories.activities.deleteActivity(activityId),
+    );
+  }
+
+  /**
+   * Analyzes each saved activity that has no analysis yet. It runs after Save, not
+   * as part of it, and never rejects: the next call retries whatever failed.
+   */
+  async completeAnalyses(): Promise<void> {
+    const {analyses} = this.context.repositories;
+    try {
+      await this.enqueueOperation(async () => {
+        for (const activityId of await analyses.listUnanalyzedActivityIds()) {
+          await this.storeAnalysis(activityId);
+        }
+      });
+    } catch (error) {
+      this.logError('Listing unanalyzed activities failed', error);
+    }
+  }
+
+  private loadActivity(activityId: string): Promise<SavedActivityData> {
+    return this.context.repositories.activityData.getActivityData(activityId);
+  }
+
+  private async storeActivity(
+    data: ActivityData,
+    options?: TaskOptions,
+  ): Promise<void> {
+    const {device, repositories} = this.context;
+    const task = analyzeActivity(data);
+    const derivedData = await runTask(task, device.clock, options);
+    await repositories.activityData.saveActivityData(data, derivedData);
+  }
+
+  private async storeAnalysis(activityId: string): Promise<void> {
+    const {device, repositories} = this.context;
+    try {
+      const data = await this.loadActivity(activityId);
+      const derivedData = await runTask(analyzeActivity(data), device.clock);
+      await repositories.analyses.saveAnalysis(activityId, derivedData);
+      this.invalidateTag('ActivityList');
+      this.invalidateTag('Activity');
+    } catch (error) {
+      this.logError(`Analyzing activity ${activityId} failed`, error);
+    }
+  }
+
+  private async applyChange(
+    event: ActivityEvent,
+    operation: () => Promise<void>,
+  ): Promise<void> {
+    await this.enqueueOperation(operation);
+    this.invalidateTag('ActivityList');
+    // The screen of a deleted activity is still open, and would fail to reload it.
+    if (event.type !== 'deleted') {
+      this.invalidateTag('Activity');
+    }
+    this.events.emit(event);
+  }
+
+  private enqueueOperation(operation: () => Promise<void>): Promise<void> {
+    const result = this.lastOperation.then(operation);
+    this.lastOperation = Promise.allSettled([result]);
+    return result;
+  }
+
+  private invalidateTag(tag: 'Activity' | 'ActivityList'): void {
+    this.context.store.dispatch(activitiesApi.util.invalidateTags([tag]));
+  }
+
+  private logError(message: string, error: unknown): void {
+    this.context.device.logger.logError(message, error);
+  }
+}
