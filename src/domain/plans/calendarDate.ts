@@ -1,0 +1,32 @@
+import moment from 'moment';
+
+/** "YYYY-MM-DD". It has no time or zone, so it never moves, and it sorts as text. */
+export type CalendarDate = string;
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+export const DAYS_PER_WEEK = 7;
+
+export function getLocalDate(
+  timeMs: number,
+  utcOffsetMin: number,
+): CalendarDate {
+  return moment.utc(timeMs).add(utcOffsetMin, 'minutes').format(DATE_FORMAT);
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return moment.utc(to).diff(moment.utc(from), 'days');
+}
+
+/** Returns the first date from `date` on that falls on `weekday` (1 is Monday). */
+export function findNextWeekday(
+  date: CalendarDate,
+  weekday: number,
+): CalendarDate {
+  const offset = weekday - moment.utc(date).isoWeekday();
+  return addDays(date, (offset + DAYS_PER_WEEK) % DAYS_PER_WEEK);
+}
