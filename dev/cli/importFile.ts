@@ -9,9 +9,11 @@ import {
   type ImportFile,
   selectImporter,
 } from '../../src/domain/formats/importFile';
+import {WORKOUT_FORMAT} from '../../src/domain/formats/workout/readWorkoutFile';
 import {formatImportError} from '../../src/i18n/formatImportError';
 import {runCommand} from './runCommand';
 import {summarizeRouteFile} from './summarizeRouteFile';
+import {summarizeWorkoutFile} from './summarizeWorkoutFile';
 
 const USAGE = 'Usage: npm run -s import-file -- FILE';
 
@@ -22,6 +24,7 @@ interface Importer {
 
 const IMPORTERS: Importer[] = [
   {format: GPX_FORMAT, summarizeFile: summarizeRouteFile},
+  {format: WORKOUT_FORMAT, summarizeFile: summarizeWorkoutFile},
 ];
 
 async function importFile(path: string): Promise<object> {

@@ -15,10 +15,12 @@ const PALETTES = {
 } as const;
 
 interface Props {
-  label: string;
+  /** Without it, give an `icon` and an `accessibilityLabel`. */
+  label?: string;
   accessibilityLabel?: string;
   icon?: IconName;
   iconColor?: ColorName;
+  trailingIcon?: IconName;
   variant?: keyof typeof PALETTES;
   onPress?(): void;
 }
@@ -28,6 +30,7 @@ export function Chip({
   accessibilityLabel = label,
   icon,
   iconColor,
+  trailingIcon,
   variant = 'muted',
   onPress,
 }: Props): ReactElement {
@@ -39,9 +42,14 @@ export function Chip({
       {icon && (
         <Icon name={icon} size={17} color={iconColor ?? palette.content} />
       )}
-      <Text variant="chip" color={palette.content} numberOfLines={1}>
-        {label}
-      </Text>
+      {label !== undefined && (
+        <Text variant="chip" color={palette.content} numberOfLines={1}>
+          {label}
+        </Text>
+      )}
+      {trailingIcon && (
+        <Icon name={trailingIcon} size={17} color={palette.content} />
+      )}
     </>
   );
   if (onPress === undefined) {

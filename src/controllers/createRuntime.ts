@@ -13,6 +13,8 @@ import {startMetricSources} from './metrics/startMetricSources';
 import {RouteController} from './routes/routeController';
 import {publishLiveTrack} from './recording/publishLiveTrack';
 import {SubscriptionController} from './subscription/subscriptionController';
+import {startWorkouts} from './workouts/startWorkouts';
+import type {WorkoutController} from './workouts/workoutController';
 
 /** The running app without its UI. It keeps working while no React tree is mounted. */
 export interface Runtime extends ControllerContext, BaseControllers {
@@ -21,6 +23,7 @@ export interface Runtime extends ControllerContext, BaseControllers {
   activities: ActivityController;
   routes: RouteController;
   subscription: SubscriptionController;
+  workouts: WorkoutController;
 }
 
 function syncConnectivity({device, store}: ControllerContext): void {
@@ -56,6 +59,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
     activities: new ActivityController(context, controllers.recorder),
     routes: new RouteController(context),
     subscription: new SubscriptionController(context),
+    workouts: startWorkouts(context, controllers),
   };
 
   startMetricSources(context, controllers);

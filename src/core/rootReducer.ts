@@ -11,6 +11,7 @@ import {recordingSlice} from './slices/recording.slice';
 import {routesSlice} from './slices/routes.slice';
 import {settingsSlice} from './slices/settings.slice';
 import {subscriptionSlice} from './slices/subscription.slice';
+import {trainingSlice} from './slices/training.slice';
 import {upgradeSlice} from './slices/upgrade.slice';
 
 /** Stored by redux-persist as one value, so each must stay small. */
@@ -23,6 +24,7 @@ export const PERSISTED_SLICES = [
   routesSlice,
   settingsSlice,
   subscriptionSlice,
+  trainingSlice,
 ] as const;
 
 export const rootReducer = combineSlices(

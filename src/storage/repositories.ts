@@ -4,15 +4,19 @@ import {ActivityRepository} from './activityRepository';
 import {AnalysisRepository} from './analysisRepository';
 import {migrateDatabase} from './migrateDatabase';
 import {MIGRATIONS} from './migrations';
+import {PlanRepository} from './planRepository';
 import {RecordingRepository} from './recordingRepository';
 import {RouteRepository} from './routeRepository';
+import {WorkoutRepository} from './workoutRepository';
 
 export interface Repositories {
   activities: ActivityRepository;
   activityData: ActivityDataRepository;
   analyses: AnalysisRepository;
+  plans: PlanRepository;
   recordings: RecordingRepository;
   routes: RouteRepository;
+  workouts: WorkoutRepository;
 }
 
 export async function openRepositories(
@@ -23,7 +27,9 @@ export async function openRepositories(
     activities: new ActivityRepository(database),
     activityData: new ActivityDataRepository(database),
     analyses: new AnalysisRepository(database),
+    plans: new PlanRepository(database),
     recordings: new RecordingRepository(database),
     routes: new RouteRepository(database),
+    workouts: new WorkoutRepository(database),
   };
 }

@@ -7,7 +7,7 @@ import {formatDuration} from '../../i18n/formatNumber';
 import {getUnitLabel, getUnitSize} from '../../i18n/formatQuantity';
 import {i18n} from '../../i18n/i18n';
 
-const MINUTES_PATTERN = /^(\d+)(?:[:'’]([0-5]\d))?$/;
+const MINUTES_PATTERN = /^(?:(\d+):(?=[0-5]\d:))?(\d+)(?:[:'’]([0-5]\d))?$/;
 
 interface Options {
   quantity: Quantity;
@@ -31,10 +31,11 @@ export interface QuantityInput {
   parseOptionalText(text: string): number | undefined;
 }
 
-/** Parses "m:ss" or whole minutes into seconds. */
+/** Parses "h:mm:ss", "m:ss" or whole minutes into seconds. */
 function parseMinutes(text: string): number {
   const match = MINUTES_PATTERN.exec(text.normalize('NFKC').trim());
-  return match ? Number(match[1]) * 60 + Number(match[2] ?? 0) : NaN;
+  const [, hours = 0, minutes = NaN, seconds = 0] = match ?? [];
+  return (Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds);
 }
 
 export function createQuantityInput({

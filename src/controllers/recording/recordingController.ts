@@ -133,6 +133,13 @@ export class RecordingController {
     this.session?.applyTransition(recording => completeLap(recording, trigger));
   }
 
+  /** For a feature that completes laps itself. It applies to the open activity only. */
+  setAutoLapSuspended(isSuspended: boolean): void {
+    if (this.session) {
+      this.session.isAutoLapSuspended = isSuspended;
+    }
+  }
+
   finishRecording(): void {
     this.session?.applyTransition(finishRecording);
   }

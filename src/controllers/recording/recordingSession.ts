@@ -38,6 +38,7 @@ export class RecordingSession {
   readonly activity: ActivityHeader;
   readonly writer: RecordingWriter;
   recording: Recording;
+  isAutoLapSuspended = false;
   /** The monotonic time at which `t` was 0. */
   private readonly originMs: number;
   private pendingFix?: TimedFix;
@@ -139,11 +140,9 @@ export class RecordingSession {
       sport,
       athlete,
       isAutoPauseEnabled,
-      autoLapDistanceM: getIntervalDistanceM(
-        autoLapInterval,
-        sport,
-        selectUnits(state),
-      ),
+      autoLapDistanceM: this.isAutoLapSuspended
+        ? undefined
+        : getIntervalDistanceM(autoLapInterval, sport, selectUnits(state)),
     };
   }
 }

@@ -16,6 +16,19 @@ export const localApi = createApi({
   endpoints: () => ({}),
 });
 
+/** Like `createLocalQuery`, for an `operation` without a result. RTK Query rejects `undefined` as data. */
+export function createLocalMutation<Argument>(
+  operation: (
+    argument: Argument,
+    dependencies: StoreDependencies,
+  ) => Promise<void>,
+): ReturnType<typeof createLocalQuery<null, Argument>> {
+  return createLocalQuery(async (argument, dependencies) => {
+    await operation(argument, dependencies);
+    return null;
+  });
+}
+
 /** Adapts `operation` to a `queryFn` that logs a failure and returns it as state. */
 export function createLocalQuery<Result, Argument>(
   operation: (

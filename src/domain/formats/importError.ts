@@ -1,11 +1,19 @@
 /** Each reason is a key under `errors` in `i18n/en/files.json`. */
 export type ImportErrorReason =
+  | 'courseTimeOrder'
+  | 'ftpRequired'
+  | 'invalidCourseRow'
   | 'invalidValue'
   | 'malformedXml'
+  | 'missingAttribute'
+  | 'missingCourseUnit'
+  | 'noSteps'
   | 'noTrack'
   | 'singlePosition'
   | 'tooLarge'
+  | 'tooManySteps'
   | 'truncated'
+  | 'unknownStep'
   | 'unreadable'
   | 'wrongFormat';
 

@@ -12,6 +12,7 @@ import {POWER_METRICS} from './families/power';
 import {SPEED_METRICS} from './families/speed';
 import {TIME_METRICS} from './families/time';
 import {WEATHER_METRICS} from './families/weather';
+import {WORKOUT_METRICS} from './families/workout';
 import type {Metric} from './metric';
 
 export const METRIC_CATALOG: readonly Metric[] = [
@@ -25,6 +26,7 @@ export const METRIC_CATALOG: readonly Metric[] = [
   ...CADENCE_METRICS,
   ...ELEVATION_METRICS,
   ...MAP_METRICS,
+  ...WORKOUT_METRICS,
   ...WEATHER_METRICS,
   ...ENERGY_METRICS,
   ...DEVICE_METRICS,

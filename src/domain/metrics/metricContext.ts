@@ -2,6 +2,7 @@ import type {ActivityHeader} from '../activity/activity';
 import type {LiveTrack} from '../map/liveTrack';
 import type {Recording} from '../recording/recording';
 import type {Weather} from '../weather';
+import type {ActiveWorkout} from '../workouts/progress';
 import type {LiveAnalysis} from './analysis/liveAnalyzer';
 import type {PhoneBattery} from './phoneBattery';
 
@@ -15,4 +16,5 @@ export interface MetricContext {
   analysis?: LiveAnalysis;
   phoneBattery?: PhoneBattery;
   weather?: Weather;
+  workout?: ActiveWorkout;
 }

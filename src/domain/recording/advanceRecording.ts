@@ -18,7 +18,7 @@ import {pauseRecording, resumeRecording} from './transitions';
 /** A longer time without the process running is not part of the activity. */
 const MAX_INTERRUPTION_S = 5 * 60;
 /** A reading does not stand for a longer time than this before it. */
-const MAX_READING_SPAN_S = 5;
+export const MAX_READING_SPAN_S = 5;
 /** After this long without a fix in a pause, the athlete may have taken a train. */
 const MAX_PAUSED_FIX_GAP_S = 60;
 

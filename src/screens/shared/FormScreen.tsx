@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {type FormikContextType, FormikProvider} from 'formik';
 import {
-  type PropsWithChildren,
+  type ComponentProps,
   type ReactElement,
   type ReactNode,
   useRef,
@@ -12,10 +12,11 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {DiscardGuard} from './DiscardGuard';
 
-interface Props<Values> extends PropsWithChildren {
+interface Props<Values> {
   title: string;
   form: FormikContextType<Values>;
   actions?: ReactNode;
+  children: ComponentProps<typeof Screen>['children'];
 }
 
 /** A screen with a Save button that asks before it discards edits. `onSubmit` navigates away. */

@@ -12,10 +12,10 @@ export function TrainingScreen(): ReactElement {
     <Screen title={t('title')}>
       <EmptyState
         icon="lightning-bolt"
-        title={t('empty.title')}
-        message={t('empty.message')}>
+        title={t('own.empty.title')}
+        message={t('own.empty.message')}>
         {!isEntitled && (
-          <Button icon="lock" label={t('unlock')} onPress={openUpgrade} />
+          <Button icon="lock" label={t('own.add')} onPress={openUpgrade} />
         )}
       </EmptyState>
     </Screen>

@@ -1,5 +1,6 @@
 import {CREATE_ACTIVITY_TABLES} from './activities';
 import {CREATE_ROUTE_TABLES} from './routes';
+import {CREATE_TRAINING_TABLES} from './training';
 
 /**
  * The schema version is the number of migrations applied. Append new ones; never
@@ -8,4 +9,5 @@ import {CREATE_ROUTE_TABLES} from './routes';
 export const MIGRATIONS: readonly string[][] = [
   CREATE_ACTIVITY_TABLES,
   CREATE_ROUTE_TABLES,
+  CREATE_TRAINING_TABLES,
 ];

@@ -11,6 +11,7 @@ import power from './power.json';
 import speed from './speed.json';
 import time from './time.json';
 import weather from './weather.json';
+import workout from './workout.json';
 
 /** The label and description of each metric, by its key. */
 export const metrics = {
@@ -27,4 +28,5 @@ export const metrics = {
   ...speed,
   ...time,
   ...weather,
+  ...workout,
 };

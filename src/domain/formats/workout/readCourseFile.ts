@@ -1,0 +1,149 @@
+import truncate from 'lodash/truncate';
+import {parseDecimal} from '../../parseDecimal';
+import {FTP_RANGE_W} from '../../profile';
+import type {Task} from '../../task';
+import {
+  type Step,
+  STEP_DURATION_RANGE_S,
+  TARGET_RANGES_PCT,
+  type WorkoutContent,
+} from '../../workouts/workout';
+import {createTextDecoder} from '../createTextDecoder';
+import {ImportError} from '../importError';
+import type {FileFormat} from '../importFile';
+import {appendItem, createRamp} from './importedSteps';
+
+const HEAD_BYTES = 4096;
+const LINES_PER_SLICE = 500;
+const LINE_PATTERN = /([^\r\n]*)(?:\r*\n|\r|$)/g;
+const UNIT_PATTERN = /^MINUTES\s+(WATTS|PERCENT|FTP)$/i;
+const LAP_MARKER_PATTERN = /^\S+\s+LAP\b/i;
+
+/** ERG and MRC differ only in the unit that their header declares. */
+export const COURSE_FORMAT: FileFormat = {
+  extensions: ['erg', 'mrc'],
+  matchesContent: bytes =>
+    /^\s*\[COURSE (HEADER|DATA)]/im.test(
+      createTextDecoder(bytes).decode(bytes.subarray(0, HEAD_BYTES)),
+    ),
+};
+
+interface Line {
+  lineNumber: number;
+  text: string;
+}
+
+interface Course {
+  /** The last section marker, in uppercase. */
+  section: string;
+  /** By uppercase key. */
+  header: Map<string, string>;
+  isInWatts?: boolean;
+  isDataComplete: boolean;
+  athleteFtpW?: number;
+  lastPoint?: {timeS: number; powerPct: number};
+  steps: Step[];
+}
+
+function removeComment(text: string): string {
+  return text.split(';', 1)[0].trim();
+}
+
+function readHeaderLine(course: Course, {text}: Line): void {
+  const unit = UNIT_PATTERN.exec(removeComment(text))?.[1];
+  if (unit) {
+    course.isInWatts = unit.toUpperCase() === 'WATTS';
+    return;
+  }
+  const [key, ...valueParts] = text.split('=');
+  course.header.set(key.trim().toUpperCase(), valueParts.join('=').trim());
+}
+
+function getReferenceFtpW({header, athleteFtpW}: Course): number {
+  const value = removeComment(header.get('FTP') ?? '');
+  const ftpW = value ? parseDecimal(value) : athleteFtpW;
+  if (ftpW === undefined) {
+    throw new ImportError('ftpRequired');
+  }
+  if (!(ftpW >= FTP_RANGE_W.min && ftpW <= FTP_RANGE_W.max)) {
+    throw new ImportError('invalidValue', {field: 'FTP', value});
+  }
+  return ftpW;
+}
+
+/** Each row is a corner of the power profile, so two rows at different times make a step. */
+function readDataLine(course: Course, line: Line): void {
+  if (course.isInWatts === undefined) {
+    throw new ImportError('missingCourseUnit');
+  }
+  const [timeText, powerText = ''] = removeComment(line.text).split(/\s+/);
+  const timeS = Math.round(60 * parseDecimal(timeText));
+  const power = parseDecimal(powerText.replace(/%$/, ''));
+  const powerPct =
+    course.isInWatts && !powerText.endsWith('%')
+      ? (100 * power) / getReferenceFtpW(course)
+      : power;
+  const previous = course.lastPoint ?? {timeS, powerPct};
+  const durS = timeS - previous.timeS;
+  const isInRange =
+    durS <= STEP_DURATION_RANGE_S.max &&
+    powerPct <= TARGET_RANGES_PCT.power.max;
+  if (!isInRange || durS < 0) {
+    throw new ImportError(durS < 0 ? 'courseTimeOrder' : 'invalidCourseRow', {
+      lineNumber: line.lineNumber,
+      text: truncate(line.text).replace(/\s+/g, ' '),
+    });
+  }
+  if (durS > 0) {
+    const effort = createRamp('power', previous.powerPct, powerPct);
+    appendItem(course.steps, {role: 'work', durS, ...effort});
+  }
+  course.lastPoint = {timeS, powerPct};
+}
+
+function readLine(course: Course, line: Line): void {
+  const content = removeComment(line.text);
+  if (content === '' || LAP_MARKER_PATTERN.test(content)) {
+    return;
+  }
+  if (content.startsWith('[')) {
+    course.isDataComplete ||= course.section === '[COURSE DATA]';
+    course.section = content.toUpperCase();
+  } else if (course.section === '[COURSE HEADER]') {
+    readHeaderLine(course, line);
+  } else if (course.section === '[COURSE DATA]') {
+    readDataLine(course, line);
+  }
+}
+
+/** Watts are relative to the FTP in the header, or to `athleteFtpW` if it has none. */
+export function* readCourseFile(
+  bytes: Uint8Array,
+  athleteFtpW?: number,
+): Task<WorkoutContent> {
+  const text = createTextDecoder(bytes).decode(bytes);
+  const course: Course = {
+    section: '',
+    header: new Map(),
+    isDataComplete: false,
+    athleteFtpW,
+    steps: [],
+  };
+  let lineNumber = 0;
+  for (const match of text.matchAll(LINE_PATTERN)) {
+    lineNumber++;
+    readLine(course, {lineNumber, text: match[1].trim()});
+    if (lineNumber % LINES_PER_SLICE === 0) {
+      yield match.index / text.length;
+    }
+  }
+  if (course.steps.length > 0 && !course.isDataComplete) {
+    throw new ImportError('truncated');
+  }
+  return {
+    name: (course.header.get('FILE NAME') ?? '').replace(/\.(erg|mrc)$/i, ''),
+    description: course.header.get('DESCRIPTION') ?? '',
+    sport: 'ride',
+    steps: course.steps,
+  };
+}

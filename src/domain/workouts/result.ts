@@ -1,0 +1,93 @@
+import meanBy from 'lodash/meanBy';
+import {getAverage} from '../activity/aggregate';
+import {FTP_RANGE_W} from '../profile';
+import {type ActiveWorkout, type Compliance, getCurrentStep} from './progress';
+import type {TargetBand} from './targets';
+import type {TimelineStep} from './timeline';
+
+/** The part of a test step that must have measured power. */
+const MIN_TEST_COVERAGE = 0.95;
+
+/** One attempt at a step. A step that was repeated with Back has several. */
+export interface StepResult extends Compliance {
+  stepIndex: number;
+  step: TimelineStep;
+  elapsedS: number;
+  distanceM: number;
+  /** The target band, averaged over the attempt. Absent for a free step. */
+  band?: TargetBand;
+  /** The average of the reading that the step targets. */
+  average?: number;
+  avgPowerW?: number;
+  /** The seconds that `avgPowerW` covers. */
+  powerS: number;
+  hasEstimatedPower: boolean;
+}
+
+export interface WorkoutResult {
+  workoutId: string;
+  name: string;
+  planDayId?: number;
+  steps: StepResult[];
+  /** The outcome of an FTP test that was completed with measured power. */
+  testedFtpW?: number;
+}
+
+/** Returns the result of the current step, or none if it has not begun. */
+export function listCurrentResult(workout: ActiveWorkout): StepResult[] {
+  const {stepIndex, totals} = workout.progress;
+  const step = getCurrentStep(workout);
+  if (step === undefined || totals.elapsedS === 0) {
+    return [];
+  }
+  const {readings, targetLow, targetHigh, offTargetS, ...counts} = totals;
+  const low = getAverage(targetLow);
+  const high = getAverage(targetHigh);
+  return [
+    {
+      ...counts,
+      stepIndex,
+      step,
+      band: low === undefined || high === undefined ? undefined : {low, high},
+      average: getAverage(readings[step.target]),
+      avgPowerW: getAverage(readings.power),
+      powerS: readings.power?.durationS ?? 0,
+    },
+  ];
+}
+
+function isValidTest(result: StepResult): boolean {
+  return (
+    !result.hasEstimatedPower &&
+    result.powerS >= MIN_TEST_COVERAGE * result.step.plannedS
+  );
+}
+
+function calculateFtpW(
+  {session: {steps, ftpFactor}}: ActiveWorkout,
+  results: StepResult[],
+): number | undefined {
+  const attempts = steps.flatMap((step, stepIndex) =>
+    step.mode === 'free'
+      ? results.findLast(
+          result => result.stepIndex === stepIndex && isValidTest(result),
+        )
+      : [],
+  );
+  if (ftpFactor === undefined || attempts.includes(undefined)) {
+    return undefined;
+  }
+  const ftpW = Math.round(ftpFactor * meanBy(attempts, 'avgPowerW'));
+  return ftpW >= FTP_RANGE_W.min && ftpW <= FTP_RANGE_W.max ? ftpW : undefined;
+}
+
+/** Adds the step in progress to `endedSteps`. */
+export function createWorkoutResult(
+  workout: ActiveWorkout,
+  endedSteps: StepResult[],
+): WorkoutResult {
+  const {workoutId, name, planDayId} = workout.session;
+  const steps = [...endedSteps, ...listCurrentResult(workout)];
+  const testedFtpW = calculateFtpW(workout, steps);
+  return {workoutId, name, planDayId, steps, testedFtpW};
+}

@@ -1,0 +1,31 @@
+import moment from 'moment';
+import {
+  type CalendarDate,
+  countDaysBetween,
+} from '../domain/plans/calendarDate';
+import type {en} from './en';
+import {i18n} from './i18n';
+
+export function formatCalendarDate(
+  date: CalendarDate,
+  format: keyof typeof en.training.calendar.dateFormats = 'short',
+): string {
+  return moment
+    .utc(date)
+    .format(i18n.t(`training:calendar.dateFormats.${format}`));
+}
+
+/** Returns "Today", "Tomorrow" or the date. */
+export function formatRelativeDate(
+  date: CalendarDate,
+  today: CalendarDate,
+): string {
+  switch (countDaysBetween(today, date)) {
+    case 0:
+      return i18n.t('training:calendar.today');
+    case 1:
+      return i18n.t('training:calendar.tomorrow');
+    default:
+      return formatCalendarDate(date);
+  }
+}
