@@ -10,6 +10,7 @@ import {ActivityController} from './activities/activityController';
 import {type BaseControllers, createBaseControllers} from './baseControllers';
 import type {ControllerContext} from './controllerContext';
 import {startMetricSources} from './metrics/startMetricSources';
+import {OfflineMapController} from './offlineMaps/offlineMapController';
 import {RouteController} from './routes/routeController';
 import {publishLiveTrack} from './recording/publishLiveTrack';
 import {SubscriptionController} from './subscription/subscriptionController';
@@ -19,6 +20,7 @@ import type {WorkoutController} from './workouts/workoutController';
 /** The running app without its UI. It keeps working while no React tree is mounted. */
 export interface Runtime extends ControllerContext, BaseControllers {
   account: AccountController;
+  offlineMaps: OfflineMapController;
   persistor: Persistor;
   activities: ActivityController;
   routes: RouteController;
@@ -55,6 +57,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
     ...context,
     ...controllers,
     account,
+    offlineMaps: new OfflineMapController(context),
     persistor,
     activities: new ActivityController(context, controllers.recorder),
     routes: new RouteController(context),
@@ -64,6 +67,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
 
   startMetricSources(context, controllers);
   await account.restoreSession();
+  runtime.offlineMaps.restoreAreas();
   publishLiveTrack(context, controllers);
   controllers.snapshots.startPublishing();
   // SQLite decides whether an activity is in progress, whatever was persisted.

@@ -6,6 +6,7 @@ import {bikesSlice} from './slices/bikes.slice';
 import {dataScreensSlice} from './slices/dataScreens.slice';
 import {deviceStatusSlice} from './slices/deviceStatus.slice';
 import {liveSlice} from './slices/live.slice';
+import {offlineAreasSlice} from './slices/offlineAreas.slice';
 import {profileSlice} from './slices/profile.slice';
 import {recordingSlice} from './slices/recording.slice';
 import {routesSlice} from './slices/routes.slice';
@@ -33,6 +34,7 @@ export const rootReducer = combineSlices(
   deviceStatusSlice,
   liveSlice,
   localApi,
+  offlineAreasSlice,
   upgradeSlice,
 );
 

@@ -2,6 +2,8 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {BikeEditorScreen} from '../screens/bikes/BikeEditorScreen';
 import {BikesScreen} from '../screens/bikes/BikesScreen';
+import {OfflineAreaPickerScreen} from '../screens/offlineMaps/OfflineAreaPickerScreen';
+import {OfflineMapsScreen} from '../screens/offlineMaps/OfflineMapsScreen';
 import {ProfileScreen} from '../screens/settings/ProfileScreen';
 import {RecordingSettingsScreen} from '../screens/settings/RecordingSettingsScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
@@ -24,6 +26,11 @@ export function SettingsStack(): ReactElement {
       <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />
       <Stack.Screen name="Bikes" component={BikesScreen} />
       <Stack.Screen name="BikeEditor" component={BikeEditorScreen} />
+      <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
+      <Stack.Screen
+        name="OfflineAreaPicker"
+        component={OfflineAreaPickerScreen}
+      />
       <Stack.Screen
         name="RecordingSettings"
         component={RecordingSettingsScreen}

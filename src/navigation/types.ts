@@ -29,6 +29,8 @@ export type SettingsStackParams = {
   ZoneEditor: {kind: 'hr' | 'power'};
   Bikes: undefined;
   BikeEditor: {bikeId?: string};
+  OfflineMaps: undefined;
+  OfflineAreaPicker: undefined;
   RecordingSettings: undefined;
   Voice: undefined;
 };

@@ -5,6 +5,7 @@ import {AnalysisRepository} from './analysisRepository';
 import {migrateDatabase} from './migrateDatabase';
 import {MIGRATIONS} from './migrations';
 import {PlanRepository} from './planRepository';
+import {OfflineAreaRepository} from './offlineAreaRepository';
 import {RecordingRepository} from './recordingRepository';
 import {RouteRepository} from './routeRepository';
 import {WorkoutRepository} from './workoutRepository';
@@ -14,6 +15,7 @@ export interface Repositories {
   activityData: ActivityDataRepository;
   analyses: AnalysisRepository;
   plans: PlanRepository;
+  offlineAreas: OfflineAreaRepository;
   recordings: RecordingRepository;
   routes: RouteRepository;
   workouts: WorkoutRepository;
@@ -28,6 +30,7 @@ export async function openRepositories(
     activityData: new ActivityDataRepository(database),
     analyses: new AnalysisRepository(database),
     plans: new PlanRepository(database),
+    offlineAreas: new OfflineAreaRepository(database),
     recordings: new RecordingRepository(database),
     routes: new RouteRepository(database),
     workouts: new WorkoutRepository(database),

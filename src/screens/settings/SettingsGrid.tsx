@@ -9,6 +9,7 @@ import {useSettings} from '../../hooks/useSettings';
 import {useAppSelector} from '../../hooks/useStore';
 import {formatQuantity} from '../../i18n/formatQuantity';
 import type {SettingsScreenProps} from '../../navigation/types';
+import {OfflineMapsTile} from '../offlineMaps/OfflineMapsTile';
 import {SettingsTile} from './SettingsTile';
 
 export function SettingsGrid(): ReactElement {
@@ -50,6 +51,7 @@ export function SettingsGrid(): ReactElement {
         status={t('recording.status')}
         onPress={() => navigation.navigate('RecordingSettings')}
       />
+      <OfflineMapsTile />
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import {CREATE_ACTIVITY_TABLES} from './activities';
+import {CREATE_OFFLINE_AREA_TABLES} from './offlineAreas';
 import {CREATE_ROUTE_TABLES} from './routes';
 import {CREATE_TRAINING_TABLES} from './training';
 
@@ -10,4 +11,5 @@ export const MIGRATIONS: readonly string[][] = [
   CREATE_ACTIVITY_TABLES,
   CREATE_ROUTE_TABLES,
   CREATE_TRAINING_TABLES,
+  CREATE_OFFLINE_AREA_TABLES,
 ];

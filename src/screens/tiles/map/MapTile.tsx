@@ -24,7 +24,7 @@ export function MapTile({size}: TileProps): ReactElement {
   const {t} = useTranslation('maps');
   const [{isMapHeadingUp}] = useSettings();
   const rider = useRiderOverlays();
-  const source = useMapSource();
+  const source = useMapSource(rider?.position);
   const [fixedCenter, setFixedCenter] = useState<GeoPoint>();
 
   if (rider === undefined) {
