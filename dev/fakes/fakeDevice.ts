@@ -4,6 +4,7 @@ import type {DeviceServices} from '../../src/device/deviceServices';
 import type {HttpClient} from '../../src/device/http';
 import {FakeAppState} from './fakeAppState';
 import {FakeBilling} from './fakeBilling';
+import {FakeBluetooth} from './fakeBluetooth';
 import {FakeClipboard} from './fakeClipboard';
 import {FakeClock} from './fakeClock';
 import {FakeConnectivity} from './fakeConnectivity';
@@ -40,6 +41,7 @@ export class FakeDevice implements DeviceServices {
   readonly billing = new FakeBilling();
   readonly buildConfiguration: BuildConfiguration;
   readonly clipboard = new FakeClipboard();
+  readonly bluetooth = new FakeBluetooth(this.process);
   readonly clock: FakeClock;
   readonly connectivity = new FakeConnectivity(this.process);
   readonly database: FakeDatabase;

@@ -2,6 +2,7 @@ import {Emitter} from '../../src/device/emitter';
 import type {FakeDevice} from '../fakes/fakeDevice';
 import {createDemoTrack} from './demoTrack';
 import {RiderSimulator} from './riderSimulator';
+import {SimulatedSensors} from './sensors/simulatedSensors';
 
 /** Longer than any chain of promises that waits only on fakes. */
 const MICROTASK_COUNT = 30;
@@ -15,12 +16,15 @@ export async function flushMicrotasks(): Promise<void> {
 /** Advances a fake device and everything around it in steps of one second. */
 export class Simulation {
   readonly rider: RiderSimulator;
+  readonly sensors: SimulatedSensors;
   /** Fires in the middle of each second, where simulators emit their readings. */
   readonly ticks = new Emitter<void>();
 
   constructor(readonly device: FakeDevice) {
     this.rider = new RiderSimulator(device.location, createDemoTrack());
     this.ticks.subscribe(() => this.rider.advanceSecond());
+    this.sensors = new SimulatedSensors(device.bluetooth);
+    this.ticks.subscribe(() => this.sensors.advanceSecond(this.rider.speedMs));
   }
 
   async advanceTime(durationS: number): Promise<void> {

@@ -13,12 +13,17 @@ import {startMetricSources} from './metrics/startMetricSources';
 import {OfflineMapController} from './offlineMaps/offlineMapController';
 import {RouteController} from './routes/routeController';
 import {publishLiveTrack} from './recording/publishLiveTrack';
+import {
+  createSensorControllers,
+  type SensorControllers,
+} from './sensors/sensorControllers';
 import {SubscriptionController} from './subscription/subscriptionController';
 import {startWorkouts} from './workouts/startWorkouts';
 import type {WorkoutController} from './workouts/workoutController';
 
 /** The running app without its UI. It keeps working while no React tree is mounted. */
-export interface Runtime extends ControllerContext, BaseControllers {
+export interface Runtime
+  extends ControllerContext, BaseControllers, SensorControllers {
   account: AccountController;
   offlineMaps: OfflineMapController;
   persistor: Persistor;
@@ -52,10 +57,12 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
 
   const controllers = createBaseControllers(context);
   await controllers.permissions.refreshStatuses();
+  const sensorControllers = createSensorControllers(context, controllers);
   const account = new AccountController(context);
   const runtime: Runtime = {
     ...context,
     ...controllers,
+    ...sensorControllers,
     account,
     offlineMaps: new OfflineMapController(context),
     persistor,

@@ -7,9 +7,12 @@ import {dataScreensSlice} from './slices/dataScreens.slice';
 import {deviceStatusSlice} from './slices/deviceStatus.slice';
 import {liveSlice} from './slices/live.slice';
 import {offlineAreasSlice} from './slices/offlineAreas.slice';
+import {pairingSlice} from './slices/pairing.slice';
 import {profileSlice} from './slices/profile.slice';
 import {recordingSlice} from './slices/recording.slice';
 import {routesSlice} from './slices/routes.slice';
+import {sensorStatusSlice} from './slices/sensorStatus.slice';
+import {sensorsSlice} from './slices/sensors.slice';
 import {settingsSlice} from './slices/settings.slice';
 import {subscriptionSlice} from './slices/subscription.slice';
 import {trainingSlice} from './slices/training.slice';
@@ -23,6 +26,7 @@ export const PERSISTED_SLICES = [
   profileSlice,
   recordingSlice,
   routesSlice,
+  sensorsSlice,
   settingsSlice,
   subscriptionSlice,
   trainingSlice,
@@ -35,6 +39,8 @@ export const rootReducer = combineSlices(
   liveSlice,
   localApi,
   offlineAreasSlice,
+  pairingSlice,
+  sensorStatusSlice,
   upgradeSlice,
 );
 

@@ -1,5 +1,6 @@
 import type {AppStateMonitor} from './appState';
 import type {Billing} from './billing';
+import type {Bluetooth} from './bluetooth';
 import type {BuildConfiguration} from './buildConfiguration';
 import type {Clipboard} from './clipboard';
 import type {Clock} from './clock';
@@ -26,6 +27,7 @@ import type {Speech} from './speech';
 export interface DeviceServices {
   appState: AppStateMonitor;
   billing: Billing;
+  bluetooth: Bluetooth;
   buildConfiguration: BuildConfiguration;
   clipboard: Clipboard;
   clock: Clock;

@@ -15,6 +15,10 @@ export interface Bike {
   /** Coefficient of rolling resistance. */
   crr: number;
   wheelCircumferenceM: number;
+  /** Smallest first. Empty until the rider enters them. */
+  chainringTeeth: number[];
+  /** Largest first. Empty until the rider enters them. */
+  sprocketTeeth: number[];
 }
 
 export const CDA_BY_POSITION: Record<RidingPosition, number> = {
@@ -43,4 +47,6 @@ export const DEFAULT_BIKE_SETUP: Omit<Bike, 'id' | 'name'> = {
   cda: CDA_BY_POSITION.hoods,
   crr: CRR_BY_SURFACE.asphalt,
   wheelCircumferenceM: 2.105,
+  chainringTeeth: [],
+  sprocketTeeth: [],
 };

@@ -22,6 +22,11 @@ export function createRiderModel(
   return {totalMassKg: massKg + weightKg, cda, crr};
 }
 
+/** Returns air density × drag area, the form in which trainers take drag. */
+export function getWindCoefficientKgPerM(cda: number): number {
+  return AIR_DENSITY_KG_M3 * cda;
+}
+
 /** Returns the power at the pedals that holds a steady speed. */
 export function estimatePowerW(
   {totalMassKg, cda, crr}: RiderModel,

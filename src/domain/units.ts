@@ -13,6 +13,7 @@ export type Quantity =
   | 'distance' // m, shown in km or mi
   | 'duration' // s
   | 'elevation' // m, shown in m or ft
+  | 'force' // N
   | 'grade' // percent
   | 'heartRate' // beats per minute
   | 'mass' // kg
@@ -30,6 +31,7 @@ export type Quantity =
   | 'temperature' // °C
   | 'timeGap' // s, shown with its sign
   | 'timeOfDay' // ms since the Unix epoch
+  | 'torque' // N·m
   | 'totalDistance' // m, shown in whole km or mi
   | 'verticalSpeed' // m/s, shown per hour
   | 'windSpeed' // m/s, shown without a fraction

@@ -88,6 +88,7 @@ export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
   },
   duration: {formatNumber: formatDuration, widestText: '8:88:88'},
   elevation: SHORT_LENGTH_FORMAT,
+  force: createIntegerFormat('newton', '8,888'),
   grade: {
     formatNumber: formatTenths,
     widestText: '-88.8',
@@ -133,6 +134,11 @@ export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
   timeOfDay: {
     formatNumber: timeMs => moment(timeMs).format('H:mm'),
     widestText: '88:88',
+  },
+  torque: {
+    formatNumber: formatTenths,
+    widestText: '888.8',
+    unit: {key: 'newtonMeter', size: 1},
   },
   totalDistance: {
     formatNumber: formatInteger,

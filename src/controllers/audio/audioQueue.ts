@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import {selectSettings} from '../../core/slices/settings.slice';
+import {Emitter} from '../../device/emitter';
 import type {SoundName} from '../../device/soundPlayer';
 import type {ControllerContext} from '../controllerContext';
 
@@ -32,6 +33,8 @@ function getRank({cue}: QueueEntry): number {
 
 /** Plays one cue at a time. A more urgent cue interrupts speech, which then repeats. */
 export class AudioQueue {
+  /** Emits each cue as it is enqueued, also when the voice is off. */
+  readonly cues = new Emitter<AudioCue>();
   private waitingEntries: QueueEntry[] = [];
   private currentEntry?: QueueEntry;
 
@@ -60,6 +63,7 @@ export class AudioQueue {
     if (current === undefined) {
       this.playNextEntry();
     }
+    this.cues.emit(cue);
   }
 
   /** Removes the cues with `key`, and stops one if it is being spoken. */

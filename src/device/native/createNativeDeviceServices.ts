@@ -5,6 +5,7 @@ import type {DeviceServices} from '../deviceServices';
 import {createHttpClient} from '../http';
 import {nativeAppState} from './appState';
 import {nativeBilling} from './billing';
+import {nativeBluetooth} from './bluetooth';
 import {nativeBuildConfiguration} from './buildConfiguration';
 import {nativeClipboard} from './clipboard';
 import {nativeClock} from './clock';
@@ -29,6 +30,7 @@ export function createNativeDeviceServices(): DeviceServices {
   return {
     appState: nativeAppState,
     billing: nativeBilling,
+    bluetooth: nativeBluetooth,
     buildConfiguration: nativeBuildConfiguration,
     clipboard: nativeClipboard,
     clock: nativeClock,

@@ -110,7 +110,7 @@ interface ScopedDefinition extends Omit<MetricDefinition, 'getValue'> {
   getValue(statistics: Statistics, context: MetricContext): number | undefined;
 }
 
-const SCOPES = [
+export const SCOPES = [
   {keySuffix: '', field: 'activityStatistics'},
   {keySuffix: 'Lap', field: 'lapStatistics'},
   {keySuffix: 'LastLap', field: 'lastLapStatistics'},

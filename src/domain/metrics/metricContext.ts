@@ -1,6 +1,7 @@
 import type {ActivityHeader} from '../activity/activity';
 import type {LiveTrack} from '../map/liveTrack';
 import type {Recording} from '../recording/recording';
+import type {SensorSnapshot} from '../sensors/sensorSnapshot';
 import type {Weather} from '../weather';
 import type {ActiveWorkout} from '../workouts/progress';
 import type {LiveAnalysis} from './analysis/liveAnalyzer';
@@ -15,6 +16,7 @@ export interface MetricContext {
   timeMs: number;
   analysis?: LiveAnalysis;
   phoneBattery?: PhoneBattery;
+  sensors?: SensorSnapshot;
   weather?: Weather;
   workout?: ActiveWorkout;
 }

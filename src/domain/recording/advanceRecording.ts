@@ -79,6 +79,7 @@ function addSample(recording: Recording, step: Step): RecordingUpdate {
       sample,
       stream,
       odometer: motion.odometer,
+      sensorOdometer: motion.sensorOdometer,
       lastMeasuredSample: motion.isMeasured
         ? {t: sample.t, distanceM}
         : recording.lastMeasuredSample,
@@ -116,8 +117,9 @@ function advancePaused(recording: Recording, step: Step): RecordingUpdate {
     );
   }
   const sample = createSample(step, recording.sample.distanceM);
+  const {odometer, sensorOdometer} = motion;
   return {
-    recording: {...recording, sample, odometer: motion.odometer},
+    recording: {...recording, sample, odometer, sensorOdometer},
     events: [],
   };
 }
@@ -127,17 +129,21 @@ function applyReadings(
   readings: Readings,
   options: RecordingOptions,
 ): RecordingUpdate {
-  if (recording.status === 'recording') {
-    const motion = measureMotion(recording.odometer, readings, options.sport);
-    return advanceActive(recording, {readings, motion, options});
-  }
-  const lastFixS = recording.odometer.recentFixes.at(-1)?.timeS ?? 0;
-  const odometer =
-    readings.t - lastFixS > MAX_PAUSED_FIX_GAP_S
-      ? EMPTY_GPS_ODOMETER
-      : recording.odometer;
-  const motion = measureMotion(odometer, readings, options.sport);
-  return advancePaused(recording, {readings, motion, options});
+  const {status, odometer, sensorOdometer, sample} = recording;
+  const isActive = status === 'recording';
+  const lastFixS = odometer.recentFixes.at(-1)?.timeS ?? 0;
+  const isPositionLost =
+    !isActive && readings.t - lastFixS > MAX_PAUSED_FIX_GAP_S;
+  const previous = {
+    t: sample.t,
+    odometer: isPositionLost ? EMPTY_GPS_ODOMETER : odometer,
+    sensorOdometer,
+  };
+  const motion = measureMotion(previous, readings, options.sport);
+  const step = {readings, motion, options};
+  return isActive
+    ? advanceActive(recording, step)
+    : advancePaused(recording, step);
 }
 
 /** Advances to the second `readings.t`, which may be several seconds ahead. */

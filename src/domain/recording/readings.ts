@@ -2,10 +2,18 @@ import type {Sample} from '../activity/activity';
 import type {TimedFix} from './fix';
 
 /** Current values from sources other than the location receiver. */
-export type SensorReadings = Pick<
+export interface SensorReadings extends Pick<
   Sample,
   'hr' | 'powerW' | 'estPowerW' | 'cadence' | 'radarCars'
->;
+> {
+  wheelSpeedMs?: number;
+  /** Cumulative since the wheel sensor connected. */
+  wheelDistanceM?: number;
+  footpodSpeedMs?: number;
+  trainerSpeedMs?: number;
+  /** The speed that `powerW` would give on the road. */
+  virtualSpeedMs?: number;
+}
 
 /** The input of one step of a recording. */
 export interface Readings {

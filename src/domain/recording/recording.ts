@@ -10,6 +10,7 @@ import {
   type Statistics,
 } from '../activity/statistics';
 import {EMPTY_GPS_ODOMETER, type GpsOdometer} from './gpsOdometer';
+import {INITIAL_SENSOR_ODOMETER, type SensorOdometer} from './sensorOdometer';
 
 /** A `finished` recording awaits Save or Discard, and can still be resumed. */
 export type RecordingStatus = 'recording' | 'paused' | 'finished';
@@ -34,6 +35,7 @@ export interface Recording {
   /** Consecutive readings below the auto-pause threshold. */
   stoppedS: number;
   odometer: GpsOdometer;
+  sensorOdometer: SensorOdometer;
   stream: SampleStream;
   /** The number of completed laps. */
   lapCount: number;
@@ -71,6 +73,7 @@ export const INITIAL_RECORDING: Recording = {
   sample: {t: 0, distanceM: 0},
   stoppedS: 0,
   odometer: EMPTY_GPS_ODOMETER,
+  sensorOdometer: INITIAL_SENSOR_ODOMETER,
   stream: EMPTY_SAMPLE_STREAM,
   lapCount: 0,
   lapStartT: 0,

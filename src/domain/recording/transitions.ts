@@ -31,6 +31,7 @@ export function resumeRecording(recording: Recording): RecordingUpdate {
       stoppedS: 0,
       lastMeasuredSample: {t, distanceM},
       odometer: restartGpsOdometer(getCurrentFix(recording.odometer, t)),
+      sensorOdometer: {...recording.sensorOdometer, gpsLeadM: 0},
       // Smoothed speed and pace must not include the stop before the pause.
       stream: {...recording.stream, speedWindow: []},
     },

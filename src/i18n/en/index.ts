@@ -9,6 +9,7 @@ import onboarding from './onboarding.json';
 import recording from './recording.json';
 import routes from './routes.json';
 import save from './save.json';
+import sensors from './sensors.json';
 import settings from './settings.json';
 import speech from './speech.json';
 import training from './training.json';
@@ -27,6 +28,7 @@ export const en = {
   recording,
   routes,
   save,
+  sensors,
   settings,
   speech,
   training,

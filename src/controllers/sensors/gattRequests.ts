@@ -1,0 +1,60 @@
+import type {GattClient} from '../../device/bluetooth';
+import type {Clock} from '../../device/clock';
+import {Emitter, type Unsubscribe} from '../../device/emitter';
+import type {Characteristic} from '../../domain/sensors/gatt';
+import type {CommandResponse} from '../../domain/sensors/trainer';
+
+/** Returns nothing if the device lacks `characteristic`, refuses the read or drops out. */
+export async function readOptionalValue(
+  gatt: GattClient,
+  characteristic: Characteristic,
+): Promise<Uint8Array | undefined> {
+  try {
+    return await gatt.readValue(characteristic);
+  } catch {
+    return undefined;
+  }
+}
+
+interface ControlPointOptions<Response> {
+  characteristic: Characteristic;
+  timeoutMs: number;
+  decodeResponse(bytes: Uint8Array): Response | undefined;
+}
+
+/** A characteristic that answers each written command with an indication. */
+export class ControlPoint<Response extends CommandResponse> {
+  readonly unsubscribe: Unsubscribe;
+  private readonly responses = new Emitter<Response | undefined>();
+
+  constructor(
+    private readonly gatt: GattClient,
+    private readonly clock: Clock,
+    private readonly options: ControlPointOptions<Response>,
+  ) {
+    this.unsubscribe = gatt.subscribe(options.characteristic, bytes =>
+      this.responses.emit(options.decodeResponse(bytes)),
+    );
+  }
+
+  /** Returns nothing if the write fails or times out. Send one command at a time. */
+  sendCommand(bytes: Uint8Array): Promise<Response | undefined> {
+    const {characteristic, timeoutMs} = this.options;
+    return new Promise(resolve => {
+      const cancelTimeout = this.clock.setTimeout(settleCommand, timeoutMs);
+      const unsubscribe = this.responses.subscribe(response => {
+        if (response?.requestOpcode === bytes[0]) {
+          settleCommand(response);
+        }
+      });
+
+      function settleCommand(response?: Response): void {
+        cancelTimeout();
+        unsubscribe();
+        resolve(response);
+      }
+
+      this.gatt.writeValue(characteristic, bytes).catch(() => settleCommand());
+    });
+  }
+}

@@ -1,0 +1,51 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {SensorIdentity} from '../../domain/sensors/sensor';
+import {addSensor} from './sensors.slice';
+
+export type ScanStatus = 'idle' | 'scanning' | 'failed';
+
+export interface FoundDevice extends SensorIdentity {
+  status: 'available' | 'unsupported' | 'connecting' | 'failed';
+}
+
+interface PairingState {
+  scanStatus: ScanStatus;
+  /** The devices that are not paired, in the order in which they were found. */
+  foundDevices: FoundDevice[];
+}
+
+const initialState: PairingState = {scanStatus: 'idle', foundDevices: []};
+
+export const pairingSlice = createSlice({
+  name: 'pairing',
+  initialState,
+  reducers: {
+    beginScan: ({foundDevices}) => ({
+      scanStatus: 'scanning' as const,
+      foundDevices: foundDevices.filter(({status}) => status === 'connecting'),
+    }),
+    endScan(state, {payload}: PayloadAction<'idle' | 'failed'>) {
+      state.scanStatus = payload;
+    },
+    saveFoundDevice({foundDevices}, {payload}: PayloadAction<FoundDevice>) {
+      const index = foundDevices.findIndex(({id}) => id === payload.id);
+      foundDevices[index === -1 ? foundDevices.length : index] = payload;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(addSensor, (state, {payload: sensor}) => {
+      state.foundDevices = state.foundDevices.filter(
+        ({id}) => id !== sensor.id,
+      );
+    }),
+  selectors: {
+    selectScanStatus: state => state.scanStatus,
+    selectFoundDevices: state => state.foundDevices,
+    selectFoundDevice: (state, deviceId: string) =>
+      state.foundDevices.find(({id}) => id === deviceId),
+  },
+});
+
+export const {beginScan, endScan, saveFoundDevice} = pairingSlice.actions;
+export const {selectScanStatus, selectFoundDevices, selectFoundDevice} =
+  pairingSlice.selectors;
