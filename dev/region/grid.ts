@@ -1,0 +1,43 @@
+import clamp from 'lodash/clamp';
+import type {Position} from './plane';
+
+/** The terrain extends this far from the center in each direction. */
+export const REGION_RADIUS_M = 16_000;
+export const CELL_SIZE_M = 100;
+
+const COLUMN_COUNT = (2 * REGION_RADIUS_M) / CELL_SIZE_M + 1;
+
+export const CELL_COUNT = COLUMN_COUNT ** 2;
+
+const NEIGHBOR_OFFSETS = [1, COLUMN_COUNT - 1, COLUMN_COUNT, COLUMN_COUNT + 1].flatMap(offset => [offset, -offset]);
+
+function toGridCoordinate(valueM: number): number {
+  return clamp((valueM + REGION_RADIUS_M) / CELL_SIZE_M, 0, COLUMN_COUNT - 2);
+}
+
+export function getCell([x, y]: Position): number {
+  return Math.round(toGridCoordinate(y)) * COLUMN_COUNT + Math.round(toGridCoordinate(x));
+}
+
+export function getCellCenter(cell: number): Position {
+  return [
+    (cell % COLUMN_COUNT) * CELL_SIZE_M - REGION_RADIUS_M,
+    Math.floor(cell / COLUMN_COUNT) * CELL_SIZE_M - REGION_RADIUS_M,
+  ];
+}
+
+/** A cell on the border has none. */
+export function listNeighbors(cell: number): number[] {
+  const isOnBorder = getCellCenter(cell).some(valueM => Math.abs(valueM) === REGION_RADIUS_M);
+  return isOnBorder ? [] : NEIGHBOR_OFFSETS.map(offset => cell + offset);
+}
+
+/** Interpolates bilinearly between the `values` of the surrounding cells. */
+export function sampleGrid(values: Float32Array, [x, y]: Position): number {
+  const [column, row] = [toGridCoordinate(x), toGridCoordinate(y)];
+  const cell = Math.floor(row) * COLUMN_COUNT + Math.floor(column);
+  const sampleRow = (westCell: number): number =>
+    values[westCell] + (values[westCell + 1] - values[westCell]) * (column % 1);
+  const southValue = sampleRow(cell);
+  return southValue + (sampleRow(cell + COLUMN_COUNT) - southValue) * (row % 1);
+}

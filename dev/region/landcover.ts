@@ -1,0 +1,63 @@
+import {contours} from 'd3-contour';
+import range from 'lodash/range';
+import {REGION_RADIUS_M, sampleGrid} from './grid';
+import {createFractalNoise} from './noise';
+import type {OsmFeature, Tags} from './osmFeature';
+import type {Position} from './plane';
+import {measureSettlementRadii} from './settlements';
+import type {Terrain} from './terrain';
+
+const TREE_LINE_M = 1800;
+const ROCK_LINE_M = 2300;
+const SNOW_LINE_M = 2750;
+const SAMPLE_SPACING_M = 50;
+/** Polygons are cut into blocks, because a tile parses each polygon that it touches. */
+const BLOCK_SIZE_M = 4000;
+/** Adjacent blocks overlap by two samples, which hides their seam. */
+const BLOCK_SAMPLE_COUNT = BLOCK_SIZE_M / SAMPLE_SPACING_M + 2;
+const MIN_RING_VERTEX_COUNT = 9;
+
+/** Returns the areas where `getDepth` is positive. */
+function traceAreas(tags: Tags, getDepth: (position: Position) => number): OsmFeature[] {
+  const generator = contours().size([BLOCK_SAMPLE_COUNT, BLOCK_SAMPLE_COUNT]);
+  const traceBlock = (west: number, south: number): Position[][][] => {
+    const toBlockPosition = ([column, row]: number[]): Position => [
+      west + column * SAMPLE_SPACING_M,
+      south + row * SAMPLE_SPACING_M,
+    ];
+    const centers = range(0.5, BLOCK_SAMPLE_COUNT);
+    const depths = centers.flatMap(row => centers.map(column => getDepth(toBlockPosition([column, row]))));
+    return generator
+      .contour(depths, 0)
+      .coordinates.map(rings =>
+        rings.filter(ring => ring.length >= MIN_RING_VERTEX_COUNT).map(ring => ring.map(toBlockPosition)),
+      );
+  };
+  const origins = range(-REGION_RADIUS_M, REGION_RADIUS_M, BLOCK_SIZE_M);
+  return origins
+    .flatMap(south => origins.flatMap(west => traceBlock(west, south)))
+    .filter(rings => rings.length > 0)
+    .map(rings => ({type: 'multipolygon', tags, rings}));
+}
+
+export function createLandcover(terrain: Terrain): OsmFeature[] {
+  const getClearingNoise = createFractalNoise('clearings', 2300, 5);
+  const getEdgeNoise = createFractalNoise('edges', 1100, 4);
+  const getRoughElevationM = (position: Position): number =>
+    sampleGrid(terrain.elevationsM, position) + 260 * getEdgeNoise(position);
+  const getForestDepth = (position: Position): number => {
+    const noise = getClearingNoise(position);
+    const heightAboveFields = sampleGrid(terrain.elevationsM, position) / 330 - 2.5;
+    const remoteness = sampleGrid(terrain.remotenessM, position) / 500;
+    return Math.min(
+      (TREE_LINE_M - getRoughElevationM(position)) / 300,
+      noise + Math.min(0.36, heightAboveFields + remoteness),
+      measureSettlementRadii(position) - 1.7 + noise / 2,
+    );
+  };
+  return [
+    ...traceAreas({landuse: 'forest'}, getForestDepth),
+    ...traceAreas({natural: 'bare_rock'}, position => getRoughElevationM(position) - ROCK_LINE_M),
+    ...traceAreas({natural: 'glacier'}, position => getRoughElevationM(position) - SNOW_LINE_M),
+  ];
+}

@@ -1,0 +1,94 @@
+import minBy from 'lodash/minBy';
+import range from 'lodash/range';
+import seedrandom from 'seedrandom';
+import {createFractalNoise} from './noise';
+import {type OsmFeature, createArea, createNode, createWay} from './osmFeature';
+import {type Position, dropElevation, interpolatePosition, measureSpanM, roundCorners, traceCourse} from './plane';
+import {BLOCK_LENGTH_M, type Settlement} from './settlements';
+
+// prettier-ignore
+const CROSS_STREET_NAMES = ['Chapel Lane', 'Well Lane', 'School Street', 'Forge Lane', 'Baker Street', 'Tower Street', 'Church Street', 'Castle Street', 'Fountain Street', 'Weaver Lane', 'Post Street', 'Dairy Lane', 'Cooper Lane', 'Barn Lane', 'Sawyer Lane'];
+// prettier-ignore
+const PARALLEL_STREET_NAMES = ['Meadow Way', 'Garden Street', 'Tannery Street', 'Linden Avenue', 'Orchard Street', 'Larch Street', 'Gentian Way', 'Vineyard Way', 'Panorama Way'];
+const HOUSE_FRACTIONS = [0.26, 0.5, 0.74];
+
+interface StreetGrid {
+  columns: number[];
+  /** Row 0 is the main road; positive rows lie to its left. */
+  listRows(column: number): number[];
+  getCorner(column: number, row: number): Position;
+}
+
+function createStreetGrid({name, road, leftBlockCount, rightBlockCount}: Settlement): StreetGrid {
+  const roadLine = traceCourse(road).map(dropElevation);
+  const [start, end] = [roadLine[0], roadLine[roadLine.length - 1]];
+  const blockCount = Math.round(measureSpanM(start, end) / BLOCK_LENGTH_M);
+  const getShear = createFractalNoise(`${name} shear`, 750, 2);
+  const getStretch = createFractalNoise(`${name} stretch`, 750, 2);
+  return {
+    columns: range(1, blockCount),
+    listRows(column) {
+      const width = Math.sin((Math.PI * column) / blockCount) ** 0.7;
+      return range(-Math.round(rightBlockCount * width), Math.round(leftBlockCount * width) + 1);
+    },
+    getCorner(column, row) {
+      const position = interpolatePosition(start, end, column / blockCount, row * BLOCK_LENGTH_M);
+      return row === 0
+        ? (minBy(roadLine, vertex => measureSpanM(vertex, position)) ?? start)
+        : [position[0] + 55 * getShear(position), position[1] + 45 * getStretch(position)];
+    },
+  };
+}
+
+function createHouses(line: Position[], getRandom: () => number): OsmFeature[] {
+  const lots = line.slice(1).flatMap((to, index) =>
+    HOUSE_FRACTIONS.flatMap(fraction => [-1, 1].map(side => ({from: line[index], to, fraction, side}))),
+  );
+  return lots
+    .filter(() => getRandom() < 0.72)
+    .map(({from, to, fraction, side}) => {
+      const halfWidth = 0.05 + 0.045 * getRandom();
+      const frontM = side * (9 + 3 * getRandom());
+      const backM = frontM + side * (9 + 6 * getRandom());
+      const outline = [
+        interpolatePosition(from, to, fraction - halfWidth, frontM),
+        interpolatePosition(from, to, fraction + halfWidth, frontM),
+        interpolatePosition(from, to, fraction + halfWidth, backM),
+        interpolatePosition(from, to, fraction - halfWidth, backM),
+      ];
+      return createArea(outline, {building: 'yes'});
+    });
+}
+
+function createOutline({columns, listRows, getCorner}: StreetGrid): Position[] {
+  return roundCorners([
+    getCorner(0.3, 0.1),
+    ...columns.map(column => getCorner(column, Math.max(...listRows(column)) + 0.6)),
+    getCorner(columns.length + 0.7, 0.1),
+    ...columns.map(column => getCorner(column, listRows(column)[0] - 0.6)).reverse(),
+  ]);
+}
+
+function createStreets(lines: Position[][], names: string[]): OsmFeature[] {
+  return lines.map((line, index) => createWay(line, {highway: 'residential', name: names[index]}));
+}
+
+export function createSettlementFeatures(settlement: Settlement): OsmFeature[] {
+  const {name, place, leftBlockCount, rightBlockCount} = settlement;
+  const grid = createStreetGrid(settlement);
+  const {columns, listRows, getCorner} = grid;
+  const traceRow = (row: number): Position[] =>
+    columns.filter(column => listRows(column).includes(row)).map(column => getCorner(column, row));
+  const crossStreets = columns.map(column => listRows(column).map(row => getCorner(column, row)));
+  const parallelStreets = range(-rightBlockCount, leftBlockCount + 1)
+    .filter(row => row !== 0)
+    .map(traceRow);
+  const getRandom = seedrandom(name);
+  return [
+    createNode(getCorner((columns.length + 1) / 2, 1.5), {place, name}),
+    createArea(createOutline(grid), {landuse: 'residential'}),
+    ...createStreets(crossStreets, CROSS_STREET_NAMES),
+    ...createStreets(parallelStreets, PARALLEL_STREET_NAMES),
+    ...[traceRow(0), ...crossStreets, ...parallelStreets].flatMap(line => createHouses(line, getRandom)),
+  ];
+}

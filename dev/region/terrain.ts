@@ -1,0 +1,75 @@
+import {CELL_COUNT, getCellCenter, sampleGrid} from './grid';
+import {createFractalNoise} from './noise';
+import {REGION_CENTER, type Position, toPosition, traceCourse} from './plane';
+import {ROADS} from './roads';
+import {LAKE_SHORE, RIVERS} from './waters';
+
+const MAX_RELIEF_M = 1900;
+const RELIEF_DISTANCE_M = 2300;
+const VERTICES_PER_ANCHOR = 5;
+const HGT_SIZE = 1201;
+
+/** One value per grid cell. */
+export interface Terrain {
+  elevationsM: Float32Array;
+  /** From the nearest main road, river or shore. */
+  remotenessM: Float32Array;
+}
+
+/** Weights the anchors (x, y and elevation in sequence) by inverse distance. */
+function interpolateAnchors(
+  anchors: Float64Array,
+  [x, y]: Position,
+): {elevationM: number; distanceM: number} {
+  let weightSum = 0;
+  let elevationSum = 0;
+  let minSquaredDistance = Infinity;
+  for (let index = 0; index < anchors.length; index += 3) {
+    const deltaX = anchors[index] - x;
+    const deltaY = anchors[index + 1] - y;
+    const squaredDistance = deltaX * deltaX + deltaY * deltaY + 1;
+    const weight = 1 / (squaredDistance * squaredDistance);
+    weightSum += weight;
+    elevationSum += weight * anchors[index + 2];
+    if (squaredDistance < minSquaredDistance) {
+      minSquaredDistance = squaredDistance;
+    }
+  }
+  return {elevationM: elevationSum / weightSum, distanceM: Math.sqrt(minSquaredDistance)};
+}
+
+/** Raises mountains between the roads and rivers, which keep their own elevations. */
+export function createTerrain(): Terrain {
+  const anchors = Float64Array.from(
+    [...Object.values(ROADS), ...RIVERS, LAKE_SHORE]
+      .flatMap(traceCourse)
+      .filter((_, index) => index % VERTICES_PER_ANCHOR === 0)
+      .flat(),
+  );
+  const getRidgeNoise = createFractalNoise('ridges', 5200, 4);
+  const elevationsM = new Float32Array(CELL_COUNT);
+  const remotenessM = new Float32Array(CELL_COUNT);
+  for (let cell = 0; cell < CELL_COUNT; cell++) {
+    const position = getCellCenter(cell);
+    const {elevationM, distanceM} = interpolateAnchors(anchors, position);
+    const rise = 1 - Math.exp(-((distanceM / RELIEF_DISTANCE_M) ** 1.6));
+    const ridge = 1 - 0.5 * Math.abs(getRidgeNoise(position));
+    elevationsM[cell] = elevationM + MAX_RELIEF_M * rise * ridge;
+    remotenessM[cell] = distanceM;
+  }
+  return {elevationsM, remotenessM};
+}
+
+/** Returns the SRTM file of the square degree around the region. */
+export function encodeHgt(terrain: Terrain): {fileName: string; content: Buffer} {
+  const [south, west] = [REGION_CENTER.lat, REGION_CENTER.lon].map(Math.floor);
+  const content = Buffer.alloc(2 * HGT_SIZE ** 2);
+  for (let index = 0; index < HGT_SIZE ** 2; index++) {
+    const position = toPosition({
+      lat: south + 1 - Math.floor(index / HGT_SIZE) / (HGT_SIZE - 1),
+      lon: west + (index % HGT_SIZE) / (HGT_SIZE - 1),
+    });
+    content.writeInt16BE(Math.round(sampleGrid(terrain.elevationsM, position)), 2 * index);
+  }
+  return {fileName: `N${south}E0${west}.hgt`, content};
+}
