@@ -12,7 +12,9 @@ export class BranchTree {
   private readonly rootPositions: Map<number, Position>;
 
   constructor(rootVertices: Position[], getStepCost: StepCost) {
-    this.rootPositions = new Map(rootVertices.map(position => [getCell(position), position]));
+    this.rootPositions = new Map(
+      rootVertices.map(position => [getCell(position), position]),
+    );
     const costs = new Float64Array(CELL_COUNT).fill(Infinity);
     const queue = new FlatQueue<number>();
     for (const cell of this.rootPositions.keys()) {
@@ -21,7 +23,10 @@ export class BranchTree {
     }
     for (let cell = queue.pop(); cell !== undefined; cell = queue.pop()) {
       for (const neighbor of listNeighbors(cell)) {
-        const lengthM = measureSpanM(getCellCenter(cell), getCellCenter(neighbor));
+        const lengthM = measureSpanM(
+          getCellCenter(cell),
+          getCellCenter(neighbor),
+        );
         const cost = costs[cell] + getStepCost(cell, neighbor, lengthM);
         if (cost < costs[neighbor]) {
           costs[neighbor] = cost;
@@ -46,20 +51,26 @@ export class BranchTree {
     const visitedCells = new Set<number>();
     const junctions = new Set(startCells);
     for (const path of startCells.map(cell => this.tracePath(cell))) {
-      junctions.add(path.find(cell => visitedCells.has(cell)) ?? path[path.length - 1]);
+      junctions.add(
+        path.find(cell => visitedCells.has(cell)) ?? path[path.length - 1],
+      );
       path.forEach(cell => visitedCells.add(cell));
     }
     return [...junctions]
       .map(junction => this.tracePath(junction))
       .filter(path => path.length > 1)
       .map(path => {
-        const endIndex = path.findIndex((cell, index) => index > 0 && junctions.has(cell));
+        const endIndex = path.findIndex(
+          (cell, index) => index > 0 && junctions.has(cell),
+        );
         return this.createLine(path.slice(0, endIndex + 1));
       });
   }
 
   createLine(cells: number[]): Position[] {
-    const line = cells.map(cell => this.rootPositions.get(cell) ?? warpPosition(getCellCenter(cell)));
+    const line = cells.map(
+      cell => this.rootPositions.get(cell) ?? warpPosition(getCellCenter(cell)),
+    );
     return roundCorners(roundCorners(line));
   }
 }

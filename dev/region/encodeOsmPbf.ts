@@ -45,7 +45,11 @@ class ElementTable {
 
   private addNode(position: Position): OsmNode {
     const key = position.map(valueM => Math.round(valueM * 100)).join();
-    const node = this.nodes.get(key) ?? {id: this.nodes.size + 1, tags: {}, position};
+    const node = this.nodes.get(key) ?? {
+      id: this.nodes.size + 1,
+      tags: {},
+      position,
+    };
     this.nodes.set(key, node);
     return node;
   }
@@ -82,11 +86,20 @@ function encodeBlob(type: string, content: Uint8Array): Buffer {
   return Buffer.concat([headerLength, header, blob]);
 }
 
-function writeNodes(group: Pbf, nodes: OsmNode[], getIndex: StringIndexer): void {
+function writeNodes(
+  group: Pbf,
+  nodes: OsmNode[],
+  getIndex: StringIndexer,
+): void {
   const points = nodes.map(node => toGeoPoint(node.position));
   const encodeAxis = (axis: 'lat' | 'lon'): number[] =>
-    encodeDeltas(points.map(point => Math.round(point[axis] * UNITS_PER_DEGREE)));
-  const tagIndexes = nodes.flatMap(({tags}) => [...Object.entries(tags).flat().map(getIndex), 0]);
+    encodeDeltas(
+      points.map(point => Math.round(point[axis] * UNITS_PER_DEGREE)),
+    );
+  const tagIndexes = nodes.flatMap(({tags}) => [
+    ...Object.entries(tags).flat().map(getIndex),
+    0,
+  ]);
   const denseNodes = encodeMessage(message => {
     message.writePackedSVarint(1, encodeDeltas(nodes.map(node => node.id)));
     message.writePackedSVarint(8, encodeAxis('lat'));
@@ -96,13 +109,21 @@ function writeNodes(group: Pbf, nodes: OsmNode[], getIndex: StringIndexer): void
   group.writeBytesField(2, denseNodes);
 }
 
-function writeIdAndTags(message: Pbf, {id, tags}: OsmParent, getIndex: StringIndexer): void {
+function writeIdAndTags(
+  message: Pbf,
+  {id, tags}: OsmParent,
+  getIndex: StringIndexer,
+): void {
   message.writeVarintField(1, id);
   message.writePackedVarint(2, Object.keys(tags).map(getIndex));
   message.writePackedVarint(3, Object.values(tags).map(getIndex));
 }
 
-function writeWays(group: Pbf, ways: OsmParent[], getIndex: StringIndexer): void {
+function writeWays(
+  group: Pbf,
+  ways: OsmParent[],
+  getIndex: StringIndexer,
+): void {
   for (const way of ways) {
     const content = encodeMessage(message => {
       writeIdAndTags(message, way, getIndex);
@@ -112,7 +133,11 @@ function writeWays(group: Pbf, ways: OsmParent[], getIndex: StringIndexer): void
   }
 }
 
-function writeRelations(group: Pbf, relations: OsmParent[], getIndex: StringIndexer): void {
+function writeRelations(
+  group: Pbf,
+  relations: OsmParent[],
+  getIndex: StringIndexer,
+): void {
   for (const relation of relations) {
     const {memberIds} = relation;
     const roles = memberIds.map((_, index) => (index ? 'inner' : 'outer'));
@@ -135,8 +160,12 @@ function encodeBlocks<T>(
     const strings = [''];
     const getIndex: StringIndexer = text =>
       strings.includes(text) ? strings.indexOf(text) : strings.push(text) - 1;
-    const group = encodeMessage(message => writeGroup(message, blockElements, getIndex));
-    const stringTable = encodeMessage(message => strings.forEach(text => message.writeStringField(1, text)));
+    const group = encodeMessage(message =>
+      writeGroup(message, blockElements, getIndex),
+    );
+    const stringTable = encodeMessage(message =>
+      strings.forEach(text => message.writeStringField(1, text)),
+    );
     const block = encodeMessage(message => {
       message.writeBytesField(1, stringTable);
       message.writeBytesField(2, group);

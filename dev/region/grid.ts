@@ -9,14 +9,22 @@ const COLUMN_COUNT = (2 * REGION_RADIUS_M) / CELL_SIZE_M + 1;
 
 export const CELL_COUNT = COLUMN_COUNT ** 2;
 
-const NEIGHBOR_OFFSETS = [1, COLUMN_COUNT - 1, COLUMN_COUNT, COLUMN_COUNT + 1].flatMap(offset => [offset, -offset]);
+const NEIGHBOR_OFFSETS = [
+  1,
+  COLUMN_COUNT - 1,
+  COLUMN_COUNT,
+  COLUMN_COUNT + 1,
+].flatMap(offset => [offset, -offset]);
 
 function toGridCoordinate(valueM: number): number {
   return clamp((valueM + REGION_RADIUS_M) / CELL_SIZE_M, 0, COLUMN_COUNT - 2);
 }
 
 export function getCell([x, y]: Position): number {
-  return Math.round(toGridCoordinate(y)) * COLUMN_COUNT + Math.round(toGridCoordinate(x));
+  return (
+    Math.round(toGridCoordinate(y)) * COLUMN_COUNT +
+    Math.round(toGridCoordinate(x))
+  );
 }
 
 export function getCellCenter(cell: number): Position {
@@ -28,7 +36,9 @@ export function getCellCenter(cell: number): Position {
 
 /** A cell on the border has none. */
 export function listNeighbors(cell: number): number[] {
-  const isOnBorder = getCellCenter(cell).some(valueM => Math.abs(valueM) === REGION_RADIUS_M);
+  const isOnBorder = getCellCenter(cell).some(
+    valueM => Math.abs(valueM) === REGION_RADIUS_M,
+  );
   return isOnBorder ? [] : NEIGHBOR_OFFSETS.map(offset => cell + offset);
 }
 

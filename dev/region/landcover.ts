@@ -18,7 +18,10 @@ const BLOCK_SAMPLE_COUNT = BLOCK_SIZE_M / SAMPLE_SPACING_M + 2;
 const MIN_RING_VERTEX_COUNT = 9;
 
 /** Returns the areas where `getDepth` is positive. */
-function traceAreas(tags: Tags, getDepth: (position: Position) => number): OsmFeature[] {
+function traceAreas(
+  tags: Tags,
+  getDepth: (position: Position) => number,
+): OsmFeature[] {
   const generator = contours().size([BLOCK_SAMPLE_COUNT, BLOCK_SAMPLE_COUNT]);
   const traceBlock = (west: number, south: number): Position[][][] => {
     const toBlockPosition = ([column, row]: number[]): Position => [
@@ -26,11 +29,15 @@ function traceAreas(tags: Tags, getDepth: (position: Position) => number): OsmFe
       south + row * SAMPLE_SPACING_M,
     ];
     const centers = range(0.5, BLOCK_SAMPLE_COUNT);
-    const depths = centers.flatMap(row => centers.map(column => getDepth(toBlockPosition([column, row]))));
+    const depths = centers.flatMap(row =>
+      centers.map(column => getDepth(toBlockPosition([column, row]))),
+    );
     return generator
       .contour(depths, 0)
       .coordinates.map(rings =>
-        rings.filter(ring => ring.length >= MIN_RING_VERTEX_COUNT).map(ring => ring.map(toBlockPosition)),
+        rings
+          .filter(ring => ring.length >= MIN_RING_VERTEX_COUNT)
+          .map(ring => ring.map(toBlockPosition)),
       );
   };
   const origins = range(-REGION_RADIUS_M, REGION_RADIUS_M, BLOCK_SIZE_M);
@@ -47,7 +54,8 @@ export function createLandcover(terrain: Terrain): OsmFeature[] {
     sampleGrid(terrain.elevationsM, position) + 260 * getEdgeNoise(position);
   const getForestDepth = (position: Position): number => {
     const noise = getClearingNoise(position);
-    const heightAboveFields = sampleGrid(terrain.elevationsM, position) / 330 - 2.5;
+    const heightAboveFields =
+      sampleGrid(terrain.elevationsM, position) / 330 - 2.5;
     const remoteness = sampleGrid(terrain.remotenessM, position) / 500;
     return Math.min(
       (TREE_LINE_M - getRoughElevationM(position)) / 300,
@@ -57,7 +65,13 @@ export function createLandcover(terrain: Terrain): OsmFeature[] {
   };
   return [
     ...traceAreas({landuse: 'forest'}, getForestDepth),
-    ...traceAreas({natural: 'bare_rock'}, position => getRoughElevationM(position) - ROCK_LINE_M),
-    ...traceAreas({natural: 'glacier'}, position => getRoughElevationM(position) - SNOW_LINE_M),
+    ...traceAreas(
+      {natural: 'bare_rock'},
+      position => getRoughElevationM(position) - ROCK_LINE_M,
+    ),
+    ...traceAreas(
+      {natural: 'glacier'},
+      position => getRoughElevationM(position) - SNOW_LINE_M,
+    ),
   ];
 }

@@ -3,7 +3,14 @@ import range from 'lodash/range';
 import seedrandom from 'seedrandom';
 import {createFractalNoise} from './noise';
 import {type OsmFeature, createArea, createNode, createWay} from './osmFeature';
-import {type Position, dropElevation, interpolatePosition, measureSpanM, roundCorners, traceCourse} from './plane';
+import {
+  type Position,
+  dropElevation,
+  interpolatePosition,
+  measureSpanM,
+  roundCorners,
+  traceCourse,
+} from './plane';
 import {BLOCK_LENGTH_M, type Settlement} from './settlements';
 
 // prettier-ignore
@@ -19,7 +26,12 @@ interface StreetGrid {
   getCorner(column: number, row: number): Position;
 }
 
-function createStreetGrid({name, road, leftBlockCount, rightBlockCount}: Settlement): StreetGrid {
+function createStreetGrid({
+  name,
+  road,
+  leftBlockCount,
+  rightBlockCount,
+}: Settlement): StreetGrid {
   const roadLine = traceCourse(road).map(dropElevation);
   const [start, end] = [roadLine[0], roadLine[roadLine.length - 1]];
   const blockCount = Math.round(measureSpanM(start, end) / BLOCK_LENGTH_M);
@@ -29,21 +41,36 @@ function createStreetGrid({name, road, leftBlockCount, rightBlockCount}: Settlem
     columns: range(1, blockCount),
     listRows(column) {
       const width = Math.sin((Math.PI * column) / blockCount) ** 0.7;
-      return range(-Math.round(rightBlockCount * width), Math.round(leftBlockCount * width) + 1);
+      return range(
+        -Math.round(rightBlockCount * width),
+        Math.round(leftBlockCount * width) + 1,
+      );
     },
     getCorner(column, row) {
-      const position = interpolatePosition(start, end, column / blockCount, row * BLOCK_LENGTH_M);
+      const position = interpolatePosition(
+        start,
+        end,
+        column / blockCount,
+        row * BLOCK_LENGTH_M,
+      );
       return row === 0
         ? (minBy(roadLine, vertex => measureSpanM(vertex, position)) ?? start)
-        : [position[0] + 55 * getShear(position), position[1] + 45 * getStretch(position)];
+        : [
+            position[0] + 55 * getShear(position),
+            position[1] + 45 * getStretch(position),
+          ];
     },
   };
 }
 
 function createHouses(line: Position[], getRandom: () => number): OsmFeature[] {
-  const lots = line.slice(1).flatMap((to, index) =>
-    HOUSE_FRACTIONS.flatMap(fraction => [-1, 1].map(side => ({from: line[index], to, fraction, side}))),
-  );
+  const lots = line
+    .slice(1)
+    .flatMap((to, index) =>
+      HOUSE_FRACTIONS.flatMap(fraction =>
+        [-1, 1].map(side => ({from: line[index], to, fraction, side})),
+      ),
+    );
   return lots
     .filter(() => getRandom() < 0.72)
     .map(({from, to, fraction, side}) => {
@@ -63,14 +90,20 @@ function createHouses(line: Position[], getRandom: () => number): OsmFeature[] {
 function createOutline({columns, listRows, getCorner}: StreetGrid): Position[] {
   return roundCorners([
     getCorner(0.3, 0.1),
-    ...columns.map(column => getCorner(column, Math.max(...listRows(column)) + 0.6)),
+    ...columns.map(column =>
+      getCorner(column, Math.max(...listRows(column)) + 0.6),
+    ),
     getCorner(columns.length + 0.7, 0.1),
-    ...columns.map(column => getCorner(column, listRows(column)[0] - 0.6)).reverse(),
+    ...columns
+      .map(column => getCorner(column, listRows(column)[0] - 0.6))
+      .reverse(),
   ]);
 }
 
 function createStreets(lines: Position[][], names: string[]): OsmFeature[] {
-  return lines.map((line, index) => createWay(line, {highway: 'residential', name: names[index]}));
+  return lines.map((line, index) =>
+    createWay(line, {highway: 'residential', name: names[index]}),
+  );
 }
 
 export function createSettlementFeatures(settlement: Settlement): OsmFeature[] {
@@ -78,8 +111,12 @@ export function createSettlementFeatures(settlement: Settlement): OsmFeature[] {
   const grid = createStreetGrid(settlement);
   const {columns, listRows, getCorner} = grid;
   const traceRow = (row: number): Position[] =>
-    columns.filter(column => listRows(column).includes(row)).map(column => getCorner(column, row));
-  const crossStreets = columns.map(column => listRows(column).map(row => getCorner(column, row)));
+    columns
+      .filter(column => listRows(column).includes(row))
+      .map(column => getCorner(column, row));
+  const crossStreets = columns.map(column =>
+    listRows(column).map(row => getCorner(column, row)),
+  );
   const parallelStreets = range(-rightBlockCount, leftBlockCount + 1)
     .filter(row => row !== 0)
     .map(traceRow);
@@ -89,6 +126,8 @@ export function createSettlementFeatures(settlement: Settlement): OsmFeature[] {
     createArea(createOutline(grid), {landuse: 'residential'}),
     ...createStreets(crossStreets, CROSS_STREET_NAMES),
     ...createStreets(parallelStreets, PARALLEL_STREET_NAMES),
-    ...[traceRow(0), ...crossStreets, ...parallelStreets].flatMap(line => createHouses(line, getRandom)),
+    ...[traceRow(0), ...crossStreets, ...parallelStreets].flatMap(line =>
+      createHouses(line, getRandom),
+    ),
   ];
 }

@@ -18,7 +18,13 @@ function defineVillage(name: string, road: Road): Settlement {
 }
 
 export const SETTLEMENTS: Settlement[] = [
-  {name: 'Sarnau', place: 'town', road: ROADS.marketStreet, leftBlockCount: 6, rightBlockCount: 3},
+  {
+    name: 'Sarnau',
+    place: 'town',
+    road: ROADS.marketStreet,
+    leftBlockCount: 6,
+    rightBlockCount: 3,
+  },
   defineVillage('Miral', ROADS.miralStreet),
   defineVillage('Sorella', ROADS.sorellaStreet),
   defineVillage('Brunn', ROADS.brunnStreet),

@@ -35,7 +35,10 @@ function interpolateAnchors(
       minSquaredDistance = squaredDistance;
     }
   }
-  return {elevationM: elevationSum / weightSum, distanceM: Math.sqrt(minSquaredDistance)};
+  return {
+    elevationM: elevationSum / weightSum,
+    distanceM: Math.sqrt(minSquaredDistance),
+  };
 }
 
 /** Raises mountains between the roads and rivers, which keep their own elevations. */
@@ -61,7 +64,10 @@ export function createTerrain(): Terrain {
 }
 
 /** Returns the SRTM file of the square degree around the region. */
-export function encodeHgt(terrain: Terrain): {fileName: string; content: Buffer} {
+export function encodeHgt(terrain: Terrain): {
+  fileName: string;
+  content: Buffer;
+} {
   const [south, west] = [REGION_CENTER.lat, REGION_CENTER.lon].map(Math.floor);
   const content = Buffer.alloc(2 * HGT_SIZE ** 2);
   for (let index = 0; index < HGT_SIZE ** 2; index++) {
@@ -69,7 +75,10 @@ export function encodeHgt(terrain: Terrain): {fileName: string; content: Buffer}
       lat: south + 1 - Math.floor(index / HGT_SIZE) / (HGT_SIZE - 1),
       lon: west + (index % HGT_SIZE) / (HGT_SIZE - 1),
     });
-    content.writeInt16BE(Math.round(sampleGrid(terrain.elevationsM, position)), 2 * index);
+    content.writeInt16BE(
+      Math.round(sampleGrid(terrain.elevationsM, position)),
+      2 * index,
+    );
   }
   return {fileName: `N${south}E0${west}.hgt`, content};
 }

@@ -1,6 +1,6 @@
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import type {RegionSource} from '../../server/src/regionImport/buildRegion';
+import type {RegionSource} from '../../server/src/regionImport/regionSource';
 import {encodeOsmPbf} from './encodeOsmPbf';
 import {createLandcover} from './landcover';
 import {createLandmarks} from './landmarks';
@@ -14,10 +14,14 @@ import {createTerrain, encodeHgt} from './terrain';
 import {createWaterFeatures} from './waters';
 
 /** Writes the fictional region as an OpenStreetMap extract and an elevation file. */
-export async function writeDemoExtract(outputDirectory: string): Promise<RegionSource> {
+export async function writeDemoExtract(
+  outputDirectory: string,
+): Promise<RegionSource> {
   const terrain = createTerrain();
   const features = [
-    ...Object.values(ROADS).map(road => createWay(traceCourse(road).map(dropElevation), road.tags)),
+    ...Object.values(ROADS).map(road =>
+      createWay(traceCourse(road).map(dropElevation), road.tags),
+    ),
     ...SETTLEMENTS.flatMap(createSettlementFeatures),
     ...createWaterFeatures(),
     ...createLandmarks(),

@@ -1,0 +1,103 @@
+import {availableParallelism} from 'node:os';
+import {buffer} from 'node:stream/consumers';
+import {Router} from 'express';
+import {pack as createArchive} from 'tar-stream';
+import {number} from 'yup';
+import {
+  MAX_OFFLINE_ZOOM,
+  OFFLINE_MANIFEST_PATH,
+  type OfflinePart,
+  listPartTiles,
+  offlineManifestRequestSchema,
+} from '../../../contract/offlineMaps';
+import {MIN_TILE_ZOOM, getTileFileName} from '../../../contract/tiles';
+import {requireAccount} from '../accounts/authentication';
+import type {ServerDependencies} from '../dependencies';
+import {parseInput} from '../http/parseInput';
+import {
+  type Region,
+  createOutsideRegionError,
+  getRegion,
+} from '../region/regionRepository';
+import {clipRange} from '../tiles/tileGrid';
+import {tileIndexSchema, tileSchema} from '../tiles/tileSchemas';
+import {TileStore} from '../tiles/tileStore';
+import {PART_SIZE} from './areaRanges';
+import {createManifest} from './createManifest';
+
+const PART_PATH = '/offline/parts/:theme/:zoom/:minX-:maxX/:minY-:maxY.tar';
+
+const partSchema = tileSchema
+  .pick(['theme'])
+  .shape({
+    zoom: number()
+      .integer()
+      .min(MIN_TILE_ZOOM)
+      .max(MAX_OFFLINE_ZOOM)
+      .required(),
+    minX: tileIndexSchema,
+    minY: tileIndexSchema,
+    maxX: tileIndexSchema,
+    maxY: tileIndexSchema,
+  })
+  .test(
+    'size',
+    `A part must have 1 to ${PART_SIZE} tiles per side`,
+    ({minX, minY, maxX, maxY}) =>
+      [maxX - minX, maxY - minY].every(span => span >= 0 && span < PART_SIZE),
+  );
+
+async function packPart(
+  tileStore: TileStore,
+  region: Region,
+  part: OfflinePart,
+): Promise<Buffer> {
+  const tiles = listPartTiles({...part, ...clipRange(part, region.bbox)});
+  if (tiles.length === 0) {
+    throw createOutsideRegionError(region, 'The part');
+  }
+  const pngs = await Promise.all(
+    tiles.map(tile => tileStore.readTile(region, tile)),
+  );
+  const archive = createArchive();
+  tiles.forEach((tile, index) =>
+    archive.entry({name: getTileFileName(tile)}, pngs[index]),
+  );
+  archive.finalize();
+  return buffer(archive);
+}
+
+export function createOfflineMapRouter(
+  dependencies: ServerDependencies,
+): Router {
+  const {database, shutdownSignal} = dependencies;
+  const router = Router();
+  const authenticate = requireAccount(dependencies, 'offlineMaps');
+  // Downloads have their own workers, so they delay neither an estimate nor the map on screen.
+  // They leave one core to the rest of the API.
+  const downloadStore = new TileStore(
+    Math.max(1, availableParallelism() - 1),
+    shutdownSignal,
+  );
+  const estimateStore = new TileStore(1, shutdownSignal);
+
+  router.post(
+    OFFLINE_MANIFEST_PATH,
+    authenticate,
+    async (request, response) => {
+      const area = parseInput(offlineManifestRequestSchema, request.body);
+      response.json(
+        await createManifest(estimateStore, await getRegion(database), area),
+      );
+    },
+  );
+
+  router.get(PART_PATH, authenticate, async (request, response) => {
+    const part = parseInput(partSchema, request.params);
+    response
+      .type('tar')
+      .send(await packPart(downloadStore, await getRegion(database), part));
+  });
+
+  return router;
+}

@@ -1,0 +1,9 @@
+import workerpool from 'workerpool';
+import {matchTrack} from './matchTrack';
+import {planRoute} from './planRoute';
+
+const TASKS = {matchTrack, planRoute};
+
+export type RoutingTasks = typeof TASKS;
+
+workerpool.worker(TASKS);

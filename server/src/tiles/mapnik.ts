@@ -1,0 +1,58 @@
+// The package has no type declarations. These cover what the server uses.
+import path from 'node:path';
+import once from 'lodash/once';
+import type {BoundingBox} from '../../../contract/geo';
+import {loadEngine} from '../region/loadEngine';
+
+const FONT_DIRECTORY = path.join(__dirname, '../../../assets/fonts');
+
+export interface MapnikFeature {
+  attributes(): Record<string, string | null>;
+  extent(): BoundingBox;
+  geometry(): {toJSON(): string};
+}
+
+export interface MapnikImage {
+  clearSync(): void;
+  encodeSync(format: string): Buffer;
+  view(
+    x: number,
+    y: number,
+    width: number,
+    height: number,
+  ): Pick<MapnikImage, 'encodeSync'>;
+  width(): number;
+}
+
+interface MapnikMap {
+  extent: BoundingBox;
+  fromStringSync(xml: string, options: {base: string; strict: boolean}): void;
+  render(
+    image: MapnikImage,
+    options: {scale: number},
+    callback: (error: Error | null) => void,
+  ): void;
+}
+
+interface Mapnik {
+  Datasource: new (options: Record<string, string | number>) => {
+    featureset(): {next(): MapnikFeature | undefined} | undefined;
+  };
+  Image: {
+    new (width: number, height: number): MapnikImage;
+    fromBufferSync(width: number, height: number, rgba: Buffer): MapnikImage;
+  };
+  Map: new (width: number, height: number) => MapnikMap;
+  register_default_fonts(): void;
+  register_default_input_plugins(): void;
+  register_fonts(directory: string): void;
+  settings: {paths: {mapnik_index: string}};
+}
+
+export const loadMapnik = once((): Mapnik => {
+  const mapnik = loadEngine<Mapnik>('@mapnik/mapnik');
+  mapnik.register_default_input_plugins();
+  mapnik.register_default_fonts();
+  mapnik.register_fonts(FONT_DIRECTORY);
+  return mapnik;
+});

@@ -1,0 +1,66 @@
+import type {MapTheme} from '../../../../contract/tiles';
+
+const LIGHT_PALETTE = {
+  ground: '#F2F0E9',
+  farmland: '#F0F0E1',
+  urban: '#EBE7E1',
+  grass: '#E5EFD9',
+  rock: '#EAE7E2',
+  park: '#D6EBC9',
+  forest: '#D3E7C8',
+  glacier: '#F7FBFE',
+  water: '#B2D7F0',
+  building: '#DAD4CB',
+  railway: '#B9BCC2',
+  motorway: '#FBE3B4',
+  primary: '#FFF6D8',
+  road: '#FFFFFF',
+  street: '#FFFFFF',
+  roadCasing: '#C4BDB0',
+  streetCasing: '#D8D3C9',
+  cycleway: '#2FA58B',
+  track: '#B3A288',
+  path: '#BDB3A1',
+  placeText: '#434B57',
+  streetText: '#5B6573',
+  terrainText: '#6E6350',
+  waterText: '#2F6590',
+  halo: '#FFFFFFD9',
+  hillshadeOpacity: 0.2,
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+
+const DARK_PALETTE: Palette = {
+  ground: '#151A23',
+  farmland: '#161C22',
+  urban: '#1B202B',
+  grass: '#161F22',
+  rock: '#1B2029',
+  park: '#182923',
+  forest: '#172521',
+  glacier: '#252E3B',
+  water: '#173754',
+  building: '#262D3A',
+  railway: '#39414F',
+  motorway: '#5C5A55',
+  primary: '#566174',
+  road: '#4A5568',
+  street: '#384152',
+  roadCasing: '#10141B',
+  streetCasing: '#141922',
+  cycleway: '#2F8F7B',
+  track: '#55524A',
+  path: '#3D4547',
+  placeText: '#CBD4E0',
+  streetText: '#AAB6C6',
+  terrainText: '#A39D8F',
+  waterText: '#7FB2DC',
+  halo: '#10141BD9',
+  hillshadeOpacity: 0.5,
+};
+
+export const PALETTES: Record<MapTheme, Palette> = {
+  light: LIGHT_PALETTE,
+  dark: DARK_PALETTE,
+};

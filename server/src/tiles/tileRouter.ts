@@ -1,0 +1,39 @@
+import {Router} from 'express';
+import type {ServerDependencies} from '../dependencies';
+import {ApiError} from '../http/apiError';
+import {parseInput} from '../http/parseInput';
+import {getRegion} from '../region/regionRepository';
+import {clipRange, countTiles, createSquareRange} from './tileGrid';
+import {tileSchema} from './tileSchemas';
+import {TileStore} from './tileStore';
+
+const RENDER_WORKER_COUNT = 2;
+const CACHE_DURATION_S = 24 * 3600;
+
+export function createTileRouter({
+  database,
+  shutdownSignal,
+}: ServerDependencies): Router {
+  const tileStore = new TileStore(RENDER_WORKER_COUNT, shutdownSignal);
+
+  return Router().get(
+    '/tiles/:theme/:zoom/:x/:y.png',
+    async (request, response) => {
+      const tile = parseInput(tileSchema, request.params);
+      const region = await getRegion(database);
+      const tileRange = createSquareRange(tile.zoom, tile.x, tile.y, 1);
+      if (countTiles(clipRange(tileRange, region.bbox)) === 0) {
+        throw new ApiError(
+          404,
+          'outsideRegion',
+          `The tile is outside the region ${region.name}`,
+        );
+      }
+      const png = await tileStore.readTile(region, tile);
+      response
+        .set('Cache-Control', `public, max-age=${CACHE_DURATION_S}`)
+        .type('png')
+        .send(png);
+    },
+  );
+}
