@@ -2,6 +2,7 @@
 import {parseArgs} from 'node:util';
 import {createLogger} from '../../server/src/createLogger';
 import {waitForTerminationSignal} from '../../server/src/startServer';
+import {ensureDevRegion} from '../region/ensureDevRegion';
 import {
   createDatabaseIfMissing,
   createTemporaryDatabase,
@@ -13,6 +14,7 @@ import {startStandIns, stopStandIns} from './standIns';
 import {startDevServer} from './startDevServer';
 
 async function serveUntilTerminated(databaseUrl: string): Promise<void> {
+  await ensureDevRegion(databaseUrl);
   const url = `http://localhost:${process.env.PORT ?? 4000}`;
   const standIns = await startStandIns();
   const server = await startDevServer({

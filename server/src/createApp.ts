@@ -5,7 +5,12 @@ import type {ServerDependencies} from './dependencies';
 import {createErrorHandler, rejectUnknownRoute} from './http/errorHandler';
 import {createHealthRouter} from './http/healthRouter';
 import {createRequestLogger} from './http/requestLogger';
+import {createOfflineMapRouter} from './offlineMaps/offlineMapRouter';
+import {createPlaceRouter} from './places/placeRouter';
+import {createRegionRouter} from './region/regionRouter';
+import {createRoutingRouter} from './routing/routingRouter';
 import {scheduleCleanup} from './scheduleJob';
+import {createTileRouter} from './tiles/tileRouter';
 
 const MAX_JSON_BODY_SIZE = '2mb';
 
@@ -20,6 +25,11 @@ export function createApp(dependencies: ServerDependencies): Express {
   app.use(express.json({limit: MAX_JSON_BODY_SIZE}));
 
   app.use(createHealthRouter(dependencies));
+  app.use(createRegionRouter(dependencies));
+  app.use(createRoutingRouter(dependencies));
+  app.use(createPlaceRouter(dependencies));
+  app.use(createTileRouter(dependencies));
+  app.use(createOfflineMapRouter(dependencies));
   app.use(createAccountRouter(dependencies));
 
   app.use(rejectUnknownRoute);
