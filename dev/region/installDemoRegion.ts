@@ -10,7 +10,7 @@ const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const SOURCE_DIRECTORIES = [
   'dev/region',
   'server/src/regionImport',
-  'server/src/tiles/style',
+  'server/src/tiles',
 ];
 
 export const DEMO_CACHE_DIRECTORY = path.join(
@@ -21,8 +21,11 @@ export const DEMO_CACHE_DIRECTORY = path.join(
 function hashSources(): string {
   const hash = createHash('sha256');
   for (const directory of SOURCE_DIRECTORIES) {
-    readdirSync(path.join(ROOT_DIRECTORY, directory))
-      .filter(name => !name.endsWith('.test.ts'))
+    readdirSync(path.join(ROOT_DIRECTORY, directory), {
+      recursive: true,
+      encoding: 'utf8',
+    })
+      .filter(name => path.extname(name) && !name.endsWith('.test.ts'))
       .forEach(name =>
         hash.update(readFileSync(path.join(ROOT_DIRECTORY, directory, name))),
       );

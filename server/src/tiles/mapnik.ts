@@ -13,15 +13,18 @@ export interface MapnikFeature {
 }
 
 export interface MapnikImage {
-  clearSync(): void;
   encodeSync(format: string): Buffer;
   view(
     x: number,
     y: number,
     width: number,
     height: number,
-  ): Pick<MapnikImage, 'encodeSync'>;
-  width(): number;
+  ): {
+    encode(
+      format: string,
+      callback: (error: Error | null, content: Buffer) => void,
+    ): void;
+  };
 }
 
 interface MapnikMap {

@@ -13,8 +13,8 @@ import {getCachedTilePath} from './tileFiles';
 import {clipRange, createSquareRange, getRangeExtent} from './tileGrid';
 
 const PIXELS_PER_POINT = 2;
-/** An opaque PNG with a palette, quantized with an octree. */
-const TILE_FORMAT = 'png8:m=o:t=0:c=128';
+/** An opaque PNG with a palette of 64 colors. */
+const TILE_FORMAT = 'png8:t=0:c=64';
 
 /** The garbage collector does not see an image's native memory, so each size is allocated once. */
 const getImage = memoize(
@@ -60,7 +60,9 @@ const TASKS = {
         TILE_SIZE_PX,
         TILE_SIZE_PX,
       );
-      writeTile(getCachedTilePath(region, tile), view.encodeSync(TILE_FORMAT));
+      // A view's encodeSync would encode the whole image.
+      const png = await promisify(view.encode).call(view, TILE_FORMAT);
+      writeTile(getCachedTilePath(region, tile), png);
     }
   },
 
