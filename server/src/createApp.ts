@@ -2,6 +2,7 @@ import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {createAccountRouter} from './accounts/accountRouter';
 import type {ServerDependencies} from './dependencies';
+import {createFileRouter} from './files/fileRouter';
 import {createErrorHandler, rejectUnknownRoute} from './http/errorHandler';
 import {createHealthRouter} from './http/healthRouter';
 import {createRequestLogger} from './http/requestLogger';
@@ -11,6 +12,7 @@ import {createRegionRouter} from './region/regionRouter';
 import {createRoutingRouter} from './routing/routingRouter';
 import {scheduleCleanup} from './scheduleJob';
 import {createTileRouter} from './tiles/tileRouter';
+import {createWeatherRouter} from './weather/weatherRouter';
 
 const MAX_JSON_BODY_SIZE = '2mb';
 
@@ -31,6 +33,8 @@ export function createApp(dependencies: ServerDependencies): Express {
   app.use(createTileRouter(dependencies));
   app.use(createOfflineMapRouter(dependencies));
   app.use(createAccountRouter(dependencies));
+  app.use(createFileRouter(dependencies));
+  app.use(createWeatherRouter(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));

@@ -11,6 +11,7 @@ import {type BaseControllers, createBaseControllers} from './baseControllers';
 import type {ControllerContext} from './controllerContext';
 import {startMetricSources} from './metrics/startMetricSources';
 import {OfflineMapController} from './offlineMaps/offlineMapController';
+import {OutgoingQueue} from './outgoing/outgoingQueue';
 import {RouteController} from './routes/routeController';
 import {publishLiveTrack} from './recording/publishLiveTrack';
 import {
@@ -18,6 +19,8 @@ import {
   type SensorControllers,
 } from './sensors/sensorControllers';
 import {SubscriptionController} from './subscription/subscriptionController';
+import {recordWeather} from './weather/recordWeather';
+import {WeatherController} from './weather/weatherController';
 import {startWorkouts} from './workouts/startWorkouts';
 import type {WorkoutController} from './workouts/workoutController';
 
@@ -26,10 +29,12 @@ export interface Runtime
   extends ControllerContext, BaseControllers, SensorControllers {
   account: AccountController;
   offlineMaps: OfflineMapController;
+  outgoing: OutgoingQueue;
   persistor: Persistor;
   activities: ActivityController;
   routes: RouteController;
   subscription: SubscriptionController;
+  weather: WeatherController;
   workouts: WorkoutController;
 }
 
@@ -59,19 +64,23 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
   await controllers.permissions.refreshStatuses();
   const sensorControllers = createSensorControllers(context, controllers);
   const account = new AccountController(context);
+  const outgoing = new OutgoingQueue(context, account);
   const runtime: Runtime = {
     ...context,
     ...controllers,
     ...sensorControllers,
     account,
     offlineMaps: new OfflineMapController(context),
+    outgoing,
     persistor,
     activities: new ActivityController(context, controllers.recorder),
     routes: new RouteController(context),
     subscription: new SubscriptionController(context),
+    weather: new WeatherController(context),
     workouts: startWorkouts(context, controllers),
   };
 
+  recordWeather(context, controllers, runtime.weather);
   startMetricSources(context, controllers);
   await account.restoreSession();
   runtime.offlineMaps.restoreAreas();

@@ -17,6 +17,7 @@ import {settingsSlice} from './slices/settings.slice';
 import {subscriptionSlice} from './slices/subscription.slice';
 import {trainingSlice} from './slices/training.slice';
 import {upgradeSlice} from './slices/upgrade.slice';
+import {weatherSlice} from './slices/weather.slice';
 
 /** Stored by redux-persist as one value, so each must stay small. */
 export const PERSISTED_SLICES = [
@@ -42,6 +43,7 @@ export const rootReducer = combineSlices(
   pairingSlice,
   sensorStatusSlice,
   upgradeSlice,
+  weatherSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -10,6 +10,9 @@ import type {RootState} from '../core/rootReducer';
 import {selectActiveRecording} from '../core/slices/recording.slice';
 import {useRuntime} from '../hooks/useRuntime';
 import {useSettings} from '../hooks/useSettings';
+import {SignInCodeScreen} from '../screens/account/SignInCodeScreen';
+import {SignInPrompt} from '../screens/account/SignInPrompt';
+import {SignInScreen} from '../screens/account/SignInScreen';
 import {ActivityDetailScreen} from '../screens/history/ActivityDetailScreen';
 import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
 import {RecordingScreen} from '../screens/recording/RecordingScreen';
@@ -62,6 +65,8 @@ export function RootNavigator(): ReactElement {
               }}
             />
             <Stack.Screen name="SaveActivity" component={SaveActivityScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
             <Stack.Screen
               name="ActivityDetail"
               component={ActivityDetailScreen}
@@ -72,6 +77,7 @@ export function RootNavigator(): ReactElement {
         )}
       </Stack.Navigator>
       <UpgradeSheet />
+      <SignInPrompt />
     </NavigationContainer>
   );
 }

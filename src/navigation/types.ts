@@ -49,6 +49,8 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Recording: undefined;
   SaveActivity: undefined;
+  SignIn: {isForUpgrade: boolean} | undefined;
+  SignInCode: {email: string; isForUpgrade?: boolean};
   ActivityDetail: {activityId: string};
 };
 

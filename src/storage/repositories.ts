@@ -4,20 +4,24 @@ import {ActivityRepository} from './activityRepository';
 import {AnalysisRepository} from './analysisRepository';
 import {migrateDatabase} from './migrateDatabase';
 import {MIGRATIONS} from './migrations';
+import {OutgoingItemRepository} from './outgoingItemRepository';
 import {PlanRepository} from './planRepository';
 import {OfflineAreaRepository} from './offlineAreaRepository';
 import {RecordingRepository} from './recordingRepository';
 import {RouteRepository} from './routeRepository';
+import {WeatherRepository} from './weatherRepository';
 import {WorkoutRepository} from './workoutRepository';
 
 export interface Repositories {
   activities: ActivityRepository;
   activityData: ActivityDataRepository;
   analyses: AnalysisRepository;
+  outgoingItems: OutgoingItemRepository;
   plans: PlanRepository;
   offlineAreas: OfflineAreaRepository;
   recordings: RecordingRepository;
   routes: RouteRepository;
+  weather: WeatherRepository;
   workouts: WorkoutRepository;
 }
 
@@ -29,10 +33,12 @@ export async function openRepositories(
     activities: new ActivityRepository(database),
     activityData: new ActivityDataRepository(database),
     analyses: new AnalysisRepository(database),
+    outgoingItems: new OutgoingItemRepository(database),
     plans: new PlanRepository(database),
     offlineAreas: new OfflineAreaRepository(database),
     recordings: new RecordingRepository(database),
     routes: new RouteRepository(database),
+    weather: new WeatherRepository(database),
     workouts: new WorkoutRepository(database),
   };
 }

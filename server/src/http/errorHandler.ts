@@ -3,8 +3,12 @@ import type {Logger} from 'pino';
 import type {ErrorResponse} from '../../../contract/errors';
 import {ApiError} from './apiError';
 
-/** Express and its body parsers add these properties to their errors. */
+/** PostgreSQL's errors for U+0000 in a text value and in a jsonb value. */
+const NULL_CHARACTER_CODES = ['22021', '22P05'];
+
+/** Express, its body parsers and pg add these properties to their errors. */
 interface HttpError extends Error {
+  code?: string;
   status?: number;
   expose?: boolean;
   limit?: number;
@@ -20,6 +24,9 @@ function convertClientError(error: HttpError): ApiError | undefined {
   }
   if (error.status && (error.expose || error.name === 'URIError')) {
     return new ApiError(error.status, 'invalidRequest', error.message);
+  }
+  if (NULL_CHARACTER_CODES.some(code => code === error.code)) {
+    return new ApiError(400, 'invalidRequest', 'Text must not contain U+0000');
   }
   return undefined;
 }

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import type {
   Account,
   CodeVerification,
@@ -13,7 +14,6 @@ import {
 import {Emitter, type Listener, type Unsubscribe} from '../../device/emitter';
 import {backendApi} from '../../services/backendApi';
 import type {Session} from '../../services/backendClient';
-import {BackendError} from '../../services/backendError';
 import type {ControllerContext} from '../controllerContext';
 import {RetryTimer} from '../retryTimer';
 
@@ -33,7 +33,7 @@ export class AccountController {
     const {backend, device} = context;
     const refreshInForeground = (): unknown =>
       device.appState.isInForeground() && this.refreshAccount();
-    this.retryTimer = new RetryTimer(device.clock, refreshInForeground);
+    this.retryTimer = new RetryTimer(device, refreshInForeground);
     device.appState.subscribe(refreshInForeground);
     device.connectivity.subscribe(refreshInForeground);
     backend.onUnauthorized(() => this.expireSession());
@@ -67,6 +67,7 @@ export class AccountController {
     const {device, store} = this.context;
     const session: Session = {accountId: account.id, token};
     await device.secureStorage.setSecret(SESSION_KEY, JSON.stringify(session));
+    // Observers of the account may send a request at once.
     this.context.backend.session = session;
     store.dispatch(setAccount(account));
     this.publishSession(session);
@@ -76,7 +77,7 @@ export class AccountController {
   async signOut(): Promise<void> {
     this.context.backend
       .sendRequest({method: 'DELETE', url: '/auth/session'})
-      .catch(error => this.logUnexpectedError('Signing out failed', error));
+      .catch(noop);
     await this.clearAccount();
   }
 
@@ -104,8 +105,7 @@ export class AccountController {
         this.retryTimer.resetBackoff();
       }
     } catch (error) {
-      this.logUnexpectedError('Refreshing the account failed', error);
-      this.retryTimer.scheduleRetry();
+      this.retryTimer.handleFailure('Refreshing the account failed', error);
     }
   }
 
@@ -150,11 +150,5 @@ export class AccountController {
     return secureStorage
       .removeSecret(SESSION_KEY)
       .catch(error => logger.logError('Removing the session failed', error));
-  }
-
-  private logUnexpectedError(message: string, error: unknown): void {
-    if (!(error instanceof BackendError)) {
-      this.context.device.logger.logError(message, error);
-    }
   }
 }

@@ -17,6 +17,10 @@ export const upgradeSlice = createSlice({
       _state,
       {payload: feature}: PayloadAction<PaidFeature | undefined>,
     ) => ({isOpen: true, feature}),
+    /** Shows the last offer again, as after a sign-in that interrupted it. */
+    reopenUpgradeSheet(state) {
+      state.isOpen = true;
+    },
     closeUpgradeSheet(state) {
       state.isOpen = false;
     },
@@ -26,5 +30,6 @@ export const upgradeSlice = createSlice({
   },
 });
 
-export const {openUpgradeSheet, closeUpgradeSheet} = upgradeSlice.actions;
+export const {openUpgradeSheet, reopenUpgradeSheet, closeUpgradeSheet} =
+  upgradeSlice.actions;
 export const {selectUpgradeSheet} = upgradeSlice.selectors;

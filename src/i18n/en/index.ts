@@ -1,3 +1,4 @@
+import account from './account.json';
 import common from './common.json';
 import dataScreens from './dataScreens.json';
 import files from './files.json';
@@ -15,8 +16,10 @@ import speech from './speech.json';
 import training from './training.json';
 import units from './units.json';
 import upgrade from './upgrade.json';
+import weather from './weather.json';
 
 export const en = {
+  account,
   common,
   dataScreens,
   files,
@@ -34,4 +37,5 @@ export const en = {
   training,
   units,
   upgrade,
+  weather,
 };

@@ -1,23 +1,100 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/Icon';
+import {Icon, type IconName} from '../../components/Icon';
 import {Text} from '../../components/Text';
-import {MISSING_VALUE_TEXT} from '../../i18n/formatQuantity';
-import {SPACING} from '../../theme/sizes';
+import {Touchable} from '../../components/Touchable';
+import {selectCurrentWeather} from '../../core/slices/weather.slice';
+import {useLocationWatch} from '../../hooks/useLocationWatch';
+import {useRuntime} from '../../hooks/useRuntime';
+import {useSettings} from '../../hooks/useSettings';
+import {useSheet} from '../../hooks/useSheet';
+import {useAppSelector} from '../../hooks/useStore';
+import {
+  formatQuantity,
+  formatValue,
+  MISSING_VALUE_TEXT,
+} from '../../i18n/formatQuantity';
+import {useUnits} from '../../i18n/unitsContext';
+import {SPACING, TOUCH_TARGET_SIZE} from '../../theme/sizes';
+import {WeatherSheet} from './WeatherSheet';
+import {getWeatherCondition} from './weatherConditions';
 
 export function WeatherLine(): ReactElement {
-  const {t} = useTranslation('home');
+  const {t} = useTranslation(['weather', 'home']);
+  const runtime = useRuntime();
+  const units = useUnits();
+  const [{sport}] = useSettings();
+  const weather = useAppSelector(selectCurrentWeather);
+  const {openSheet, sheetProps} = useSheet();
+  useLocationWatch(sport !== 'indoorRide', fix =>
+    runtime.weather.updatePosition(fix),
+  );
+
+  const windSpeed = formatQuantity('windSpeed', weather?.windSpeedMs, units);
+  const label = weather
+    ? t('summary', {
+        temperature: formatQuantity('temperature', weather.temperatureC, units),
+        windSpeed,
+        direction: formatValue('compassPoint', weather.windDirectionDeg, units),
+      })
+    : t('home:noWeather');
   return (
-    <View accessible aria-label={t('noWeather')} style={styles.line}>
-      <Icon name="weather-partly-cloudy" size={20} color="onGradient" />
-      <Text variant="control" color="onGradient">
-        {MISSING_VALUE_TEXT}
+    <View style={styles.container}>
+      <Touchable aria-label={label} onPress={openSheet} style={styles.line}>
+        {weather ? (
+          <>
+            <Reading
+              icon={getWeatherCondition(weather.conditionCode).icon}
+              text={`${formatValue('temperature', weather.temperatureC, units)}°`}
+            />
+            {/* With north at the top, wind from 0° blows downward. */}
+            <Reading
+              icon="arrow-down"
+              rotationDeg={weather.windDirectionDeg}
+              text={windSpeed}
+            />
+          </>
+        ) : (
+          <Reading icon="weather-partly-cloudy" text={MISSING_VALUE_TEXT} />
+        )}
+      </Touchable>
+      <WeatherSheet weather={weather} {...sheetProps} />
+    </View>
+  );
+}
+
+function Reading({
+  icon,
+  rotationDeg = 0,
+  text,
+}: {
+  icon: IconName;
+  rotationDeg?: number;
+  text: string;
+}): ReactElement {
+  return (
+    <View style={styles.reading}>
+      <View style={{transform: [{rotate: `${rotationDeg}deg`}]}}>
+        <Icon name={icon} size={20} color="onGradient" />
+      </View>
+      <Text variant="control" color="onGradient" allowFontScaling={false}>
+        {text}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: {alignItems: 'center', flexDirection: 'row', gap: SPACING.s},
+  container: {flexShrink: 1},
+  line: {
+    alignContent: 'center',
+    columnGap: SPACING.s,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+  },
+  reading: {alignItems: 'center', flexDirection: 'row', gap: SPACING.xs},
 });

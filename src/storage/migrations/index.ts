@@ -1,7 +1,9 @@
 import {CREATE_ACTIVITY_TABLES} from './activities';
 import {CREATE_OFFLINE_AREA_TABLES} from './offlineAreas';
+import {CREATE_OUTGOING_ITEM_TABLE} from './outgoingItems';
 import {CREATE_ROUTE_TABLES} from './routes';
 import {CREATE_TRAINING_TABLES} from './training';
+import {CREATE_WEATHER_TABLE} from './weather';
 
 /**
  * The schema version is the number of migrations applied. Append new ones; never
@@ -12,4 +14,6 @@ export const MIGRATIONS: readonly string[][] = [
   CREATE_ROUTE_TABLES,
   CREATE_TRAINING_TABLES,
   CREATE_OFFLINE_AREA_TABLES,
+  CREATE_OUTGOING_ITEM_TABLE,
+  CREATE_WEATHER_TABLE,
 ];
