@@ -13,6 +13,8 @@ import {useSettings} from '../hooks/useSettings';
 import {SignInCodeScreen} from '../screens/account/SignInCodeScreen';
 import {SignInPrompt} from '../screens/account/SignInPrompt';
 import {SignInScreen} from '../screens/account/SignInScreen';
+import {DataScreensScreen} from '../screens/dataScreens/DataScreensScreen';
+import {DataScreenEditorScreen} from '../screens/dataScreens/editor/DataScreenEditorScreen';
 import {ActivityDetailScreen} from '../screens/history/ActivityDetailScreen';
 import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
 import {RecordingScreen} from '../screens/recording/RecordingScreen';
@@ -67,6 +69,13 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="SaveActivity" component={SaveActivityScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+            <Stack.Screen name="DataScreens" component={DataScreensScreen} />
+            <Stack.Screen
+              name="DataScreenEditor"
+              component={DataScreenEditorScreen}
+              // The back gesture would compete with dragging a tile.
+              options={{gestureEnabled: false}}
+            />
             <Stack.Screen
               name="ActivityDetail"
               component={ActivityDetailScreen}

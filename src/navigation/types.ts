@@ -51,6 +51,8 @@ export type RootStackParams = {
   SaveActivity: undefined;
   SignIn: {isForUpgrade: boolean} | undefined;
   SignInCode: {email: string; isForUpgrade?: boolean};
+  DataScreens: undefined;
+  DataScreenEditor: {screenId?: string};
   ActivityDetail: {activityId: string};
 };
 

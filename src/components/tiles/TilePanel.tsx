@@ -1,23 +1,8 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Size} from '../../domain/geo/projection';
-import {SPACING} from '../../theme/sizes';
 import {Text} from '../Text';
-
-const REGULAR_SIZES = {
-  padding: 12,
-  headerTop: 8,
-  headerHeight: 26,
-  labelVariant: 'chip',
-  characterWidth: 7.8,
-} as const;
-const COMPACT_SIZES = {
-  padding: 8,
-  headerTop: 4,
-  headerHeight: 20,
-  labelVariant: 'tab',
-  characterWidth: 7,
-} as const;
+import {fitTileHeader} from './fitTileHeader';
 
 /** The area under the label row. It reaches the tile's edges; `padding` is the label's inset. */
 export interface TileBody extends Size {
@@ -36,55 +21,46 @@ interface Props {
 
 /** The label row that value tiles and graphical tiles share, above their content. */
 export function TilePanel({
-  size,
+  size: {width, height},
   label,
   detail = '',
   spokenValue = detail,
   children,
 }: Props): ReactElement {
-  const isCompact = size.width < 150 || size.height < 80;
-  const {padding, headerTop, headerHeight, labelVariant, characterWidth} =
-    isCompact ? COMPACT_SIZES : REGULAR_SIZES;
-  const showsDetail =
-    (label.length + detail.length) * characterWidth <= size.width - 2 * padding;
-  const height = size.height - headerHeight;
+  const header = useMemo(
+    () => fitTileHeader(label, detail, {width, height}),
+    [label, detail, width, height],
+  );
+  const {padding, top, fontSize} = header;
+  const bodyHeight = height - header.height;
+  const texts = header.showsDetail ? [header.text, detail] : [header.text];
   return (
     <View accessible aria-label={`${label}: ${spokenValue}`.trim()}>
       <View
         style={[
           styles.header,
-          {
-            height: headerHeight,
-            paddingHorizontal: padding,
-            paddingTop: headerTop,
-          },
+          {height: header.height, paddingHorizontal: padding, paddingTop: top},
         ]}>
-        <Text
-          variant={labelVariant}
-          color="textSecondary"
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={styles.label}>
-          {label}
-        </Text>
-        {showsDetail && (
+        {texts.map((text, index) => (
           <Text
-            variant={labelVariant}
+            key={index}
+            variant="chip"
             color="textSecondary"
-            allowFontScaling={false}>
-            {detail}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={{fontSize, lineHeight: header.height - top}}>
+            {text}
           </Text>
-        )}
+        ))}
       </View>
-      <View style={[styles.body, {height}]}>
-        {children({width: size.width, height, padding})}
+      <View style={[styles.body, {height: bodyHeight}]}>
+        {children({width, height: bodyHeight, padding})}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', gap: SPACING.xs},
-  label: {flex: 1},
+  header: {flexDirection: 'row', justifyContent: 'space-between'},
   body: {alignItems: 'center', justifyContent: 'center'},
 });

@@ -1,38 +1,57 @@
 import type {ReactElement} from 'react';
 import type {Size} from '../../domain/geo/projection';
-import {Figure} from '../Figure';
+import type {Metric} from '../../domain/metrics/metric';
+import {getUnitLabel} from '../../i18n/formatQuantity';
+import {getMetricLabel} from '../../i18n/metricText';
+import {QUANTITY_FORMATS} from '../../i18n/quantityFormats';
+import {useUnits} from '../../i18n/unitsContext';
+import {TileFigure} from './TileFigure';
 import {TilePanel} from './TilePanel';
-import {fitFigureSize} from './fitFigureSize';
+import {ZONE_BAR_HEIGHT, ZoneBar} from './ZoneBar';
+
+/** A lower tile needs all its height for the figure. */
+const MIN_HEIGHT_FOR_ZONE_BAR = 58;
 
 interface Props {
+  metric: Metric;
   size: Size;
-  label: string;
-  unit: string;
   text: string;
-  widestText: string;
+  zoneCount?: number;
+  zoneIndex?: number;
 }
 
 export function ValueTile({
+  metric,
   size,
-  label,
-  unit,
   text,
-  widestText,
+  zoneCount,
+  zoneIndex,
 }: Props): ReactElement {
+  const unit = getUnitLabel(metric.quantity, useUnits());
+  const hasZoneBar =
+    zoneCount !== undefined && size.height >= MIN_HEIGHT_FOR_ZONE_BAR;
   return (
     <TilePanel
       size={size}
-      label={label}
+      label={getMetricLabel(metric.key)}
       detail={unit}
       spokenValue={`${text} ${unit}`}>
       {({width, height, padding}) => (
-        <Figure
-          text={text}
-          size={fitFigureSize([widestText, text], {
-            width: width - 2 * padding,
-            height: height - padding / 2,
-          })}
-        />
+        <>
+          <TileFigure
+            text={text}
+            widestText={QUANTITY_FORMATS[metric.quantity].widestText}
+            width={width - 2 * padding}
+            height={hasZoneBar ? height - ZONE_BAR_HEIGHT : height}
+          />
+          {hasZoneBar && (
+            <ZoneBar
+              width={width - 2 * padding}
+              zoneCount={zoneCount}
+              zoneIndex={zoneIndex}
+            />
+          )}
+        </>
       )}
     </TilePanel>
   );

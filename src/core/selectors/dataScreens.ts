@@ -1,14 +1,68 @@
-import {createSelector} from '@reduxjs/toolkit';
-import {resolveDataScreens} from '../../domain/dataScreens/dataScreen';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
+import {
+  FREE_DATA_SCREEN_COUNT,
+  hasEntitlement,
+} from '../../../contract/entitlements';
+import type {DataScreen} from '../../domain/dataScreens/dataScreen';
+import {DEFAULT_DATA_SCREENS} from '../../domain/dataScreens/defaultDataScreens';
+import {
+  resolveTiles,
+  type TileConditions,
+} from '../../domain/dataScreens/resolveTiles';
+import {listTileSources} from '../../domain/dataScreens/tileSources';
+import type {Sport} from '../../domain/sport';
 import type {RootState} from '../rootReducer';
 import {selectDataScreens} from '../slices/dataScreens.slice';
+import {selectSnapshot} from '../slices/live.slice';
 import {selectActiveRecording} from '../slices/recording.slice';
+import {selectSettings} from '../slices/settings.slice';
+import {selectTier} from '../slices/subscription.slice';
 
-/** Selects the data screens as they apply to the sport being recorded. */
-export const selectRecordingDataScreens = createSelector(
+/** Shown when none of the user's screens applies to the sport. It is not stored. */
+const FALLBACK_SCREEN: DataScreen = {
+  ...DEFAULT_DATA_SCREENS[0],
+  id: 'fallback',
+  name: '',
+  order: 0,
+  sports: [],
+};
+
+/** Screens past this count stay stored after a downgrade, but are locked. */
+export function selectMaxScreenCount(state: RootState): number {
+  return hasEntitlement(selectTier(state), 'unlimitedDataScreens')
+    ? Infinity
+    : FREE_DATA_SCREEN_COUNT;
+}
+
+function selectCurrentSport(state: RootState): Sport {
+  return selectActiveRecording(state)?.sport ?? selectSettings(state).sport;
+}
+
+/** The statistics change every second, but the result keeps its identity while it is equal. */
+export const selectTileConditions = createSelector(
   [
-    selectDataScreens,
-    (state: RootState) => selectActiveRecording(state)?.sport,
+    selectCurrentSport,
+    (state: RootState) => selectSnapshot(state)?.recording.activityStatistics,
   ],
-  (screens, sport) => (sport ? resolveDataScreens(screens, sport) : []),
+  (sport, statistics): TileConditions => ({
+    sport,
+    sources: listTileSources(sport, statistics),
+  }),
+  {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: isEqual}},
+);
+
+/** Selects the unlocked screens that have tiles for the current sport. */
+export const selectRecordingDataScreens = createSelector(
+  [selectDataScreens, selectMaxScreenCount, selectTileConditions],
+  (screens, maxScreenCount, conditions) => {
+    const applicableScreens = screens
+      .slice(0, maxScreenCount)
+      .filter(
+        ({sports, tiles}) =>
+          sports.includes(conditions.sport) &&
+          resolveTiles(tiles, conditions).length > 0,
+      );
+    return applicableScreens.length > 0 ? applicableScreens : [FALLBACK_SCREEN];
+  },
 );

@@ -1,17 +1,30 @@
-import sortBy from 'lodash/sortBy';
-import {resolveMetric} from '../metrics/catalog';
 import type {Sport} from '../sport';
 
+export const MAX_TILE_COUNT = 24;
+/** The step and its target leave room for two rows. */
+const MAX_INTERVAL_TILE_COUNT = 6;
+export const MAX_SCREEN_NAME_LENGTH = 30;
 export const INTERVAL_SCREEN_ID = 'interval';
 
-export type TileSize = 's' | 'm' | 'l';
+export const TILE_SIZES = ['s', 'm', 'l'] as const;
+export const DATA_SCREEN_LAYOUTS = [
+  'oneColumn',
+  'twoColumns',
+  'threeColumns',
+  'mixed',
+] as const;
 
-export type DataScreenLayout =
-  'oneColumn' | 'twoColumns' | 'threeColumns' | 'mixed';
+export type TileSize = (typeof TILE_SIZES)[number];
+export type DataScreenLayout = (typeof DATA_SCREEN_LAYOUTS)[number];
 
 export interface MetricTile {
   metricKey: string;
   size: TileSize;
+  /**
+   * Set on default tiles: the metrics to try, in order, when `metricKey` has no sensor or does
+   * not apply to the sport. If none is available, the tile is left out.
+   */
+  fallbackKeys?: string[];
 }
 
 export interface TileArrangement {
@@ -27,21 +40,6 @@ export interface DataScreen extends TileArrangement {
   sports: Sport[];
 }
 
-/** Returns `tiles` as they apply to `sport`. */
-export function resolveTiles(tiles: MetricTile[], sport: Sport): MetricTile[] {
-  return tiles.flatMap(tile => {
-    const metric = resolveMetric(tile.metricKey, sport);
-    return metric ? [{...tile, metricKey: metric.key}] : [];
-  });
-}
-
-/** Returns the screens for `sport` in order, without tiles that cannot apply. */
-export function resolveDataScreens(
-  screens: readonly DataScreen[],
-  sport: Sport,
-): DataScreen[] {
-  return sortBy(screens, screen => screen.order)
-    .filter(screen => screen.sports.includes(sport))
-    .map(screen => ({...screen, tiles: resolveTiles(screen.tiles, sport)}))
-    .filter(screen => screen.tiles.length > 0);
+export function getMaxTileCount({id}: DataScreen): number {
+  return id === INTERVAL_SCREEN_ID ? MAX_INTERVAL_TILE_COUNT : MAX_TILE_COUNT;
 }

@@ -1,15 +1,32 @@
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import type {Size} from '../geo/projection';
-import type {DataScreen, DataScreenLayout, TileSize} from './dataScreen';
+import {getMetric} from '../metrics/catalog';
+import type {GraphicKind} from '../metrics/metric';
+import type {
+  DataScreenLayout,
+  MetricTile,
+  TileArrangement,
+  TileSize,
+} from './dataScreen';
 
 export interface TileFrame extends Size {
   left: number;
   top: number;
 }
 
+export interface TileRow {
+  /** The relative widths of the row's tiles. */
+  spans: number[];
+  /** The relative height of the row. */
+  weight: number;
+}
+
 const ROW_SPAN = 6;
-const LARGE_ROW_WEIGHT = 1.5;
+/** From this width, as in landscape, a row holds twice as many tiles. */
+const DOUBLE_ROW_WIDTH = 500;
+/** A lower row has no room for a label and a figure that is readable at arm's length. */
+const MIN_ROW_HEIGHT = 48;
 
 /** The width of a tile in sixths of a portrait row. */
 const TILE_SPANS: Record<DataScreenLayout, Record<TileSize, number>> = {
@@ -19,22 +36,65 @@ const TILE_SPANS: Record<DataScreenLayout, Record<TileSize, number>> = {
   mixed: {s: 2, m: 3, l: 6},
 };
 
-interface Cell {
-  span: number;
-  isLarge: boolean;
+const ROW_WEIGHTS: Record<TileSize, number> = {s: 0.85, m: 1, l: 1.5};
+const LARGE_GRAPHIC_WEIGHTS: Record<GraphicKind, number> = {
+  map: 4,
+  profile: 1.25,
+  chart: 1,
+  bars: 1.25,
+  dial: 1.5,
+};
+
+function getRowWeight({metricKey, size}: MetricTile): number {
+  const {graphic} = getMetric(metricKey);
+  return graphic && size === 'l'
+    ? LARGE_GRAPHIC_WEIGHTS[graphic]
+    : ROW_WEIGHTS[size];
 }
 
-function packRows(cells: Cell[], rowSpan: number): Cell[][] {
-  const rows: Cell[][] = [];
-  for (const cell of cells) {
+function packRows(
+  {layout, tiles}: TileArrangement,
+  rowSpan: number,
+): TileRow[] {
+  const rows: TileRow[] = [];
+  for (const tile of tiles) {
+    const span = TILE_SPANS[layout][tile.size];
+    const weight = getRowWeight(tile);
     const row = rows.at(-1);
-    if (row && sumBy(row, 'span') + cell.span <= rowSpan) {
-      row.push(cell);
+    if (row && sum(row.spans) + span <= rowSpan) {
+      row.spans.push(span);
+      row.weight = Math.max(row.weight, weight);
     } else {
-      rows.push([cell]);
+      rows.push({spans: [span], weight});
     }
   }
   return rows;
+}
+
+function isReadable(rows: TileRow[], height: number): boolean {
+  const heightPerWeight = height / sumBy(rows, 'weight');
+  return rows.every(({weight}) => weight * heightPerWeight >= MIN_ROW_HEIGHT);
+}
+
+/** Packs the tiles into rows in order. Where rows would be too low, it uses more columns. */
+export function arrangeRows(
+  {layout, tiles}: TileArrangement,
+  {width, height}: Size,
+): TileRow[] {
+  const rowSpan = width >= DOUBLE_ROW_WIDTH ? 2 * ROW_SPAN : ROW_SPAN;
+  const smallTiles = tiles.map((tile): MetricTile => ({...tile, size: 's'}));
+  const arrangements: TileArrangement[] = [
+    {layout, tiles},
+    {layout: 'twoColumns', tiles},
+    {layout: 'threeColumns', tiles},
+    {layout: 'twoColumns', tiles: smallTiles},
+  ];
+  return (
+    arrangements
+      .map(arrangement => packRows(arrangement, rowSpan))
+      .find(rows => isReadable(rows, height)) ??
+    packRows({layout: 'threeColumns', tiles: smallTiles}, rowSpan)
+  );
 }
 
 /** Divides `totalLength` in proportion to `weights`, with `gap` between parts. */
@@ -52,28 +112,31 @@ function divideLength(
 
 /** Returns one frame per tile. Rows stretch, so the tiles always fill `size`. */
 export function computeTileFrames(
-  {layout, tiles}: Pick<DataScreen, 'layout' | 'tiles'>,
+  rows: TileRow[],
   size: Size,
   gap: number,
 ): TileFrame[] {
-  const isLandscape = size.width > size.height;
-  const rows = packRows(
-    tiles.map(tile => ({
-      span: TILE_SPANS[layout][tile.size],
-      isLarge: tile.size === 'l',
-    })),
-    isLandscape ? 2 * ROW_SPAN : ROW_SPAN,
-  );
-  const rowWeights = rows.map(row =>
-    row.some(cell => cell.isLarge) ? LARGE_ROW_WEIGHT : 1,
-  );
-  return divideLength(size.height, rowWeights, gap).flatMap((row, rowIndex) => {
-    const spans = rows[rowIndex].map(cell => cell.span);
-    return divideLength(size.width, spans, gap).map(column => ({
+  const rowWeights = rows.map(row => row.weight);
+  return divideLength(size.height, rowWeights, gap).flatMap((row, rowIndex) =>
+    divideLength(size.width, rows[rowIndex].spans, gap).map(column => ({
       left: column.offset,
       top: row.offset,
       width: column.length,
       height: row.length,
-    }));
-  });
+    })),
+  );
+}
+
+/** Returns the index of the frame that contains the point, or else of the nearest one. */
+export function findNearestFrameIndex(
+  frames: TileFrame[],
+  {x, y}: {x: number; y: number},
+): number {
+  const distances = frames.map(({left, top, width, height}) =>
+    Math.hypot(
+      Math.max(left - x, 0, x - left - width),
+      Math.max(top - y, 0, y - top - height),
+    ),
+  );
+  return distances.indexOf(Math.min(...distances));
 }

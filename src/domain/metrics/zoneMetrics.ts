@@ -31,16 +31,28 @@ export function getCurrentZoneIndex(
     : undefined;
 }
 
+/** Returns the time in each zone, if the athlete has zones and the reading has had a value. */
+export function listZoneDurationsS(
+  context: MetricContext,
+  source: ZoneSource,
+): number[] | undefined {
+  const durations = source.getDurations(context);
+  return (
+    durations &&
+    getZoneBounds(context, source.kind)?.map(
+      (_, index) => durations[index] ?? 0,
+    )
+  );
+}
+
 function getZoneDurationS(
   context: MetricContext,
   source: ZoneSource,
   zoneIndex: number | undefined,
 ): number | undefined {
-  const durations =
-    getZoneBounds(context, source.kind) && source.getDurations(context);
-  return durations && zoneIndex !== undefined
-    ? (durations[zoneIndex] ?? 0)
-    : undefined;
+  return zoneIndex === undefined
+    ? undefined
+    : listZoneDurationsS(context, source)?.[zoneIndex];
 }
 
 /** Defines `<prefix>Zone`, `<prefix>ZoneTime` and `<prefix>ZoneBars`. */

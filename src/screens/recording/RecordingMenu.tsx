@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {IconBadge} from '../../components/IconBadge';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
+import {DataScreensMenuRow} from '../dataScreens/DataScreensMenuRow';
 import {AutoPauseRow} from '../settings/AutoPauseRow';
 import {VoiceRow} from '../settings/VoiceRow';
 
@@ -16,6 +17,7 @@ export function RecordingMenu({isOpen, onClose}: Props): ReactElement {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('menu.title')}>
       <RowGroup>
+        <DataScreensMenuRow onClose={onClose} />
         <VoiceRow leading={<IconBadge icon="volume-high" />} />
         <AutoPauseRow leading={<IconBadge icon="pause" />} />
       </RowGroup>

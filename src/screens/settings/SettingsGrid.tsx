@@ -9,6 +9,7 @@ import {useSettings} from '../../hooks/useSettings';
 import {useAppSelector} from '../../hooks/useStore';
 import {formatQuantity} from '../../i18n/formatQuantity';
 import type {SettingsScreenProps} from '../../navigation/types';
+import {DataScreensTile} from '../dataScreens/DataScreensTile';
 import {OfflineMapsTile} from '../offlineMaps/OfflineMapsTile';
 import {SettingsTile} from './SettingsTile';
 
@@ -39,6 +40,7 @@ export function SettingsGrid(): ReactElement {
         status={t('bikes.count', {count: bikes.length})}
         onPress={() => navigation.navigate('Bikes')}
       />
+      <DataScreensTile />
       <SettingsTile
         icon="volume-high"
         title={t('voice.title')}

@@ -1,4 +1,8 @@
 import type {ComponentType} from 'react';
+import {ChartTile} from './ChartTile';
+import {RiddenProfileTile} from './RiddenProfileTile';
+import {WindTile} from './WindTile';
+import {ZoneBarsTile} from './ZoneBarsTile';
 import {MapTile} from './map/MapTile';
 import type {TileProps} from './tileProps';
 
@@ -8,5 +12,17 @@ import type {TileProps} from './tileProps';
  */
 export const GRAPHIC_TILES: Partial<Record<string, ComponentType<TileProps>>> =
   {
+    speedChart: ChartTile,
+    paceChart: ChartTile,
+    heartRateChart: ChartTile,
+    powerChart: ChartTile,
+    estPowerChart: ChartTile,
+    cadenceChart: ChartTile,
+    stepRateChart: ChartTile,
+    heartRateZoneBars: ZoneBarsTile,
+    powerZoneBars: ZoneBarsTile,
+    estPowerZoneBars: ZoneBarsTile,
+    elevationProfile: RiddenProfileTile,
+    windDial: WindTile,
     map: MapTile,
   };

@@ -1,0 +1,20 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {selectDataScreens} from '../../core/slices/dataScreens.slice';
+import {useAppSelector} from '../../hooks/useStore';
+import {SettingsTile} from '../settings/SettingsTile';
+
+export function DataScreensTile(): ReactElement {
+  const {t} = useTranslation('dataScreens');
+  const navigation = useNavigation();
+  const screens = useAppSelector(selectDataScreens);
+  return (
+    <SettingsTile
+      icon="view-dashboard-outline"
+      title={t('title')}
+      status={t('count', {count: screens.length})}
+      onPress={() => navigation.navigate('DataScreens')}
+    />
+  );
+}

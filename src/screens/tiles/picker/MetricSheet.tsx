@@ -1,0 +1,157 @@
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Divider} from '../../../components/Divider';
+import {SegmentedControl} from '../../../components/SegmentedControl';
+import {Sheet} from '../../../components/Sheet';
+import {Text} from '../../../components/Text';
+import {TextInput} from '../../../components/form/TextInput';
+import {selectTier} from '../../../core/slices/subscription.slice';
+import {openUpgradeSheet} from '../../../core/slices/upgrade.slice';
+import {
+  TILE_SIZES,
+  type TileSize,
+} from '../../../domain/dataScreens/dataScreen';
+import {getMetric, METRIC_CATALOG} from '../../../domain/metrics/catalog';
+import type {Metric} from '../../../domain/metrics/metric';
+import {
+  getPaidFeature,
+  isMetricLocked,
+} from '../../../domain/metrics/metricAccess';
+import type {Sport} from '../../../domain/sport';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+import {searchMetrics} from '../../../i18n/searchMetrics';
+import {SPACING} from '../../../theme/sizes';
+import {
+  isInGroup,
+  type MetricGroup,
+  MetricGroupChips,
+} from './MetricGroupChips';
+import {MetricRow} from './MetricRow';
+
+const MAX_QUERY_LENGTH = 60;
+
+interface Props {
+  /** Absent for a new tile. */
+  selectedKey?: string;
+  size: TileSize;
+  /** A metric is listed if it applies to any of these. */
+  sports: readonly Sport[];
+  /** Buttons beside Close. */
+  actions?: ReactNode;
+  /** Called after `onClose`. */
+  onSelect(metricKey: string): void;
+  onResize(size: TileSize): void;
+  onClose(): void;
+}
+
+/** Chooses the metric and the size of a tile. It is open while it is mounted. */
+export function MetricSheet({
+  selectedKey,
+  size,
+  sports,
+  actions,
+  onSelect,
+  onResize,
+  onClose,
+}: Props): ReactElement {
+  const {t} = useTranslation(['dataScreens', 'common']);
+  const dispatch = useAppDispatch();
+  const tier = useAppSelector(selectTier);
+  const [query, setQuery] = useState('');
+  const [group, setGroup] = useState<MetricGroup>(
+    selectedKey ? getMetric(selectedKey).family : 'all',
+  );
+
+  function handleSelect(metric: Metric): void {
+    onClose();
+    if (isMetricLocked(metric, tier)) {
+      dispatch(openUpgradeSheet(getPaidFeature(metric)));
+    } else {
+      onSelect(metric.key);
+    }
+  }
+
+  const isSearching = query.trim() !== '';
+  const metrics = METRIC_CATALOG.filter(metric =>
+    metric.sports.some(sport => sports.includes(sport)),
+  );
+  return (
+    <Sheet
+      isOpen
+      hasList
+      title={t('picker.title')}
+      accessory={
+        <SegmentedControl
+          label={t('picker.size')}
+          options={TILE_SIZES.map(value => ({
+            value,
+            label: t(`picker.sizes.${value}`),
+          }))}
+          value={size}
+          onChange={onResize}
+        />
+      }
+      onClose={onClose}>
+      <TextInput
+        label={t('picker.search')}
+        icon="magnify"
+        placeholder={t('picker.searchPlaceholder', {count: metrics.length})}
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={MAX_QUERY_LENGTH}
+        returnKeyType="search"
+        value={query}
+        onChangeText={setQuery}
+      />
+      {!isSearching && (
+        <MetricGroupChips metrics={metrics} value={group} onChange={setGroup} />
+      )}
+      <FlatList
+        // A new list starts at its top.
+        key={isSearching ? query : group}
+        data={
+          isSearching
+            ? searchMetrics(metrics, query)
+            : metrics.filter(metric => isInGroup(metric, group))
+        }
+        renderItem={({item}) => (
+          <MetricRow
+            metric={item}
+            isSelected={item.key === selectedKey}
+            isLocked={isMetricLocked(item, tier)}
+            onPress={() => handleSelect(item)}
+          />
+        )}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <Text color="textSecondary" align="center" style={styles.empty}>
+            {t('picker.noResults', {query: query.trim()})}
+          </Text>
+        }
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+      />
+      {!isSearching && (
+        <View style={styles.actions}>
+          {actions}
+          <Button
+            label={t('common:close')}
+            size="small"
+            variant="muted"
+            style={styles.close}
+            onPress={onClose}
+          />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {padding: SPACING.xl},
+  actions: {alignItems: 'center', flexDirection: 'row', gap: SPACING.s},
+  close: {flex: 1},
+});
