@@ -16,6 +16,7 @@ import type {RootState} from '../rootReducer';
 import {selectDataScreens} from '../slices/dataScreens.slice';
 import {selectSnapshot} from '../slices/live.slice';
 import {selectActiveRecording} from '../slices/recording.slice';
+import {selectSensors} from '../slices/sensors.slice';
 import {selectSettings} from '../slices/settings.slice';
 import {selectTier} from '../slices/subscription.slice';
 
@@ -43,11 +44,12 @@ function selectCurrentSport(state: RootState): Sport {
 export const selectTileConditions = createSelector(
   [
     selectCurrentSport,
+    selectSensors,
     (state: RootState) => selectSnapshot(state)?.recording.activityStatistics,
   ],
-  (sport, statistics): TileConditions => ({
+  (sport, sensors, statistics): TileConditions => ({
     sport,
-    sources: listTileSources(sport, statistics),
+    sources: listTileSources(sport, sensors, statistics),
   }),
   {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: isEqual}},
 );
