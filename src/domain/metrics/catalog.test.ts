@@ -14,3 +14,19 @@ it('shows pace in a speed tile on a run', () => {
 it('leaves elevation out of an indoor ride', () => {
   expect(resolveMetric('elevation', 'indoorRide')).toBeUndefined();
 });
+
+it('gives every metric its own label', () => {
+  const labels = Object.values(en.metrics).map(({label}) => label);
+
+  expect(
+    labels.filter((label, index) => labels.indexOf(label) < index),
+  ).toEqual([]);
+});
+
+it('resolves every runKey to a metric for runs', () => {
+  expect(
+    METRIC_CATALOG.filter(
+      ({key, runKey}) => runKey && !resolveMetric(key, 'run'),
+    ),
+  ).toEqual([]);
+});

@@ -48,6 +48,7 @@ export class LiveAnalyzer {
   private readonly estimatedPower: EstimatedPowerAnalyzer;
   private readonly terrain = new TerrainAnalyzer();
   private readonly decoupling = new DecouplingTracker();
+  private readonly movingWindow1k = new DistanceWindow(METERS_PER_KILOMETER);
   private readonly window1k = new DistanceWindow(METERS_PER_KILOMETER);
   private readonly window5k = new DistanceWindow(5 * METERS_PER_KILOMETER);
   private readonly isRun: boolean;
@@ -75,9 +76,7 @@ export class LiveAnalyzer {
       this.decoupling.appendReading(output, sample.hr, durationS);
     }
     if (this.isRun) {
-      const point = {distanceM: sample.distanceM, movingS: this.movingS};
-      this.window1k.appendPoint(point);
-      this.window5k.appendPoint(point);
+      this.timeDistances(interval);
     }
   }
 
@@ -90,9 +89,19 @@ export class LiveAnalyzer {
       terrain: this.terrain.getAnalysis(),
       decouplingPct: this.decoupling.decouplingPct,
       coastingS: this.coastingS,
-      last1kS: this.window1k.durationS,
+      last1kS: this.movingWindow1k.durationS,
       best1kS: this.window1k.bestDurationS,
       best5kS: this.window5k.bestDurationS,
     };
+  }
+
+  /** A best time includes pauses, as in the saved activity. The rolling pace does not. */
+  private timeDistances({sample: {t, distanceM}, durationS}: Interval): void {
+    this.movingWindow1k.appendPoint(
+      {distanceM, timeS: this.movingS},
+      durationS,
+    );
+    this.window1k.appendPoint({distanceM, timeS: t}, durationS);
+    this.window5k.appendPoint({distanceM, timeS: t}, durationS);
   }
 }

@@ -1,5 +1,6 @@
 import {getRunningCostFactor} from '../../activity/gradeAdjustment';
 import {getAverageSpeedMs} from '../../activity/statistics';
+import {HALF_MARATHON_M, MARATHON_M} from '../../analysis/bestEfforts';
 import {convertSpeedToPace, METERS_PER_KILOMETER} from '../../units';
 import {divideValues, getPercentage} from '../arithmetic';
 import {getCurrentGradePct, getSmoothedSpeedMs} from '../currentValues';
@@ -19,8 +20,8 @@ const PACE_WINDOW_S = 15;
 const RACE_DISTANCES_M = {
   projected5k: 5000,
   projected10k: 10_000,
-  projectedHalfMarathon: 21_097.5,
-  projectedMarathon: 42_195,
+  projectedHalfMarathon: HALF_MARATHON_M,
+  projectedMarathon: MARATHON_M,
 };
 
 function getGradeAdjustedPace({recording}: MetricContext): number | undefined {

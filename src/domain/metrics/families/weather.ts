@@ -1,11 +1,6 @@
 import {OUTDOOR_SPORTS} from '../../sport';
-import {
-  getCrosswindMs,
-  getHeadwindMs,
-  type Weather,
-  type Wind,
-} from '../../weather';
-import {getCurrentHeadingDeg} from '../currentValues';
+import {getCrosswindMs, getHeadwindMs, type Weather} from '../../weather';
+import {getWindComponent} from '../currentValues';
 import {defineFamily, type MetricDefinition} from '../metric';
 import type {MetricContext} from '../metricContext';
 import {getSunTimeMs} from '../sunTimes';
@@ -29,19 +24,9 @@ function getDewPointC({
   return (MAGNUS_TEMPERATURE_C * gamma) / (MAGNUS_FACTOR - gamma);
 }
 
-function applyHeading(
-  {weather, recording}: MetricContext,
-  getComponent: (wind: Wind, headingDeg: number) => number,
-): number | undefined {
-  const headingDeg = getCurrentHeadingDeg(recording);
-  return weather && headingDeg !== undefined
-    ? getComponent(weather, headingDeg)
-    : undefined;
-}
-
 /** Returns where the wind comes from, in degrees clockwise from straight ahead. */
 export function getRelativeWindDeg(context: MetricContext): number | undefined {
-  return applyHeading(
+  return getWindComponent(
     context,
     ({windDirectionDeg}, headingDeg) =>
       (windDirectionDeg - headingDeg + 360) % 360,
@@ -50,7 +35,7 @@ export function getRelativeWindDeg(context: MetricContext): number | undefined {
 
 function getAirSpeedMs(context: MetricContext): number | undefined {
   const {speedMs} = context.recording.sample;
-  const headwindMs = applyHeading(context, getHeadwindMs);
+  const headwindMs = getWindComponent(context, getHeadwindMs);
   return speedMs === undefined || headwindMs === undefined
     ? undefined
     : speedMs + headwindMs;
@@ -108,12 +93,12 @@ export const WEATHER_METRICS = defineFamily(
     {
       key: 'headwind',
       quantity: 'windSpeed',
-      getValue: context => applyHeading(context, getHeadwindMs),
+      getValue: context => getWindComponent(context, getHeadwindMs),
     },
     {
       key: 'crosswind',
       quantity: 'windSpeed',
-      getValue: context => applyHeading(context, getCrosswindMs),
+      getValue: context => getWindComponent(context, getCrosswindMs),
     },
     {key: 'airSpeed', quantity: 'speed', getValue: getAirSpeedMs},
     ...SUN_EVENTS.map((event): MetricDefinition => ({
