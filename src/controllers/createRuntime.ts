@@ -12,6 +12,7 @@ import type {ControllerContext} from './controllerContext';
 import {startMetricSources} from './metrics/startMetricSources';
 import {OfflineMapController} from './offlineMaps/offlineMapController';
 import {OutgoingQueue} from './outgoing/outgoingQueue';
+import {RoadCueUpdater} from './routes/roadCueUpdater';
 import {RouteController} from './routes/routeController';
 import {publishLiveTrack} from './recording/publishLiveTrack';
 import {
@@ -84,6 +85,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
   startMetricSources(context, controllers);
   await account.restoreSession();
   runtime.offlineMaps.restoreAreas();
+  new RoadCueUpdater(context, runtime.routes).startUpdating();
   publishLiveTrack(context, controllers);
   controllers.snapshots.startPublishing();
   // SQLite decides whether an activity is in progress, whatever was persisted.

@@ -33,6 +33,7 @@ export type Quantity =
   | 'timeOfDay' // ms since the Unix epoch
   | 'torque' // N·m
   | 'totalDistance' // m, shown in whole km or mi
+  | 'totalDuration' // s, shown in hours and minutes
   | 'verticalSpeed' // m/s, shown per hour
   | 'windSpeed' // m/s, shown without a fraction
   | 'work' // J

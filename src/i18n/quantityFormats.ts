@@ -47,6 +47,11 @@ function formatHundredths(value: number): string {
   return formatDecimal(value, 2);
 }
 
+function formatHoursAndMinutes(hours: number): string {
+  const minuteCount = Math.round(hours * 60);
+  return `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`;
+}
+
 function formatTimeGap(gapS: number): string {
   return (Math.round(gapS) < 0 ? '-' : '+') + formatDuration(Math.abs(gapS));
 }
@@ -144,6 +149,11 @@ export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
     formatNumber: formatInteger,
     widestText: '8,888',
     ...DISTANCE_UNITS,
+  },
+  totalDuration: {
+    formatNumber: formatHoursAndMinutes,
+    widestText: '88:88',
+    unit: {key: 'hour', size: SECONDS_PER_HOUR},
   },
   verticalSpeed: {
     formatNumber: formatInteger,

@@ -15,10 +15,13 @@ import {SignInPrompt} from '../screens/account/SignInPrompt';
 import {SignInScreen} from '../screens/account/SignInScreen';
 import {DataScreensScreen} from '../screens/dataScreens/DataScreensScreen';
 import {DataScreenEditorScreen} from '../screens/dataScreens/editor/DataScreenEditorScreen';
+import {OpenedFileImporter} from '../screens/fileImport/OpenedFileImporter';
 import {ActivityDetailScreen} from '../screens/history/ActivityDetailScreen';
 import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
 import {RecordingScreen} from '../screens/recording/RecordingScreen';
 import {getRecordingRouteName} from '../screens/recording/getRecordingRouteName';
+import {RouteBuilderScreen} from '../screens/routes/builder/RouteBuilderScreen';
+import {RouteDetailScreen} from '../screens/routes/detail/RouteDetailScreen';
 import {SaveActivityScreen} from '../screens/save/SaveActivityScreen';
 import {UpgradeSheet} from '../screens/upgrade/UpgradeSheet';
 import {useTheme} from '../theme/theme';
@@ -76,6 +79,8 @@ export function RootNavigator(): ReactElement {
               // The back gesture would compete with dragging a tile.
               options={{gestureEnabled: false}}
             />
+            <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+            <Stack.Screen name="RouteBuilder" component={RouteBuilderScreen} />
             <Stack.Screen
               name="ActivityDetail"
               component={ActivityDetailScreen}
@@ -87,6 +92,7 @@ export function RootNavigator(): ReactElement {
       </Stack.Navigator>
       <UpgradeSheet />
       <SignInPrompt />
+      <OpenedFileImporter />
     </NavigationContainer>
   );
 }

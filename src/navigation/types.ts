@@ -4,6 +4,7 @@ import type {
   ParamListBase,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {EditableRoute} from '../domain/routes/routePlan';
 
 export type HomeStackParams = {
   Home: undefined;
@@ -53,6 +54,8 @@ export type RootStackParams = {
   SignInCode: {email: string; isForUpgrade?: boolean};
   DataScreens: undefined;
   DataScreenEditor: {screenId?: string};
+  RouteDetail: {routeId: string};
+  RouteBuilder: EditableRoute | undefined;
   ActivityDetail: {activityId: string};
 };
 

@@ -2,7 +2,6 @@ import {
   GEO_PATHS,
   type PlaceSearchRequest,
   type PlaceSearchResponse,
-  type RegionResponse,
   type RouteRequest,
   type RouteResponse,
   type TrackCuesRequest,
@@ -16,9 +15,6 @@ const TRACK_CUES_TIMEOUT_MS = 60_000;
 
 export const routingApi = backendApi.injectEndpoints({
   endpoints: build => ({
-    getRegion: build.query<RegionResponse, void>({
-      query: () => ({url: GEO_PATHS.region}),
-    }),
     getRoadRoute: build.query<RoadRoute, RouteRequest>({
       query: data => ({method: 'POST', url: GEO_PATHS.route, data}),
       transformResponse: (response: RouteResponse, _meta, {waypoints}) => ({
@@ -40,5 +36,4 @@ export const routingApi = backendApi.injectEndpoints({
   }),
 });
 
-export const {useGetRegionQuery, useGetRoadRouteQuery, useSearchPlacesQuery} =
-  routingApi;
+export const {useGetRoadRouteQuery, useSearchPlacesQuery} = routingApi;

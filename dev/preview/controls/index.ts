@@ -3,11 +3,13 @@ import {ACCOUNT_CONTROLS} from './accountControls';
 import {PERMISSION_CONTROLS} from './permissionControls';
 import {PHONE_CONTROLS} from './phoneControls';
 import {RIDER_CONTROLS} from './riderControls';
+import {ROUTE_CONTROLS} from './routeControls';
 import {SUBSCRIPTION_CONTROLS} from './subscriptionControls';
 import {TIME_CONTROLS} from './timeControls';
 
 export const CONTROL_GROUPS: ControlGroup[] = [
   RIDER_CONTROLS,
+  ROUTE_CONTROLS,
   TIME_CONTROLS,
   PHONE_CONTROLS,
   PERMISSION_CONTROLS,

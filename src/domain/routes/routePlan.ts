@@ -1,7 +1,15 @@
 import isEqual from 'lodash/isEqual';
-import type {RouteResponse} from '../../../contract/geo';
+import type {RouteResponse, RoutingProfile} from '../../../contract/geo';
 import type {GeoPoint} from '../geo/point';
 import type {RoutePoint} from './routePath';
+
+/** What the builder needs to change a saved route. */
+export interface EditableRoute {
+  routeId: string;
+  name: string;
+  routingProfile: RoutingProfile;
+  waypoints: GeoPoint[];
+}
 
 /** The backend's route, with the waypoints that it was requested for. */
 export interface RoadRoute extends RouteResponse {

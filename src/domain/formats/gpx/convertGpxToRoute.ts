@@ -1,6 +1,11 @@
 import truncate from 'lodash/truncate';
 import {measureDistanceM} from '../../geo/point';
-import {analyzeRoute, type RouteDraft} from '../../routes/analyzeRoute';
+import {
+  analyzeRoute,
+  measureGeometry,
+  type RouteDraft,
+  type RouteGeometry,
+} from '../../routes/analyzeRoute';
 import {MAX_ROUTE_NAME_LENGTH} from '../../routes/route';
 import type {Task} from '../../task';
 import {ImportError} from '../importError';
@@ -17,6 +22,14 @@ export function hasDistantTracks({tracks}: GpxDocument): boolean {
       measureDistanceM(points[points.length - 1], nextStart) > MAX_TRACK_GAP_M
     );
   });
+}
+
+export function* measureTracks({tracks}: GpxDocument): Task<RouteGeometry[]> {
+  const geometries = [];
+  for (const {points} of tracks) {
+    geometries.push(yield* measureGeometry(points));
+  }
+  return geometries;
 }
 
 /** Joins the tracks in document order. Throws `ImportError`. */

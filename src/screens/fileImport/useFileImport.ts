@@ -1,0 +1,91 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import type {ExternalFile} from '../../device/documentPicker';
+import {CancellationError, type TaskOptions} from '../../device/runTask';
+import {ImportError} from '../../domain/formats/importError';
+import {selectImporter} from '../../domain/formats/importFile';
+import {useProgress} from '../../hooks/useProgress';
+import {useRuntime} from '../../hooks/useRuntime';
+import {formatImportError} from '../../i18n/formatImportError';
+import {readImportFile} from '../../storage/readImportFile';
+import type {ImportSheetsProps} from './ImportSheets';
+import {
+  createStepOptions,
+  type FileImporter,
+  type ImportQuestion,
+} from './fileImporter';
+
+const READING_FRACTION = 0.2;
+
+interface FileImport {
+  pickFile(): Promise<void>;
+  importFile(file: ExternalFile): Promise<void>;
+  /** Spread onto `ImportSheets`. */
+  sheetsProps: ImportSheetsProps;
+}
+
+/** Passes a file to the importer of its format, with progress, Cancel and the failure's cause. */
+export function useFileImport(importers: readonly FileImporter[]): FileImport {
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const {runWithProgress, progressProps} = useProgress();
+  const [fileName, setFileName] = useState('');
+  const [question, setQuestion] = useState<ImportSheetsProps['question']>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const {documentPicker, fileSystem, logger} = runtime.device;
+
+  function askQuestion(content: ImportQuestion): Promise<number> {
+    return new Promise<number>((resolve, reject) =>
+      setQuestion({
+        ...content,
+        onSelect: resolve,
+        onClose: () => reject(new CancellationError('No option was selected')),
+      }),
+    ).finally(() => setQuestion(undefined));
+  }
+
+  async function runImporter(
+    externalFile: ExternalFile,
+    options: TaskOptions,
+  ): Promise<void> {
+    const readOptions = createStepOptions(options, 0, READING_FRACTION);
+    const file = await readImportFile(fileSystem, externalFile, readOptions);
+    await selectImporter(importers, file).importFile(file, {
+      runtime,
+      navigation,
+      taskOptions: createStepOptions(options, READING_FRACTION, 1),
+      askQuestion,
+    });
+  }
+
+  function showError(error: unknown): void {
+    if (!(error instanceof ImportError)) {
+      logger.logError('Importing a file failed', error);
+    }
+    setErrorMessage(formatImportError(error));
+  }
+
+  function importFile(file: ExternalFile): Promise<void> {
+    question?.onClose();
+    setErrorMessage(undefined);
+    setFileName(file.name);
+    return runWithProgress(options => runImporter(file, options)).catch(
+      showError,
+    );
+  }
+
+  return {
+    pickFile: () =>
+      documentPicker
+        .pickFiles({allowsMultiple: false})
+        .then(([file]) => file && importFile(file), showError),
+    importFile,
+    sheetsProps: {
+      fileName,
+      progress: progressProps,
+      question,
+      errorMessage,
+      onCloseError: () => setErrorMessage(undefined),
+    },
+  };
+}

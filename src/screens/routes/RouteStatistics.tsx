@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatisticGrid} from '../../components/StatisticGrid';
+import {useListRecentActivitiesQuery} from '../../core/queries/activities.queries';
+import {estimateDurationS} from '../../domain/routes/estimateDuration';
+import type {RouteSummary} from '../../domain/routes/route';
+
+const RECENT_ACTIVITY_COUNT = 20;
+/** A shorter activity says little about the user's pace. */
+const MIN_ACTIVITY_DISTANCE_M = 2000;
+
+interface Props {
+  route: Pick<RouteSummary, 'distanceM' | 'ascentM'>;
+  sport: 'ride' | 'run';
+}
+
+export function RouteStatistics({route, sport}: Props): ReactElement {
+  const {t} = useTranslation(['routes', 'common']);
+  const {data: recentActivities = []} = useListRecentActivitiesQuery(
+    RECENT_ACTIVITY_COUNT,
+  );
+  const activities = recentActivities.filter(
+    activity =>
+      activity.sport === sport && activity.distanceM >= MIN_ACTIVITY_DISTANCE_M,
+  );
+  return (
+    <StatisticGrid
+      statistics={[
+        {
+          label: t('common:statistics.distance'),
+          quantity: 'distance',
+          value: route.distanceM,
+        },
+        {
+          label: t('common:statistics.ascent'),
+          quantity: 'elevation',
+          value: route.ascentM,
+        },
+        {
+          label: t(activities.length > 0 ? 'atYourPace' : 'typicalTime'),
+          quantity: 'totalDuration',
+          value: estimateDurationS(route, sport, activities),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,163 @@
+import round from 'lodash/round';
+import {type ReactElement, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
+import {
+  MAX_PLACE_QUERY_LENGTH,
+  MIN_PLACE_QUERY_LENGTH,
+  type Place,
+  type PlaceKind,
+} from '../../../../contract/geo';
+import {Divider} from '../../../components/Divider';
+import {EmptyState} from '../../../components/EmptyState';
+import {ErrorState} from '../../../components/ErrorState';
+import type {IconName} from '../../../components/Icon';
+import {IconBadge} from '../../../components/IconBadge';
+import {ListRow} from '../../../components/ListRow';
+import {ListSkeleton} from '../../../components/ListSkeleton';
+import {QuantityFigure} from '../../../components/QuantityFigure';
+import {Sheet} from '../../../components/Sheet';
+import {Text} from '../../../components/Text';
+import {TextInput} from '../../../components/form/TextInput';
+import type {GeoPoint} from '../../../domain/geo/point';
+import {joinDetails} from '../../../i18n/joinDetails';
+import {useSearchPlacesQuery} from '../../../services/routing.api';
+
+const DEBOUNCE_DELAY_MS = 250;
+/** About 1 km: enough for ranking, and the map is often centered on the user. */
+const CENTER_DECIMAL_COUNT = 2;
+
+const PLACE_ICONS: Record<PlaceKind, IconName> = {
+  city: 'city-variant-outline',
+  town: 'home-city-outline',
+  village: 'home-group',
+  locality: 'map-marker-outline',
+  street: 'road-variant',
+  peak: 'image-filter-hdr',
+  pass: 'slope-uphill',
+  water: 'waves',
+  park: 'pine-tree',
+  station: 'train',
+  food: 'silverware-fork-knife',
+  lodging: 'bed-outline',
+  bikeShop: 'bike',
+  landmark: 'star-outline',
+};
+
+interface Props {
+  isOpen: boolean;
+  /** Places near this point rank higher. */
+  center?: GeoPoint;
+  /** Called after `onClose`. */
+  onSelect(place: Place): void;
+  onClose(): void;
+}
+
+export function PlaceSearchSheet({
+  center,
+  onSelect,
+  ...sheetProps
+}: Props): ReactElement {
+  const {t} = useTranslation('routes');
+
+  function handleSelect(place: Place): void {
+    sheetProps.onClose();
+    onSelect(place);
+  }
+
+  return (
+    <Sheet {...sheetProps} hasList title={t('search.title')}>
+      <PlaceSearch center={center} onSelect={handleSelect} />
+    </Sheet>
+  );
+}
+
+function PlaceSearch({
+  center,
+  onSelect,
+}: Pick<Props, 'center' | 'onSelect'>): ReactElement {
+  const {t} = useTranslation('routes');
+  const [text, setText] = useState('');
+  const [query, setQuery] = useState('');
+  const {currentData, isError, isUninitialized, refetch} = useSearchPlacesQuery(
+    {
+      query,
+      lat: center && round(center.lat, CENTER_DECIMAL_COUNT),
+      lon: center && round(center.lon, CENTER_DECIMAL_COUNT),
+    },
+    {skip: query.length < MIN_PLACE_QUERY_LENGTH},
+  );
+
+  useEffect(() => {
+    const timerId = setTimeout(() => setQuery(text.trim()), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timerId);
+  }, [text]);
+
+  function renderStatus(): ReactElement {
+    if (isUninitialized) {
+      return (
+        <Text color="textSecondary" align="center">
+          {t('search.hint')}
+        </Text>
+      );
+    }
+    if (isError) {
+      return (
+        <ErrorState
+          title={t('search.failedTitle')}
+          message={t('search.failedMessage')}
+          onRetry={refetch}
+        />
+      );
+    }
+    return currentData ? (
+      <EmptyState
+        icon="map-search-outline"
+        title={t('search.emptyTitle')}
+        message={t('search.emptyMessage')}
+      />
+    ) : (
+      <ListSkeleton />
+    );
+  }
+
+  return (
+    <>
+      <TextInput
+        label={t('search.label')}
+        placeholder={t('search.placeholder')}
+        icon="magnify"
+        value={text}
+        maxLength={MAX_PLACE_QUERY_LENGTH}
+        autoCorrect={false}
+        autoFocus
+        returnKeyType="search"
+        onChangeText={setText}
+      />
+      <FlatList
+        data={currentData?.places}
+        keyboardShouldPersistTaps="handled"
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={renderStatus()}
+        renderItem={({item: place}) => (
+          <ListRow
+            title={place.name}
+            subtitle={joinDetails([
+              t(`search.kinds.${place.kind}`),
+              place.settlementName,
+            ])}
+            leading={<IconBadge icon={PLACE_ICONS[place.kind]} size={40} />}
+            trailing={
+              <QuantityFigure
+                quantity="totalDistance"
+                value={place.distanceM}
+                size={20}
+              />
+            }
+            onPress={() => onSelect(place)}
+          />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Text} from '../../../components/Text';
+import {countTurns, type Route} from '../../../domain/routes/route';
+import {joinDetails} from '../../../i18n/joinDetails';
+import {RouteProfileChart} from '../RouteProfileChart';
+import {RouteStatistics} from '../RouteStatistics';
+import {useRouteSport} from './useRouteSport';
+
+export function RouteSummaryCard({route}: {route: Route}): ReactElement {
+  const {t} = useTranslation('routes');
+  const sport = useRouteSport(route);
+  const hasProfile = route.profile.length > 0;
+  return (
+    <Card>
+      <View>
+        <Text role="heading" variant="heading">
+          {route.name}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails([
+            route.source === 'gpx'
+              ? t('detail.imported')
+              : t(`profiles.${route.routingProfile}`),
+            t('detail.turnCount', {count: countTurns(route.cues)}),
+            !hasProfile && t('detail.noElevation'),
+          ])}
+        </Text>
+      </View>
+      <RouteStatistics route={route} sport={sport} />
+      {hasProfile && (
+        <RouteProfileChart
+          profile={route.profile}
+          range={{startM: 0, endM: route.distanceM}}
+          height={88}
+        />
+      )}
+    </Card>
+  );
+}
