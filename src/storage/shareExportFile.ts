@@ -1,7 +1,6 @@
-import truncate from 'lodash/truncate';
 import type {DeviceServices} from '../device/deviceServices';
 
-/** At 4 bytes a character, this stays below the 255 bytes that file systems allow. */
+/** At 4 bytes a code point, this stays below the 255 bytes that file systems allow. */
 const MAX_BASE_NAME_LENGTH = 60;
 const RESERVED_CHARACTER_PATTERN = /^\.+|[\s/\\:*?"<>|#%]+/g;
 
@@ -15,10 +14,8 @@ interface ExportFile {
 }
 
 export function createFileName(title: string, extension: string): string {
-  const baseName = truncate(title.replace(RESERVED_CHARACTER_PATTERN, ' '), {
-    length: MAX_BASE_NAME_LENGTH,
-    omission: '',
-  }).trim();
+  const codePoints = Array.from(title.replace(RESERVED_CHARACTER_PATTERN, ' '));
+  const baseName = codePoints.slice(0, MAX_BASE_NAME_LENGTH).join('').trim();
   return `${baseName || 'export'}.${extension}`;
 }
 

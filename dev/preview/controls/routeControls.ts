@@ -1,5 +1,8 @@
 import {writeRouteGpx} from '../../../src/domain/formats/gpx/writeRouteGpx';
-import {analyzeRoute, type RouteDraft} from '../../../src/domain/routes/analyzeRoute';
+import {
+  analyzeRoute,
+  type RouteDraft,
+} from '../../../src/domain/routes/analyzeRoute';
 import {completeTask} from '../../../src/domain/task';
 import {formatCue} from '../../../src/i18n/formatCue';
 import {
@@ -12,20 +15,32 @@ import {
 import type {ControlGroup, PreviewSimulation} from '../previewSimulation';
 
 function createDraft({name, points}: DemoTrack): RouteDraft {
-  return {...completeTask(analyzeRoute(points)), name, source: 'gpx', routingProfile: 'gravel'};
+  return {
+    ...completeTask(analyzeRoute(points)),
+    name,
+    source: 'gpx',
+    routingProfile: 'gravel',
+  };
 }
 
 async function addDemoRoutes({loadRuntime}: PreviewSimulation): Promise<void> {
   const {routes} = await loadRuntime();
-  await routes.addRoute({...createDraft(createTownRun()), routingProfile: 'foot'});
+  await routes.addRoute({
+    ...createDraft(createTownRun()),
+    routingProfile: 'foot',
+  });
   for (const track of [createLakeLoop(), createPassLoop(), createPassClimb()]) {
     await routes.addRoute(createDraft(track));
   }
 }
 
 async function openGpxFile({device}: PreviewSimulation): Promise<void> {
-  const chunks = completeTask(writeRouteGpx(createDraft(createLakeLoop()), formatCue));
-  const text = await new Blob(chunks.map(chunk => new Uint8Array(chunk))).text();
+  const chunks = completeTask(
+    writeRouteGpx(createDraft(createLakeLoop()), formatCue),
+  );
+  const text = await new Blob(
+    chunks.map(chunk => new Uint8Array(chunk)),
+  ).text();
   const {uri} = device.fileSystem.addExternalFile('lake.gpx', text);
   device.linking.incomingUrls.emit(uri);
 }

@@ -18,8 +18,8 @@ import {
 const READING_FRACTION = 0.2;
 
 interface FileImport {
-  pickFile(): Promise<void>;
-  importFile(file: ExternalFile): Promise<void>;
+  pickFile(): void;
+  importFile(file: ExternalFile): void;
   /** Spread onto `ImportSheets`. */
   sheetsProps: ImportSheetsProps;
 }
@@ -65,20 +65,21 @@ export function useFileImport(importers: readonly FileImporter[]): FileImport {
     setErrorMessage(formatImportError(error));
   }
 
-  function importFile(file: ExternalFile): Promise<void> {
+  function importFile(file: ExternalFile): void {
     question?.onClose();
     setErrorMessage(undefined);
     setFileName(file.name);
-    return runWithProgress(options => runImporter(file, options)).catch(
-      showError,
-    );
+    runWithProgress(options => runImporter(file, options)).catch(showError);
+  }
+
+  function pickFile(): void {
+    documentPicker
+      .pickFiles({allowsMultiple: false})
+      .then(([file]) => file && importFile(file), showError);
   }
 
   return {
-    pickFile: () =>
-      documentPicker
-        .pickFiles({allowsMultiple: false})
-        .then(([file]) => file && importFile(file), showError),
+    pickFile,
     importFile,
     sheetsProps: {
       fileName,

@@ -3,7 +3,7 @@ import type {GeoPoint} from '../../../domain/geo/point';
 import type {MapCamera} from '../../../domain/map/camera';
 import {useLocationWatch} from '../../../hooks/useLocationWatch';
 import {useRuntime} from '../../../hooks/useRuntime';
-import {useGetRegionQuery} from '../../../services/region.api';
+import {useGetMapRegionQuery} from '../../../services/region.api';
 
 const ZOOM = 14;
 
@@ -19,7 +19,7 @@ interface BuilderCamera {
 /** Opens on the edited route, else on the user's position, else on the backend's region. */
 export function useBuilderCamera(editedWaypoints?: GeoPoint[]): BuilderCamera {
   const {location} = useRuntime();
-  const {data: region} = useGetRegionQuery();
+  const {data: region} = useGetMapRegionQuery();
   const [userPosition, setUserPosition] = useState<GeoPoint | undefined>(
     location.getLastFix(),
   );

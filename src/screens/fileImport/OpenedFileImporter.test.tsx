@@ -1,0 +1,53 @@
+import {act, screen} from '@testing-library/react-native';
+import {
+  fillField,
+  mountApp,
+  pressButton,
+  renderApp,
+} from '../../../__tests__/support/renderApp';
+import {formatGpx, formatTrack} from '../../../__tests__/support/routeFixtures';
+import {launchPhone} from '../../../dev/simulators/simulatedPhone';
+
+const GPX = formatGpx(formatTrack());
+
+async function openFile({device}, name: string, content = GPX) {
+  const {uri} = device.fileSystem.addExternalFile(name, content);
+  await act(async () => device.linking.incomingUrls.emit(uri));
+}
+
+it('imports the file that launched the app', async () => {
+  const phone = await launchPhone();
+  const {fileSystem, linking} = phone.device;
+  linking.initialUrl = fileSystem.addExternalFile('Café loop.gpx', GPX).uri;
+
+  await mountApp(phone);
+
+  expect(
+    await screen.findByRole('heading', {name: 'Café loop'}),
+  ).toBeOnTheScreen();
+});
+
+it('recognizes a file without a name by its content', async () => {
+  await openFile(await renderApp(), '1042');
+
+  expect(
+    await screen.findByRole('heading', {name: 'Imported route'}),
+  ).toBeOnTheScreen();
+});
+
+it('holds a file until onboarding is complete', async () => {
+  await openFile(await renderApp({settings: {isOnboarded: false}}), 'Tour.gpx');
+
+  await fillField('Weight', '70');
+  await pressButton('Continue');
+  await screen.findByText('Before you set off');
+  await pressButton('Continue');
+
+  expect(await screen.findByRole('heading', {name: 'Tour'})).toBeOnTheScreen();
+});
+
+it('names the cause for a truncated file', async () => {
+  await openFile(await renderApp(), 'Tour.gpx', GPX.slice(0, -20));
+
+  expect(await screen.findByText(/This file is incomplete/)).toBeOnTheScreen();
+});
