@@ -10,17 +10,24 @@ import type {StandIns} from './standIns';
 export interface TestLogin {
   /** A new address by default. */
   email?: string;
+  /** Replaces the account's subscriptions. A new account is free. */
   tier?: Tier;
 }
 
 /** Signs in without a code. */
 export async function createTestSession(
   dependencies: ServerDependencies,
-  {email = `rider${randomInt(1e8)}@example.com`, tier = 'free'}: TestLogin = {},
+  {email = `rider${randomInt(1e8)}@example.com`, tier}: TestLogin = {},
 ): Promise<SignInResponse> {
   const accounts = new AccountRepository(dependencies);
   const accountId = await accounts.upsertAccount(email);
-  await accounts.grantTier(accountId, tier);
+  if (tier) {
+    await dependencies.database.query(
+      'DELETE FROM subscriptions WHERE account_id = $1',
+      [accountId],
+    );
+    await accounts.grantTier(accountId, tier);
+  }
   return {
     token: await accounts.createSession(accountId),
     account: await accounts.getAccount(accountId),

@@ -7,6 +7,7 @@ import {
 import type {ServerOptions} from '../../server/src/dependencies';
 import {type RunningServer, startServer} from '../../server/src/startServer';
 import {createDevApp} from './devApp';
+import {fakeReceiptVerifier} from './fakeReceiptVerifier';
 import {createDevEnvironment, type StandIns} from './standIns';
 
 export interface DevServerOptions extends Partial<
@@ -30,7 +31,12 @@ export function startDevServer({
     ...environment,
   });
   return startServer(
-    {clock, configuration, receiptVerifiers: {}, ...options},
+    {
+      clock,
+      configuration,
+      receiptVerifiers: {appStore: fakeReceiptVerifier},
+      ...options,
+    },
     dependencies => createDevApp(dependencies, standIns),
   );
 }

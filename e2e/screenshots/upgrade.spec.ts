@@ -1,11 +1,45 @@
+import type {AppDriver} from '../support/appDriver';
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 
-test('upgrade sheet', async ({app}) => {
-  await app.openHome('Purchases fail');
+async function openSubscription(app: AppDriver, ...controls: string[]) {
+  await app.openHome(...controls);
   await app.openTab('Settings');
   await app.pressButton(/Subscription/);
+}
+
+test('upgrade sheet', async ({app}) => {
+  await openSubscription(app);
+  await captureScreen(app, 'upgrade/subscription-free', DENSE_VARIANTS);
+  await app.pressButton('See plans');
   await captureScreen(app, 'upgrade/offer', DENSE_VARIANTS);
+  await app.runControl('Sign in with Free');
   await app.pressButton('Continue with Plus');
-  await captureScreen(app, 'upgrade/failed');
+  await app.expectText('Switchback Plus');
+  await captureScreen(app, 'upgrade/subscription-plus', DENSE_VARIANTS);
+  await app.runControl('Sign in with Free');
+  await app.pressButton('Restore purchases');
+  await app.expectText('Used by another account');
+  await captureScreen(app, 'upgrade/receipt-in-use');
+});
+
+for (const [name, control] of [
+  ['failed', 'Purchases fail'],
+  ['pending', 'Purchases stay pending'],
+  ['unconfirmed', 'Go offline'],
+]) {
+  test(`${name} purchase`, async ({app}) => {
+    await openSubscription(app);
+    await app.runControl('Sign in with Free');
+    await app.runControl(control);
+    await app.pressButton('See plans');
+    await app.pressButton('Continue with Plus');
+    await captureScreen(app, `upgrade/${name}`);
+  });
+}
+
+test('no store', async ({app}) => {
+  await openSubscription(app, 'No store');
+  await app.pressButton('See plans');
+  await captureScreen(app, 'upgrade/unavailable');
 });

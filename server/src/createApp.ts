@@ -1,6 +1,7 @@
 import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {createAccountRouter} from './accounts/accountRouter';
+import {createBillingRouter} from './billing/billingRouter';
 import type {ServerDependencies} from './dependencies';
 import {createFileRouter} from './files/fileRouter';
 import {createErrorHandler, rejectUnknownRoute} from './http/errorHandler';
@@ -33,6 +34,7 @@ export function createApp(dependencies: ServerDependencies): Express {
   app.use(createTileRouter(dependencies));
   app.use(createOfflineMapRouter(dependencies));
   app.use(createAccountRouter(dependencies));
+  app.use(createBillingRouter(dependencies));
   app.use(createFileRouter(dependencies));
   app.use(createWeatherRouter(dependencies));
 

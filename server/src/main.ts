@@ -1,3 +1,4 @@
+import {createReceiptVerifiers} from './billing/createReceiptVerifiers';
 import {configurationSchema, parseEnvironment} from './configuration';
 import {createLogger} from './createLogger';
 import {startServer, waitForTerminationSignal} from './startServer';
@@ -10,7 +11,7 @@ async function runServer(): Promise<void> {
     clock: {getTimeMs: Date.now},
     configuration,
     logger,
-    receiptVerifiers: {},
+    receiptVerifiers: createReceiptVerifiers(process.env),
   });
   const termination = waitForTerminationSignal();
   logger.info(

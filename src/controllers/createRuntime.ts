@@ -76,7 +76,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
     persistor,
     activities: new ActivityController(context, controllers.recorder),
     routes: new RouteController(context),
-    subscription: new SubscriptionController(context),
+    subscription: new SubscriptionController(context, account),
     weather: new WeatherController(context),
     workouts: startWorkouts(context, controllers),
   };

@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {AccountScreen} from '../screens/account/AccountScreen';
 import {BikeEditorScreen} from '../screens/bikes/BikeEditorScreen';
 import {BikesScreen} from '../screens/bikes/BikesScreen';
 import {OfflineAreaPickerScreen} from '../screens/offlineMaps/OfflineAreaPickerScreen';
@@ -8,6 +9,7 @@ import {ProfileScreen} from '../screens/settings/ProfileScreen';
 import {RecordingSettingsScreen} from '../screens/settings/RecordingSettingsScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {VoiceScreen} from '../screens/settings/VoiceScreen';
+import {SubscriptionScreen} from '../screens/upgrade/SubscriptionScreen';
 import {ThresholdsScreen} from '../screens/zones/ThresholdsScreen';
 import {ZoneEditorScreen} from '../screens/zones/ZoneEditorScreen';
 import {ZonesScreen} from '../screens/zones/ZonesScreen';
@@ -20,6 +22,8 @@ export function SettingsStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Zones" component={ZonesScreen} />
       <Stack.Screen name="Thresholds" component={ThresholdsScreen} />

@@ -24,6 +24,8 @@ export type HistoryStackParams = {
 
 export type SettingsStackParams = {
   Settings: undefined;
+  Account: undefined;
+  Subscription: undefined;
   Profile: undefined;
   Zones: undefined;
   Thresholds: undefined;

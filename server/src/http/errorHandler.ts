@@ -38,7 +38,7 @@ export function rejectUnknownRoute(): never {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, request, response, _next) => {
     const apiError = convertClientError(error);
-    if (apiError === undefined) {
+    if (apiError === undefined || apiError.status === 502) {
       logger.error({err: error, route: request.route?.path}, 'Request failed');
     }
     if (response.headersSent) {

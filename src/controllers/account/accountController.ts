@@ -1,3 +1,4 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
 import noop from 'lodash/noop';
 import type {
   Account,
@@ -28,6 +29,8 @@ export type AccountEvent =
 export class AccountController {
   private readonly events = new Emitter<AccountEvent>();
   private readonly retryTimer: RetryTimer;
+  /** Lets a refresh detect that a newer answer has overtaken it. */
+  private revision = 0;
 
   constructor(private readonly context: ControllerContext) {
     const {backend, device} = context;
@@ -36,7 +39,7 @@ export class AccountController {
     this.retryTimer = new RetryTimer(device, refreshInForeground);
     device.appState.subscribe(refreshInForeground);
     device.connectivity.subscribe(refreshInForeground);
-    backend.onUnauthorized(() => this.expireSession());
+    backend.onUnauthorized(() => this.endSession(expireSession()));
   }
 
   subscribe(listener: Listener<AccountEvent>): Unsubscribe {
@@ -64,13 +67,12 @@ export class AccountController {
   }
 
   async startSession({token, account}: SignInResponse): Promise<void> {
-    const {device, store} = this.context;
+    const {backend, device} = this.context;
     const session: Session = {accountId: account.id, token};
     await device.secureStorage.setSecret(SESSION_KEY, JSON.stringify(session));
-    // Observers of the account may send a request at once.
-    this.context.backend.session = session;
-    store.dispatch(setAccount(account));
-    this.publishSession(session);
+    backend.session = session;
+    this.updateAccount(account);
+    this.publishSessionChange();
   }
 
   /** Works offline; the server's copy of the session then expires unused. */
@@ -78,7 +80,7 @@ export class AccountController {
     this.context.backend
       .sendRequest({method: 'DELETE', url: '/auth/session'})
       .catch(noop);
-    await this.clearAccount();
+    await this.endSession(clearAccount());
   }
 
   /** Rejects, and changes nothing, unless the server has deleted the account. */
@@ -86,7 +88,7 @@ export class AccountController {
     const {backend} = this.context;
     const accountId = backend.session?.accountId ?? '';
     await backend.sendRequest({method: 'DELETE', url: '/me'});
-    await this.clearAccount();
+    await this.endSession(clearAccount());
     this.events.emit({type: 'accountDeleted', accountId});
   }
 
@@ -96,16 +98,27 @@ export class AccountController {
     if (!selectIsSignedIn(store.getState())) {
       return;
     }
-    const session = backend.session ?? (await this.loadSession());
+    if (!backend.session && !(await this.loadSession())) {
+      return;
+    }
+    const revision = ++this.revision;
     try {
-      const account =
-        session && (await backend.sendRequest<Account>({url: '/me'}, session));
-      if (account && session === backend.session) {
-        store.dispatch(setAccount(account));
-        this.retryTimer.resetBackoff();
+      const account = await backend.sendRequest<Account>({url: '/me'});
+      if (revision === this.revision) {
+        this.updateAccount(account);
       }
     } catch (error) {
       this.retryTimer.handleFailure('Refreshing the account failed', error);
+    }
+  }
+
+  /** Caches an answer from the server, unless the user has signed out since. */
+  updateAccount(account: Account): void {
+    const {backend, store} = this.context;
+    if (account.id === backend.session?.accountId) {
+      this.revision++;
+      this.retryTimer.resetBackoff();
+      store.dispatch(setAccount(account));
     }
   }
 
@@ -116,9 +129,10 @@ export class AccountController {
       const json = await device.secureStorage.getSecret(SESSION_KEY);
       const session: Session | undefined = json && JSON.parse(json);
       if (session?.accountId === selectAccount(store.getState())?.id) {
-        this.publishSession(session);
+        backend.session = session;
+        this.publishSessionChange();
       } else {
-        await this.expireSession();
+        await this.endSession(expireSession());
       }
     } catch (error) {
       device.logger.logError('Reading the session failed', error);
@@ -126,23 +140,19 @@ export class AccountController {
     return backend.session;
   }
 
-  private expireSession(): Promise<void> {
-    this.context.store.dispatch(expireSession());
-    this.publishSession(undefined);
+  private endSession(action: UnknownAction): Promise<void> {
+    this.context.backend.session = undefined;
+    this.context.store.dispatch(action);
+    this.publishSessionChange();
     return this.removeStoredSession();
   }
 
-  private clearAccount(): Promise<void> {
-    this.context.store.dispatch(clearAccount());
-    this.publishSession(undefined);
-    return this.removeStoredSession();
-  }
-
-  private publishSession(session: Session | undefined): void {
+  private publishSessionChange(): void {
     const {backend, store} = this.context;
-    backend.session = session;
     store.dispatch(backendApi.util.resetApiState());
-    this.events.emit({type: session ? 'sessionStarted' : 'sessionEnded'});
+    this.events.emit({
+      type: backend.session ? 'sessionStarted' : 'sessionEnded',
+    });
   }
 
   private removeStoredSession(): Promise<void> {

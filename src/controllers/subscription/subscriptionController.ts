@@ -1,49 +1,144 @@
-import maxBy from 'lodash/maxBy';
-import {TIERS} from '../../../contract/entitlements';
+import type {Account} from '../../../contract/accounts';
+import type {Receipt} from '../../../contract/billing';
 import {
   selectSubscription,
+  selectUnconfirmedPurchase,
   setSubscription,
+  setUnconfirmedPurchase,
 } from '../../core/slices/subscription.slice';
-import type {Purchase, PurchaseResult} from '../../device/billing';
+import type {Purchase} from '../../device/billing';
 import {isSubscriptionLapsed} from '../../domain/subscription';
+import type {Session} from '../../services/backendClient';
+import {BackendError} from '../../services/backendError';
+import type {AccountController} from '../account/accountController';
 import type {ControllerContext} from '../controllerContext';
+import {RetryTimer} from '../retryTimer';
 
-export type PurchaseOutcome = PurchaseResult['status'] | 'nothingToRestore';
+/** When a restore has several outcomes, the user sees the first in this order. */
+const VERIFICATION_OUTCOMES = [
+  'purchased',
+  'unconfirmed',
+  'pending',
+  'receiptInUse',
+  'rejected',
+  'nothingToRestore',
+] as const;
 
-/** Keeps the cached tier in step with the app store. */
+type VerificationOutcome = (typeof VERIFICATION_OUTCOMES)[number];
+
+export type PurchaseOutcome =
+  VerificationOutcome | 'cancelled' | 'failed' | 'signInRequired';
+
+const OUTCOMES_BY_ERROR_CODE: Record<string, VerificationOutcome> = {
+  purchasePending: 'pending',
+  receiptExpired: 'nothingToRestore',
+  receiptInUse: 'receiptInUse',
+};
+
+/** Takes the store's receipts to the server, which decides the tier. */
 export class SubscriptionController {
-  constructor(private readonly context: ControllerContext) {
+  private readonly retryTimer: RetryTimer;
+
+  constructor(
+    private readonly context: ControllerContext,
+    private readonly account: AccountController,
+  ) {
+    const {device} = context;
+    const refreshSubscription = (): void => {
+      this.dropLapsedSubscription();
+      this.confirmPurchase();
+    };
+    this.retryTimer = new RetryTimer(device, refreshSubscription);
+    device.appState.subscribe(refreshSubscription);
+    device.connectivity.subscribe(refreshSubscription);
+    account.subscribe(refreshSubscription);
     this.dropLapsedSubscription();
-    context.device.appState.subscribe(() => this.dropLapsedSubscription());
   }
 
   async purchaseProduct(productId: string): Promise<PurchaseOutcome> {
-    const result = await this.context.device.billing.purchase(productId);
-    return result.status === 'purchased'
-      ? this.applyPurchases([result.purchase])
-      : result.status;
+    const {backend, device, store} = this.context;
+    const {session} = backend;
+    if (session === undefined) {
+      return 'signInRequired';
+    }
+    const earlierPurchase = selectUnconfirmedPurchase(store.getState());
+    // The process can end between the payment and its verification.
+    store.dispatch(
+      setUnconfirmedPurchase({accountId: session.accountId, productId}),
+    );
+    const result = await device.billing.purchase(productId);
+    if (result.status === 'purchased') {
+      return this.verifyPurchase(result.purchase, session);
+    }
+    if (result.status !== 'pending') {
+      store.dispatch(setUnconfirmedPurchase(earlierPurchase));
+    }
+    return result.status;
   }
 
   async restorePurchases(): Promise<PurchaseOutcome> {
-    return this.applyPurchases(await this.context.device.billing.restore());
+    const {backend, device} = this.context;
+    const {session} = backend;
+    if (session === undefined) {
+      return 'signInRequired';
+    }
+    const outcomes: VerificationOutcome[] = [];
+    for (const purchase of await device.billing.restore()) {
+      outcomes.push(await this.verifyPurchase(purchase, session));
+    }
+    return (
+      VERIFICATION_OUTCOMES.find(outcome => outcomes.includes(outcome)) ??
+      'nothingToRestore'
+    );
   }
 
-  private async applyPurchases(
-    purchases: Purchase[],
-  ): Promise<PurchaseOutcome> {
-    const {device, store} = this.context;
-    const products = await device.billing.getProducts();
-    const product = maxBy(
-      products.filter(({id}) =>
-        purchases.some(({productId}) => productId === id),
-      ),
-      ({tier}) => TIERS.indexOf(tier),
-    );
-    if (product === undefined) {
-      return 'nothingToRestore';
+  /** Completes a purchase that was pending, or whose receipt has not reached the server. */
+  private confirmPurchase(): void {
+    const {backend, store} = this.context;
+    const purchase = selectUnconfirmedPurchase(store.getState());
+    if (purchase && purchase.accountId === backend.session?.accountId) {
+      this.restorePurchases().catch(error =>
+        this.retryTimer.handleFailure('Restoring purchases failed', error),
+      );
     }
-    store.dispatch(setSubscription({tier: product.tier}));
-    return 'purchased';
+  }
+
+  private async verifyPurchase(
+    {productId, ...receipt}: Purchase,
+    session: Session,
+  ): Promise<VerificationOutcome> {
+    const {store} = this.context;
+    const outcome = await this.sendReceipt(receipt, session);
+    if (outcome === 'unconfirmed' || outcome === 'pending') {
+      store.dispatch(
+        setUnconfirmedPurchase({accountId: session.accountId, productId}),
+      );
+    } else if (
+      selectUnconfirmedPurchase(store.getState())?.productId === productId
+    ) {
+      store.dispatch(setUnconfirmedPurchase(undefined));
+    }
+    return outcome;
+  }
+
+  private async sendReceipt(
+    data: Receipt,
+    session: Session,
+  ): Promise<VerificationOutcome> {
+    try {
+      const account = await this.context.backend.sendRequest<Account>(
+        {method: 'POST', url: '/billing/verify', data},
+        session,
+      );
+      this.account.updateAccount(account);
+      return 'purchased';
+    } catch (error) {
+      if (error instanceof BackendError && !error.isTransient) {
+        return OUTCOMES_BY_ERROR_CODE[error.code] ?? 'rejected';
+      }
+      this.retryTimer.handleFailure('Sending a receipt failed', error);
+      return 'unconfirmed';
+    }
   }
 
   private dropLapsedSubscription(): void {

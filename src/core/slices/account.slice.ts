@@ -36,6 +36,7 @@ export const accountSlice = createSlice({
     selectAccount: state => state.account,
     selectIsSignedIn: state =>
       state.account !== undefined && !state.isSessionExpired,
+    selectIsSessionExpired: state => state.isSessionExpired,
     selectIsSignInPromptDue: state => state.isSignInPromptDue,
   },
 });
@@ -46,5 +47,9 @@ export const {
   expireSession,
   acknowledgeSignInPrompt,
 } = accountSlice.actions;
-export const {selectAccount, selectIsSignedIn, selectIsSignInPromptDue} =
-  accountSlice.selectors;
+export const {
+  selectAccount,
+  selectIsSignedIn,
+  selectIsSessionExpired,
+  selectIsSignInPromptDue,
+} = accountSlice.selectors;

@@ -4,10 +4,17 @@ import type {Subscription} from '../../domain/subscription';
 import {clearAccount, setAccount} from './account.slice';
 import {clearActiveRecording, setActiveRecording} from './recording.slice';
 
+interface UnconfirmedPurchase {
+  accountId: string;
+  productId: string;
+}
+
 interface SubscriptionState {
   subscription: Subscription;
   /** The highest tier since the active recording started. */
   recordingTier?: Tier;
+  /** Begun in the store, but not yet accepted or refused by the server. */
+  unconfirmedPurchase?: UnconfirmedPurchase;
 }
 
 const initialState: SubscriptionState = {subscription: {tier: 'free'}};
@@ -36,6 +43,12 @@ export const subscriptionSlice = createSlice({
     setSubscription(state, {payload}: PayloadAction<Subscription>) {
       applySubscription(state, payload);
     },
+    setUnconfirmedPurchase(
+      state,
+      {payload}: PayloadAction<UnconfirmedPurchase | undefined>,
+    ) {
+      state.unconfirmedPurchase = payload;
+    },
   },
   extraReducers: builder =>
     builder
@@ -53,8 +66,11 @@ export const subscriptionSlice = createSlice({
     selectSubscription: state => state.subscription,
     /** Never drops during a recording. */
     selectTier: getEffectiveTier,
+    selectUnconfirmedPurchase: state => state.unconfirmedPurchase,
   },
 });
 
-export const {setSubscription} = subscriptionSlice.actions;
-export const {selectSubscription, selectTier} = subscriptionSlice.selectors;
+export const {setSubscription, setUnconfirmedPurchase} =
+  subscriptionSlice.actions;
+export const {selectSubscription, selectTier, selectUnconfirmedPurchase} =
+  subscriptionSlice.selectors;

@@ -2,7 +2,6 @@ import {FormikProvider, useFormik} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {emailSchema} from '../../../contract/accounts';
-import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconBadge} from '../../components/IconBadge';
@@ -12,10 +11,10 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/form/TextField';
 import {selectAccount} from '../../core/slices/account.slice';
-import {useSignIn} from '../../hooks/useSignIn';
 import {useAppSelector} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/types';
 import {useRequestCodeMutation} from '../../services/accounts.api';
+import {SessionExpiredBanner} from './SessionExpiredBanner';
 import {useErrorMessage} from './useErrorMessage';
 
 export function SignInScreen({
@@ -24,7 +23,6 @@ export function SignInScreen({
 }: RootScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation('account');
   const account = useAppSelector(selectAccount);
-  const {isSignedIn} = useSignIn();
   const [requestCode] = useRequestCodeMutation();
   const getErrorMessage = useErrorMessage();
 
@@ -63,13 +61,7 @@ export function SignInScreen({
             onPress={form.submitForm}
           />
         }>
-        {account && !isSignedIn && (
-          <Banner
-            icon="account-alert-outline"
-            title={t('signIn.expiredTitle')}
-            message={t('signIn.expiredMessage')}
-          />
-        )}
+        <SessionExpiredBanner />
         <Card title={t('signIn.heading')}>
           <Text color="textSecondary">{t('signIn.message')}</Text>
           <TextField

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {includesTier, type PaidTier} from '../../../contract/entitlements';
@@ -7,21 +7,24 @@ import {Button} from '../../components/Button';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {Text} from '../../components/Text';
 import {useListProductsQuery} from '../../core/queries/billing.queries';
+import {selectIsSignedIn} from '../../core/slices/account.slice';
 import {selectTier} from '../../core/slices/subscription.slice';
 import {useAppSelector} from '../../hooks/useStore';
 import {ProductOption} from './ProductOption';
+import {PurchaseBanner} from './PurchaseBanner';
 import {usePurchase} from './usePurchase';
 
 interface Props {
-  initialTier: PaidTier;
+  tier: PaidTier;
+  onTierChange(tier: PaidTier): void;
 }
 
-export function PurchaseOptions({initialTier}: Props): ReactElement {
+export function PurchaseOptions({tier, onTierChange}: Props): ReactElement {
   const {t} = useTranslation(['upgrade', 'common']);
   const currentTier = useAppSelector(selectTier);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   const {data: products, isError, refetch} = useListProductsQuery();
   const {status, purchaseProduct, restorePurchases} = usePurchase();
-  const [tier, setTier] = useState(initialTier);
 
   if (isError) {
     return (
@@ -54,18 +57,10 @@ export function PurchaseOptions({initialTier}: Props): ReactElement {
           key={product.id}
           product={product}
           isSelected={product === selectedProduct}
-          onPress={() => setTier(product.tier)}
+          onPress={() => onTierChange(product.tier)}
         />
       ))}
-      {(status === 'pending' ||
-        status === 'failed' ||
-        status === 'nothingToRestore') && (
-        <Banner
-          icon="information"
-          title={t(`${status}.title`)}
-          message={t(`${status}.message`)}
-        />
-      )}
+      <PurchaseBanner status={status} />
       <Button
         label={t(isOwned ? 'owned' : 'continue', {
           tier: t(`common:tiers.${tier}`),
@@ -76,7 +71,7 @@ export function PurchaseOptions({initialTier}: Props): ReactElement {
       />
       <View>
         <Text variant="caption" color="textSecondary" align="center">
-          {t('terms')}
+          {t(isSignedIn ? 'terms' : 'termsSignedOut')}
         </Text>
         <Button
           label={t('restore')}

@@ -4,7 +4,9 @@ import {View} from 'react-native';
 import {REQUIRED_TIERS} from '../../../contract/entitlements';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
+import {selectTier} from '../../core/slices/subscription.slice';
 import {
+  chooseTier,
   closeUpgradeSheet,
   selectUpgradeSheet,
 } from '../../core/slices/upgrade.slice';
@@ -16,7 +18,8 @@ import {PurchaseOptions} from './PurchaseOptions';
 export function UpgradeSheet(): ReactElement {
   const {t} = useTranslation('upgrade');
   const dispatch = useAppDispatch();
-  const {isOpen, feature} = useAppSelector(selectUpgradeSheet);
+  const {isOpen, feature, chosenTier} = useAppSelector(selectUpgradeSheet);
+  const nextTier = useAppSelector(selectTier) === 'free' ? 'tier1' : 'tier2';
   return (
     <Sheet isOpen={isOpen} onClose={() => dispatch(closeUpgradeSheet())}>
       <AppIcon />
@@ -30,7 +33,8 @@ export function UpgradeSheet(): ReactElement {
       </View>
       <BenefitList />
       <PurchaseOptions
-        initialTier={feature ? REQUIRED_TIERS[feature] : 'tier1'}
+        tier={chosenTier ?? (feature ? REQUIRED_TIERS[feature] : nextTier)}
+        onTierChange={tier => dispatch(chooseTier(tier))}
       />
     </Sheet>
   );

@@ -1,0 +1,54 @@
+import {expect, test} from './support/fixtures';
+import {requestSignInCode} from './support/signIn';
+
+test('a purchase continues after the sign-in that it needs', async ({app}) => {
+  await app.openHome();
+  await app.openTab('Settings');
+  await app.pressButton(/Subscription/);
+  await app.pressButton('See plans');
+  await app.pressButton('Continue with Plus');
+
+  const {code} = await requestSignInCode(app);
+  await app.page.keyboard.type(code);
+  await app.pressButton('Continue with Plus');
+
+  await app.expectText('Switchback Plus');
+});
+
+test('the session survives a restart', async ({app}) => {
+  await app.openHome();
+  await app.runControl('Sign in with Plus');
+
+  await app.restartApp();
+  await app.openTab('Settings');
+
+  await expect(app.getButton(/@example.com.*Plus/)).toBeVisible();
+});
+
+for (const [action, confirmation] of [
+  ['Sign out', 'Sign out of this phone'],
+  ['Delete account', 'Delete for good'],
+]) {
+  test(`"${action}" keeps the activities on the phone`, async ({app}) => {
+    await app.openHome('Sign in with Plus');
+    await app.recordActivity('Ride', 30);
+    await app.saveActivity('Lake loop');
+    await app.openTab('Settings');
+    await app.pressButton(/@example.com/);
+
+    await app.pressButton(new RegExp(action));
+    await app.pressButton(confirmation);
+    await app.expectText('Sign in');
+    await app.openTab('History');
+
+    await app.expectText('Lake loop');
+  });
+}
+
+test('Home shows the weather without an account', async ({app}) => {
+  await app.openHome();
+
+  await app.advanceTime(2);
+
+  await app.expectLabel('Weather: 18 °C, wind 14 km/h from NW');
+});

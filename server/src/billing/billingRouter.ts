@@ -1,0 +1,64 @@
+import {Router} from 'express';
+import {object, string} from 'yup';
+import {receiptSchema} from '../../../contract/billing';
+import {AccountRepository} from '../accounts/accountRepository';
+import {getAccount, requireAccount} from '../accounts/authentication';
+import type {ServerDependencies} from '../dependencies';
+import {parseInput} from '../http/parseInput';
+import {
+  enforceRateLimit,
+  limitByIpAddress,
+  type RateLimit,
+} from '../http/rateLimit';
+import {scheduleJob} from '../scheduleJob';
+import {SubscriptionService} from './subscriptionService';
+
+const REFRESH_INTERVAL_MS = 5 * 60 * 1000;
+const RECEIPTS_PER_ACCOUNT: RateLimit = {
+  name: 'receiptsPerAccount',
+  maxRequestCount: 30,
+  windowS: 600,
+};
+const NOTIFICATIONS_PER_IP_ADDRESS: RateLimit = {
+  name: 'notificationsPerIpAddress',
+  maxRequestCount: 600,
+  windowS: 60,
+};
+
+const notificationSchema = object({signedPayload: string().required()});
+
+export function createBillingRouter(dependencies: ServerDependencies): Router {
+  const router = Router();
+  const accounts = new AccountRepository(dependencies);
+  const authenticate = requireAccount(dependencies);
+  const services = {
+    appStore: new SubscriptionService(dependencies, 'appStore'),
+    googlePlay: new SubscriptionService(dependencies, 'googlePlay'),
+  };
+  // Google sends notifications only through its hosted Pub/Sub, so the server polls.
+  scheduleJob(dependencies, {
+    name: 'refresh of Google Play subscriptions',
+    intervalMs: REFRESH_INTERVAL_MS,
+    runJob: () => services.googlePlay.refreshDueSubscriptions(),
+  });
+
+  router.post('/billing/verify', authenticate, async (request, response) => {
+    const {store, receipt} = parseInput(receiptSchema, request.body);
+    const accountId = getAccount(response).id;
+    await enforceRateLimit(dependencies, RECEIPTS_PER_ACCOUNT, accountId);
+    await services[store].redeemReceipt(receipt, accountId);
+    response.json(await accounts.getAccount(accountId));
+  });
+
+  router.post(
+    '/billing/app-store/notifications',
+    limitByIpAddress(dependencies, NOTIFICATIONS_PER_IP_ADDRESS),
+    async (request, response) => {
+      const {signedPayload} = parseInput(notificationSchema, request.body);
+      await services.appStore.applyNotification(signedPayload);
+      response.status(204).end();
+    },
+  );
+
+  return router;
+}

@@ -1,0 +1,137 @@
+import {type ChildProcess, execFile, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {promisify} from 'node:util';
+import supertest from 'supertest';
+import {setUpTestServer} from '../../__tests__/support/setUpTestServer';
+import {findFreePort} from '../../dev/server/loopback';
+import {
+  createAppStoreSigner,
+  createTransaction,
+} from '../__tests__/support/appStoreSigner';
+
+// It provides the database, the inbox and sessions for the production process.
+const testServer = setUpTestServer();
+
+function getNodeArguments(fileName: string) {
+  return ['--import', 'tsx', path.join(__dirname, fileName)];
+}
+
+function runScript(fileName: string, scriptArguments: string[], env: object) {
+  return promisify(execFile)(
+    process.execPath,
+    [...getNodeArguments(fileName), ...scriptArguments],
+    {env},
+  );
+}
+
+describe('the production entry point', () => {
+  let directory: string;
+  let serverProcess: ChildProcess;
+  let client: supertest.Agent;
+  let signer;
+
+  beforeAll(async () => {
+    signer = await createAppStoreSigner();
+    directory = await mkdtemp(path.join(tmpdir(), 'switchback-'));
+    const certificatePath = path.join(directory, 'root.cer');
+    await writeFile(certificatePath, signer.rootCertificate);
+    const port = await findFreePort();
+    serverProcess = spawn(process.execPath, getNodeArguments('main.ts'), {
+      env: {
+        APP_STORE_APP_ID: '1234',
+        APP_STORE_ROOT_CERTIFICATE_FILE: certificatePath,
+        DATABASE_URL: testServer.databaseUrl,
+        MAIL_FROM: 'sign-in@example.com',
+        PORT: String(port),
+        PUBLIC_URL: `http://127.0.0.1:${port}`,
+        SECRET_KEY: 'x'.repeat(32),
+        SMTP_URL: testServer.standIns.inbox.url,
+      },
+    });
+    await once(serverProcess.stdout, 'data');
+    client = supertest.agent(`http://127.0.0.1:${port}`);
+  });
+
+  afterAll(async () => {
+    serverProcess.kill('SIGKILL');
+    await rm(directory, {recursive: true});
+  });
+
+  async function postReceipt(store: string, receipt: string) {
+    const {token} = await testServer.createUser();
+    return client
+      .post('/billing/verify')
+      .auth(token, {type: 'bearer'})
+      .send({store, receipt});
+  }
+
+  it('signs in with a mailed code', async () => {
+    const email = 'rider@example.com';
+    await client.post('/auth/request').send({email});
+    const code = testServer.standIns.inbox.findCode(email);
+
+    const response = await client.post('/auth/verify').send({email, code});
+
+    expect(response.status).toBe(200);
+  });
+
+  it.each([
+    ['post', '/dev/sessions'],
+    ['get', '/dev/inbox'],
+  ])('has no route %s %s', async (method, route) => {
+    expect((await client[method](route)).status).toBe(404);
+  });
+
+  it.each([
+    ['the configured store', 'appStore'],
+    ['an unconfigured store', 'googlePlay'],
+  ])('rejects a dev receipt for %s', async (_name, store) => {
+    const {body} = await postReceipt(
+      store,
+      'dev:com.switchback.app.plus.yearly:1',
+    );
+
+    expect(body.error.code).toBe('invalidReceipt');
+  });
+
+  it('accepts a transaction under the configured root certificate', async () => {
+    const {body} = await postReceipt(
+      'appStore',
+      signer.signPayload(createTransaction(Date.now())),
+    );
+
+    expect(body.tier).toBe('tier1');
+  });
+
+  it('exits with code 0 on SIGTERM', async () => {
+    serverProcess.kill('SIGTERM');
+
+    expect(await once(serverProcess, 'exit')).toEqual([0, null]);
+  });
+});
+
+describe('set-tier', () => {
+  function setTier(email: string, tier: string) {
+    return runScript('admin.ts', ['set-tier', email, tier], {
+      DATABASE_URL: testServer.databaseUrl,
+    });
+  }
+
+  it('changes the tier of an account', async () => {
+    const {client} = await testServer.createUser({email: 'coach@example.com'});
+
+    await setTier('Coach@Example.com', 'tier2');
+
+    expect((await client.get('/me')).body.tier).toBe('tier2');
+  });
+
+  it('fails for an unknown address', async () => {
+    await expect(setTier('nobody@example.com', 'tier1')).rejects.toMatchObject({
+      code: 1,
+      stderr: 'No account has the address nobody@example.com\n',
+    });
+  });
+});

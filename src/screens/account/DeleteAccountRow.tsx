@@ -1,0 +1,57 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {IconBadge} from '../../components/IconBadge';
+import {ListRow} from '../../components/ListRow';
+import {showToast} from '../../components/Toast';
+import {useRuntime} from '../../hooks/useRuntime';
+import {useSheet} from '../../hooks/useSheet';
+import {useTheme} from '../../theme/theme';
+import {useErrorMessage} from './useErrorMessage';
+
+interface Props {
+  onDeleted(): void;
+}
+
+export function DeleteAccountRow({onDeleted}: Props): ReactElement {
+  const {t} = useTranslation('account');
+  const {colors} = useTheme();
+  const {account} = useRuntime();
+  const getErrorMessage = useErrorMessage();
+  const {openSheet, sheetProps} = useSheet();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function handleConfirm(): Promise<void> {
+    setIsDeleting(true);
+    try {
+      await account.deleteAccount();
+      showToast('success', t('deletion.done'));
+      onDeleted();
+    } catch (error) {
+      showToast('error', t('deletion.failed', {cause: getErrorMessage(error)}));
+      setIsDeleting(false);
+    }
+  }
+
+  return (
+    <>
+      <ListRow
+        title={t('deletion.action')}
+        subtitle={t('deletion.subtitle')}
+        leading={<IconBadge icon="delete-outline" color="danger" />}
+        trailing={
+          isDeleting ? <ActivityIndicator color={colors.danger} /> : undefined
+        }
+        onPress={isDeleting ? undefined : openSheet}
+      />
+      <ConfirmSheet
+        title={t('deletion.title')}
+        message={t('deletion.message')}
+        confirmLabel={t('deletion.confirm')}
+        onConfirm={handleConfirm}
+        {...sheetProps}
+      />
+    </>
+  );
+}

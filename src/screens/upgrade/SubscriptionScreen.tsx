@@ -1,0 +1,63 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {TIERS} from '../../../contract/entitlements';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {selectSubscription} from '../../core/slices/subscription.slice';
+import {openUpgradeSheet} from '../../core/slices/upgrade.slice';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import type {SettingsScreenProps} from '../../navigation/types';
+import {AppIcon} from './AppIcon';
+import {PurchaseBanner} from './PurchaseBanner';
+import {TierCard} from './TierCard';
+import {usePurchase} from './usePurchase';
+import {useSubscriptionText} from './useSubscriptionText';
+
+export function SubscriptionScreen({
+  navigation,
+}: SettingsScreenProps<'Subscription'>): ReactElement {
+  const {t} = useTranslation('upgrade');
+  const dispatch = useAppDispatch();
+  const {tier} = useAppSelector(selectSubscription);
+  const {tierName, validity} = useSubscriptionText();
+  const {status, restorePurchases} = usePurchase();
+  return (
+    <Screen title={t('subscription')} onBack={navigation.goBack}>
+      <Card>
+        <AppIcon />
+        <View>
+          <Text role="heading" variant="heading" align="center">
+            {t('planName', {tier: tierName})}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {validity ?? t(tier === 'free' ? 'freeForGood' : 'noExpiry')}
+          </Text>
+        </View>
+        <PurchaseBanner status={status} />
+        {tier !== 'tier2' && (
+          <Button
+            label={t(tier === 'free' ? 'seePlans' : 'upgradeToPro')}
+            onPress={() => dispatch(openUpgradeSheet())}
+          />
+        )}
+        <Button
+          label={t('restore')}
+          variant="tinted"
+          isLoading={status === 'inProgress'}
+          onPress={restorePurchases}
+        />
+        {validity !== undefined && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('manage')}
+          </Text>
+        )}
+      </Card>
+      {TIERS.map(cardTier => (
+        <TierCard key={cardTier} tier={cardTier} currentTier={tier} />
+      ))}
+    </Screen>
+  );
+}
