@@ -7,12 +7,19 @@ const OUTDOOR_FILE_NAMES = Object.keys(EXPECTED.activities).filter(
   fileName => EXPECTED.activities[fileName].isOutdoor,
 );
 
+function listFilesWithTotal(field) {
+  return Object.keys(EXPECTED.activities).filter(
+    fileName => EXPECTED.activities[fileName].deviceTotals[field] > 0,
+  );
+}
+
 const replayFile = memoize(async fileName => {
-  const {replayCsv, sport} = EXPECTED.activities[fileName];
+  const {replayCsv, sport, isOutdoor} = EXPECTED.activities[fileName];
+  const cyclingSport = isOutdoor ? 'ride' : 'indoorRide';
   const {activity} = await replayRecording(
     parseReplayRows(readCorpusFile(replayCsv)),
     {
-      sport: sport === 'running' ? 'run' : 'ride',
+      sport: sport === 'running' ? 'run' : cyclingSport,
       weightKg: 75,
       isAutoPauseEnabled: false,
     },
@@ -56,3 +63,22 @@ it("measures ascent within 20% of the head unit's on all but one recording", asy
 
   expect(errors.at(-2)).toBeLessThan(0.2);
 });
+
+it.each(listFilesWithTotal('avgPowerW'))(
+  "measures %s within 2%% of the head unit's average power",
+  async fileName => {
+    expect(await measureRelativeError(fileName, 'avgPowerW')).toBeLessThan(
+      0.02,
+    );
+  },
+);
+
+it.each(listFilesWithTotal('avgHr'))(
+  "measures %s within 2 bpm of the head unit's average heart rate",
+  async fileName => {
+    const {avgHr} = await replayFile(fileName);
+    const expectedHr = EXPECTED.activities[fileName].deviceTotals.avgHr;
+
+    expect(Math.abs(avgHr - expectedHr)).toBeLessThan(2);
+  },
+);

@@ -3,6 +3,7 @@ import {hasPosition} from '../../src/domain/geo/point';
 import type {Sport} from '../../src/domain/sport';
 import {launchPhone, type SimulatedPhone} from '../simulators/simulatedPhone';
 import type {ReplayRow} from './parseReplayRows';
+import {pairReplaySensors} from './replaySensors';
 
 /** A longer jump in `t` is a manual pause. */
 const MAX_ROW_INTERVAL_S = 5;
@@ -14,7 +15,7 @@ export interface ReplayOptions {
   isAutoPauseEnabled: boolean;
 }
 
-function emitRow({device}: SimulatedPhone, row: ReplayRow): void {
+function emitFix({device}: SimulatedPhone, row: ReplayRow): void {
   if (hasPosition(row)) {
     const {lat, lon, ele, speedMs} = row;
     // Like iOS, a recording can mark an unknown speed as negative.
@@ -47,8 +48,9 @@ export async function replayRecording(
     settings: {isAutoPauseEnabled},
   });
   phone.rider.hasSignal = false;
-  phone.device.appState.setInForeground(false);
+  const sendPackets = await pairReplaySensors(phone, sport);
   phone.runtime.recorder.startRecording(sport);
+  phone.device.appState.setInForeground(false);
 
   let previousT = rows[0].t - 1;
   for (const row of rows) {
@@ -58,7 +60,10 @@ export async function replayRecording(
     } else {
       await phone.advanceTime(intervalS - 1);
     }
-    const unsubscribe = phone.ticks.subscribe(() => emitRow(phone, row));
+    const unsubscribe = phone.ticks.subscribe(() => {
+      emitFix(phone, row);
+      sendPackets(row);
+    });
     await phone.advanceTime(Math.min(intervalS, 1));
     unsubscribe();
     previousT = row.t;
