@@ -5,6 +5,12 @@ import {
   type PhoneOptions,
   type SimulatedPhone,
 } from '../../dev/simulators/simulatedPhone';
+import {
+  appendMeasurement,
+  EMPTY_MEASUREMENT_STREAM,
+  readCurrentValues,
+} from '../../src/domain/sensors/measurementStream';
+import type {Packet, Protocol} from '../../src/domain/sensors/protocol';
 import type {Sport} from '../../src/domain/sport';
 
 export function parseHex(hex: string) {
@@ -13,6 +19,23 @@ export function parseHex(hex: string) {
 
 export function formatHex(bytes: Uint8Array) {
   return Buffer.from(bytes).toString('hex');
+}
+
+/** Returns the sensor's values after each packet, or `undefined` for an ignored packet. */
+export function decodePackets(protocol: Protocol, packets: Packet[]) {
+  let stream = EMPTY_MEASUREMENT_STREAM;
+  return packets.map(packet => {
+    const measurement = protocol.readMeasurement(
+      packet,
+      stream.lastMeasurement,
+    );
+    if (measurement === undefined) {
+      return undefined;
+    }
+    const conditions = {timeMs: packet.timeMs, wheelCircumferenceM: 2.105};
+    stream = appendMeasurement(stream, measurement, conditions);
+    return readCurrentValues(stream, conditions);
+  });
 }
 
 /** Launches a phone with `names` paired, and starts recording if `sport` is given. */

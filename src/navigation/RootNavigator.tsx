@@ -23,6 +23,8 @@ import {getRecordingRouteName} from '../screens/recording/getRecordingRouteName'
 import {RouteBuilderScreen} from '../screens/routes/builder/RouteBuilderScreen';
 import {RouteDetailScreen} from '../screens/routes/detail/RouteDetailScreen';
 import {SaveActivityScreen} from '../screens/save/SaveActivityScreen';
+import {SensorsScreen} from '../screens/sensors/SensorsScreen';
+import {SensorDetailScreen} from '../screens/sensors/detail/SensorDetailScreen';
 import {UpgradeSheet} from '../screens/upgrade/UpgradeSheet';
 import {useTheme} from '../theme/theme';
 import {TabNavigator} from './TabNavigator';
@@ -70,6 +72,8 @@ export function RootNavigator(): ReactElement {
               }}
             />
             <Stack.Screen name="SaveActivity" component={SaveActivityScreen} />
+            <Stack.Screen name="Sensors" component={SensorsScreen} />
+            <Stack.Screen name="SensorDetail" component={SensorDetailScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
             <Stack.Screen name="DataScreens" component={DataScreensScreen} />

@@ -52,6 +52,8 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Recording: undefined;
   SaveActivity: undefined;
+  Sensors: undefined;
+  SensorDetail: {sensorId: string};
   SignIn: {isForUpgrade: boolean} | undefined;
   SignInCode: {email: string; isForUpgrade?: boolean};
   DataScreens: undefined;

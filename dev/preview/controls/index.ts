@@ -4,6 +4,7 @@ import {PERMISSION_CONTROLS} from './permissionControls';
 import {PHONE_CONTROLS} from './phoneControls';
 import {RIDER_CONTROLS} from './riderControls';
 import {ROUTE_CONTROLS} from './routeControls';
+import {SENSOR_CONTROLS} from './sensorControls';
 import {SUBSCRIPTION_CONTROLS} from './subscriptionControls';
 import {TIME_CONTROLS} from './timeControls';
 
@@ -11,6 +12,7 @@ export const CONTROL_GROUPS: ControlGroup[] = [
   RIDER_CONTROLS,
   ROUTE_CONTROLS,
   TIME_CONTROLS,
+  SENSOR_CONTROLS,
   PHONE_CONTROLS,
   PERMISSION_CONTROLS,
   ACCOUNT_CONTROLS,

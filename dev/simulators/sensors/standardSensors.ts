@@ -106,9 +106,10 @@ export class FootpodSimulator extends SensorSimulator {
   advanceSecond({speedMs, cadence}: Effort): void {
     if (cadence !== undefined) {
       this.sendNotification('2a53', [
-        0x04,
+        0x05,
         ...encodeUint16(256 * (speedMs ?? 0)),
         ...encodeInteger(speedMs === 0 ? 0 : cadence, 'uint8'),
+        ...encodeUint16(cadence && (100 * 60 * (speedMs ?? 0)) / cadence),
       ]);
     }
   }

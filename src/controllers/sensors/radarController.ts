@@ -73,6 +73,17 @@ export class RadarController {
     );
   }
 
+  playAlert(alert: RadarAlert): void {
+    const {audio} = this.controllers;
+    // Speech of the same priority would not be interrupted.
+    audio.cancelCues(SIGNAL_LOSS_CUE_KEY);
+    audio.enqueueCue({
+      priority: 'radar',
+      key: alert,
+      sound: ALERT_SOUNDS[alert],
+    });
+  }
+
   private handleTargets(sensorId: string, targets: RadarTarget[]): void {
     this.sensorId ??= sensorId;
     if (sensorId !== this.sensorId) {
@@ -94,14 +105,11 @@ export class RadarController {
   }
 
   private raiseAlert(alert: RadarAlert): void {
-    const {audio, snapshots} = this.controllers;
     if (this.areAlertsEnabled()) {
-      // Speech of the same priority would not be interrupted.
-      audio.cancelCues(SIGNAL_LOSS_CUE_KEY);
-      const sound = ALERT_SOUNDS[alert];
-      audio.enqueueCue({priority: 'radar', key: sound, sound});
+      this.playAlert(alert);
     }
-    snapshots.publishSnapshot();
+    // The tiles change with the sound, not up to a second after it.
+    this.controllers.snapshots.publishSnapshot();
   }
 
   private handleSignalLoss(): void {

@@ -1,6 +1,7 @@
 import type {BaseControllers} from '../baseControllers';
 import type {ControllerContext} from '../controllerContext';
 import {announceLowBatteries} from './announceLowBatteries';
+import {GlassesController} from './glassesController';
 import {PairingController} from './pairingController';
 import {RadarController} from './radarController';
 import {SensorController} from './sensorController';
@@ -30,6 +31,7 @@ export function createSensorControllers(
   };
 
   new SensorRecorder(context, {...base, ...controllers}).attachToRecorder();
+  new GlassesController(context, {...base, ...controllers}).startUpdating();
   announceLowBatteries(context, base, sensors);
   syncBluetoothPower(context);
   return controllers;

@@ -114,14 +114,13 @@ export class SensorRecorder {
   }
 
   private addInterval({sample, durationS}: Interval): void {
-    const {power, footpod, shifting} = this.sources;
+    const {power, shifting} = this.sources;
     const passedCars = this.passedCars.splice(0);
     this.saveTotals(
       addSensorInterval(this.totals, {
         sample,
         durationS,
         leftBalancePct: power?.leftBalancePct,
-        stepRate: footpod?.stepRate,
         gears: shifting?.gears,
         passedCars: sample.radarCars === undefined ? undefined : passedCars,
       }),

@@ -1,14 +1,18 @@
 import defaults from 'lodash/defaults';
 import type {GattClient} from '../../device/bluetooth';
 import type {Clock} from '../../device/clock';
+import type {
+  CommandResponse,
+  CommandResult,
+} from '../../domain/sensors/commandResponse';
 import {
-  type CommandResponse,
-  type CommandResult,
   DEFAULT_TRAINER_CAPABILITIES,
   type TrainerCapabilities,
-  type TrainerProtocol,
-  type TrainerRequest,
 } from '../../domain/sensors/trainer';
+import type {
+  TrainerProtocol,
+  TrainerRequest,
+} from '../../domain/sensors/trainerProtocol';
 import {ControlPoint, readOptionalValue} from './gattRequests';
 
 const RESPONSE_TIMEOUT_MS = 3000;

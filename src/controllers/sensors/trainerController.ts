@@ -3,7 +3,11 @@ import {
   selectTrainer,
   updateSensorStatus,
 } from '../../core/slices/sensorStatus.slice';
-import type {TrainerState, TrainerTarget} from '../../domain/sensors/trainer';
+import type {
+  TrainerMode,
+  TrainerState,
+  TrainerTarget,
+} from '../../domain/sensors/trainer';
 import type {ControllerContext} from '../controllerContext';
 import type {RecordingController} from '../recording/recordingController';
 import type {SensorController} from './sensorController';
@@ -14,6 +18,11 @@ import {TrainerSession} from './trainerSession';
 /** Holds the trainer's target, and restores it whenever the trainer connects. */
 export class TrainerController {
   private target?: TrainerTarget;
+  private readonly lastTargets: Record<TrainerMode, TrainerTarget> = {
+    power: {mode: 'power', powerW: 150},
+    resistance: {mode: 'resistance', levelPct: 20},
+    grade: {mode: 'grade', gradePct: 0},
+  };
   /** By sensor id. Of several connected trainers, the first one is controlled. */
   private readonly sessions = new Map<string, TrainerSession>();
 
@@ -40,7 +49,13 @@ export class TrainerController {
   /** Safe to call at any rate, and without a trainer. */
   setTarget(target: TrainerTarget): void {
     this.target = target;
+    this.lastTargets[target.mode] = target;
     this.updateSession();
+  }
+
+  /** Returns to the last target of `mode`, or starts with an easy one. */
+  setMode(mode: TrainerMode): void {
+    this.setTarget(this.lastTargets[mode]);
   }
 
   /** Lets the rider pedal freely, as on a flat road. */

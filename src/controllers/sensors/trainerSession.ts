@@ -1,16 +1,16 @@
 import isEqual from 'lodash/isEqual';
 import {selectActiveBike} from '../../core/slices/bikes.slice';
 import {selectProfile} from '../../core/slices/profile.slice';
+import type {CommandResult} from '../../domain/sensors/commandResponse';
 import {
   clampTarget,
-  type CommandResult,
   DEFAULT_TRAINER_CAPABILITIES,
   getNeutralTarget,
-  type TrainerSetup,
   type TrainerState,
   type TrainerStatus,
   type TrainerTarget,
 } from '../../domain/sensors/trainer';
+import type {TrainerSetup} from '../../domain/sensors/trainerProtocol';
 import type {ControllerContext} from '../controllerContext';
 import type {TrainerClient} from './trainerClient';
 

@@ -9,8 +9,11 @@ import {selectSnapshot} from '../slices/live.slice';
 import {selectUnits} from '../slices/profile.slice';
 
 /** Returns a string, so that a tile renders only when its text changes. */
-export function selectMetricText(state: RootState, metricKey: string): string {
-  const snapshot = selectSnapshot(state);
+export function selectMetricText(
+  state: RootState,
+  metricKey: string,
+  snapshot = selectSnapshot(state),
+): string {
   const {quantity, getValue, getText} = getMetric(metricKey);
   if (getText) {
     return (snapshot && getText(snapshot)) ?? MISSING_VALUE_TEXT;

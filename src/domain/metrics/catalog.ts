@@ -5,12 +5,19 @@ import {DISTANCE_METRICS} from './families/distance';
 import {ELEVATION_METRICS} from './families/elevation';
 import {ENERGY_METRICS} from './families/energy';
 import {ESTIMATED_POWER_METRICS} from './families/estimatedPower';
+import {FOOTPOD_METRICS} from './families/footpod';
 import {HEART_RATE_METRICS} from './families/heartRate';
 import {MAP_METRICS} from './families/map';
 import {PACE_METRICS} from './families/pace';
+import {PEDALLING_METRICS} from './families/pedalling';
 import {POWER_METRICS} from './families/power';
+import {RADAR_METRICS} from './families/radar';
+import {SENSOR_BATTERY_METRICS} from './families/sensorBatteries';
+import {SHIFTING_METRICS} from './families/shifting';
 import {SPEED_METRICS} from './families/speed';
 import {TIME_METRICS} from './families/time';
+import {TIRE_METRICS} from './families/tires';
+import {TRAINER_METRICS} from './families/trainer';
 import {WEATHER_METRICS} from './families/weather';
 import {WORKOUT_METRICS} from './families/workout';
 import type {Metric} from './metric';
@@ -20,16 +27,23 @@ export const METRIC_CATALOG: readonly Metric[] = [
   ...DISTANCE_METRICS,
   ...SPEED_METRICS,
   ...PACE_METRICS,
+  ...FOOTPOD_METRICS,
   ...HEART_RATE_METRICS,
   ...POWER_METRICS,
   ...ESTIMATED_POWER_METRICS,
+  ...PEDALLING_METRICS,
   ...CADENCE_METRICS,
   ...ELEVATION_METRICS,
   ...MAP_METRICS,
   ...WORKOUT_METRICS,
+  ...TRAINER_METRICS,
+  ...RADAR_METRICS,
+  ...SHIFTING_METRICS,
+  ...TIRE_METRICS,
   ...WEATHER_METRICS,
   ...ENERGY_METRICS,
   ...DEVICE_METRICS,
+  ...SENSOR_BATTERY_METRICS,
 ];
 
 const METRICS_BY_KEY = new Map(

@@ -29,3 +29,11 @@ export function resolveGears(position: GearPosition, bike: Bike): Gears {
   const developmentM = ratio && ratio * bike.wheelCircumferenceM;
   return {...position, frontTeeth, rearTeeth, ratio, developmentM};
 }
+
+/** Returns teeth such as "34×25" if they are known, and otherwise positions such as "1/4". */
+export function formatGears(gears: Gears): string | undefined {
+  const {frontTeeth, rearTeeth, frontGear, rearGear} = gears;
+  return frontTeeth && rearTeeth
+    ? `${frontTeeth}×${rearTeeth}`
+    : [frontGear, rearGear].filter(Boolean).join('/') || undefined;
+}

@@ -16,6 +16,7 @@ const MAX_ALERT_LINE_COUNT = 2;
 export interface GlassesScreen {
   alert?: string;
   metricLines: string[];
+  luminance: number;
 }
 
 function listTextCommands(
@@ -33,13 +34,33 @@ function listTextCommands(
   }));
 }
 
+function listSetupCommands(
+  {luminance}: GlassesScreen,
+  previous: GlassesScreen | undefined,
+): GlassesCommand[] {
+  const commands: GlassesCommand[] = [];
+  if (previous === undefined) {
+    // A dropout can leave a hold open. The gesture sensor would only drain the battery.
+    commands.push(
+      {command: 'resetHolds'},
+      {command: 'setGestureDetection', isEnabled: false},
+    );
+  }
+  if (luminance !== previous?.luminance) {
+    commands.push({command: 'setLuminance', level: luminance});
+  }
+  return commands;
+}
+
 /** Pixels persist, so a screen is cleared and redrawn within a hold, which prevents flicker. */
-export function listScreenCommands({
-  alert,
-  metricLines,
-}: GlassesScreen): GlassesCommand[] {
+export function listScreenCommands(
+  screen: GlassesScreen,
+  previous: GlassesScreen | undefined,
+): GlassesCommand[] {
+  const {alert, metricLines} = screen;
   const alertLines = alert?.match(ALERT_LINE_PATTERN) ?? [];
   return [
+    ...listSetupCommands(screen, previous),
     {command: 'hold'},
     {command: 'clear'},
     ...listTextCommands(alertLines.slice(0, MAX_ALERT_LINE_COUNT), ALERT_STYLE),

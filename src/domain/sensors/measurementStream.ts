@@ -20,6 +20,8 @@ const TIRE_LIFETIME_MS = 15 * 60_000;
 const LIFETIMES_MS: Partial<Record<ValueKey, number>> = {
   batteryPct: Infinity,
   gears: Infinity,
+  // A held power would be recorded as work that was not done.
+  powerW: 3000,
   radarTargets: RADAR_TIMEOUT_MS,
   tirePressurePa: TIRE_LIFETIME_MS,
   tireTemperatureC: TIRE_LIFETIME_MS,

@@ -2,7 +2,7 @@ import type {Advertisement, Characteristic} from './gatt';
 import type {RevolutionEvent} from './revolutionRate';
 import type {SensorType} from './sensor';
 import type {RadarTarget, SensorValues} from './sensorValues';
-import type {TrainerProtocol} from './trainer';
+import type {TrainerProtocol} from './trainerProtocol';
 
 export interface Packet {
   bytes: Uint8Array;

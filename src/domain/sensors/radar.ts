@@ -30,6 +30,16 @@ export function getTimeToPassS(cars: readonly RadarCar[]): number | undefined {
   return min(cars.map(getCarTimeToPassS));
 }
 
+/** Returns the car's speed over the ground. */
+export function getCarSpeedMs(
+  {closingSpeedMs}: RadarCar,
+  riderSpeedMs: number | undefined,
+): number | undefined {
+  return closingSpeedMs === undefined || riderSpeedMs === undefined
+    ? undefined
+    : closingSpeedMs + riderSpeedMs;
+}
+
 export function isPassImminent(car: RadarCar): boolean {
   return (getCarTimeToPassS(car) ?? Infinity) < IMMINENT_PASS_S;
 }

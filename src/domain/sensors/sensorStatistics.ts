@@ -1,7 +1,7 @@
 import max from 'lodash/max';
 import type {Sample} from '../activity/activity';
 import {addToAggregate, type Aggregate} from '../activity/aggregate';
-import type {RadarCar} from './radar';
+import {getCarSpeedMs, type RadarCar} from './radar';
 import type {GearPosition} from './sensorValues';
 
 /** Totals of the sensor values that samples do not store. */
@@ -9,8 +9,6 @@ export interface SensorStatistics {
   /** Weighted by work, so that soft pedalling does not skew it. */
   leftBalancePct?: Aggregate;
   torqueNm?: Aggregate;
-  stepLengthM?: Aggregate;
-  stepCount?: number;
   frontShiftCount?: number;
   rearShiftCount?: number;
   passCount?: number;
@@ -29,7 +27,6 @@ export interface SensorInterval {
   sample: Sample;
   durationS: number;
   leftBalancePct?: number;
-  stepRate?: number;
   gears?: GearPosition;
   /** Absent without a radar. */
   passedCars?: readonly RadarCar[];
@@ -45,23 +42,6 @@ export function getTorqueNm({powerW, cadence}: Sample): number | undefined {
   return powerW && cadence
     ? powerW / ((2 * Math.PI * cadence) / 60)
     : undefined;
-}
-
-export function getStepLengthM(
-  speedMs: number | undefined,
-  stepRate: number | undefined,
-): number | undefined {
-  return speedMs && stepRate ? (60 * speedMs) / stepRate : undefined;
-}
-
-/** Returns the speed over ground, which needs the rider's own speed. */
-export function getCarSpeedMs(
-  {closingSpeedMs}: RadarCar,
-  {speedMs}: Sample,
-): number | undefined {
-  return closingSpeedMs === undefined || speedMs === undefined
-    ? undefined
-    : closingSpeedMs + speedMs;
 }
 
 /** A total stays absent until its sensor has reported. */
@@ -84,9 +64,10 @@ function addToStatistics(
   interval: SensorInterval,
   previousGears: GearPosition | undefined,
 ): SensorStatistics {
-  const {sample, durationS, stepRate, gears, passedCars} = interval;
+  const {sample, durationS, gears, passedCars} = interval;
   const workJ = (sample.powerW ?? 0) * durationS;
-  const passSpeedsMs = passedCars?.map(car => getCarSpeedMs(car, sample)) ?? [];
+  const passSpeedsMs =
+    passedCars?.map(car => getCarSpeedMs(car, sample.speedMs)) ?? [];
   return {
     leftBalancePct: addToAggregate(
       statistics.leftBalancePct,
@@ -97,15 +78,6 @@ function addToStatistics(
       statistics.torqueNm,
       getTorqueNm(sample),
       durationS,
-    ),
-    stepLengthM: addToAggregate(
-      statistics.stepLengthM,
-      getStepLengthM(sample.speedMs, stepRate),
-      durationS,
-    ),
-    stepCount: addToTotal(
-      statistics.stepCount,
-      stepRate && (stepRate * durationS) / 60,
     ),
     frontShiftCount: addToTotal(
       statistics.frontShiftCount,

@@ -24,8 +24,7 @@ export interface SensorValues {
   hr?: number;
   powerW?: number;
   leftBalancePct?: number;
-  /** The maxima within one crank revolution, and the crank angle at which they occur. */
-  peakTorqueNm?: number;
+  /** The maximum within one crank revolution, and the crank angle at which it occurs. */
   peakForceN?: number;
   peakAngleDeg?: number;
   topDeadSpotDeg?: number;
@@ -40,6 +39,7 @@ export interface SensorValues {
   footpodSpeedMs?: number;
   /** Steps of both feet per minute. */
   stepRate?: number;
+  strideLengthM?: number;
   gears?: GearPosition;
   /** Above atmospheric pressure. */
   tirePressurePa?: number;

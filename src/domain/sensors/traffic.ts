@@ -7,6 +7,8 @@ import type {RadarTarget} from './sensorValues';
 /** Longer than one missed packet of a radar that reports once a second. */
 const TRACK_TIMEOUT_MS = 1500;
 const MAX_MATCH_ERROR_M = 15;
+/** Finite, because a radar can reuse the identifier of a car that has passed. */
+const SAME_TRACK_ALLOWANCE_M = 30;
 /** Packets arrive in bursts, so a shorter span gives absurd speeds. */
 const MIN_SPEED_SPAN_MS = 1000;
 const MAX_CLOSING_SPEED_MS = 60;
@@ -29,7 +31,9 @@ export interface Traffic {
   arrivalCount: number;
 }
 
-export type RadarAlert = 'newCar' | 'imminentPass' | 'allClear';
+export const RADAR_ALERTS = ['newCar', 'imminentPass', 'allClear'] as const;
+
+export type RadarAlert = (typeof RADAR_ALERTS)[number];
 
 interface TrafficUpdate {
   traffic: Traffic;
@@ -55,7 +59,8 @@ function matchTargets(
       const isSameTrack =
         target.trackId !== undefined && target.trackId === car.trackId;
       const errorM = Math.abs(predictDistanceM(car, timeMs) - target.distanceM);
-      return {car, target, errorM: isSameTrack ? -Infinity : errorM};
+      const allowanceM = isSameTrack ? SAME_TRACK_ALLOWANCE_M : 0;
+      return {car, target, errorM: errorM - allowanceM};
     }),
   );
   const matches = new Map<RadarTarget, TrackedCar>();

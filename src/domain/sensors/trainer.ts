@@ -1,10 +1,11 @@
 import clamp from 'lodash/clamp';
-import type {Bike} from '../bike';
-import type {Characteristic} from './gatt';
 
 export const TRAINER_MODES = ['power', 'resistance', 'grade'] as const;
-export const RESISTANCE_RANGE_PCT = {min: 0, max: 100};
-export const GRADE_RANGE_PCT = {min: -25, max: 25};
+
+const PERCENT_RANGES = {
+  resistance: {min: 0, max: 100},
+  grade: {min: -25, max: 25},
+};
 
 export type TrainerMode = (typeof TRAINER_MODES)[number];
 
@@ -14,8 +15,10 @@ export type TrainerTarget =
   | {mode: 'grade'; gradePct: number};
 
 /** `lost` means that another app took control; `failed` is being retried. */
+type TrainerFault = 'unsupported' | 'failed' | 'lost';
+
 export type TrainerStatus =
-  'idle' | 'requesting' | 'controlling' | 'unsupported' | 'failed' | 'lost';
+  'idle' | 'requesting' | 'controlling' | TrainerFault;
 
 export interface SupportedRange {
   min: number;
@@ -46,86 +49,45 @@ export interface TrainerState {
   target?: TrainerTarget;
 }
 
-export interface TrainerSetup {
-  bike: Bike;
-  weightKg: number;
-  capabilities: TrainerCapabilities;
-  /** The mode of the last target that the trainer accepted. */
-  currentMode?: TrainerMode;
+export function isTrainerFault(status: TrainerStatus): status is TrainerFault {
+  return status === 'unsupported' || status === 'failed' || status === 'lost';
 }
 
-export interface TrainerRequest {
-  bytes: Uint8Array;
-  /** Another encoding, for a trainer that rejects `bytes`. */
-  fallbackBytes?: Uint8Array;
-  /** True if a rejection does not matter. */
-  isOptional?: boolean;
+export function createTarget(mode: TrainerMode, value: number): TrainerTarget {
+  switch (mode) {
+    case 'power':
+      return {mode, powerW: value};
+    case 'resistance':
+      return {mode, levelPct: value};
+    case 'grade':
+      return {mode, gradePct: value};
+  }
 }
 
-/** By the result code of the standard control points, which starts at 1. */
-const COMMAND_RESULTS = [
-  'success',
-  'unsupported',
-  'invalidParameter',
-  'failed',
-  'controlNotPermitted',
-] as const;
-
-export type CommandResult = (typeof COMMAND_RESULTS)[number];
-
-export interface CommandResponse {
-  requestOpcode: number;
-  result: CommandResult;
+export function getTargetValue(target: TrainerTarget): number {
+  switch (target.mode) {
+    case 'power':
+      return target.powerW;
+    case 'resistance':
+      return target.levelPct;
+    case 'grade':
+      return target.gradePct;
+  }
 }
 
-export interface TrainerProtocol {
-  controlPoint: Characteristic;
-  capabilitySources?: {
-    characteristic: Characteristic;
-    readCapabilities(bytes: Uint8Array): Partial<TrainerCapabilities>;
-  }[];
-  status?: {
-    characteristic: Characteristic;
-    isControlLost(bytes: Uint8Array): boolean;
-  };
-  /** Absent if the control point does not answer. */
-  decodeResponse?(bytes: Uint8Array): CommandResponse | undefined;
-  listStartRequests(setup: TrainerSetup): TrainerRequest[];
-  listTargetRequests(
-    target: TrainerTarget,
-    setup: TrainerSetup,
-  ): TrainerRequest[];
-}
-
-export function decodeResultCode(code: number): CommandResult {
-  return COMMAND_RESULTS[code - 1] ?? 'failed';
-}
-
-/** Returns the nearest value that is within the range and on one of its increments. */
-export function fitToRange(
-  value: number,
-  {min, max, increment}: SupportedRange,
-): number {
-  const stepCount = Math.round((value - min) / increment);
-  return clamp(min + stepCount * increment, min, max);
+export function getTargetRange(
+  mode: TrainerMode,
+  {powerRangeW}: TrainerCapabilities,
+): Pick<SupportedRange, 'min' | 'max'> {
+  return mode === 'power' ? powerRangeW : PERCENT_RANGES[mode];
 }
 
 export function clampTarget(
   target: TrainerTarget,
-  {powerRangeW}: TrainerCapabilities,
+  capabilities: TrainerCapabilities,
 ): TrainerTarget {
-  switch (target.mode) {
-    case 'power':
-      return {...target, powerW: fitToRange(target.powerW, powerRangeW)};
-    case 'resistance': {
-      const {min, max} = RESISTANCE_RANGE_PCT;
-      return {...target, levelPct: clamp(target.levelPct, min, max)};
-    }
-    case 'grade': {
-      const {min, max} = GRADE_RANGE_PCT;
-      return {...target, gradePct: clamp(target.gradePct, min, max)};
-    }
-  }
+  const {min, max} = getTargetRange(target.mode, capabilities);
+  return createTarget(target.mode, clamp(getTargetValue(target), min, max));
 }
 
 /** Returns the target that lets the rider pedal freely. */

@@ -19,6 +19,7 @@ import {useSheet} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {SettingsScreenProps} from '../../navigation/types';
 import {FormScreen} from '../shared/FormScreen';
+import {TeethFields, WheelField} from './DrivetrainFields';
 import {useBikeForm} from './useBikeForm';
 
 export function BikeEditorScreen({
@@ -26,7 +27,7 @@ export function BikeEditorScreen({
   route,
 }: SettingsScreenProps<'BikeEditor'>): ReactElement {
   const {bikeId} = route.params;
-  const {t} = useTranslation(['settings', 'common', 'units']);
+  const {t} = useTranslation(['settings', 'common', 'units', 'sensors']);
   const dispatch = useAppDispatch();
   const bikes = useAppSelector(selectBikes);
   const storedBike = bikes.find(({id}) => id === bikeId);
@@ -100,6 +101,11 @@ export function BikeEditorScreen({
           value={form.values.surface}
           onChange={setSurface}
         />
+      </Card>
+      <Card title={t('sensors:drivetrain.title')}>
+        <Text color="textSecondary">{t('sensors:drivetrain.message')}</Text>
+        <WheelField />
+        <TeethFields />
       </Card>
       <Card title={t('bikes.advanced')}>
         <Text color="textSecondary">{t('bikes.advancedHint')}</Text>

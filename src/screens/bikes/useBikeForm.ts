@@ -16,10 +16,17 @@ import {
   type Surface,
 } from '../../domain/bike';
 import {useUnits} from '../../i18n/unitsContext';
+import {
+  createDrivetrainSchemas,
+  type DrivetrainValues,
+  formatDrivetrain,
+  parseDrivetrain,
+} from './drivetrainForm';
 
 type NumericField = 'mass' | 'cda' | 'crr';
 type Values = Pick<Bike, 'name' | 'position' | 'surface'> &
-  Record<NumericField, string>;
+  Record<NumericField, string> &
+  DrivetrainValues;
 
 interface BikeForm {
   form: FormikContextType<Values>;
@@ -65,12 +72,14 @@ export function useBikeForm(
       mass: inputs.mass.formatText(bike.massKg),
       cda: inputs.cda.formatText(bike.cda),
       crr: inputs.crr.formatText(bike.crr),
+      ...formatDrivetrain(bike),
     },
     validationSchema: object({
       name: string().trim().required(t('validation.required')),
       mass: inputs.mass.requiredSchema,
       cda: inputs.cda.requiredSchema,
       crr: inputs.crr.requiredSchema,
+      ...createDrivetrainSchemas(),
     }),
     onSubmit: values =>
       onSave({
@@ -81,6 +90,7 @@ export function useBikeForm(
         massKg: inputs.mass.parseText(values.mass),
         cda: inputs.cda.parseText(values.cda),
         crr: inputs.crr.parseText(values.crr),
+        ...parseDrivetrain(values),
       }),
   });
 

@@ -1,14 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/Chip';
+import {selectBluetoothStatus} from '../../core/selectors/sensors';
+import {selectSensors} from '../../core/slices/sensors.slice';
+import {appliesToSport} from '../../domain/sensors/sources';
+import {useSensorStatusWatch} from '../../hooks/useSensorStatusWatch';
+import {useSettings} from '../../hooks/useSettings';
+import {useAppSelector} from '../../hooks/useStore';
 import {SPACING} from '../../theme/sizes';
+import {SensorChip} from '../sensors/SensorChip';
 
+/** The live values of the sensors that apply to the selected sport. */
 export function SensorChips(): ReactElement {
-  const {t} = useTranslation('home');
+  const {t} = useTranslation(['sensors', 'home']);
+  const navigation = useNavigation();
+  const [{sport}] = useSettings();
+  const sensors = useAppSelector(selectSensors);
+  const status = useAppSelector(selectBluetoothStatus);
+  useSensorStatusWatch();
+
+  function openSensors(): void {
+    navigation.navigate('Sensors');
+  }
+
+  if (status === 'denied' || status === 'off') {
+    return (
+      <View style={styles.row}>
+        <Chip
+          icon="bluetooth-off"
+          label={t(`bluetooth.${status}.title`)}
+          variant="warning"
+          onPress={openSensors}
+        />
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
-      <Chip icon="bluetooth" iconColor="textSecondary" label={t('noSensors')} />
+      {sensors.length === 0 && (
+        <Chip
+          icon="bluetooth"
+          iconColor="textSecondary"
+          label={t('home:noSensors')}
+        />
+      )}
+      {sensors
+        .filter(({type}) => appliesToSport(type, sport))
+        .map(sensor => (
+          <SensorChip key={sensor.id} sensor={sensor} onPress={openSensors} />
+        ))}
+      <Chip
+        icon="plus"
+        label={t('title')}
+        variant="action"
+        onPress={openSensors}
+      />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import {IconBadge} from '../../components/IconBadge';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
 import {DataScreensMenuRow} from '../dataScreens/DataScreensMenuRow';
+import {SensorsMenuRow} from '../sensors/SensorsMenuRow';
 import {AutoPauseRow} from '../settings/AutoPauseRow';
 import {VoiceRow} from '../settings/VoiceRow';
 
@@ -17,6 +18,7 @@ export function RecordingMenu({isOpen, onClose}: Props): ReactElement {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('menu.title')}>
       <RowGroup>
+        <SensorsMenuRow onClose={onClose} />
         <DataScreensMenuRow onClose={onClose} />
         <VoiceRow leading={<IconBadge icon="volume-high" />} />
         <AutoPauseRow leading={<IconBadge icon="pause" />} />

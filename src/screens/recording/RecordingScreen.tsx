@@ -10,6 +10,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/types';
 import {SPACING, TILE_GAP} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
+import {RecordingSensorFrame} from '../sensors/RecordingSensorFrame';
 import {Pager} from './Pager';
 import {RecordingBanners} from './RecordingBanners';
 import {RecordingControls} from './RecordingControls';
@@ -49,11 +50,13 @@ export function RecordingScreen({
       )}
       <View style={[styles.data, isLocked && styles.locked]}>
         <RecordingBanners recording={recording} />
-        <Pager
-          pages={pages}
-          pageIndex={pageIndex}
-          onPageChange={setSelectedIndex}
-        />
+        <RecordingSensorFrame sport={recording.sport}>
+          <Pager
+            pages={pages}
+            pageIndex={pageIndex}
+            onPageChange={setSelectedIndex}
+          />
+        </RecordingSensorFrame>
       </View>
       <View style={[styles.footer, isLandscape && styles.landscapeFooter]}>
         <View style={isLandscape && styles.half}>

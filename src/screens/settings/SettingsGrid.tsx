@@ -11,6 +11,7 @@ import {formatQuantity} from '../../i18n/formatQuantity';
 import type {SettingsScreenProps} from '../../navigation/types';
 import {DataScreensTile} from '../dataScreens/DataScreensTile';
 import {OfflineMapsTile} from '../offlineMaps/OfflineMapsTile';
+import {SensorsTile} from '../sensors/SensorsTile';
 import {SettingsTile} from './SettingsTile';
 
 export function SettingsGrid(): ReactElement {
@@ -41,6 +42,7 @@ export function SettingsGrid(): ReactElement {
         onPress={() => navigation.navigate('Bikes')}
       />
       <DataScreensTile />
+      <SensorsTile />
       <SettingsTile
         icon="volume-high"
         title={t('voice.title')}

@@ -9,7 +9,7 @@ import {
 import {advertisesService, defineCharacteristic} from '../gatt';
 import type {Measurement, Packet, Protocol} from '../protocol';
 import {createRevolutionEvent} from '../revolutionRate';
-import {type CommandResponse, decodeResultCode} from '../trainer';
+import {type CommandResponse, decodeResultCode} from '../commandResponse';
 
 const SERVICE_UUID = '1818';
 const WHEEL_TICKS_PER_S = 2048;
@@ -98,7 +98,6 @@ function readMeasurement({bytes}: Packet): Measurement | undefined {
         powerW: Math.max(0, data.powerW),
         leftBalancePct:
           data.balanceReference === 'left' ? data.balancePct : undefined,
-        peakTorqueNm: data.maxTorqueNm,
         peakForceN: data.maxForceN,
         peakAngleDeg: data.maxAngleDeg,
         topDeadSpotDeg: data.topDeadSpotDeg,

@@ -1,18 +1,19 @@
+import clamp from 'lodash/clamp';
 import {getWindCoefficientKgPerM} from '../../estimatedPower';
 import {encodeInteger, hasBit, readFields, readInteger} from '../bytes';
 import {type Characteristic, defineCharacteristic} from '../gatt';
+import {type CommandResponse, decodeResultCode} from '../commandResponse';
 import {
-  type CommandResponse,
-  decodeResultCode,
-  fitToRange,
   type SupportedRange,
   TRAINER_MODES,
   type TrainerMode,
-  type TrainerProtocol,
-  type TrainerRequest,
-  type TrainerSetup,
   type TrainerTarget,
 } from '../trainer';
+import type {
+  TrainerProtocol,
+  TrainerRequest,
+  TrainerSetup,
+} from '../trainerProtocol';
 
 export const FITNESS_MACHINE_SERVICE_UUID = '1826';
 
@@ -127,6 +128,15 @@ export function decodeMachineStatus(
   }
 }
 
+/** Returns the nearest value that is within the range and on one of its increments. */
+function fitToRange(
+  value: number,
+  {min, max, increment}: SupportedRange,
+): number {
+  const stepCount = Math.round((value - min) / increment);
+  return clamp(min + stepCount * increment, min, max);
+}
+
 /** FTMS 1.0 specifies 8 bits, but most trainers expect 16. */
 function createResistanceRequest(
   levelPct: number,
@@ -146,14 +156,17 @@ function createResistanceRequest(
 
 function createTargetRequest(
   target: TrainerTarget,
-  {bike, capabilities: {resistanceRange}}: TrainerSetup,
+  {bike, capabilities: {powerRangeW, resistanceRange}}: TrainerSetup,
 ): TrainerRequest {
   if (target.mode === 'resistance') {
     return createResistanceRequest(target.levelPct, resistanceRange);
   }
   const command: Command =
     target.mode === 'power'
-      ? {command: 'setTargetPower', powerW: target.powerW}
+      ? {
+          command: 'setTargetPower',
+          powerW: fitToRange(target.powerW, powerRangeW),
+        }
       : {
           command: 'setSimulation',
           windSpeedMs: 0,

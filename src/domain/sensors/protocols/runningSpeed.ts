@@ -35,7 +35,7 @@ export const RUNNING_SPEED: Protocol = {
     if (data === undefined) {
       return undefined;
     }
-    const {speedMs, cadencePerMinute} = data;
+    const {speedMs, cadencePerMinute, strideLengthM} = data;
     // The speed field is mandatory, so a sensor that only counts steps sends 0.
     const hasSpeed = speedMs > 0 || cadencePerMinute === 0;
     const countsSteps = cadencePerMinute > MAX_STRIDES_PER_MINUTE;
@@ -43,6 +43,7 @@ export const RUNNING_SPEED: Protocol = {
       values: {
         footpodSpeedMs: hasSpeed ? speedMs : undefined,
         stepRate: countsSteps ? cadencePerMinute : 2 * cadencePerMinute,
+        strideLengthM,
       },
     };
   },

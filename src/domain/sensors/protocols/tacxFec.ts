@@ -8,7 +8,8 @@ import {
 } from '../bytes';
 import {advertisesService, defineCharacteristic} from '../gatt';
 import type {Protocol} from '../protocol';
-import type {TrainerSetup, TrainerTarget} from '../trainer';
+import type {TrainerTarget} from '../trainer';
+import type {TrainerSetup} from '../trainerProtocol';
 
 const UUID_SUFFIX = '-b5a3-f393-e0a9-e50e24dcca9e';
 const SERVICE_UUID = `6e40fec1${UUID_SUFFIX}`;

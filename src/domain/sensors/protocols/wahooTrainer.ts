@@ -2,7 +2,9 @@ import {getWindCoefficientKgPerM} from '../../estimatedPower';
 import {encodeInteger} from '../bytes';
 import {defineCharacteristic} from '../gatt';
 import type {Protocol} from '../protocol';
-import type {CommandResponse, TrainerSetup, TrainerTarget} from '../trainer';
+import type {CommandResponse} from '../commandResponse';
+import type {TrainerTarget} from '../trainer';
+import type {TrainerSetup} from '../trainerProtocol';
 
 const CONTROL_POINT = defineCharacteristic(
   '1818',

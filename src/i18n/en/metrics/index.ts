@@ -8,6 +8,7 @@ import heartRate from './heartRate.json';
 import map from './map.json';
 import pace from './pace.json';
 import power from './power.json';
+import sensors from './sensors.json';
 import speed from './speed.json';
 import time from './time.json';
 import weather from './weather.json';
@@ -25,6 +26,7 @@ export const metrics = {
   ...map,
   ...pace,
   ...power,
+  ...sensors,
   ...speed,
   ...time,
   ...weather,

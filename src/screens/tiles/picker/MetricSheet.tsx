@@ -35,14 +35,15 @@ const MAX_QUERY_LENGTH = 60;
 interface Props {
   /** Absent for a new tile. */
   selectedKey?: string;
-  size: TileSize;
+  /** Absent for a line of text, which cannot show a graphical metric. */
+  size?: TileSize;
   /** A metric is listed if it applies to any of these. */
   sports: readonly Sport[];
   /** Buttons beside Close. */
   actions?: ReactNode;
   /** Called after `onClose`. */
   onSelect(metricKey: string): void;
-  onResize(size: TileSize): void;
+  onResize?(size: TileSize): void;
   onClose(): void;
 }
 
@@ -74,8 +75,10 @@ export function MetricSheet({
   }
 
   const isSearching = query.trim() !== '';
-  const metrics = METRIC_CATALOG.filter(metric =>
-    metric.sports.some(sport => sports.includes(sport)),
+  const metrics = METRIC_CATALOG.filter(
+    metric =>
+      (size !== undefined || metric.graphic === undefined) &&
+      metric.sports.some(sport => sports.includes(sport)),
   );
   return (
     <Sheet
@@ -83,15 +86,18 @@ export function MetricSheet({
       hasList
       title={t('picker.title')}
       accessory={
-        <SegmentedControl
-          label={t('picker.size')}
-          options={TILE_SIZES.map(value => ({
-            value,
-            label: t(`picker.sizes.${value}`),
-          }))}
-          value={size}
-          onChange={onResize}
-        />
+        size &&
+        onResize && (
+          <SegmentedControl
+            label={t('picker.size')}
+            options={TILE_SIZES.map(value => ({
+              value,
+              label: t(`picker.sizes.${value}`),
+            }))}
+            value={size}
+            onChange={onResize}
+          />
+        )
       }
       onClose={onClose}>
       <TextInput

@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/Banner';
+import {Card} from '../../../components/Card';
+import {ListRow} from '../../../components/ListRow';
+import {RowGroup} from '../../../components/RowGroup';
+import {StatisticGrid} from '../../../components/StatisticGrid';
+import type {SensorStatus} from '../../../core/slices/sensorStatus.slice';
+import {isBatteryLow, type Sensor} from '../../../domain/sensors/sensor';
+import {SensorBadge} from '../SensorBadge';
+import {SensorStatusText} from '../SensorStatusText';
+import {listSensorStatistics} from '../sensorReadouts';
+
+interface Props {
+  sensor: Sensor;
+  status: SensorStatus;
+}
+
+export function LiveValuesCard({sensor, status}: Props): ReactElement {
+  const {t} = useTranslation('sensors');
+  const statistics = listSensorStatistics(sensor, status.values);
+  return (
+    <Card>
+      <RowGroup>
+        <ListRow
+          title={t(`types.${sensor.type}`)}
+          subtitle={<SensorStatusText sensor={sensor} status={status} />}
+          leading={
+            <SensorBadge type={sensor.type} connection={status.connection} />
+          }
+        />
+      </RowGroup>
+      {statistics.length > 0 && <StatisticGrid statistics={statistics} />}
+      {isBatteryLow(sensor.batteryPct) && (
+        <Banner
+          icon="battery-alert-variant-outline"
+          variant="danger"
+          title={t('battery.low')}
+          message={t('battery.lowMessage')}
+        />
+      )}
+    </Card>
+  );
+}
