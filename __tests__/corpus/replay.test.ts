@@ -73,6 +73,16 @@ it.each(listFilesWithTotal('avgPowerW'))(
   },
 );
 
+it.each(listFilesWithTotal('normalizedPowerW'))(
+  "measures %s within 2.5%% of the head unit's weighted power",
+  async fileName => {
+    const {weightedPowerW} = await replayFile(fileName);
+    const {normalizedPowerW} = EXPECTED.activities[fileName].deviceTotals;
+
+    expect(Math.abs(weightedPowerW / normalizedPowerW - 1)).toBeLessThan(0.025);
+  },
+);
+
 it.each(listFilesWithTotal('avgHr'))(
   "measures %s within 2 bpm of the head unit's average heart rate",
   async fileName => {

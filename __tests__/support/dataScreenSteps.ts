@@ -1,7 +1,4 @@
-import {
-  saveDataScreen,
-  selectDataScreens,
-} from '../../src/core/slices/dataScreens.slice';
+import {selectDataScreens} from '../../src/core/slices/dataScreens.slice';
 import {
   fillField,
   openTab,
@@ -25,11 +22,4 @@ export async function selectMetric(label: string) {
 
 export function listStoredScreens({runtime}) {
   return selectDataScreens(runtime.store.getState());
-}
-
-export function setFirstScreenTiles(phone, metricKeys: string[]) {
-  const tiles = metricKeys.map(metricKey => ({metricKey, size: 'm'}));
-  phone.runtime.store.dispatch(
-    saveDataScreen({...listStoredScreens(phone)[0], tiles}),
-  );
 }

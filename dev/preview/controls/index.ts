@@ -1,5 +1,6 @@
 import type {ControlGroup} from '../previewSimulation';
 import {ACCOUNT_CONTROLS} from './accountControls';
+import {DATA_SCREEN_CONTROLS} from './dataScreenControls';
 import {PERMISSION_CONTROLS} from './permissionControls';
 import {PHONE_CONTROLS} from './phoneControls';
 import {RIDER_CONTROLS} from './riderControls';
@@ -13,6 +14,7 @@ export const CONTROL_GROUPS: ControlGroup[] = [
   ROUTE_CONTROLS,
   TIME_CONTROLS,
   SENSOR_CONTROLS,
+  DATA_SCREEN_CONTROLS,
   PHONE_CONTROLS,
   PERMISSION_CONTROLS,
   ACCOUNT_CONTROLS,

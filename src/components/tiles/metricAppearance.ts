@@ -41,6 +41,7 @@ const GRAPHIC_ICONS: Record<GraphicKind, IconName> = {
   chart: 'chart-areaspline',
   bars: 'chart-bar',
   dial: 'compass-outline',
+  gears: 'cogs',
 };
 
 export function getMetricAppearance({

@@ -43,6 +43,7 @@ const LARGE_GRAPHIC_WEIGHTS: Record<GraphicKind, number> = {
   chart: 1,
   bars: 1.25,
   dial: 1.5,
+  gears: 1,
 };
 
 function getRowWeight({metricKey, size}: MetricTile): number {

@@ -31,7 +31,8 @@ export const METRIC_FAMILIES = [
 export type MetricFamily = (typeof METRIC_FAMILIES)[number];
 
 /** The shape of a graphical tile. It sets the tile's height and its picture in the editor. */
-export type GraphicKind = 'map' | 'profile' | 'chart' | 'bars' | 'dial';
+export type GraphicKind =
+  'map' | 'profile' | 'chart' | 'bars' | 'dial' | 'gears';
 
 export type ZoneKind = 'hr' | 'power';
 

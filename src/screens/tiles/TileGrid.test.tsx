@@ -9,7 +9,6 @@ import {Provider} from 'react-redux';
 import {
   listStoredScreens,
   selectMetric,
-  setFirstScreenTiles,
 } from '../../../__tests__/support/dataScreenSteps';
 import {launchRecording} from '../../../__tests__/support/recordingFixtures';
 import {
@@ -18,6 +17,10 @@ import {
   pressButton,
   reportLayouts,
 } from '../../../__tests__/support/renderApp';
+import {
+  createTiles,
+  setFirstScreenTiles,
+} from '../../../dev/simulators/demoDataScreens';
 import {LiveTile} from './LiveTile';
 import {TileGrid} from './TileGrid';
 
@@ -26,7 +29,7 @@ const FRAME = {left: 0, top: 0, width: 300, height: 100};
 async function launchWithTiles(metricKeys, sport = 'ride') {
   const phone = await launchRecording(sport, {profile: {maxHr: 200}});
   phone.runtime.recorder.addReadingSource(() => ({hr: 150}));
-  setFirstScreenTiles(phone, metricKeys);
+  setFirstScreenTiles(phone.runtime.store, createTiles('m', metricKeys));
   await phone.moveRider(5, 30);
   return phone;
 }

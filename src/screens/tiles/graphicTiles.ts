@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import {ChartTile} from './ChartTile';
+import {GearsTile} from './GearsTile';
 import {RiddenProfileTile} from './RiddenProfileTile';
 import {WindTile} from './WindTile';
 import {ZoneBarsTile} from './ZoneBarsTile';
@@ -23,6 +24,7 @@ export const GRAPHIC_TILES: Partial<Record<string, ComponentType<TileProps>>> =
     powerZoneBars: ZoneBarsTile,
     estPowerZoneBars: ZoneBarsTile,
     elevationProfile: RiddenProfileTile,
+    gearDiagram: GearsTile,
     windDial: WindTile,
     map: MapTile,
   };

@@ -13,6 +13,12 @@ export const SHIFTING_METRICS = defineFamily(
       getText: ({sensors}) => sensors?.gears && formatGears(sensors.gears),
     },
     {
+      key: 'gearDiagram',
+      quantity: 'count',
+      graphic: 'gears',
+      getValue: ({sensors}) => sensors?.gears?.rearGear,
+    },
+    {
       key: 'frontGear',
       quantity: 'count',
       getValue: ({sensors}) => sensors?.gears?.frontGear,

@@ -2,6 +2,7 @@ import range from 'lodash/range';
 import type {ReactElement} from 'react';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {AreaChart} from '../../../components/charts/AreaChart';
+import {GearDiagram} from '../../../components/tiles/GearDiagram';
 import type {TileBody} from '../../../components/tiles/TilePanel';
 import {WindDial} from '../../../components/tiles/WindDial';
 import {ZoneColumns} from '../../../components/tiles/ZoneColumns';
@@ -16,6 +17,12 @@ const CHART_VALUES = range(60).map(
 );
 const PROFILE_VALUES = range(60).map(index => index + 8 * Math.sin(index / 7));
 const ZONE_DURATIONS_S = [240, 900, 1260, 600, 120];
+const GEAR_POSITION = {
+  frontGear: 2,
+  frontGearCount: 2,
+  rearGear: 5,
+  rearGearCount: 12,
+};
 const RELATIVE_WIND_DEG = 40;
 const ROUTE_PATH =
   'M14 92L72 76Q86 70 72 65L32 56Q18 51 32 45L64 36Q76 31 66 24L50 8';
@@ -58,6 +65,8 @@ export function ExampleGraphic({metric, body}: Props): ReactElement {
           zoneIndex={EXAMPLE_ZONE_INDEX}
         />
       );
+    case 'gears':
+      return <GearDiagram body={body} position={GEAR_POSITION} />;
     case 'dial':
       return (
         <WindDial

@@ -48,10 +48,16 @@ const LAP_EXAMPLES: Partial<Record<Quantity, number>> = {
   work: 128_000,
 };
 
+/** For the metrics whose text is not one number. */
+const TEXT_EXAMPLES: Partial<Record<string, string>> = {gear: '34×25'};
+
 export function formatExampleValue(
   {key, quantity}: Metric,
   units: UnitSystem,
 ): string {
   const lapValue = key.endsWith('Lap') ? LAP_EXAMPLES[quantity] : undefined;
-  return formatValue(quantity, lapValue ?? QUANTITY_EXAMPLES[quantity], units);
+  return (
+    TEXT_EXAMPLES[key] ??
+    formatValue(quantity, lapValue ?? QUANTITY_EXAMPLES[quantity], units)
+  );
 }
