@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {HistoryScreen} from '../screens/history/HistoryScreen';
+import {TrendsScreen} from '../screens/history/TrendsScreen';
 import {STACK_OPTIONS} from './stackOptions';
 import type {HistoryStackParams} from './types';
 
@@ -10,6 +11,7 @@ export function HistoryStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="Trends" component={TrendsScreen} />
     </Stack.Navigator>
   );
 }

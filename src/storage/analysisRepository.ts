@@ -8,13 +8,25 @@ import type {
 import {createRowsDelete} from './activityRows';
 import {createInsert, createUpsert} from './sql';
 
+/** About 1 m in a coordinate. Further digits would only take up storage. */
+const FRACTION_DIGITS = 5;
+
+function roundNumber(_key: string, value: unknown): unknown {
+  return typeof value === 'number'
+    ? Number(value.toFixed(FRACTION_DIGITS))
+    : value;
+}
+
 /** Replaces the analysis and the best efforts of an activity. */
 export function listAnalysisStatements(
   activityId: string,
   {analysis, bestEfforts}: DerivedData,
 ): SqlStatement[] {
   return [
-    createUpsert('analyses', {activityId, analysis: JSON.stringify(analysis)}),
+    createUpsert('analyses', {
+      activityId,
+      analysis: JSON.stringify(analysis, roundNumber),
+    }),
     createRowsDelete('bestEfforts', activityId),
     ...bestEfforts.map(effort =>
       createInsert('bestEfforts', {activityId, ...effort}),
@@ -43,7 +55,8 @@ export class AnalysisRepository {
   async listUnanalyzedActivityIds(): Promise<string[]> {
     const rows = await this.database.execute<{id: string}>(
       `SELECT id FROM activities
-       WHERE state = 'saved' AND id NOT IN (SELECT activityId FROM analyses)`,
+       WHERE state = 'saved' AND id NOT IN (SELECT activityId FROM analyses)
+       ORDER BY startedAt DESC`,
     );
     return rows.map(({id}) => id);
   }

@@ -1,10 +1,7 @@
 import {activitiesApi} from '../../core/queries/activities.queries';
 import {Emitter, type Listener, type Unsubscribe} from '../../device/emitter';
 import {runTask, type TaskOptions} from '../../device/runTask';
-import type {
-  ActivityDetails,
-  EstimateSetup,
-} from '../../domain/activity/activity';
+import type {ActivityDetails} from '../../domain/activity/activity';
 import type {
   ActivityData,
   SavedActivityData,
@@ -15,6 +12,7 @@ import {
 } from '../../domain/activity/trimActivity';
 import {analyzeActivity} from '../../domain/analysis/analysis';
 import {replaceEstimatedPower} from '../../domain/analysis/estimateActivityPower';
+import type {Bike} from '../../domain/bike';
 import type {ControllerContext} from '../controllerContext';
 import type {RecordingController} from '../recording/recordingController';
 
@@ -78,7 +76,7 @@ export class ActivityController {
   /** An absent `setup` removes the estimate. */
   setEstimatedPower(
     activityId: string,
-    setup: EstimateSetup | undefined,
+    setup: Bike | undefined,
     options?: TaskOptions,
   ): Promise<void> {
     const {device, repositories} = this.context;
@@ -104,9 +102,9 @@ export class ActivityController {
 
   /**
    * Analyzes each saved activity that has no analysis yet. It runs after Save, not
-   * as part of it, and never rejects: the next call retries whatever failed.
+   * as part of it, and resolves to false on a failure, which the next call retries.
    */
-  async completeAnalyses(): Promise<void> {
+  async completeAnalyses(): Promise<boolean> {
     const {analyses} = this.context.repositories;
     try {
       await this.enqueueOperation(async () => {
@@ -114,8 +112,10 @@ export class ActivityController {
           await this.storeAnalysis(activityId);
         }
       });
+      return true;
     } catch (error) {
-      this.logError('Listing unanalyzed activities failed', error);
+      this.logError('Analyzing saved activities failed', error);
+      return false;
     }
   }
 
@@ -135,15 +135,11 @@ export class ActivityController {
 
   private async storeAnalysis(activityId: string): Promise<void> {
     const {device, repositories} = this.context;
-    try {
-      const data = await this.loadActivity(activityId);
-      const derivedData = await runTask(analyzeActivity(data), device.clock);
-      await repositories.analyses.saveAnalysis(activityId, derivedData);
-      this.invalidateTag('ActivityList');
-      this.invalidateTag('Activity');
-    } catch (error) {
-      this.logError(`Analyzing activity ${activityId} failed`, error);
-    }
+    const data = await this.loadActivity(activityId);
+    const derivedData = await runTask(analyzeActivity(data), device.clock);
+    await repositories.analyses.saveAnalysis(activityId, derivedData);
+    this.invalidateTag('ActivityList');
+    this.invalidateTag('Activity');
   }
 
   private async applyChange(

@@ -1,30 +1,80 @@
+import uniqBy from 'lodash/uniqBy';
 import type {Activity, Lap} from '../../domain/activity/activity';
 import {
   createOutline,
   OUTLINE_POINT_COUNT,
 } from '../../domain/activity/outline';
+import type {Track} from '../../domain/activity/trimActivity';
+import type {Analysis} from '../../domain/analysis/analysis';
+import {
+  isKeyEffort,
+  type RankedEffort,
+} from '../../domain/analysis/bestEfforts';
+import {
+  getMonthKey,
+  getPeriod,
+  type Period,
+  type PeriodTotals,
+} from '../../domain/analysis/periods';
+import type {Sport} from '../../domain/sport';
+import type {WeatherRecord} from '../../domain/weather';
 import {
   type ActivityCursor,
+  type ActivityFilter,
   FIRST_PAGE_CURSOR,
 } from '../../storage/activityRepository';
 import {createLocalQuery, localApi} from './localApi';
 
 const PAGE_SIZE = 30;
 
+export interface ActivityPage {
+  activities: Activity[];
+  /** The totals of each month that `activities` touch, including those on other pages. */
+  months: PeriodTotals[];
+}
+
+/** What the detail screen shows. */
+export interface ActivityReview {
+  activity: Activity;
+  laps: Lap[];
+  /** Absent until it has been calculated. */
+  analysis?: Analysis;
+  bestEfforts: RankedEffort[];
+  weatherRecords: WeatherRecord[];
+}
+
 export const activitiesApi = localApi
   .enhanceEndpoints({addTagTypes: ['Activity', 'ActivityList']})
   .injectEndpoints({
     endpoints: build => ({
-      listActivities: build.infiniteQuery<Activity[], void, ActivityCursor>({
+      listActivities: build.infiniteQuery<
+        ActivityPage,
+        ActivityFilter,
+        ActivityCursor
+      >({
         infiniteQueryOptions: {
           initialPageParam: FIRST_PAGE_CURSOR,
-          getNextPageParam(page) {
-            const last = page.at(PAGE_SIZE - 1);
+          getNextPageParam({activities}) {
+            const last = activities.at(PAGE_SIZE - 1);
             return last && {startedAt: last.startedAt, id: last.id};
           },
         },
-        queryFn: createLocalQuery(({pageParam}, {repositories}) =>
-          repositories.activities.listActivities(pageParam, PAGE_SIZE),
+        queryFn: createLocalQuery(
+          async ({queryArg: filter, pageParam}, {repositories}) => {
+            const activities = await repositories.activities.listActivities(
+              pageParam,
+              PAGE_SIZE,
+              filter,
+            );
+            const dates = activities.map(({localDate}) => localDate);
+            const months = uniqBy(dates, getMonthKey).map(date =>
+              repositories.activities.sumTotals(
+                getPeriod(date, 'month'),
+                filter,
+              ),
+            );
+            return {activities, months: await Promise.all(months)};
+          },
         ),
         providesTags: ['ActivityList'],
       }),
@@ -34,17 +84,51 @@ export const activitiesApi = localApi
         ),
         providesTags: ['ActivityList'],
       }),
+      listTotals: build.query<
+        PeriodTotals[],
+        {periods: Period[]; sport?: Sport}
+      >({
+        queryFn: createLocalQuery(({periods, sport}, {repositories}) =>
+          Promise.all(
+            periods.map(period =>
+              repositories.activities.sumTotals(period, {sport}),
+            ),
+          ),
+        ),
+        providesTags: ['ActivityList'],
+      }),
       getDistanceSince: build.query<number, string>({
         queryFn: createLocalQuery((startedAt, {repositories}) =>
           repositories.activities.sumDistanceSinceM(startedAt),
         ),
         providesTags: ['ActivityList'],
       }),
-      getActivity: build.query<{activity: Activity; laps: Lap[]}, string>({
-        queryFn: createLocalQuery(async (activityId, {repositories}) => ({
-          activity: await repositories.activities.getActivity(activityId),
-          laps: await repositories.activities.listLaps(activityId),
-        })),
+      getActivity: build.query<ActivityReview, string>({
+        queryFn: createLocalQuery(async (activityId, {repositories}) => {
+          const {activities, analyses} = repositories;
+          return {
+            activity: await activities.getActivity(activityId),
+            laps: await activities.listLaps(activityId),
+            analysis: await analyses.findAnalysis(activityId),
+            bestEfforts: (await analyses.listBestEfforts(activityId)).filter(
+              isKeyEffort,
+            ),
+            weatherRecords: await repositories.weather.listRecords(activityId),
+          };
+        }),
+        providesTags: ['Activity'],
+        // Deleting another activity can change the records of this one.
+        keepUnusedDataFor: 0,
+      }),
+      getTrack: build.query<Track, string>({
+        queryFn: createLocalQuery(async (activityId, {repositories}) =>
+          // Immer skips a frozen object instead of visiting every sample.
+          Object.freeze({
+            samples: await repositories.activities.listSamples(activityId),
+            pauses: await repositories.activities.listPauses(activityId),
+          }),
+        ),
+        keepUnusedDataFor: 0,
       }),
       getRecordedOutline: build.query<string, string>({
         queryFn: createLocalQuery(async (activityId, {repositories}) =>
@@ -58,21 +142,15 @@ export const activitiesApi = localApi
         // The track grows if the user resumes.
         keepUnusedDataFor: 0,
       }),
-      deleteActivity: build.mutation<null, string>({
-        queryFn: createLocalQuery(async (activityId, {repositories}) => {
-          await repositories.activities.deleteActivity(activityId);
-          return null;
-        }),
-        invalidatesTags: ['ActivityList'],
-      }),
     }),
   });
 
 export const {
   useListActivitiesInfiniteQuery,
   useListRecentActivitiesQuery,
+  useListTotalsQuery,
   useGetDistanceSinceQuery,
   useGetActivityQuery,
+  useGetTrackQuery,
   useGetRecordedOutlineQuery,
-  useDeleteActivityMutation,
 } = activitiesApi;

@@ -82,20 +82,14 @@ export interface ActivityDetails {
   bikeId?: string;
 }
 
-/** The bike that an estimate of power assumed, as it was then. */
-export type EstimateSetup = Pick<
-  Bike,
-  'id' | 'name' | 'massKg' | 'position' | 'surface' | 'cda' | 'crr'
->;
-
 /** A saved activity. Its samples, laps and pauses are loaded separately. */
 export interface Activity extends ActivityHeader, ActivityDetails, Summary {
   /** YYYY-MM-DD at the start, in the time zone where it was recorded. */
   localDate: string;
   elapsedS: number;
   hasEstPower: boolean;
-  /** Absent if power was estimated during the ride, or not at all. */
-  estimateSetup?: EstimateSetup;
+  /** The bike, position and surface of an estimate that was added after the ride. */
+  estimateSetup?: Bike;
   /** An encoded polyline of the simplified track; empty without positions. */
   outline: string;
 }

@@ -10,6 +10,21 @@ export interface SampleRange {
 
 export type Track = Pick<ActivityData, 'samples' | 'pauses'>;
 
+export interface RangeTotals {
+  distanceM: number;
+  elapsedS: number;
+}
+
+/** The nearer bound cannot pass the other one, so the range stays valid. */
+export function moveNearestBound(
+  {startIndex, endIndex}: SampleRange,
+  index: number,
+): SampleRange {
+  return index < (startIndex + endIndex) / 2
+    ? {startIndex: index, endIndex}
+    : {startIndex, endIndex: index};
+}
+
 /** Returns where the time and distance that the sample at `index` covers begin. */
 function findOrigin(
   {samples, pauses}: Track,
@@ -23,7 +38,7 @@ function findOrigin(
 export function measureRange(
   track: Track,
   {startIndex, endIndex}: SampleRange,
-): {distanceM: number; elapsedS: number} {
+): RangeTotals {
   const origin = findOrigin(track, startIndex);
   const {t, distanceM} = track.samples[endIndex];
   return {distanceM: distanceM - origin.distanceM, elapsedS: t - origin.t};

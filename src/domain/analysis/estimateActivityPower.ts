@@ -1,8 +1,9 @@
 import pick from 'lodash/pick';
-import type {Activity, EstimateSetup, Sample} from '../activity/activity';
+import type {Activity, Sample} from '../activity/activity';
 import type {ActivityData, SavedActivityData} from '../activity/activityData';
 import {listIntervals} from '../activity/sampleStream';
 import type {Interval} from '../activity/statistics';
+import type {Bike} from '../bike';
 import {
   createRiderModel,
   estimatePowerW,
@@ -60,7 +61,7 @@ function* estimateSamples(
 
 function* applySetup(
   {activity, samples, pauses, weatherRecords}: ActivityData,
-  setup: EstimateSetup | undefined,
+  setup: Bike | undefined,
 ): Task<Sample[]> {
   if (setup === undefined) {
     return samples.map(sample => ({...sample, estPowerW: undefined}));
@@ -78,7 +79,7 @@ function* applySetup(
  */
 export function* replaceEstimatedPower(
   savedData: SavedActivityData,
-  setup: EstimateSetup | undefined,
+  setup: Bike | undefined,
 ): Task<{data: ActivityData; derivedData: DerivedData}> {
   const data = {
     ...savedData,

@@ -1,5 +1,6 @@
 import range from 'lodash/range';
 import moment from 'moment';
+import type {CalendarDate} from '../plans/calendarDate';
 
 export const PERIOD_UNITS = ['week', 'month', 'year'] as const;
 
@@ -7,10 +8,10 @@ export type PeriodUnit = (typeof PERIOD_UNITS)[number];
 
 const PERIOD_COUNTS = {week: 12, month: 12, year: 5};
 
-/** Local dates as YYYY-MM-DD; both are included. */
+/** Both dates are included. */
 export interface Period {
-  firstDate: string;
-  lastDate: string;
+  firstDate: CalendarDate;
+  lastDate: CalendarDate;
 }
 
 export interface PeriodTotals extends Period {
@@ -20,8 +21,13 @@ export interface PeriodTotals extends Period {
   ascentM: number;
 }
 
-export function formatIsoDate(date: moment.MomentInput): string {
-  return moment(date).format(moment.HTML5_FMT.DATE);
+function formatIsoDate(date: moment.Moment): CalendarDate {
+  return date.format(moment.HTML5_FMT.DATE);
+}
+
+/** Returns "YYYY-MM". */
+export function getMonthKey(date: CalendarDate): string {
+  return date.slice(0, 7);
 }
 
 /** Returns the period that contains `date`. A week starts on Monday. */
@@ -34,7 +40,10 @@ export function getPeriod(date: moment.MomentInput, unit: PeriodUnit): Period {
 }
 
 /** Returns the periods of the totals chart. The last one contains `today`. */
-export function listRecentPeriods(today: string, unit: PeriodUnit): Period[] {
+export function listRecentPeriods(
+  today: CalendarDate,
+  unit: PeriodUnit,
+): Period[] {
   return range(PERIOD_COUNTS[unit] - 1, -1).map(age =>
     getPeriod(moment(today).subtract(age, unit), unit),
   );

@@ -1,6 +1,10 @@
 import type {Sample} from '../activity/activity';
+import {divideValues} from '../metrics/arithmetic';
 
-export interface RadarPass extends Pick<Sample, 'distanceM' | 'lat' | 'lon'> {
+const SECTION_COUNT = 20;
+
+export interface RadarPass {
+  distanceM: number;
   carCount: number;
 }
 
@@ -16,11 +20,25 @@ export function listRadarPasses(
   }
   const passes: RadarPass[] = [];
   let previousCount = 0;
-  for (const {radarCars, distanceM, lat, lon} of samples) {
+  for (const {radarCars, distanceM} of samples) {
     if (radarCars !== undefined && radarCars < previousCount) {
-      passes.push({distanceM, lat, lon, carCount: previousCount - radarCars});
+      passes.push({distanceM, carCount: previousCount - radarCars});
     }
     previousCount = radarCars ?? 0;
   }
   return passes;
+}
+
+/** Divides `totalDistanceM` into equal sections and counts the cars that passed in each. */
+export function countCarsBySection(
+  passes: readonly RadarPass[],
+  totalDistanceM: number,
+): number[] {
+  const counts = new Array<number>(SECTION_COUNT).fill(0);
+  for (const {distanceM, carCount} of passes) {
+    const fraction = divideValues(distanceM, totalDistanceM) ?? 0;
+    counts[Math.min(Math.floor(fraction * SECTION_COUNT), SECTION_COUNT - 1)] +=
+      carCount;
+  }
+  return counts;
 }

@@ -1,72 +1,49 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {ErrorState} from '../../components/ErrorState';
-import {IconButton} from '../../components/IconButton';
-import {ListSkeleton} from '../../components/ListSkeleton';
-import {Screen} from '../../components/Screen';
-import {showToast} from '../../components/Toast';
-import {
-  useDeleteActivityMutation,
-  useGetActivityQuery,
-} from '../../core/queries/activities.queries';
-import {useSheet} from '../../hooks/useSheet';
+import {useGetActivityQuery} from '../../core/queries/activities.queries';
+import {canEstimatePower} from '../../domain/analysis/estimateActivityPower';
 import type {RootScreenProps} from '../../navigation/types';
-import {ActivitySummaryCard} from './ActivitySummaryCard';
-import {LapsCard} from './LapsCard';
+import {ActivityPlaceholder} from './ActivityPlaceholder';
+import {ActivityActions} from './detail/ActivityActions';
+import {ActivityFrame} from './detail/ActivityFrame';
+import {AnalysisCard} from './detail/AnalysisCard';
+import {BestEffortsCard} from './detail/BestEffortsCard';
+import {EstimatedPowerCard} from './detail/EstimatedPowerCard';
+import {RadarCard} from './detail/RadarCard';
+import {SummaryCard} from './detail/SummaryCard';
+import {WeatherCard} from './detail/WeatherCard';
 
 export function ActivityDetailScreen({
-  navigation,
   route,
 }: RootScreenProps<'ActivityDetail'>): ReactElement {
-  const {activityId} = route.params;
-  const {t} = useTranslation(['history', 'common']);
-  const {data, isError, isLoading, refetch} = useGetActivityQuery(activityId);
-  const [deleteActivity] = useDeleteActivityMutation();
-  const {openSheet, sheetProps} = useSheet();
+  const {
+    data: review,
+    isError,
+    refetch,
+  } = useGetActivityQuery(route.params.activityId);
 
-  async function handleDelete(): Promise<void> {
-    const {error} = await deleteActivity(activityId);
-    if (error) {
-      showToast('error', t('delete.failure'));
-    } else {
-      showToast('success', t('delete.success'));
-      navigation.goBack();
-    }
+  if (isError || review === undefined) {
+    return <ActivityPlaceholder isError={isError} onRetry={refetch} />;
   }
-
+  const {activity, analysis, bestEfforts, weatherRecords} = review;
+  const hasWeather = weatherRecords.length > 0;
   return (
-    <Screen
-      title={data && t(`common:sports.${data.activity.sport}`)}
-      onBack={navigation.goBack}
-      actions={
-        <IconButton
-          icon="trash-can-outline"
-          label={t('delete.action')}
-          variant="header"
-          onPress={openSheet}
-        />
-      }>
-      {isLoading && (
-        <Card>
-          <ListSkeleton />
-        </Card>
+    <ActivityFrame
+      review={review}
+      renderActions={variant => (
+        <ActivityActions activity={activity} variant={variant} />
+      )}>
+      <SummaryCard activity={activity} bestEfforts={bestEfforts} />
+      <AnalysisCard review={review} />
+      {canEstimatePower(activity) && (
+        <EstimatedPowerCard activity={activity} hasWeather={hasWeather} />
       )}
-      {isError && (
-        <ErrorState title={t('detailLoadFailed')} onRetry={refetch} />
+      {bestEfforts.length > 0 && (
+        <BestEffortsCard activity={activity} bestEfforts={bestEfforts} />
       )}
-      {data && <ActivitySummaryCard activity={data.activity} />}
-      {data && data.laps.length > 1 && (
-        <LapsCard laps={data.laps} sport={data.activity.sport} />
+      {analysis?.radarPasses && (
+        <RadarCard activity={activity} passes={analysis.radarPasses} />
       )}
-      <ConfirmSheet
-        {...sheetProps}
-        title={t('delete.title')}
-        message={t('delete.message')}
-        confirmLabel={t('common:delete')}
-        onConfirm={handleDelete}
-      />
-    </Screen>
+      {hasWeather && <WeatherCard records={weatherRecords} />}
+    </ActivityFrame>
   );
 }

@@ -1,23 +1,33 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {CardListItem} from '../../components/CardListItem';
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
+import {IconButton} from '../../components/IconButton';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {Screen} from '../../components/Screen';
-import {ActivityRow} from '../../components/activity/ActivityRow';
 import {useListActivitiesInfiniteQuery} from '../../core/queries/activities.queries';
+import type {Sport} from '../../domain/sport';
+import {ActivityList} from './list/ActivityList';
+import {SearchCard} from './list/SearchCard';
+import {SportFilter} from './list/SportFilter';
+import {TotalsCard} from './list/TotalsCard';
 
 export function HistoryScreen(): ReactElement {
   const {t} = useTranslation('history');
   const navigation = useNavigation();
-  const {data, isError, hasNextPage, fetchNextPage, refetch} =
-    useListActivitiesInfiniteQuery();
-  const activities = data?.pages.flat();
+  const [sport, setSport] = useState<Sport>();
+  // Absent while the search is closed.
+  const [query, setQuery] = useState<string>();
+  const {data, currentData, isError, hasNextPage, fetchNextPage, refetch} =
+    useListActivitiesInfiniteQuery({sport, query});
+
+  const isSearching = query !== undefined;
+  const isHistoryEmpty =
+    !isSearching && !sport && currentData?.pages[0].activities.length === 0;
+  const sportFilter = <SportFilter sport={sport} onChange={setSport} />;
 
   if (isError) {
     return (
@@ -26,7 +36,7 @@ export function HistoryScreen(): ReactElement {
       </Screen>
     );
   }
-  if (activities === undefined) {
+  if (data === undefined) {
     return (
       <Screen title={t('title')}>
         <Card>
@@ -35,30 +45,44 @@ export function HistoryScreen(): ReactElement {
       </Screen>
     );
   }
+  if (isHistoryEmpty) {
+    return (
+      <Screen title={t('title')}>
+        <EmptyState title={t('empty.title')} message={t('empty.message')}>
+          <Button
+            label={t('empty.action')}
+            onPress={() => navigation.navigate('Tabs', {screen: 'HomeTab'})}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
-    <Screen title={t('title')}>
+    <Screen
+      title={t('title')}
+      actions={
+        <IconButton
+          icon={isSearching ? 'close' : 'magnify'}
+          label={isSearching ? t('search.close') : t('search.open')}
+          variant="header"
+          onPress={() => setQuery(isSearching ? undefined : '')}
+        />
+      }>
       {scrollProps => (
-        <FlatList
+        <ActivityList
           {...scrollProps}
-          data={activities}
+          pages={data.pages}
           onEndReached={() => hasNextPage && fetchNextPage()}
-          renderItem={({item, index}) => (
-            <CardListItem index={index} itemCount={activities.length}>
-              <ActivityRow
-                activity={item}
-                onPress={() =>
-                  navigation.navigate('ActivityDetail', {activityId: item.id})
-                }
+          header={
+            isSearching ? (
+              <SearchCard
+                query={query}
+                accessory={sportFilter}
+                onChange={setQuery}
               />
-            </CardListItem>
-          )}
-          ListEmptyComponent={
-            <EmptyState title={t('empty.title')} message={t('empty.message')}>
-              <Button
-                label={t('empty.action')}
-                onPress={() => navigation.navigate('Tabs', {screen: 'HomeTab'})}
-              />
-            </EmptyState>
+            ) : (
+              <TotalsCard sport={sport} accessory={sportFilter} />
+            )
           }
         />
       )}

@@ -1,0 +1,25 @@
+import {hasPosition} from '../geo/point';
+import {analyzeRoute, type RouteDraft} from '../routes/analyzeRoute';
+import type {Sport} from '../sport';
+import type {Task} from '../task';
+import type {Sample} from './activity';
+
+/** Leaves out positions that added no distance, which are GPS drift at a stop. */
+export function* convertActivityToRoute(
+  samples: readonly Sample[],
+  sport: Sport,
+  name: string,
+): Task<RouteDraft> {
+  const points = samples
+    .filter(hasPosition)
+    .filter(
+      ({distanceM}, index, track) => distanceM !== track[index - 1]?.distanceM,
+    )
+    .map(({lat, lon, ele}) => ({lat, lon, ele}));
+  return {
+    ...(yield* analyzeRoute(points)),
+    name,
+    source: 'gpx',
+    routingProfile: sport === 'run' ? 'foot' : 'road',
+  };
+}

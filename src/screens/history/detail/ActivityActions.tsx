@@ -1,0 +1,88 @@
+import {useNavigation} from '@react-navigation/native';
+import compact from 'lodash/compact';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ButtonVariant} from '../../../components/Button';
+import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {IconButton} from '../../../components/IconButton';
+import {type MenuItem, MenuSheet} from '../../../components/MenuSheet';
+import {showToast} from '../../../components/Toast';
+import type {Activity} from '../../../domain/activity/activity';
+import {useRuntime} from '../../../hooks/useRuntime';
+import {useSheet} from '../../../hooks/useSheet';
+import {useActivityChange} from '../useActivityChange';
+import {SaveRouteSheet} from './SaveRouteSheet';
+
+interface Props {
+  activity: Activity;
+  variant: ButtonVariant;
+}
+
+/** The buttons in the detail's header, and the sheets that they open. */
+export function ActivityActions({activity, variant}: Props): ReactElement {
+  const {t} = useTranslation(['history', 'common']);
+  const navigation = useNavigation();
+  const {activities} = useRuntime();
+  const {runChange} = useActivityChange();
+  const menuSheet = useSheet();
+  const routeSheet = useSheet();
+  const deleteSheet = useSheet();
+
+  const activityId = activity.id;
+  const hasTrack = activity.outline !== '' && activity.distanceM > 0;
+  const menuItems = compact<MenuItem>([
+    {
+      icon: 'pencil-outline',
+      label: t('edit.title'),
+      onPress: () => navigation.navigate('EditActivity', {activityId}),
+    },
+    {
+      icon: 'content-cut',
+      label: t('trim.title'),
+      onPress: () => navigation.navigate('TrimActivity', {activityId}),
+    },
+    hasTrack && {
+      icon: 'map-marker-path',
+      label: t('saveRoute.title'),
+      onPress: routeSheet.openSheet,
+    },
+    {
+      icon: 'trash-can-outline',
+      label: t('delete.action'),
+      isDestructive: true,
+      onPress: deleteSheet.openSheet,
+    },
+  ]);
+
+  function handleDelete(): void {
+    runChange(async () => {
+      await activities.deleteActivity(activityId);
+      showToast('success', t('delete.success'));
+      navigation.goBack();
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('detail.menu')}
+        variant={variant}
+        onPress={menuSheet.openSheet}
+      />
+      <MenuSheet
+        {...menuSheet.sheetProps}
+        title={t('detail.menu')}
+        items={menuItems}
+      />
+      <SaveRouteSheet {...routeSheet.sheetProps} activity={activity} />
+      <ConfirmSheet
+        {...deleteSheet.sheetProps}
+        title={t('delete.title')}
+        message={t('delete.message')}
+        confirmLabel={t('common:delete')}
+        onConfirm={handleDelete}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import sumBy from 'lodash/sumBy';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/Card';
+import {StatisticGrid} from '../../../components/StatisticGrid';
+import {Text} from '../../../components/Text';
+import {BarChart} from '../../../components/charts/BarChart';
+import type {Activity} from '../../../domain/activity/activity';
+import {
+  countCarsBySection,
+  type RadarPass,
+} from '../../../domain/analysis/radarPasses';
+import {divideValues} from '../../../domain/metrics/arithmetic';
+import {SECONDS_PER_HOUR} from '../../../domain/units';
+import {formatQuantity, formatValue} from '../../../i18n/formatQuantity';
+import {useUnits} from '../../../i18n/unitsContext';
+
+interface Props {
+  activity: Activity;
+  passes: RadarPass[];
+}
+
+export function RadarCard({
+  activity: {distanceM, movingS},
+  passes,
+}: Props): ReactElement {
+  const {t} = useTranslation('history');
+  const units = useUnits();
+  const carCount = sumBy(passes, 'carCount');
+  const sectionCounts = countCarsBySection(passes, distanceM);
+  const sectionM = distanceM / sectionCounts.length;
+  const busiestIndex = sectionCounts.indexOf(Math.max(...sectionCounts));
+  return (
+    <Card title={t('radar.title')}>
+      <StatisticGrid
+        statistics={[
+          {label: t('radar.carCount'), quantity: 'count', value: carCount},
+          {
+            label: t('radar.carsPerHour'),
+            quantity: 'count',
+            value: divideValues(carCount, movingS / SECONDS_PER_HOUR),
+          },
+        ]}
+      />
+      {carCount > 0 && distanceM > 0 && (
+        <>
+          <BarChart values={sectionCounts} selectedIndex={busiestIndex} />
+          <Text variant="caption" color="textSecondary">
+            {t('radar.busiestSection', {
+              start: formatValue('distance', busiestIndex * sectionM, units),
+              end: formatQuantity(
+                'distance',
+                (busiestIndex + 1) * sectionM,
+                units,
+              ),
+            })}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}

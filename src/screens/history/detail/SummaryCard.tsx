@@ -1,0 +1,58 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Chip} from '../../../components/Chip';
+import {Divider} from '../../../components/Divider';
+import {StatisticGrid} from '../../../components/StatisticGrid';
+import {Text} from '../../../components/Text';
+import {listSummaryStatistics} from '../../../components/activity/listSummaryStatistics';
+import type {ActivityReview} from '../../../core/queries/activities.queries';
+import {selectBike} from '../../../core/slices/bikes.slice';
+import {useAppSelector} from '../../../hooks/useStore';
+import {formatStartTime} from '../../../i18n/formatDate';
+import {joinDetails} from '../../../i18n/joinDetails';
+import {SPACING} from '../../../theme/sizes';
+
+type Props = Pick<ActivityReview, 'activity' | 'bestEfforts'>;
+
+export function SummaryCard({activity, bestEfforts}: Props): ReactElement {
+  const {t} = useTranslation('history');
+  const bike = useAppSelector(state => selectBike(state, activity.bikeId));
+  const recordCount = bestEfforts.filter(({isRecord}) => isRecord).length;
+  return (
+    <Card>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading">
+            {activity.name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails([formatStartTime(activity, 'dayAndTime'), bike?.name])}
+          </Text>
+        </View>
+        {recordCount > 0 && (
+          <Chip
+            icon="trophy"
+            label={t('bestEfforts.recordCount', {count: recordCount})}
+            variant="warning"
+          />
+        )}
+      </View>
+      <StatisticGrid
+        statistics={listSummaryStatistics(activity, activity.sport)}
+      />
+      {activity.notes !== '' && (
+        <>
+          <Divider />
+          <Text>{activity.notes}</Text>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {alignItems: 'flex-start', flexDirection: 'row', gap: SPACING.s},
+  titles: {flex: 1},
+});

@@ -1,0 +1,44 @@
+import {
+  type BestEffort,
+  HALF_MARATHON_M,
+  MARATHON_M,
+} from '../../domain/analysis/bestEfforts';
+import {
+  METERS_PER_KILOMETER,
+  METERS_PER_MILE,
+  SECONDS_PER_HOUR,
+} from '../../domain/units';
+import {i18n} from '../../i18n/i18n';
+
+const DISTANCE_NAMES = new Map<number, 'mile' | 'halfMarathon' | 'marathon'>([
+  [METERS_PER_MILE, 'mile'],
+  [HALF_MARATHON_M, 'halfMarathon'],
+  [MARATHON_M, 'marathon'],
+]);
+
+function formatDurationSpan(durationS: number): string {
+  if (durationS >= SECONDS_PER_HOUR) {
+    return i18n.t('history:spans.hours', {value: durationS / SECONDS_PER_HOUR});
+  }
+  return durationS >= 60
+    ? i18n.t('history:spans.minutes', {value: durationS / 60})
+    : i18n.t('history:spans.seconds', {value: durationS});
+}
+
+/** Race distances keep their names in both unit systems. */
+function formatDistanceSpan(distanceM: number): string {
+  const name = DISTANCE_NAMES.get(distanceM);
+  if (name) {
+    return i18n.t(`history:spans.${name}`);
+  }
+  return distanceM >= METERS_PER_KILOMETER
+    ? i18n.t('history:spans.kilometers', {
+        value: distanceM / METERS_PER_KILOMETER,
+      })
+    : i18n.t('history:spans.meters', {value: distanceM});
+}
+
+/** Returns "20 min", "5 km" or "Marathon". */
+export function formatEffortSpan({kind, span}: BestEffort): string {
+  return kind === 'power' ? formatDurationSpan(span) : formatDistanceSpan(span);
+}

@@ -1,0 +1,134 @@
+import {type ReactElement, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {SegmentedControl} from '../../../components/SegmentedControl';
+import {StatisticGrid} from '../../../components/StatisticGrid';
+import {Text} from '../../../components/Text';
+import {AxisLabels} from '../../../components/charts/AxisLabels';
+import {ChartCursor} from '../../../components/charts/ChartCursor';
+import {ChartLegend} from '../../../components/charts/ChartLegend';
+import {type ChartLine, LineChart} from '../../../components/charts/LineChart';
+import {Scrubber} from '../../../components/charts/Scrubber';
+import {
+  classifyForm,
+  TREND_DAY_COUNT,
+  type TrendDay,
+} from '../../../domain/analysis/fitnessTrend';
+import {formatCalendarDate} from '../../../i18n/formatDate';
+import {i18n} from '../../../i18n/i18n';
+import {useOpenThresholds} from '../useOpenThresholds';
+
+const RANGES = [
+  {name: 'quarter', dayCount: 91},
+  {name: 'halfYear', dayCount: 182},
+  {name: 'year', dayCount: TREND_DAY_COUNT},
+] as const;
+const FIELDS = ['fitness', 'fatigue', 'form'] as const;
+const LINE_COLORS = {
+  fitness: 'primary',
+  fatigue: 'power',
+  form: 'success',
+} as const;
+
+interface Props {
+  days: TrendDay[];
+}
+
+function createLine(
+  field: (typeof FIELDS)[number],
+  days: TrendDay[],
+): ChartLine {
+  return {
+    label: i18n.t(`history:fitness.${field}`),
+    values: days.map(day => day[field]),
+    color: LINE_COLORS[field],
+    isDashed: field === 'fatigue',
+  };
+}
+
+export function FitnessCard({days: allDays}: Props): ReactElement {
+  const {t} = useTranslation('history');
+  const openThresholds = useOpenThresholds();
+  const [dayCount, setDayCount] = useState<number>(RANGES[0].dayCount);
+  const [index, setIndex] = useState(dayCount - 1);
+  const days = useMemo(() => allDays.slice(-dayCount), [allDays, dayCount]);
+  const loadLines = useMemo(
+    () => [createLine('fitness', days), createLine('fatigue', days)],
+    [days],
+  );
+  const formLines = useMemo(() => [createLine('form', days)], [days]);
+
+  const day = days[index];
+  const dateText =
+    index === dayCount - 1
+      ? t('fitness.today')
+      : formatCalendarDate(day.date, 'dayAndYear');
+
+  function handleRangeChange(nextDayCount: number): void {
+    setDayCount(nextDayCount);
+    setIndex(nextDayCount - 1);
+  }
+
+  if (allDays.every(({fitness}) => fitness === 0)) {
+    return (
+      <EmptyState
+        icon="chart-line"
+        title={t('fitness.empty.title')}
+        message={t('fitness.empty.message')}>
+        <Button label={t('fitness.empty.action')} onPress={openThresholds} />
+      </EmptyState>
+    );
+  }
+  return (
+    <Card
+      title={t('fitness.title')}
+      accessory={
+        <Text variant="caption" color="textSecondary">
+          {dateText}
+        </Text>
+      }>
+      <StatisticGrid
+        statistics={FIELDS.map(field => ({
+          label: t(`fitness.${field}`),
+          quantity: 'count',
+          value: day[field],
+        }))}
+      />
+      <Scrubber
+        label={t('fitness.chart')}
+        itemCount={dayCount}
+        index={index}
+        valueText={dateText}
+        onScrub={setIndex}>
+        <View>
+          <LineChart lines={loadLines} height={150} />
+          <LineChart lines={formLines} height={90} />
+          <ChartCursor index={index} itemCount={dayCount} />
+        </View>
+        <AxisLabels
+          itemCount={dayCount}
+          formatLabel={dayIndex =>
+            formatCalendarDate(days[dayIndex].date, 'day')
+          }
+        />
+      </Scrubber>
+      <ChartLegend lines={[...loadLines, ...formLines]} />
+      <SegmentedControl
+        label={t('fitness.range')}
+        options={RANGES.map(range => ({
+          value: range.dayCount,
+          label: t(`fitness.ranges.${range.name}`),
+        }))}
+        value={dayCount}
+        onChange={handleRangeChange}
+      />
+      <Text>{t(`fitness.states.${classifyForm(day.form)}`)}</Text>
+      <Text variant="caption" color="textSecondary">
+        {t('fitness.explanation')}
+      </Text>
+    </Card>
+  );
+}
