@@ -1,7 +1,20 @@
+import type {AppDriver} from '../support/appDriver';
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {test} from '../support/fixtures';
+import {dragAcross, openDemoHistory} from '../support/historyActions';
 
-test('history', async ({app}) => {
+/** Leaves room for the header above `text`. */
+async function scrollToText(app: AppDriver, text: string) {
+  await app
+    .getText(text)
+    .first()
+    .evaluate(element => {
+      element.style.scrollMarginTop = '140px';
+      element.scrollIntoView();
+    });
+}
+
+test('history without activities', async ({app}) => {
   await app.openHome();
   await app.runControl('Fail storage reads');
   await app.openTab('History');
@@ -9,11 +22,92 @@ test('history', async ({app}) => {
   await app.runControl('Repair the storage');
   await app.pressButton('Retry');
   await captureScreen(app, 'history/empty');
-  await app.openTab('Home');
-  await app.recordActivity('Ride', 1700);
-  await app.saveActivity('Morning ride');
-  await app.pressButton(/Morning ride/);
-  await captureScreen(app, 'history/detail', DENSE_VARIANTS);
-  await app.pressButton('Back');
+});
+
+test('history list', async ({app}) => {
+  await openDemoHistory(app, 'Load a demo history');
   await captureScreen(app, 'history/list', DENSE_VARIANTS);
+  await app.selectOption('Month');
+  await app.page.getByLabel('Totals chart').click({position: {x: 290, y: 40}});
+  await captureScreen(app, 'history/monthly-totals');
+  await app.pressButton('Search activities');
+  await app.fillField('Name or notes', 'hairpins');
+  await captureScreen(app, 'history/search');
+  await app.fillField('Name or notes', 'velodrome');
+  await captureScreen(app, 'history/no-matches');
+  await app.pressButton('Close search');
+
+  await app.runControl('Pro');
+  await app.pressButton('Trends');
+  await app.expectText('Fitness and form');
+  await captureScreen(app, 'history/fitness', DENSE_VARIANTS);
+  await scrollToText(app, 'Power curve');
+  await captureScreen(app, 'history/curves', DENSE_VARIANTS);
+  await app.runControl('Free');
+  await captureScreen(app, 'history/trends-locked');
+});
+
+test('ride detail', async ({app}) => {
+  await openDemoHistory(app);
+  await app.pressButton(/Corvo Pass/);
+  await dragAcross(app.page.getByLabel('Position in the activity'), 0.1, 0.3);
+  await app.page.mouse.wheel(0, -1000);
+  await captureScreen(app, 'history/detail', DENSE_VARIANTS);
+  for (const panel of ['Charts', 'Zones', 'Splits', 'Stats']) {
+    await app.selectOption(panel);
+    await scrollToText(app, 'Charts');
+    await captureScreen(app, `history/${panel.toLowerCase()}`, DENSE_VARIANTS);
+  }
+  await scrollToText(app, 'Best efforts');
+  await captureScreen(app, 'history/best-efforts', DENSE_VARIANTS);
+  await scrollToText(app, 'Radar');
+  await captureScreen(app, 'history/radar-and-weather');
+  await app.selectOption('Splits');
+  await app.pressButton(/^Show all/);
+  await captureScreen(app, 'history/all-splits');
+});
+
+test('run and indoor ride detail', async ({app}) => {
+  await openDemoHistory(app);
+  await app.pressButton(/Evening run/);
+  await captureScreen(app, 'history/run');
+  await app.pressButton('Back');
+  await app.pressButton(/Sweet spot/);
+  await captureScreen(app, 'history/indoor-ride');
+  await app.selectOption('Splits');
+  await captureScreen(app, 'history/laps');
+  await app.pressButton('Back');
+  await app.runControl('Fail storage reads');
+  await app.pressButton(/Evening run/);
+  await captureScreen(app, 'history/detail-error');
+});
+
+test('changing an activity', async ({app}) => {
+  await openDemoHistory(app);
+  await app.pressButton(/Lunch ride/);
+  await scrollToText(app, 'Charts');
+  await captureScreen(app, 'history/estimate-locked');
+  await app.runControl('Plus');
+  await app.pressButton('Add estimated power');
+  await captureScreen(app, 'history/estimate-setup', DENSE_VARIANTS);
+  await app.pressButton('Estimate power');
+  await app.expectText('Recalculate');
+  await scrollToText(app, 'Charts');
+  await captureScreen(app, 'history/estimate');
+
+  await app.pressButton('Activity options');
+  await captureScreen(app, 'history/menu');
+  await app.pressButton('Edit activity');
+  await captureScreen(app, 'history/edit');
+  await app.pressButton('Back');
+  await app.pressButton('Activity options');
+  await app.pressButton('Trim start or end');
+  await dragAcross(
+    app.page.getByLabel('Profile with start and end handles'),
+    0.99,
+    0.7,
+  );
+  await captureScreen(app, 'history/trim', DENSE_VARIANTS);
+  await app.pressButton('Trim');
+  await captureScreen(app, 'history/trim-confirmation');
 });

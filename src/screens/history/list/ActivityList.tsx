@@ -8,7 +8,7 @@ import type {ScreenScrollProps} from '../../../components/Screen';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {ActivityRow} from '../../../components/activity/ActivityRow';
 import type {ActivityPage} from '../../../core/queries/activities.queries';
-import {formatCalendarDate} from '../../../i18n/formatDate';
+import {formatCalendarDate} from '../../../i18n/formatCalendarDate';
 import {formatQuantity} from '../../../i18n/formatQuantity';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {useUnits} from '../../../i18n/unitsContext';
@@ -39,7 +39,7 @@ export function ActivityList({
       renderSectionHeader={({section: {month}}) => (
         <View style={styles.spacing}>
           <SectionHeader
-            title={formatCalendarDate(month.firstDate, 'monthAndYear')}
+            title={formatCalendarDate(month.firstDate, 'month')}
             detail={joinDetails([
               t('activityCount', {count: month.activityCount}),
               formatQuantity('totalDistance', month.distanceM, units),

@@ -1,6 +1,6 @@
 import type {Period, PeriodUnit} from '../../../domain/analysis/periods';
 import type {CalendarDate} from '../../../domain/plans/calendarDate';
-import {formatCalendarDate} from '../../../i18n/formatDate';
+import {formatCalendarDate} from '../../../i18n/formatCalendarDate';
 import {i18n} from '../../../i18n/i18n';
 
 const TICK_FORMATS = {week: 'day', month: 'shortMonth', year: 'year'} as const;
@@ -20,10 +20,7 @@ export function formatPeriodTitle(
       last: formatCalendarDate(lastDate, 'day'),
     });
   }
-  return formatCalendarDate(
-    firstDate,
-    unit === 'month' ? 'monthAndYear' : 'year',
-  );
+  return formatCalendarDate(firstDate, unit === 'month' ? 'month' : 'year');
 }
 
 export function formatPeriodTick(

@@ -17,7 +17,7 @@ import {
   TREND_DAY_COUNT,
   type TrendDay,
 } from '../../../domain/analysis/fitnessTrend';
-import {formatCalendarDate} from '../../../i18n/formatDate';
+import {formatCalendarDate} from '../../../i18n/formatCalendarDate';
 import {i18n} from '../../../i18n/i18n';
 import {useOpenThresholds} from '../useOpenThresholds';
 
@@ -63,9 +63,7 @@ export function FitnessCard({days: allDays}: Props): ReactElement {
 
   const day = days[index];
   const dateText =
-    index === dayCount - 1
-      ? t('fitness.today')
-      : formatCalendarDate(day.date, 'dayAndYear');
+    index === dayCount - 1 ? t('fitness.today') : formatCalendarDate(day.date);
 
   function handleRangeChange(nextDayCount: number): void {
     setDayCount(nextDayCount);
