@@ -8,11 +8,9 @@ import {i18n} from './i18n';
 
 export function formatCalendarDate(
   date: CalendarDate,
-  format: keyof typeof en.training.calendar.dateFormats = 'short',
+  format: keyof typeof en.common.dateFormats = 'short',
 ): string {
-  return moment
-    .utc(date)
-    .format(i18n.t(`training:calendar.dateFormats.${format}`));
+  return moment.utc(date).format(i18n.t(`dateFormats.${format}`));
 }
 
 /** Returns "Today", "Tomorrow" or the date. */

@@ -17,6 +17,8 @@ import {DataScreensScreen} from '../screens/dataScreens/DataScreensScreen';
 import {DataScreenEditorScreen} from '../screens/dataScreens/editor/DataScreenEditorScreen';
 import {OpenedFileImporter} from '../screens/fileImport/OpenedFileImporter';
 import {ActivityDetailScreen} from '../screens/history/ActivityDetailScreen';
+import {EditActivityScreen} from '../screens/history/EditActivityScreen';
+import {TrimActivityScreen} from '../screens/history/TrimActivityScreen';
 import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
 import {RecordingScreen} from '../screens/recording/RecordingScreen';
 import {getRecordingRouteName} from '../screens/recording/getRecordingRouteName';
@@ -85,6 +87,8 @@ export function RootNavigator(): ReactElement {
             />
             <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
             <Stack.Screen name="RouteBuilder" component={RouteBuilderScreen} />
+            <Stack.Screen name="EditActivity" component={EditActivityScreen} />
+            <Stack.Screen name="TrimActivity" component={TrimActivityScreen} />
             <Stack.Screen
               name="ActivityDetail"
               component={ActivityDetailScreen}

@@ -20,6 +20,7 @@ export type TrainingStackParams = {
 
 export type HistoryStackParams = {
   History: undefined;
+  Trends: undefined;
 };
 
 export type SettingsStackParams = {
@@ -60,6 +61,8 @@ export type RootStackParams = {
   DataScreenEditor: {screenId?: string};
   RouteDetail: {routeId: string};
   RouteBuilder: EditableRoute | undefined;
+  EditActivity: {activityId: string};
+  TrimActivity: {activityId: string};
   ActivityDetail: {activityId: string};
 };
 

@@ -13,15 +13,18 @@ import {
   listSampleInserts,
 } from './activityRows';
 import {listAnalysisStatements} from './analysisRepository';
+import {createWeatherUpsert, WeatherRepository} from './weatherRepository';
 
-const REPLACED_TABLES = ['samples', 'pauses', 'laps'];
+const REPLACED_TABLES = ['samples', 'pauses', 'laps', 'weatherRecords'];
 
 /** Reads and writes a saved activity as a whole. */
 export class ActivityDataRepository {
   private readonly activities: ActivityRepository;
+  private readonly weather: WeatherRepository;
 
   constructor(private readonly database: Database) {
     this.activities = new ActivityRepository(database);
+    this.weather = new WeatherRepository(database);
   }
 
   async getActivityData(activityId: string): Promise<SavedActivityData> {
@@ -30,7 +33,7 @@ export class ActivityDataRepository {
       samples: await this.activities.listSamples(activityId),
       pauses: await this.activities.listPauses(activityId),
       laps: await this.activities.listLaps(activityId),
-      weatherRecords: [],
+      weatherRecords: await this.weather.listRecords(activityId),
     };
   }
 
@@ -49,6 +52,7 @@ export class ActivityDataRepository {
       ...listSampleInserts(id, data.samples),
       ...data.pauses.map(pause => createPauseUpsert(id, pause)),
       ...derivedData.laps.map(lap => createLapInsert(id, lap)),
+      ...data.weatherRecords.map(record => createWeatherUpsert(id, record)),
       ...listAnalysisStatements(id, derivedData),
     ]);
   }

@@ -1,6 +1,17 @@
-import type {Database} from '../device/database';
+import type {Database, SqlStatement} from '../device/database';
 import type {WeatherRecord} from '../domain/weather';
 import {createUpsert} from './sql';
+
+export function createWeatherUpsert(
+  activityId: string,
+  {t, ...weather}: WeatherRecord,
+): SqlStatement {
+  return createUpsert('weatherRecords', {
+    activityId,
+    t,
+    weather: JSON.stringify(weather),
+  });
+}
 
 export class WeatherRepository {
   constructor(private readonly database: Database) {}
@@ -14,16 +25,9 @@ export class WeatherRepository {
     return rows.map(({t, weather}) => ({...JSON.parse(weather), t}));
   }
 
-  saveRecord(
-    activityId: string,
-    {t, ...weather}: WeatherRecord,
-  ): Promise<void> {
+  saveRecord(activityId: string, record: WeatherRecord): Promise<void> {
     return this.database.executeBatch([
-      createUpsert('weatherRecords', {
-        activityId,
-        t,
-        weather: JSON.stringify(weather),
-      }),
+      createWeatherUpsert(activityId, record),
     ]);
   }
 }

@@ -1,6 +1,7 @@
 import type {ControlGroup} from '../previewSimulation';
 import {ACCOUNT_CONTROLS} from './accountControls';
 import {DATA_SCREEN_CONTROLS} from './dataScreenControls';
+import {HISTORY_CONTROLS} from './historyControls';
 import {PERMISSION_CONTROLS} from './permissionControls';
 import {PHONE_CONTROLS} from './phoneControls';
 import {RIDER_CONTROLS} from './riderControls';
@@ -17,6 +18,7 @@ export const CONTROL_GROUPS: ControlGroup[] = [
   DATA_SCREEN_CONTROLS,
   PHONE_CONTROLS,
   PERMISSION_CONTROLS,
+  HISTORY_CONTROLS,
   ACCOUNT_CONTROLS,
   SUBSCRIPTION_CONTROLS,
 ];
