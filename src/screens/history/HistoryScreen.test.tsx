@@ -72,7 +72,7 @@ it('offers the upgrade for Trends below Pro', async () => {
 });
 
 it('shows the power curve to a Pro subscriber', async () => {
-  await openHistory(ACTIVITIES, {tier: 'tier2'});
+  await openHistory([ACTIVITIES[0]], {tier: 'tier2'});
 
   await pressButton('Trends');
 

@@ -16,6 +16,7 @@ import {
   type Track,
 } from '../../domain/activity/trimActivity';
 import {useRuntime} from '../../hooks/useRuntime';
+import {useSheet} from '../../hooks/useSheet';
 import {formatQuantity} from '../../i18n/formatQuantity';
 import {useUnits} from '../../i18n/unitsContext';
 import type {RootScreenProps} from '../../navigation/types';

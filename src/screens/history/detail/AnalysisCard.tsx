@@ -11,6 +11,8 @@ import {ZonesPanel} from './ZonesPanel';
 
 const PANELS = ['charts', 'zones', 'splits', 'statistics'] as const;
 
+type Panel = (typeof PANELS)[number];
+
 interface Props {
   review: ActivityReview;
 }
@@ -19,14 +21,14 @@ export function AnalysisCard({
   review: {activity, analysis, laps},
 }: Props): ReactElement {
   const {t} = useTranslation('history');
-  const [panel, setPanel] = useState<(typeof PANELS)[number]>('charts');
+  const [panel, setPanel] = useState<Panel>('charts');
 
   if (analysis === undefined) {
     return <PendingAnalysis />;
   }
   return (
     <Card>
-      <SegmentedControl
+      <SegmentedControl<Panel>
         label={t('detail.analysis')}
         options={PANELS.map(value => ({value, label: t(`${value}.title`)}))}
         value={panel}

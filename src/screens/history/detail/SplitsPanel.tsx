@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Lap, Summary} from '../../../domain/activity/activity';
 import type {Analysis} from '../../../domain/analysis/analysis';
+import type {DistanceSplit} from '../../../domain/analysis/listSplits';
 import type {Sport} from '../../../domain/sport';
 import {convertSpeedToPace, getDistanceUnitM} from '../../../domain/units';
 import {useUnits} from '../../../i18n/unitsContext';
@@ -53,7 +54,7 @@ export function SplitsPanel({sport, laps, splits}: Props): ReactElement {
   return (
     <>
       {hasLaps && (
-        <SplitTable
+        <SplitTable<Lap>
           title={t('splits.laps')}
           rows={laps}
           formatRowName={(_lap, index) => String(index + 1)}
@@ -70,7 +71,7 @@ export function SplitsPanel({sport, laps, splits}: Props): ReactElement {
         />
       )}
       {hasSplits && (
-        <SplitTable
+        <SplitTable<DistanceSplit>
           title={t(`splits.${units}`)}
           rows={splits[units]}
           formatRowName={split =>

@@ -1,10 +1,10 @@
 import type {Statistic} from '../../../components/StatisticGrid';
+import {createStatistic} from '../../../components/activity/createStatistic';
 import type {Activity} from '../../../domain/activity/activity';
 import {getActivityLoad} from '../../../domain/analysis/activityLoad';
 import {divideValues} from '../../../domain/metrics/arithmetic';
 import type {Profile} from '../../../domain/profile';
 import {convertSpeedToPace} from '../../../domain/units';
-import {createStatistic} from '../../../components/activity/createStatistic';
 
 function listPowerStatistics(activity: Activity): Statistic[] {
   const {avgPowerW, maxPowerW, weightedPowerW, powerS = 0, athlete} = activity;

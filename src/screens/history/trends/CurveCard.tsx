@@ -36,7 +36,7 @@ export function CurveCard({kind, efforts}: Props): ReactElement {
     <Card
       title={t(`curves.${kind}.title`)}
       accessory={
-        <Dropdown
+        <Dropdown<number>
           label={t(`curves.${kind}.season`)}
           options={years.map(value => ({value, label: String(value)}))}
           value={year}
