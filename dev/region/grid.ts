@@ -42,12 +42,18 @@ export function listNeighbors(cell: number): number[] {
   return isOnBorder ? [] : NEIGHBOR_OFFSETS.map(offset => cell + offset);
 }
 
+function interpolateValue(from: number, to: number, fraction: number): number {
+  return from + (to - from) * fraction;
+}
+
 /** Interpolates bilinearly between the `values` of the surrounding cells. */
 export function sampleGrid(values: Float32Array, [x, y]: Position): number {
   const [column, row] = [toGridCoordinate(x), toGridCoordinate(y)];
   const cell = Math.floor(row) * COLUMN_COUNT + Math.floor(column);
-  const sampleRow = (westCell: number): number =>
-    values[westCell] + (values[westCell + 1] - values[westCell]) * (column % 1);
-  const southValue = sampleRow(cell);
-  return southValue + (sampleRow(cell + COLUMN_COUNT) - southValue) * (row % 1);
+  const northCell = cell + COLUMN_COUNT;
+  return interpolateValue(
+    interpolateValue(values[cell], values[cell + 1], column % 1),
+    interpolateValue(values[northCell], values[northCell + 1], column % 1),
+    row % 1,
+  );
 }

@@ -47,31 +47,39 @@ function traceAreas(
     .map(rings => ({type: 'multipolygon', tags, rings}));
 }
 
+const getClearingNoise = createFractalNoise('clearings', 2300, 5);
+const getEdgeNoise = createFractalNoise('edges', 1100, 4);
+
+function getRoughElevationM(terrain: Terrain, position: Position): number {
+  return (
+    sampleGrid(terrain.elevationsM, position) + 260 * getEdgeNoise(position)
+  );
+}
+
+/** Positive in the forest, which grows between the valley floor and the tree line. */
+export function getForestDepth(terrain: Terrain, position: Position): number {
+  const noise = getClearingNoise(position);
+  const heightAboveFields =
+    sampleGrid(terrain.elevationsM, position) / 330 - 2.5;
+  const remoteness = sampleGrid(terrain.remotenessM, position) / 500;
+  return Math.min(
+    (TREE_LINE_M - getRoughElevationM(terrain, position)) / 300,
+    noise + Math.min(0.36, heightAboveFields + remoteness),
+    measureSettlementRadii(position) - 1.4 + noise / 2,
+  );
+}
+
 export function createLandcover(terrain: Terrain): OsmFeature[] {
-  const getClearingNoise = createFractalNoise('clearings', 2300, 5);
-  const getEdgeNoise = createFractalNoise('edges', 1100, 4);
-  const getRoughElevationM = (position: Position): number =>
-    sampleGrid(terrain.elevationsM, position) + 260 * getEdgeNoise(position);
-  const getForestDepth = (position: Position): number => {
-    const noise = getClearingNoise(position);
-    const heightAboveFields =
-      sampleGrid(terrain.elevationsM, position) / 330 - 2.5;
-    const remoteness = sampleGrid(terrain.remotenessM, position) / 500;
-    return Math.min(
-      (TREE_LINE_M - getRoughElevationM(position)) / 300,
-      noise + Math.min(0.36, heightAboveFields + remoteness),
-      measureSettlementRadii(position) - 1.7 + noise / 2,
+  const traceAreasAbove = (elevationM: number, tags: Tags): OsmFeature[] =>
+    traceAreas(
+      tags,
+      position => getRoughElevationM(terrain, position) - elevationM,
     );
-  };
   return [
-    ...traceAreas({landuse: 'forest'}, getForestDepth),
-    ...traceAreas(
-      {natural: 'bare_rock'},
-      position => getRoughElevationM(position) - ROCK_LINE_M,
+    ...traceAreas({landuse: 'forest'}, position =>
+      getForestDepth(terrain, position),
     ),
-    ...traceAreas(
-      {natural: 'glacier'},
-      position => getRoughElevationM(position) - SNOW_LINE_M,
-    ),
+    ...traceAreasAbove(ROCK_LINE_M, {natural: 'bare_rock'}),
+    ...traceAreasAbove(SNOW_LINE_M, {natural: 'glacier'}),
   ];
 }

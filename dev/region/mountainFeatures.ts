@@ -17,8 +17,8 @@ import {measureSettlementRadii} from './settlements';
 import type {Terrain} from './terrain';
 import {LAKE_SHORE, RIVERS} from './waters';
 
-const STREAM_COUNT = 230;
-const TRAIL_CANDIDATE_COUNT = 2600;
+const STREAM_COUNT = 480;
+const TRAIL_CANDIDATE_COUNT = 3400;
 const MIN_REMOTENESS_M = 500;
 /** Above the lake and the valley floor. */
 const MIN_ELEVATION_M = 860;
@@ -64,7 +64,7 @@ function sampleMountainCells(
 function createRoughness(): Float32Array {
   const getNoise = createFractalNoise('roughness', 900, 2);
   return Float32Array.from(range(CELL_COUNT).map(getCellCenter), position =>
-    measureSettlementRadii(position) < 1.2 ? Infinity : 4 ** getNoise(position),
+    measureSettlementRadii(position) < 1.2 ? Infinity : 9 ** getNoise(position),
   );
 }
 

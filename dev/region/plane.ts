@@ -31,7 +31,7 @@ export function dropElevation([x, y]: ElevatedPosition): Position {
 }
 
 export function measureSpanM(from: AnyPosition, to: AnyPosition): number {
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+  return Math.sqrt((to[0] - from[0]) ** 2 + (to[1] - from[1]) ** 2);
 }
 
 /** Returns the position at `fraction` of a segment, moved `leftM` to its left. */

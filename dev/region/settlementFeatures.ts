@@ -35,8 +35,8 @@ function createStreetGrid({
   const roadLine = traceCourse(road).map(dropElevation);
   const [start, end] = [roadLine[0], roadLine[roadLine.length - 1]];
   const blockCount = Math.round(measureSpanM(start, end) / BLOCK_LENGTH_M);
-  const getShear = createFractalNoise(`${name} shear`, 750, 2);
-  const getStretch = createFractalNoise(`${name} stretch`, 750, 2);
+  const getShear = createFractalNoise(`${name} shear`, 1100, 2);
+  const getStretch = createFractalNoise(`${name} stretch`, 1100, 2);
   return {
     columns: range(1, blockCount),
     listRows(column) {
@@ -47,23 +47,29 @@ function createStreetGrid({
       );
     },
     getCorner(column, row) {
-      const position = interpolatePosition(
-        start,
-        end,
-        column / blockCount,
+      const axisPosition = interpolatePosition(start, end, column / blockCount);
+      const [x, y] =
+        minBy(roadLine, vertex => measureSpanM(vertex, axisPosition)) ?? start;
+      const [offsetX, offsetY] = interpolatePosition(
+        [0, 0],
+        [end[0] - start[0], end[1] - start[1]],
+        0,
         row * BLOCK_LENGTH_M,
       );
-      return row === 0
-        ? (minBy(roadLine, vertex => measureSpanM(vertex, position)) ?? start)
-        : [
-            position[0] + 55 * getShear(position),
-            position[1] + 45 * getStretch(position),
-          ];
+      const position: Position = [x + offsetX, y + offsetY];
+      const distortionM = 48 * Math.sqrt(Math.abs(row));
+      return [
+        position[0] + distortionM * getShear(position),
+        position[1] + distortionM * getStretch(position),
+      ];
     },
   };
 }
 
-function createHouses(line: Position[], getRandom: () => number): OsmFeature[] {
+export function createHouses(
+  line: Position[],
+  getRandom: () => number,
+): OsmFeature[] {
   const lots = line
     .slice(1)
     .flatMap((to, index) =>
@@ -100,9 +106,33 @@ function createOutline({columns, listRows, getCorner}: StreetGrid): Position[] {
   ]);
 }
 
-function createStreets(lines: Position[][], names: string[]): OsmFeature[] {
-  return lines.map((line, index) =>
-    createWay(line, {highway: 'residential', name: names[index]}),
+/** Omits some blocks of a street, which breaks up the grid. */
+function splitStreet(
+  line: Position[],
+  gapProbability: number,
+  getRandom: () => number,
+): Position[][] {
+  const pieces: Position[][] = [[]];
+  for (const corner of line) {
+    pieces[pieces.length - 1].push(corner);
+    if (getRandom() < gapProbability) {
+      pieces.push([]);
+    }
+  }
+  return pieces.filter(piece => piece.length > 1);
+}
+
+function createStreets(
+  lines: Position[][],
+  names: string[],
+  gapProbability = 0,
+): OsmFeature[] {
+  const getRandom = seedrandom(lines.join());
+  return lines.flatMap((line, index) =>
+    splitStreet(line, gapProbability, getRandom).flatMap(piece => [
+      createWay(piece, {highway: 'residential', name: names[index]}),
+      ...createHouses(piece, getRandom),
+    ]),
   );
 }
 
@@ -120,14 +150,12 @@ export function createSettlementFeatures(settlement: Settlement): OsmFeature[] {
   const parallelStreets = range(-rightBlockCount, leftBlockCount + 1)
     .filter(row => row !== 0)
     .map(traceRow);
-  const getRandom = seedrandom(name);
+
   return [
     createNode(getCorner((columns.length + 1) / 2, 1.5), {place, name}),
     createArea(createOutline(grid), {landuse: 'residential'}),
     ...createStreets(crossStreets, CROSS_STREET_NAMES),
-    ...createStreets(parallelStreets, PARALLEL_STREET_NAMES),
-    ...[traceRow(0), ...crossStreets, ...parallelStreets].flatMap(line =>
-      createHouses(line, getRandom),
-    ),
+    ...createStreets(parallelStreets, PARALLEL_STREET_NAMES, 0.38),
+    ...createHouses(traceRow(0), seedrandom(name)),
   ];
 }

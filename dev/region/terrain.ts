@@ -2,11 +2,13 @@ import {CELL_COUNT, getCellCenter, sampleGrid} from './grid';
 import {createFractalNoise} from './noise';
 import {REGION_CENTER, type Position, toPosition, traceCourse} from './plane';
 import {ROADS} from './roads';
+import {measureSettlementRadii} from './settlements';
 import {LAKE_SHORE, RIVERS} from './waters';
 
 const MAX_RELIEF_M = 1900;
-const RELIEF_DISTANCE_M = 2300;
-const VERTICES_PER_ANCHOR = 5;
+const RELIEF_DISTANCE_M = 2200;
+const VALLEY_FLOOR_RADIUS_M = 150;
+const VERTICES_PER_ANCHOR = 7;
 const HGT_SIZE = 1201;
 
 /** One value per grid cell. */
@@ -55,7 +57,13 @@ export function createTerrain(): Terrain {
   for (let cell = 0; cell < CELL_COUNT; cell++) {
     const position = getCellCenter(cell);
     const {elevationM, distanceM} = interpolateAnchors(anchors, position);
-    const rise = 1 - Math.exp(-((distanceM / RELIEF_DISTANCE_M) ** 1.6));
+    const ruralFraction = Math.min(
+      1,
+      (measureSettlementRadii(position) / 2) ** 2,
+    );
+    const slopeLengthM =
+      ruralFraction * Math.max(0, distanceM - VALLEY_FLOOR_RADIUS_M);
+    const rise = 1 - Math.exp(-((slopeLengthM / RELIEF_DISTANCE_M) ** 1.4));
     const ridge = 1 - 0.5 * Math.abs(getRidgeNoise(position));
     elevationsM[cell] = elevationM + MAX_RELIEF_M * rise * ridge;
     remotenessM[cell] = distanceM;

@@ -2,6 +2,7 @@ import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {RegionSource} from '../../server/src/regionImport/regionSource';
 import {encodeOsmPbf} from './encodeOsmPbf';
+import {createFarmland} from './farmland';
 import {createLandcover} from './landcover';
 import {createLandmarks} from './landmarks';
 import {createMountainFeatures} from './mountainFeatures';
@@ -26,6 +27,7 @@ export async function writeDemoExtract(
     ...createWaterFeatures(),
     ...createLandmarks(),
     ...createMountainFeatures(terrain),
+    ...createFarmland(terrain),
     ...createLandcover(terrain),
   ];
   const extractPath = path.join(outputDirectory, 'runa-valley.osm.pbf');

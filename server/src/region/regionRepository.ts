@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import type {RegionResponse} from '../../../contract/geo';
 import type {Queryable} from '../database/runTransaction';
 import type {ApiError} from '../http/apiError';
@@ -25,6 +26,12 @@ export async function getRegion(database: Queryable): Promise<Region> {
     throw createGeoError(
       'mapUnavailable',
       'No region is imported; run `npm run region:import`',
+    );
+  }
+  if (!existsSync(region.directory)) {
+    throw createGeoError(
+      'mapUnavailable',
+      `The files of the region ${region.name} are missing`,
     );
   }
   return region;

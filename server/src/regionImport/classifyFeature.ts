@@ -1,12 +1,17 @@
 import type {PlaceKind} from '../../../contract/geo';
 import type {LandKind, LayerName, RoadKind} from '../tiles/mapLayers';
 
+/** About 400 m, or 6 points at zoom 11. */
+const LARGE_AREA_DIAGONAL_DEG = 0.004;
+
 /** Only the keys in osmconf.ini are present. */
 export type Tags = Record<string, string | null>;
 
 export interface Classification {
   layer: LayerName;
   kind?: string;
+  /** Of a water's bounding box. */
+  diagonalDeg?: number;
 }
 
 /** Returns a function that finds the first kind with a matching tag. */
@@ -120,14 +125,15 @@ export function classifyLine(tags: Tags): Classification | undefined {
 
 export function classifyArea(
   tags: Tags,
-  isLarge: boolean,
+  diagonalDeg: number,
 ): Classification | undefined {
+  const isLarge = diagonalDeg >= LARGE_AREA_DIAGONAL_DEG;
   if (tags.building && tags.building !== 'no') {
     return {layer: 'buildings'};
   }
   const kind = findLandKind(tags);
   if (kind === 'water') {
-    return {layer: isLarge ? 'largeWater' : 'smallWater'};
+    return {layer: isLarge ? 'largeWater' : 'smallWater', diagonalDeg};
   }
   return kind && {layer: isLarge ? 'largeLand' : 'smallLand', kind};
 }

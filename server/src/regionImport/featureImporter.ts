@@ -15,8 +15,6 @@ import {
 import type {LayerWriter} from './layerWriter';
 import type {ImportedPlace} from './placeFile';
 
-/** About 400 m, or 8 points at zoom 11. */
-const LARGE_AREA_DIAGONAL_DEG = 0.004;
 const UNLABELLED_KINDS: PlaceKind[] = ['food', 'landmark', 'lodging', 'water'];
 
 export function getCenter([west, south, east, north]: BoundingBox): {
@@ -59,10 +57,7 @@ export class FeatureImporter {
     const tags = feature.attributes();
     const bbox = feature.extent();
     const diagonalDeg = Math.hypot(bbox[2] - bbox[0], bbox[3] - bbox[1]);
-    const classification = classifyArea(
-      tags,
-      diagonalDeg >= LARGE_AREA_DIAGONAL_DEG,
-    );
+    const classification = classifyArea(tags, diagonalDeg);
     if (classification) {
       this.layers.addFeature(
         classification,

@@ -31,6 +31,8 @@ export function importFeatures(
 ): Pick<RegionResponse, 'bbox' | 'center'> {
   process.env.OSM_CONFIG_FILE = path.join(__dirname, 'osmconf.ini');
   process.env.CPL_TMPDIR = regionDirectory;
+  // GDAL warns about each polygon that the extract's border cuts.
+  process.env.CPL_LOG = path.join(regionDirectory, 'gdal.log');
   const layers = new LayerWriter(path.join(regionDirectory, LAYER_DIRECTORY));
   const importer = new FeatureImporter(layers);
   // Selecting with `layer` instead returns no polygons from a large extract.

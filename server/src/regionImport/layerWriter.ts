@@ -12,7 +12,7 @@ export class LayerWriter {
   constructor(private readonly outputDirectory: string) {}
 
   addFeature(
-    {layer, kind = ''}: Classification,
+    {layer, ...attributes}: Classification,
     name: string,
     geometryJson: string,
   ): void {
@@ -24,7 +24,7 @@ export class LayerWriter {
       openDescriptor === undefined
         ? '{"type":"FeatureCollection","features":['
         : ',';
-    const properties = JSON.stringify({kind, name});
+    const properties = JSON.stringify({...attributes, name});
     writeFileSync(
       descriptor,
       `${prefix}\n{"type":"Feature","properties":${properties},"geometry":${geometryJson}}`,

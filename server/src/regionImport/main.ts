@@ -55,6 +55,9 @@ async function runImport(): Promise<void> {
   }
 }
 
+// Ctrl-C ends the child processes, whose failure makes this one remove the partial files.
+process.on('SIGINT', () => printProgress('Cancelling'));
+
 runImport().catch(error => {
   console.error(`The import failed. ${error.message || error.code}`);
   process.exitCode = 1;

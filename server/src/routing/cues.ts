@@ -58,7 +58,10 @@ export function convertManeuvers(maneuvers: Maneuver[]): Cue[] {
         roundaboutExit: maneuver.roundabout_exit_count,
       });
     }
-    const streetName = turn === 'ferry' ? undefined : findStreetName(maneuver);
+    const streetName =
+      turn === 'ferry' || turn === 'uTurn'
+        ? undefined
+        : findStreetName(maneuver);
     return turn ? createCue({index, turn, streetName}) : [];
   });
 }

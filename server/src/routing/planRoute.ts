@@ -22,9 +22,11 @@ const COSTING: Record<RoutingProfile, object> = {
     costing_options: {
       bicycle: {
         bicycle_type: 'road',
-        use_roads: 0.6,
-        use_hills: 0.7,
-        avoid_bad_surfaces: 0.9,
+        use_roads: 0.8,
+        use_hills: 0.5,
+        avoid_bad_surfaces: 1,
+        maneuver_penalty: 30,
+        service_penalty: 60,
       },
     },
   },
@@ -34,8 +36,9 @@ const COSTING: Record<RoutingProfile, object> = {
       bicycle: {
         bicycle_type: 'mountain',
         use_roads: 0.1,
-        use_hills: 0.7,
+        use_hills: 0.5,
         avoid_bad_surfaces: 0.1,
+        maneuver_penalty: 15,
       },
     },
   },

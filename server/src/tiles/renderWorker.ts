@@ -13,8 +13,8 @@ import {getCachedTilePath} from './tileFiles';
 import {clipRange, createSquareRange, getRangeExtent} from './tileGrid';
 
 const PIXELS_PER_POINT = 2;
-/** An opaque PNG with a palette of 64 colors. */
-const TILE_FORMAT = 'png8:t=0:c=64';
+/** An opaque PNG with a palette of 128 colors. */
+const TILE_FORMAT = 'png8:t=0:c=128';
 
 /** The garbage collector does not see an image's native memory, so each size is allocated once. */
 const getImage = memoize(

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type {MapTheme} from '../../../../contract/tiles';
 import {getLayerFileName, parseSquareDegree} from '../mapLayers';
 import {FONT_SETS, listLabelPasses} from './labelStyle';
@@ -17,6 +18,7 @@ export const STYLE_VERSION = 1;
 const BUFFER_SIZE = 128;
 /** Shading multiplies a tile's size, and the zooms above this one hold 94% of an offline area's tiles. */
 const MAX_HILLSHADE_ZOOM = 14;
+const DEGREES_PER_POINT_AT_ZOOM_0 = 360 / 256;
 
 interface LayerDefinition {
   datasource: Record<string, string>;
@@ -41,11 +43,20 @@ function defineHillshade(
   };
 }
 
-function definePass({layer, kinds, symbolizer}: StylePass): LayerDefinition {
-  const condition = kinds?.map(kind => `[kind] = '${kind}'`).join(' or ');
+function definePass(
+  {layer, kind, minSize, symbolizer}: StylePass,
+  zoom: number,
+): LayerDefinition {
+  const conditions = compact([
+    kind && `[kind] = '${kind}'`,
+    minSize &&
+      `[diagonalDeg] ge ${(minSize * DEGREES_PER_POINT_AT_ZOOM_0) / 2 ** zoom}`,
+  ]);
   return {
     datasource: {type: 'geojson', file: getLayerFileName(layer)},
-    rule: createElement('Filter', {}, condition ?? 'true') + symbolizer,
+    rule:
+      createElement('Filter', {}, conditions.join(' and ') || 'true') +
+      symbolizer,
   };
 }
 
@@ -91,7 +102,7 @@ export function createMapStyle(
         ({layer, minZoom = 0}) =>
           zoom >= minZoom && fileNames.includes(getLayerFileName(layer)),
       )
-      .map(definePass);
+      .map(pass => definePass(pass, zoom));
   const layers = [
     ...definePasses(listLandPasses(context)),
     ...fileNames

@@ -75,25 +75,24 @@ export function listLabelPasses({palette, zoom}: StyleContext): StylePass[] {
     'line-spacing': -4,
     margin: 8,
   };
-  const createSymbolText = (label: LabelClass, symbol: string): string =>
-    createText(label, {size: 7, 'allow-overlap': true}, `'${symbol}'`);
+
   return [
     ...POINT_LABELS.map(({kind, symbol, ...label}): StylePass => ({
       layer: 'labels',
-      kinds: [kind],
+      kind,
       minZoom: label.minZoom,
+      // The blank first line centers the symbol on the position.
       symbolizer: symbol
-        ? createText(label, {...wrapping, dy: 6}) +
-          createSymbolText(label, symbol)
+        ? createText(label, {'line-spacing': -3}, `' \\n${symbol}\\n' + [name]`)
         : createText(label, wrapping),
     })),
     ...LAKE_LABELS.map(label => ({
       ...label,
+      minSize: 70,
       symbolizer: createText(label, {
         ...wrapping,
         placement: 'interior',
-        'halo-fill': palette.water,
-        'minimum-path-length': 40,
+        'halo-radius': 0,
       }),
     })),
     ...LINE_LABELS.map(label => ({

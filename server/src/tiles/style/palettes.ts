@@ -2,7 +2,7 @@ import type {MapTheme} from '../../../../contract/tiles';
 
 const LIGHT_PALETTE = {
   ground: '#F2F0E9',
-  farmland: '#F0F0E1',
+  farmland: '#EFEFDD',
   urban: '#EBE7E1',
   grass: '#E5EFD9',
   rock: '#EAE7E2',
@@ -18,7 +18,7 @@ const LIGHT_PALETTE = {
   street: '#FFFFFF',
   roadCasing: '#C4BDB0',
   streetCasing: '#D8D3C9',
-  cycleway: '#2FA58B',
+  cycleway: '#5CB8A2',
   track: '#B3A288',
   path: '#BDB3A1',
   placeText: '#434B57',
@@ -49,7 +49,7 @@ const DARK_PALETTE: Palette = {
   street: '#384152',
   roadCasing: '#10141B',
   streetCasing: '#141922',
-  cycleway: '#2F8F7B',
+  cycleway: '#2C7D6D',
   track: '#55524A',
   path: '#3D4547',
   placeText: '#CBD4E0',

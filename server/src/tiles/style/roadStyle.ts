@@ -49,13 +49,13 @@ function listPathPasses({palette, zoom}: StyleContext): StylePass[] {
   return [
     {
       layer: 'paths',
-      kinds: ['path'],
+      kind: 'path',
       minZoom: 12,
       symbolizer: createStroke(palette.path, width, [3 * width, 2 * width]),
     },
     {
       layer: 'paths',
-      kinds: ['track'],
+      kind: 'track',
       minZoom: 12,
       symbolizer: createStroke(palette.track, 1.4 * width, [
         6 * width,
@@ -83,7 +83,7 @@ export function listRoadPasses(context: StyleContext): StylePass[] {
     extraWidth = 0,
   ): StylePass => ({
     layer: road.layer,
-    kinds: [road.kind],
+    kind: road.kind,
     minZoom: road.minZoom,
     symbolizer: createStroke(color, scaleWidth(road.width, zoom) + extraWidth),
   });
@@ -101,7 +101,7 @@ export function listRoadPasses(context: StyleContext): StylePass[] {
     ...ROAD_CLASSES.map(road => createPass(road, palette[road.color])),
     {
       layer: 'paths',
-      kinds: ['cycleway'],
+      kind: 'cycleway',
       minZoom: 12,
       symbolizer: createStroke(palette.cycleway, cyclewayWidth),
     },

@@ -16,7 +16,9 @@ export interface StylePass {
   layer: LayerName;
   minZoom?: number;
   /** All features by default. */
-  kinds?: string[];
+  kind?: string;
+  /** Skips areas that are smaller across, in points. */
+  minSize?: number;
   symbolizer: string;
 }
 

@@ -20,7 +20,7 @@ const LAND_KINDS: LandKind[] = [
 
 export function listLandPasses({palette}: StyleContext): StylePass[] {
   const fills = LAND_KINDS.map(kind => ({
-    kinds: [kind],
+    kind,
     symbolizer: createFill(palette[kind]),
   }));
   return [
