@@ -84,6 +84,26 @@ it.each([
   );
 });
 
+it.each([
+  [0, 'file'],
+  [3, 'geometry'],
+])(
+  'with one instruction among %d other waypoints, takes cues from the %s',
+  (otherCount, expectedSource) => {
+    const route = importRoute(
+      formatPoints('wpt', [CORNER_POINTS[1]], '<name>Turn right</name>'),
+      formatPoints(
+        'wpt',
+        CORNER_POINTS.slice(0, otherCount),
+        '<name>Café</name>',
+      ),
+      formatTrack(),
+    );
+
+    expect(route.cueSource).toBe(expectedSource);
+  },
+);
+
 it('skips a point that was logged without a fix', () => {
   expect(
     importRoute(formatTrack([{lat: 0, lon: 0}, ...CORNER_POINTS])).points,

@@ -13,6 +13,7 @@ import {
 /** Values beyond these, such as -32768, mark missing elevation data. */
 const MIN_ELEVATION_M = -500;
 const MAX_ELEVATION_M = 9000;
+const MAX_INCIDENTAL_INSTRUCTION_COUNT = 2;
 
 /** A `trk` with its segments joined, or a `rte`. */
 export interface GpxTrack {
@@ -30,7 +31,7 @@ export interface GpxDocument {
   instructions: Instruction[];
 }
 
-function isPointElement(name: string | undefined): boolean {
+function isPointElement(name: string): boolean {
   return name === 'trkpt' || name === 'rtept' || name === 'wpt';
 }
 
@@ -43,6 +44,8 @@ class GpxHandler implements XmlHandler {
   private readonly tracks: GpxTrack[] = [];
   private readonly routes: GpxTrack[] = [];
   private readonly instructions: Instruction[] = [];
+  private readonly waypointInstructions: Instruction[] = [];
+  private waypointCount = 0;
   private track: GpxTrack = {points: []};
   private point?: RoutePoint;
   private fields?: PointFields;
@@ -59,6 +62,7 @@ class GpxHandler implements XmlHandler {
         this.appendPoint(parseGpxPosition(getAttributes()));
         break;
       case 'wpt':
+        this.waypointCount++;
         this.point = parseGpxPosition(getAttributes());
         break;
       case 'trk':
@@ -78,7 +82,7 @@ class GpxHandler implements XmlHandler {
         this.point.ele = ele;
       }
     } else if (isPointElement(name)) {
-      this.finishPoint(this.point);
+      this.finishPoint(name, this.point);
     } else if (INSTRUCTION_FIELDS.has(name)) {
       this.fields = {...this.fields, [name]: text};
     }
@@ -93,8 +97,19 @@ class GpxHandler implements XmlHandler {
     return {
       name: this.documentName ?? namedTrack?.name,
       tracks: tracks.filter(hasPoints),
-      instructions: this.instructions,
+      instructions: this.hasCueWaypoints()
+        ? this.waypointInstructions
+        : this.instructions,
     };
+  }
+
+  /** One point of interest that is named like an instruction is not a cue sheet. */
+  private hasCueWaypoints(): boolean {
+    const instructionCount = this.waypointInstructions.length;
+    return (
+      instructionCount > MAX_INCIDENTAL_INSTRUCTION_COUNT ||
+      instructionCount > this.waypointCount / 3
+    );
   }
 
   private appendPoint(point: RoutePoint | undefined): void {
@@ -103,10 +118,12 @@ class GpxHandler implements XmlHandler {
     }
   }
 
-  private finishPoint(position: RoutePoint): void {
+  private finishPoint(name: string, position: RoutePoint): void {
     const cue = this.fields && parseInstruction(this.fields);
     if (cue) {
-      this.instructions.push({position, cue});
+      const instructions =
+        name === 'wpt' ? this.waypointInstructions : this.instructions;
+      instructions.push({position, cue});
     }
     this.point = undefined;
     this.fields = undefined;

@@ -1,0 +1,33 @@
+import type {AppDriver} from './appDriver';
+
+/** Imports `content` from the Routes tab. */
+export async function importGpxFile(
+  app: AppDriver,
+  name: string,
+  content: string | Buffer,
+) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton('Import GPX');
+  await (
+    await fileChooser
+  ).setFiles({
+    name,
+    mimeType: 'application/gpx+xml',
+    buffer: Buffer.from(content),
+  });
+}
+
+/** Adds the best match for `query` in the route builder. */
+export async function addPlace(
+  app: AppDriver,
+  query: string,
+  expectedName: RegExp,
+) {
+  await app.pressButton('Search for a place');
+  await app.fillField('Place', query);
+  await app.page
+    .getByRole('dialog')
+    .getByRole('button', {name: expectedName})
+    .first()
+    .click();
+}
