@@ -12,9 +12,9 @@ import type {ControllerContext} from './controllerContext';
 import {startMetricSources} from './metrics/startMetricSources';
 import {OfflineMapController} from './offlineMaps/offlineMapController';
 import {OutgoingQueue} from './outgoing/outgoingQueue';
+import {publishLiveTrack} from './recording/publishLiveTrack';
 import {RoadCueUpdater} from './routes/roadCueUpdater';
 import {RouteController} from './routes/routeController';
-import {publishLiveTrack} from './recording/publishLiveTrack';
 import {
   createSensorControllers,
   type SensorControllers,
@@ -78,7 +78,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
     routes: new RouteController(context),
     subscription: new SubscriptionController(context, account),
     weather: new WeatherController(context),
-    workouts: startWorkouts(context, controllers),
+    workouts: startWorkouts(context, controllers, sensorControllers.trainer),
   };
 
   recordWeather(context, controllers, runtime.weather);

@@ -27,3 +27,8 @@ export function formatRelativeDate(
       return formatCalendarDate(date);
   }
 }
+
+/** Returns "Mo" for the format `dd`, and "Monday" for `dddd`. */
+export function formatWeekday(weekday: number, format: 'dd' | 'dddd'): string {
+  return moment.utc(0).isoWeekday(weekday).format(format);
+}

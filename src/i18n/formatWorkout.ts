@@ -6,11 +6,13 @@ import {
   type Quantity,
   type UnitSystem,
 } from '../domain/units';
+import {type Compliance, getOnTargetPct} from '../domain/workouts/progress';
 import {
   getEffortZoneIndex,
   isRamp,
   resolveRange,
   type TargetBand,
+  type TargetStatus,
   type Thresholds,
 } from '../domain/workouts/targets';
 import type {TimelineStep, WorkoutSummary} from '../domain/workouts/timeline';
@@ -60,7 +62,7 @@ export function isTrackDistance(distanceM: number): boolean {
 }
 
 export function formatStepLength(
-  {durS, distM}: Step,
+  {durS, distM}: Pick<Step, 'durS' | 'distM'>,
   units: UnitSystem,
 ): string {
   if (distM === undefined) {
@@ -123,6 +125,23 @@ export function formatEffort(
   return i18n.t(`training:step.percentOf.${effort.target}`, {
     range: joinRange(effort, texts),
   });
+}
+
+export function formatTargetStatus(
+  target: TargetType,
+  status: TargetStatus,
+): string {
+  return target === 'pace'
+    ? i18n.t(`training:paceStatuses.${status}`)
+    : i18n.t(`training:statuses.${status}`);
+}
+
+/** Absent if nothing could be compared with a target. */
+export function formatCompliance(compliance: Compliance): string | undefined {
+  const onTargetPct = getOnTargetPct(compliance);
+  return onTargetPct === undefined
+    ? undefined
+    : i18n.t('training:result.onTarget', {percent: round(onTargetPct)});
 }
 
 export function getEffortZoneName(effort: Effort): string {

@@ -27,6 +27,8 @@ import {RouteDetailScreen} from '../screens/routes/detail/RouteDetailScreen';
 import {SaveActivityScreen} from '../screens/save/SaveActivityScreen';
 import {SensorsScreen} from '../screens/sensors/SensorsScreen';
 import {SensorDetailScreen} from '../screens/sensors/detail/SensorDetailScreen';
+import {WorkoutDetailScreen} from '../screens/training/detail/WorkoutDetailScreen';
+import {WorkoutEditorScreen} from '../screens/training/editor/WorkoutEditorScreen';
 import {UpgradeSheet} from '../screens/upgrade/UpgradeSheet';
 import {useTheme} from '../theme/theme';
 import {TabNavigator} from './TabNavigator';
@@ -78,6 +80,14 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="SensorDetail" component={SensorDetailScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+            <Stack.Screen
+              name="WorkoutDetail"
+              component={WorkoutDetailScreen}
+            />
+            <Stack.Screen
+              name="WorkoutEditor"
+              component={WorkoutEditorScreen}
+            />
             <Stack.Screen name="DataScreens" component={DataScreensScreen} />
             <Stack.Screen
               name="DataScreenEditor"

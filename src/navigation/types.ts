@@ -4,7 +4,9 @@ import type {
   ParamListBase,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {CalendarDate} from '../domain/plans/calendarDate';
 import type {EditableRoute} from '../domain/routes/routePlan';
+import type {Workout} from '../domain/workouts/workout';
 
 export type HomeStackParams = {
   Home: undefined;
@@ -16,6 +18,9 @@ export type RoutesStackParams = {
 
 export type TrainingStackParams = {
   Training: undefined;
+  WorkoutPicker: {date: CalendarDate};
+  Plans: undefined;
+  PlanDetail: {planId: string};
 };
 
 export type HistoryStackParams = {
@@ -64,6 +69,8 @@ export type RootStackParams = {
   EditActivity: {activityId: string};
   TrimActivity: {activityId: string};
   ActivityDetail: {activityId: string};
+  WorkoutDetail: {workoutId: string; planDayId?: number};
+  WorkoutEditor: {workout: Workout; isNew: boolean};
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> =
@@ -80,6 +87,9 @@ export type TabScreenProps<
 
 export type SettingsScreenProps<Name extends keyof SettingsStackParams> =
   TabScreenProps<SettingsStackParams, Name>;
+
+export type TrainingScreenProps<Name extends keyof TrainingStackParams> =
+  TabScreenProps<TrainingStackParams, Name>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation through this namespace.

@@ -2,6 +2,7 @@ import type {Database, SqlStatement} from '../device/database';
 import {
   type CalendarDate,
   countDaysBetween,
+  type DateRange,
 } from '../domain/plans/calendarDate';
 import type {Assignment, PlanDay, PlanProgress} from '../domain/plans/planDay';
 import {convertRow, createInsert} from './sql';
@@ -25,8 +26,7 @@ function createDayInsert(assignment: Assignment): SqlStatement {
 export class PlanRepository {
   constructor(private readonly database: Database) {}
 
-  /** Both dates are included. */
-  async listDays(from: CalendarDate, to: CalendarDate): Promise<PlanDay[]> {
+  async listDays({from, to}: DateRange): Promise<PlanDay[]> {
     const rows = await this.database.execute(
       `SELECT planDays.*, activityId
        FROM planDays LEFT JOIN completedPlanDays ON planDayId = id

@@ -2,7 +2,10 @@ import clamp from 'lodash/clamp';
 import {workoutsApi} from '../../core/queries/workouts.queries';
 import {selectStartableSelection} from '../../core/selectors/workouts';
 import {selectProfile} from '../../core/slices/profile.slice';
-import {clearWorkoutSelection} from '../../core/slices/training.slice';
+import {
+  clearWorkoutSelection,
+  setWorkoutSelection,
+} from '../../core/slices/training.slice';
 import {Emitter} from '../../device/emitter';
 import type {ActivityHeader} from '../../domain/activity/activity';
 import {
@@ -19,6 +22,7 @@ import {
   INTENSITY_RANGE_PCT,
   updateProgress,
   type WorkoutProgress,
+  type WorkoutSelection,
 } from '../../domain/workouts/progress';
 import {getWorkoutSport, isOpenStep} from '../../domain/workouts/workout';
 import type {BaseControllers} from '../baseControllers';
@@ -48,23 +52,10 @@ export class WorkoutController {
     snapshots.addSource(() => ({workout: this.checkpoint.workout}));
   }
 
-  /** Starts the selection if a recording of its sport is in progress. It replaces an active workout. */
-  startSelectedWorkout(): void {
-    const {store} = this.context;
-    const state = this.controllers.recorder.getState();
-    const selection = selectStartableSelection(store.getState());
-    if (
-      state === undefined ||
-      state.recording.status === 'finished' ||
-      selection?.workout.sport !== getWorkoutSport(state.activity.sport)
-    ) {
-      return;
-    }
-    const profile = selectProfile(store.getState());
-    const workout = createActiveWorkout(selection, profile, state.recording);
-    store.dispatch(clearWorkoutSelection());
-    this.checkpoint.replaceWorkout(workout);
-    this.applyUpdate({workout, results: []}, true);
+  /** Starts it now, replacing any other, if its sport is being recorded; else with the next such recording. */
+  selectWorkout(selection: WorkoutSelection): void {
+    this.context.store.dispatch(setWorkoutSelection(selection));
+    this.startSelectedWorkout();
   }
 
   skipStep(): void {
@@ -115,6 +106,24 @@ export class WorkoutController {
         }
         break;
     }
+  }
+
+  private startSelectedWorkout(): void {
+    const {store} = this.context;
+    const state = this.controllers.recorder.getState();
+    const selection = selectStartableSelection(store.getState());
+    if (
+      state === undefined ||
+      state.recording.status === 'finished' ||
+      selection?.workout.sport !== getWorkoutSport(state.activity.sport)
+    ) {
+      return;
+    }
+    const profile = selectProfile(store.getState());
+    const workout = createActiveWorkout(selection, profile, state.recording);
+    store.dispatch(clearWorkoutSelection());
+    this.checkpoint.replaceWorkout(workout);
+    this.applyUpdate({workout, results: []}, true);
   }
 
   private advanceWorkout(): void {

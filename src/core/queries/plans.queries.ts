@@ -1,4 +1,4 @@
-import type {CalendarDate} from '../../domain/plans/calendarDate';
+import type {CalendarDate, DateRange} from '../../domain/plans/calendarDate';
 import {getPlan} from '../../domain/plans/planCatalog';
 import {
   type Assignment,
@@ -14,11 +14,6 @@ export interface ScheduledWorkout extends PlanDay {
   workout: Workout;
 }
 
-interface DateRange {
-  from: CalendarDate;
-  to: CalendarDate;
-}
-
 interface DayMove {
   day: PlanDay;
   date: CalendarDate;
@@ -32,8 +27,8 @@ const plansApi = localApi
   .injectEndpoints({
     endpoints: build => ({
       listScheduledWorkouts: build.query<ScheduledWorkout[], DateRange>({
-        queryFn: createLocalQuery(async ({from, to}, {repositories}) => {
-          const days = await repositories.plans.listDays(from, to);
+        queryFn: createLocalQuery(async (range, {repositories}) => {
+          const days = await repositories.plans.listDays(range);
           return Promise.all(
             days.map(async day => ({
               ...day,

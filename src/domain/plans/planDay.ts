@@ -4,8 +4,12 @@ import {
   type CalendarDate,
   DAYS_PER_WEEK,
   findNextWeekday,
+  MONDAY,
 } from './calendarDate';
 import {countWeeklySessions, listPlanWeeks, type Plan} from './plan';
+
+/** Tuesday, Thursday and Sunday, then Saturday for a fourth session. */
+const DEFAULT_WEEKDAYS = [2, 4, 7, 6];
 
 /** A workout on a date. `planId` and `weekNumber` are absent if the user added it. */
 export interface Assignment {
@@ -22,6 +26,8 @@ export interface PlanDay extends Assignment {
   activityId?: string;
 }
 
+export type DayStatus = 'planned' | 'done' | 'missed';
+
 export interface PlanProgress {
   planId: string;
   dayCount: number;
@@ -33,6 +39,26 @@ export interface PlanSchedule {
   startDate: CalendarDate;
   /** One per weekly session; 1 is Monday and 7 is Sunday. */
   weekdays: number[];
+}
+
+export function getDayStatus(
+  {date, done}: PlanDay,
+  today: CalendarDate,
+): DayStatus {
+  if (done) {
+    return 'done';
+  }
+  return date < today ? 'missed' : 'planned';
+}
+
+export function createDefaultSchedule(
+  plan: Plan,
+  today: CalendarDate,
+): PlanSchedule {
+  return {
+    startDate: findNextWeekday(today, MONDAY),
+    weekdays: DEFAULT_WEEKDAYS.slice(0, countWeeklySessions(plan)),
+  };
 }
 
 /**

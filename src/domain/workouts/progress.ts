@@ -1,6 +1,7 @@
 import type {Aggregate} from '../activity/aggregate';
 import type {Recording} from '../recording/recording';
 import {
+  getMidpoint,
   resolveBand,
   scaleEffort,
   type TargetBand,
@@ -156,6 +157,17 @@ export function getCurrentBand(workout: ActiveWorkout): TargetBand | undefined {
       workout.session.thresholds,
     )
   );
+}
+
+/** Returns the middle of the current band, if the step has a target of that type. */
+export function getCurrentTarget(
+  workout: ActiveWorkout,
+  target: TargetType,
+): number | undefined {
+  const band = getCurrentBand(workout);
+  return band && getCurrentStep(workout)?.target === target
+    ? getMidpoint(band)
+    : undefined;
 }
 
 /** Absent unless the current step is timed. */

@@ -18,7 +18,7 @@ export interface TargetBand {
 
 export type TargetStatus = 'under' | 'on' | 'over';
 
-const THRESHOLD_FIELDS = {
+export const THRESHOLD_FIELDS = {
   power: 'ftpW',
   hr: 'maxHr',
   pace: 'thresholdSpeedMs',

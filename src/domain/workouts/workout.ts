@@ -9,6 +9,8 @@ export const MAX_WORKOUT_DESCRIPTION_LENGTH = 2000;
 export const STEP_DURATION_RANGE_S = {min: 1, max: 12 * 3600};
 export const STEP_DISTANCE_RANGE_M = {min: 10, max: 300_000};
 
+export const WORKOUT_SPORTS = ['ride', 'run'] as const;
+
 export const WORKOUT_GOALS = {
   ride: [
     'recovery',
@@ -30,7 +32,7 @@ export const STEP_ROLES = ['warmup', 'work', 'rest', 'cooldown'] as const;
 export const STEP_MODES = ['steady', 'rampUp', 'rampDown', 'free'] as const;
 
 /** A ride workout applies outdoors and indoors. */
-export type WorkoutSport = keyof typeof WORKOUT_GOALS;
+export type WorkoutSport = (typeof WORKOUT_SPORTS)[number];
 export type WorkoutGoal = (typeof WORKOUT_GOALS)[WorkoutSport][number];
 export type StepRole = (typeof STEP_ROLES)[number];
 export type StepMode = (typeof STEP_MODES)[number];

@@ -3,12 +3,13 @@ import type {ExternalFile} from '../../device/documentPicker';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSettings} from '../../hooks/useSettings';
 import {ROUTE_IMPORTER} from '../routes/routeImporter';
+import {WORKOUT_IMPORTER} from '../training/workoutImporter';
 import {ImportSheets} from './ImportSheets';
 import type {FileImporter} from './fileImporter';
 import {parseFileUrl} from './parseFileUrl';
 import {useFileImport} from './useFileImport';
 
-const IMPORTERS: FileImporter[] = [ROUTE_IMPORTER];
+const IMPORTERS: FileImporter[] = [ROUTE_IMPORTER, WORKOUT_IMPORTER];
 
 /** Imports the file that another app opens with this one. During onboarding, the file waits. */
 export function OpenedFileImporter(): ReactElement {

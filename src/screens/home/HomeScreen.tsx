@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Screen} from '../../components/Screen';
 import {Wordmark} from '../../components/Wordmark';
 import {SPACING, TOUCH_TARGET_SIZE} from '../../theme/sizes';
+import {NextWorkoutCard} from '../training/home/NextWorkoutCard';
 import {RecentActivitiesCard} from './RecentActivitiesCard';
 import {SetupCard} from './SetupCard';
 import {StartSection} from './StartSection';
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactElement {
       <StartSection>
         <SetupCard />
       </StartSection>
+      <NextWorkoutCard />
       <RecentActivitiesCard />
     </Screen>
   );

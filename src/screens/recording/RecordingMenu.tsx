@@ -7,6 +7,7 @@ import {DataScreensMenuRow} from '../dataScreens/DataScreensMenuRow';
 import {SensorsMenuRow} from '../sensors/SensorsMenuRow';
 import {AutoPauseRow} from '../settings/AutoPauseRow';
 import {VoiceRow} from '../settings/VoiceRow';
+import {WorkoutMenuRow} from '../training/interval/WorkoutMenuRow';
 
 interface Props {
   isOpen: boolean;
@@ -19,6 +20,7 @@ export function RecordingMenu({isOpen, onClose}: Props): ReactElement {
     <Sheet isOpen={isOpen} onClose={onClose} title={t('menu.title')}>
       <RowGroup>
         <SensorsMenuRow onClose={onClose} />
+        <WorkoutMenuRow onClose={onClose} />
         <DataScreensMenuRow onClose={onClose} />
         <VoiceRow leading={<IconBadge icon="volume-high" />} />
         <AutoPauseRow leading={<IconBadge icon="pause" />} />

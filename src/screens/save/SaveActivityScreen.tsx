@@ -14,6 +14,7 @@ import {useSheet} from '../../hooks/useSheet';
 import {SPACING} from '../../theme/sizes';
 import {ActivityFields} from '../shared/ActivityFields';
 import {DiscardGuard} from '../shared/DiscardGuard';
+import {FtpOfferCard} from '../training/result/FtpOfferCard';
 import {RecordingSummaryCard} from './RecordingSummaryCard';
 import {useSaveForm} from './useSaveForm';
 
@@ -71,6 +72,7 @@ function SaveForm({activity, recording}: RecorderState): ReactElement {
             message={t('abandoned.message')}
           />
         )}
+        <FtpOfferCard activityId={activity.id} />
         <RecordingSummaryCard activity={activity} recording={recording} />
         <Card>
           <ActivityFields sport={activity.sport} />

@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import {WorkoutGraphTile} from '../training/interval/WorkoutGraphTile';
 import {ChartTile} from './ChartTile';
 import {GearsTile} from './GearsTile';
 import {RiddenProfileTile} from './RiddenProfileTile';
@@ -26,5 +27,6 @@ export const GRAPHIC_TILES: Partial<Record<string, ComponentType<TileProps>>> =
     elevationProfile: RiddenProfileTile,
     gearDiagram: GearsTile,
     windDial: WindTile,
+    workoutGraph: WorkoutGraphTile,
     map: MapTile,
   };

@@ -15,7 +15,7 @@ import {appendItem, createRamp} from './importedSteps';
 
 const HEAD_BYTES = 4096;
 const LINES_PER_SLICE = 500;
-const LINE_PATTERN = /([^\r\n]*)(?:\r*\n|\r|$)/g;
+const LINE_PATTERN = /([^\r\n]*)(?:\r\n?|\n|$)/g;
 const UNIT_PATTERN = /^MINUTES\s+(WATTS|PERCENT|FTP)$/i;
 const LAP_MARKER_PATTERN = /^\S+\s+LAP\b/i;
 
@@ -30,6 +30,7 @@ export const COURSE_FORMAT: FileFormat = {
 
 interface Line {
   lineNumber: number;
+  /** With each run of whitespace as one space. */
   text: string;
 }
 
@@ -76,7 +77,7 @@ function readDataLine(course: Course, line: Line): void {
   if (course.isInWatts === undefined) {
     throw new ImportError('missingCourseUnit');
   }
-  const [timeText, powerText = ''] = removeComment(line.text).split(/\s+/);
+  const [timeText, powerText = ''] = removeComment(line.text).split(' ');
   const timeS = Math.round(60 * parseDecimal(timeText));
   const power = parseDecimal(powerText.replace(/%$/, ''));
   const powerPct =
@@ -91,7 +92,7 @@ function readDataLine(course: Course, line: Line): void {
   if (!isInRange || durS < 0) {
     throw new ImportError(durS < 0 ? 'courseTimeOrder' : 'invalidCourseRow', {
       lineNumber: line.lineNumber,
-      text: truncate(line.text).replace(/\s+/g, ' '),
+      text: truncate(line.text),
     });
   }
   if (durS > 0) {
@@ -132,7 +133,7 @@ export function* readCourseFile(
   let lineNumber = 0;
   for (const match of text.matchAll(LINE_PATTERN)) {
     lineNumber++;
-    readLine(course, {lineNumber, text: match[1].trim()});
+    readLine(course, {lineNumber, text: match[1].replace(/\s+/g, ' ').trim()});
     if (lineNumber % LINES_PER_SLICE === 0) {
       yield match.index / text.length;
     }

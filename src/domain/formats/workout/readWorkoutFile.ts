@@ -40,7 +40,9 @@ export function* readWorkoutFile(
   if (steps.length === 0) {
     throw new ImportError('noSteps');
   }
-  const title = (name || removeExtension(file.name)).replace(/\s+/g, ' ');
+  const title = (name || removeExtension(file.name))
+    .replace(/[\s\0]+/g, ' ')
+    .trim();
   return {
     name: truncate(title, {length: MAX_WORKOUT_NAME_LENGTH}),
     description: truncate(description, {

@@ -4,8 +4,8 @@ import {CYCLING_SPORTS} from '../../sport';
 import {convertSpeedToPace} from '../../units';
 import {
   type ActiveWorkout,
-  getCurrentBand,
   getCurrentStep,
+  getCurrentTarget,
   getNextStep,
   getOnTargetPct,
   getPositionS,
@@ -47,16 +47,6 @@ function definePerTarget(
       getValue: workout => convertSpeedToPace(getValue(workout, 'pace')),
     },
   ];
-}
-
-function getCurrentTarget(
-  workout: ActiveWorkout,
-  target: TargetType,
-): number | undefined {
-  const band = getCurrentBand(workout);
-  return band && getCurrentStep(workout)?.target === target
-    ? getMidpoint(band)
-    : undefined;
 }
 
 function getNextTarget(

@@ -1,0 +1,32 @@
+import {
+  createPaceStep,
+  createPowerStep,
+  launchWorkout,
+} from '../../support/workoutFixtures';
+import {collectSnapshots, getVariation, type Scenario} from '../scenario';
+
+const REST = createPowerStep(20, 70, {role: 'rest', target: 'hr'});
+
+async function recordWorkout(sport, effort) {
+  const phone = await launchWorkout([{repeat: 3, steps: [effort, REST]}], {
+    sport,
+    sensors: ['heartRate', 'powerMeter'],
+  });
+  return collectSnapshots(phone, {
+    durationS: 80,
+    prepareSecond(t) {
+      phone.rider.speedMs = 4 + getVariation(t);
+      phone.sensors.effort.powerW = Math.round(200 + 40 * getVariation(t));
+      phone.sensors.effort.hr = Math.round(138 + 10 * getVariation(t));
+    },
+  });
+}
+
+/** A ride by power and a run by distance, both with rests by heart rate. */
+export const STRUCTURED_WORKOUTS: Scenario = {
+  families: ['workout'],
+  recordSnapshots: async () => [
+    ...(await recordWorkout('ride', createPowerStep(30, 100))),
+    ...(await recordWorkout('run', createPaceStep(100))),
+  ],
+};

@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {StatisticGrid} from '../../../components/StatisticGrid';
+import {Text} from '../../../components/Text';
+import {WorkoutGraph} from '../../../components/workout/WorkoutGraph';
+import type {Workout} from '../../../domain/workouts/workout';
+import {joinDetails} from '../../../i18n/joinDetails';
+import {SPACING} from '../../../theme/sizes';
+import {FavoriteButton} from '../browser/FavoriteButton';
+import {useWorkoutEntry} from '../useWorkoutEntry';
+
+export function WorkoutOverviewCard({
+  workout,
+}: {
+  workout: Workout;
+}): ReactElement {
+  const {t} = useTranslation(['training', 'common']);
+  const {timeline, targets, durationS, isDurationExact, load} =
+    useWorkoutEntry(workout);
+  return (
+    <Card>
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          <Text role="heading" variant="heading">
+            {workout.name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails([
+              t(`common:sports.${workout.sport}`),
+              workout.goal && t(`goals.${workout.goal}`),
+              ...targets.map(target => t(`targets.${target}`)),
+            ])}
+          </Text>
+        </View>
+        <FavoriteButton workout={workout} />
+      </View>
+      <WorkoutGraph steps={timeline} height={96} />
+      <StatisticGrid
+        statistics={[
+          {
+            label: t(
+              isDurationExact ? 'detail.duration' : 'detail.estimatedDuration',
+            ),
+            quantity: 'duration',
+            value: durationS,
+          },
+          {label: t('detail.load'), quantity: 'count', value: load},
+          {label: t('detail.steps'), quantity: 'count', value: timeline.length},
+        ]}
+      />
+      {workout.description !== '' && <Text>{workout.description}</Text>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    marginRight: -SPACING.s,
+  },
+  texts: {flex: 1},
+});

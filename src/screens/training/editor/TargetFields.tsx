@@ -1,0 +1,95 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Text} from '../../../components/Text';
+import {QuantityField} from '../../../components/form/QuantityField';
+import {SegmentedField} from '../../../components/form/SegmentedField';
+import {selectProfile} from '../../../core/slices/profile.slice';
+import {getThreshold} from '../../../domain/workouts/targets';
+import {
+  STEP_MODES,
+  TARGET_TYPES,
+  type WorkoutSport,
+} from '../../../domain/workouts/workout';
+import {useAppSelector} from '../../../hooks/useStore';
+import {SPACING} from '../../../theme/sizes';
+import {ChipChoice} from './ChipChoice';
+import type {StepFormState} from './useStepForm';
+
+const LIMITS = ['low', 'high'] as const;
+
+interface Props extends StepFormState {
+  sport: WorkoutSport;
+}
+
+export function TargetFields({
+  sport,
+  form,
+  inputs,
+  setTargetScale,
+}: Props): ReactElement {
+  const {t} = useTranslation('training');
+  const profile = useAppSelector(selectProfile);
+  const {target, mode, isPercent} = form.values;
+  return (
+    <>
+      <SegmentedField
+        label={t('editor.step.target')}
+        options={TARGET_TYPES[sport].map(value => ({
+          value,
+          label: t(`targets.${value}`),
+        }))}
+        value={target}
+        onChange={value => setTargetScale({target: value})}
+      />
+      <ChipChoice
+        label={t('editor.step.mode')}
+        options={STEP_MODES.map(value => ({
+          value,
+          label: t(`editor.step.modes.${value}`),
+        }))}
+        value={mode}
+        onChange={value => form.setFieldValue('mode', value)}
+      />
+      <View style={styles.row}>
+        {LIMITS.map(name => (
+          <View key={name} style={styles.cell}>
+            <QuantityField
+              name={name}
+              label={t(
+                `editor.step.${target === 'pace' ? 'paceLimits' : 'limits'}.${name}`,
+              )}
+              input={inputs[name]}
+            />
+          </View>
+        ))}
+      </View>
+      <View style={[styles.row, styles.note]}>
+        <Text variant="caption" color="textSecondary" style={styles.cell}>
+          {mode === 'free'
+            ? t('editor.step.freeHint')
+            : t(`editor.step.scaleHints.${target}`)}
+        </Text>
+        {getThreshold(target, profile) !== undefined && (
+          <Button
+            label={
+              isPercent
+                ? t(`editor.step.useAbsolute.${target}`)
+                : t('editor.step.usePercent')
+            }
+            variant="muted"
+            size="small"
+            onPress={() => setTargetScale({isPercent: !isPercent})}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: SPACING.m},
+  note: {alignItems: 'center'},
+  cell: {flex: 1},
+});

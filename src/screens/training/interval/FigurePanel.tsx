@@ -1,0 +1,88 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {Figure} from '../../../components/Figure';
+import {Text} from '../../../components/Text';
+import {fitFigureSize} from '../../../components/tiles/fitFigureSize';
+import {useLayoutSize} from '../../../components/useLayoutSize';
+import type {ColorName} from '../../../theme/colors';
+import {RADII, SPACING} from '../../../theme/sizes';
+
+/** The part of the width that is left for the number beside its unit. */
+const NUMBER_WIDTH_FRACTION = 0.68;
+
+interface Props extends PropsWithChildren {
+  label: string;
+  status: string;
+  statusColor: ColorName;
+  text: string;
+  unit?: string;
+  /** Replaces the colors of the label and the figure. */
+  color?: ColorName;
+  style: StyleProp<ViewStyle>;
+}
+
+/** A label and a status above a figure that fills the remaining space. */
+export function FigurePanel({
+  label,
+  status,
+  statusColor,
+  text,
+  unit,
+  color,
+  style,
+  children,
+}: Props): ReactElement {
+  const [size, handleLayout] = useLayoutSize();
+  const widthFraction = unit ? NUMBER_WIDTH_FRACTION : 1;
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${[text, unit].join(' ').trim()}, ${status}`}
+      style={[styles.panel, style]}>
+      <View style={styles.header}>
+        <Text
+          variant={color ? 'label' : 'chip'}
+          color={color ?? 'textSecondary'}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="label" color={statusColor} allowFontScaling={false}>
+          {status}
+        </Text>
+      </View>
+      <View onLayout={handleLayout} style={styles.body}>
+        {size && (
+          <View style={styles.figure}>
+            <Figure
+              text={text}
+              unit={unit}
+              color={color}
+              size={fitFigureSize([text], {
+                ...size,
+                width: size.width * widthFraction,
+              })}
+            />
+          </View>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    borderRadius: RADII.tile,
+    overflow: 'hidden',
+    paddingBottom: SPACING.xs,
+    paddingHorizontal: SPACING.m,
+    paddingTop: SPACING.s,
+  },
+  header: {alignItems: 'center', flexDirection: 'row', gap: SPACING.s},
+  label: {flex: 1},
+  body: {alignItems: 'center', flex: 1, justifyContent: 'center'},
+  // Its line height exceeds the body, which must not grow with it.
+  figure: {position: 'absolute'},
+});

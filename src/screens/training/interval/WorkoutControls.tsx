@@ -1,0 +1,72 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Figure} from '../../../components/Figure';
+import {IconButton} from '../../../components/IconButton';
+import {Stepper} from '../../../components/Stepper';
+import {INTENSITY_RANGE_PCT} from '../../../domain/workouts/progress';
+import {useRuntime} from '../../../hooks/useRuntime';
+import {RADII, SPACING, TOUCH_TARGET_SIZE} from '../../../theme/sizes';
+import {useTheme} from '../../../theme/theme';
+
+interface Props {
+  intensityPct: number;
+  isComplete: boolean;
+}
+
+export const WorkoutControls = memo(
+  ({intensityPct, isComplete}: Props): ReactElement => {
+    const {t} = useTranslation('training');
+    const {colors} = useTheme();
+    const {workouts} = useRuntime();
+    return (
+      <View style={styles.row}>
+        <View
+          style={[styles.intensity, {backgroundColor: colors.surfaceMuted}]}>
+          <Stepper
+            label={t('interval.intensity')}
+            value={intensityPct}
+            range={INTENSITY_RANGE_PCT}
+            step={1}
+            variant="muted"
+            onChange={value => workouts.setIntensity(value)}>
+            <View style={styles.value}>
+              <Figure
+                text={t('interval.intensityValue', {intensityPct})}
+                size={18}
+              />
+            </View>
+          </Stepper>
+        </View>
+        <IconButton
+          icon="skip-previous"
+          label={t('interval.back')}
+          variant="muted"
+          onPress={() => workouts.rewindStep()}
+        />
+        <Button
+          icon="skip-next"
+          label={t('interval.skip')}
+          size="small"
+          variant="muted"
+          isDisabled={isComplete}
+          style={styles.skip}
+          onPress={() => workouts.skipStep()}
+        />
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 6},
+  intensity: {borderRadius: RADII.pill, marginRight: 'auto'},
+  // A fixed width keeps the plus button under the thumb between 99 and 100.
+  value: {
+    alignItems: 'center',
+    marginHorizontal: -SPACING.s,
+    width: TOUCH_TARGET_SIZE,
+  },
+  skip: {paddingHorizontal: SPACING.m},
+});
