@@ -61,9 +61,8 @@ describe('a run of 2, 6 and 2 km with auto-lap on', () => {
   it('still has ten kilometer splits', async () => {
     const samples = await repositories.activities.listSamples(activity.id);
 
-    const splits = completeTask(
-      listSplits(listIntervals(samples, [], activity), 1000),
-    );
+    const intervals = completeTask(listIntervals(samples, [], activity));
+    const splits = completeTask(listSplits(intervals, 1000));
 
     expect(splits).toHaveLength(10);
   });

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useGetActivityQuery} from '../../core/queries/activities.queries';
 import {canEstimatePower} from '../../domain/analysis/estimateActivityPower';
 import type {RootScreenProps} from '../../navigation/types';
+import {WorkoutResultCards} from '../training/result/WorkoutResultCards';
 import {ActivityPlaceholder} from './ActivityPlaceholder';
 import {ActivityActions} from './detail/ActivityActions';
 import {ActivityFrame} from './detail/ActivityFrame';
@@ -33,6 +34,7 @@ export function ActivityDetailScreen({
         <ActivityActions activity={activity} variant={variant} />
       )}>
       <SummaryCard activity={activity} bestEfforts={bestEfforts} />
+      <WorkoutResultCards activityId={activity.id} />
       <AnalysisCard review={review} />
       {canEstimatePower(activity) && (
         <EstimatedPowerCard activity={activity} hasWeather={hasWeather} />
