@@ -246,3 +246,17 @@ describe('account deletion', () => {
     expect(rows).toEqual([]);
   });
 });
+
+describe('with an SMTP server that is down', () => {
+  const isolatedServer = setUpTestServer();
+
+  it('reports that no code was sent', async () => {
+    await isolatedServer.standIns.inbox.stopServer();
+
+    const {body} = await isolatedServer.client
+      .post('/auth/request')
+      .send({email});
+
+    expect(body.error.code).toBe('mailFailed');
+  });
+});

@@ -7,6 +7,7 @@ import {
 } from '../../../contract/entitlements';
 import type {ServerDependencies} from '../dependencies';
 import {ApiError} from '../http/apiError';
+import {enforceRateLimit, type RateLimit} from '../http/rateLimit';
 import {AccountRepository} from './accountRepository';
 
 /** Empty if the request has none. */
@@ -47,4 +48,15 @@ export function requireAccount(
 /** Call only after `requireAccount`. */
 export function getAccount(response: Response): Account {
   return response.locals.account;
+}
+
+/** Use only after `requireAccount`. */
+export function limitByAccount(
+  dependencies: ServerDependencies,
+  limit: RateLimit,
+): RequestHandler {
+  return async (_request, response, next) => {
+    await enforceRateLimit(dependencies, limit, getAccount(response).id);
+    next();
+  };
 }

@@ -2,14 +2,14 @@ import {Router} from 'express';
 import {object, string} from 'yup';
 import {receiptSchema} from '../../../contract/billing';
 import {AccountRepository} from '../accounts/accountRepository';
-import {getAccount, requireAccount} from '../accounts/authentication';
+import {
+  getAccount,
+  limitByAccount,
+  requireAccount,
+} from '../accounts/authentication';
 import type {ServerDependencies} from '../dependencies';
 import {parseInput} from '../http/parseInput';
-import {
-  enforceRateLimit,
-  limitByIpAddress,
-  type RateLimit,
-} from '../http/rateLimit';
+import {limitByIpAddress, type RateLimit} from '../http/rateLimit';
 import {scheduleJob} from '../scheduleJob';
 import {SubscriptionService} from './subscriptionService';
 
@@ -30,7 +30,6 @@ const notificationSchema = object({signedPayload: string().required()});
 export function createBillingRouter(dependencies: ServerDependencies): Router {
   const router = Router();
   const accounts = new AccountRepository(dependencies);
-  const authenticate = requireAccount(dependencies);
   const services = {
     appStore: new SubscriptionService(dependencies, 'appStore'),
     googlePlay: new SubscriptionService(dependencies, 'googlePlay'),
@@ -42,13 +41,17 @@ export function createBillingRouter(dependencies: ServerDependencies): Router {
     runJob: () => services.googlePlay.refreshDueSubscriptions(),
   });
 
-  router.post('/billing/verify', authenticate, async (request, response) => {
-    const {store, receipt} = parseInput(receiptSchema, request.body);
-    const accountId = getAccount(response).id;
-    await enforceRateLimit(dependencies, RECEIPTS_PER_ACCOUNT, accountId);
-    await services[store].redeemReceipt(receipt, accountId);
-    response.json(await accounts.getAccount(accountId));
-  });
+  router.post(
+    '/billing/verify',
+    requireAccount(dependencies),
+    limitByAccount(dependencies, RECEIPTS_PER_ACCOUNT),
+    async (request, response) => {
+      const {store, receipt} = parseInput(receiptSchema, request.body);
+      const accountId = getAccount(response).id;
+      await services[store].redeemReceipt(receipt, accountId);
+      response.json(await accounts.getAccount(accountId));
+    },
+  );
 
   router.post(
     '/billing/app-store/notifications',

@@ -1,5 +1,10 @@
 import {pipeline} from 'node:stream/promises';
-import express, {type Request, type Response, Router} from 'express';
+import express, {
+  type NextFunction,
+  type Request,
+  type Response,
+  Router,
+} from 'express';
 import findKey from 'lodash/findKey';
 import {object} from 'yup';
 import {
@@ -9,14 +14,42 @@ import {
   type FileListResponse,
   MAX_FILE_SIZE_BYTES,
 } from '../../../contract/files';
-import {getAccount, requireAccount} from '../accounts/authentication';
+import {
+  getAccount,
+  limitByAccount,
+  requireAccount,
+} from '../accounts/authentication';
 import type {ServerDependencies} from '../dependencies';
-import {ApiError} from '../http/apiError';
+import {ApiError, PayloadTooLargeError} from '../http/apiError';
 import {parseInput} from '../http/parseInput';
+import type {RateLimit} from '../http/rateLimit';
 import {type FileKey, FileRepository} from './fileRepository';
 
 const FILE_PATH = '/activities/:id/file';
+const UPLOADS_PER_ACCOUNT: RateLimit = {
+  name: 'uploadsPerAccount',
+  maxRequestCount: 300,
+  windowS: 600,
+};
+
 const pathSchema = object({id: activityIdSchema});
+
+const parseRawBody = express.raw({
+  type: () => true,
+  limit: MAX_FILE_SIZE_BYTES,
+});
+
+/** The parser alone would refuse an oversized file only after all of it has arrived. */
+function readBody(
+  request: Request,
+  response: Response,
+  next: NextFunction,
+): void {
+  if (Number(request.get('Content-Length')) > MAX_FILE_SIZE_BYTES) {
+    throw new PayloadTooLargeError(MAX_FILE_SIZE_BYTES);
+  }
+  parseRawBody(request, response, next);
+}
 
 function getFileKey(request: Request, response: Response): FileKey {
   return {
@@ -40,7 +73,6 @@ export function createFileRouter(dependencies: ServerDependencies): Router {
   const router = Router();
   const files = new FileRepository(dependencies.database);
   const authenticate = requireAccount(dependencies);
-  const readBody = express.raw({type: () => true, limit: MAX_FILE_SIZE_BYTES});
 
   router.get('/activities', authenticate, async (_request, response) => {
     response.json({
@@ -48,22 +80,28 @@ export function createFileRouter(dependencies: ServerDependencies): Router {
     } satisfies FileListResponse);
   });
 
-  router.put(FILE_PATH, authenticate, readBody, async (request, response) => {
-    if (!Buffer.isBuffer(request.body) || request.body.length === 0) {
-      throw new ApiError(
-        400,
-        'invalidRequest',
-        'The body must be a GPX or FIT file',
+  router.put(
+    FILE_PATH,
+    authenticate,
+    limitByAccount(dependencies, UPLOADS_PER_ACCOUNT),
+    readBody,
+    async (request, response) => {
+      if (!Buffer.isBuffer(request.body) || request.body.length === 0) {
+        throw new ApiError(
+          400,
+          'invalidRequest',
+          'The body must be a GPX or FIT file',
+        );
+      }
+      response.json(
+        await files.saveFile(getFileKey(request, response), {
+          content: request.body,
+          contentType: getContentType(request),
+          details: parseInput(fileDetailsSchema, request.query),
+        }),
       );
-    }
-    response.json(
-      await files.saveFile(getFileKey(request, response), {
-        content: request.body,
-        contentType: getContentType(request),
-        details: parseInput(fileDetailsSchema, request.query),
-      }),
-    );
-  });
+    },
+  );
 
   router.get(FILE_PATH, authenticate, async (request, response) => {
     const key = getFileKey(request, response);

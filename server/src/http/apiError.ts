@@ -9,3 +9,13 @@ export class ApiError extends Error {
     super(message);
   }
 }
+
+export class PayloadTooLargeError extends ApiError {
+  constructor(maxSizeBytes: number) {
+    super(
+      413,
+      'payloadTooLarge',
+      `The body must be at most ${maxSizeBytes} bytes`,
+    );
+  }
+}

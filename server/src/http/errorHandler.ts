@@ -1,7 +1,7 @@
 import type {ErrorRequestHandler} from 'express';
 import type {Logger} from 'pino';
 import type {ErrorResponse} from '../../../contract/errors';
-import {ApiError} from './apiError';
+import {ApiError, PayloadTooLargeError} from './apiError';
 
 /** PostgreSQL's errors for U+0000 in a text value and in a jsonb value. */
 const NULL_CHARACTER_CODES = ['22021', '22P05'];
@@ -18,9 +18,8 @@ function convertClientError(error: HttpError): ApiError | undefined {
   if (error instanceof ApiError) {
     return error;
   }
-  if (error.expose && error.status === 413) {
-    const message = `The body must be at most ${error.limit} bytes`;
-    return new ApiError(413, 'payloadTooLarge', message);
+  if (error.status === 413 && error.limit) {
+    return new PayloadTooLargeError(error.limit);
   }
   if (error.status && (error.expose || error.name === 'URIError')) {
     return new ApiError(error.status, 'invalidRequest', error.message);

@@ -65,7 +65,7 @@ export function PurchaseOptions({tier, onTierChange}: Props): ReactElement {
         label={t(isOwned ? 'owned' : 'continue', {
           tier: t(`common:tiers.${tier}`),
         })}
-        isDisabled={isOwned}
+        isDisabled={isOwned || status === 'pending' || status === 'unconfirmed'}
         isLoading={status === 'inProgress'}
         onPress={() => purchaseProduct(selectedProduct.id)}
       />

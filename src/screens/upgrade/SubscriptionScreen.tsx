@@ -6,6 +6,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {useListProductsQuery} from '../../core/queries/billing.queries';
 import {selectSubscription} from '../../core/slices/subscription.slice';
 import {openUpgradeSheet} from '../../core/slices/upgrade.slice';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
@@ -23,6 +24,7 @@ export function SubscriptionScreen({
   const dispatch = useAppDispatch();
   const {tier} = useAppSelector(selectSubscription);
   const {tierName, validity} = useSubscriptionText();
+  const {data: products} = useListProductsQuery();
   const {status, restorePurchases} = usePurchase();
   return (
     <Screen title={t('subscription')} onBack={navigation.goBack}>
@@ -40,15 +42,21 @@ export function SubscriptionScreen({
         {tier !== 'tier2' && (
           <Button
             label={t(tier === 'free' ? 'seePlans' : 'upgradeToPro')}
-            onPress={() => dispatch(openUpgradeSheet())}
+            onPress={() =>
+              dispatch(
+                openUpgradeSheet(tier === 'free' ? undefined : 'fitnessTrends'),
+              )
+            }
           />
         )}
-        <Button
-          label={t('restore')}
-          variant="tinted"
-          isLoading={status === 'inProgress'}
-          onPress={restorePurchases}
-        />
+        {products?.length !== 0 && (
+          <Button
+            label={t('restore')}
+            variant="tinted"
+            isLoading={status === 'inProgress'}
+            onPress={restorePurchases}
+          />
+        )}
         {validity !== undefined && (
           <Text variant="caption" color="textSecondary" align="center">
             {t('manage')}

@@ -4,7 +4,6 @@ import {View} from 'react-native';
 import {REQUIRED_TIERS} from '../../../contract/entitlements';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
-import {selectTier} from '../../core/slices/subscription.slice';
 import {
   chooseTier,
   closeUpgradeSheet,
@@ -19,7 +18,6 @@ export function UpgradeSheet(): ReactElement {
   const {t} = useTranslation('upgrade');
   const dispatch = useAppDispatch();
   const {isOpen, feature, chosenTier} = useAppSelector(selectUpgradeSheet);
-  const nextTier = useAppSelector(selectTier) === 'free' ? 'tier1' : 'tier2';
   return (
     <Sheet isOpen={isOpen} onClose={() => dispatch(closeUpgradeSheet())}>
       <AppIcon />
@@ -33,7 +31,7 @@ export function UpgradeSheet(): ReactElement {
       </View>
       <BenefitList />
       <PurchaseOptions
-        tier={chosenTier ?? (feature ? REQUIRED_TIERS[feature] : nextTier)}
+        tier={chosenTier ?? (feature ? REQUIRED_TIERS[feature] : 'tier1')}
         onTierChange={tier => dispatch(chooseTier(tier))}
       />
     </Sheet>
