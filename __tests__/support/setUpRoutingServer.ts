@@ -44,15 +44,14 @@ const RESPONDERS = {
 
 /** Starts a stand-in for the routing backend, whose roads run along meridians and parallels. */
 export function setUpRoutingServer() {
-  const state: {url: string; failure?: {status: number; code: string}} = {
-    url: '',
-  };
+  const state = {url: '', requestCount: 0, failure: undefined};
   const server = createServer(async (request, response) => {
     const body = JSON.parse((await readText(request)) || '{}');
     const createResponse = RESPONDERS[request.url.split('?')[0]];
     const error = createResponse
       ? state.failure
       : {status: 404, code: 'notFound'};
+    state.requestCount++;
     response.writeHead(error?.status ?? 200, {
       'content-type': 'application/json',
       connection: 'close',
@@ -66,6 +65,7 @@ export function setUpRoutingServer() {
   });
   beforeEach(() => {
     state.failure = undefined;
+    state.requestCount = 0;
   });
   afterAll(() => {
     server.close();

@@ -1,15 +1,18 @@
-import {createStore, del, entries, set} from 'idb-keyval';
+import {del, entries, set} from 'idb-keyval';
 import type {FilePath} from '../../src/device/fileSystem';
 import type {FakeDevice} from '../fakes/fakeDevice';
 import type {FakeFileSystem} from '../fakes/fakeFileSystem';
 import type {SharedFile} from '../fakes/fakeShareSheet';
 
 async function persistFiles(fileSystem: FakeFileSystem): Promise<void> {
-  const store = createStore('files', 'files');
-  fileSystem.files = new Map(await entries<FilePath, Uint8Array>(store));
+  const storedEntries = await entries<FilePath, Uint8Array>();
+  // The store also holds the device snapshot, whose key is not a path.
+  fileSystem.files = new Map(
+    storedEntries.filter(([key]) => key.includes('/')),
+  );
   fileSystem.changes.subscribe(path => {
     const bytes = fileSystem.files.get(path);
-    return bytes ? set(path, bytes, store) : del(path, store);
+    return bytes ? set(path, bytes) : del(path);
   });
 }
 

@@ -67,6 +67,11 @@ test('route import', async ({app, page}) => {
 
 test('route builder', async ({app, page}) => {
   await app.pressButton('Create');
+  await page.waitForFunction(
+    () =>
+      document.images.length > 0 &&
+      [...document.images].every(image => image.complete),
+  );
   await captureScreen(app, 'routes/builder-empty');
   for (const [x, y] of [
     [90, 330],

@@ -1,6 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {createRouteDraft} from '../../../__tests__/support/routeFixtures';
 import {setUpRoutingServer} from '../../../__tests__/support/setUpRoutingServer';
+import {waitUntil} from '../../../__tests__/support/waitUntil';
 import {
   launchPhone,
   type SimulatedPhone,
@@ -74,6 +75,21 @@ it('replaces geometric cues when the connection returns', async () => {
   );
 
   expect(route.cueSource).toBe('roads');
+});
+
+it('retries by itself after a server error', async () => {
+  const {routes, repositories} = phone.runtime;
+  server.failure = {status: 503, code: 'mapUnavailable'};
+  setConsent('granted');
+  await routes.addRoute(createRouteDraft());
+  await waitUntil(() => expect(server.requestCount).toBe(1));
+
+  server.failure = undefined;
+
+  await waitUntil(async () => {
+    phone.device.clock.advanceTime(60_000);
+    expect(await repositories.routes.listRouteIdsAwaitingCues()).toEqual([]);
+  });
 });
 
 it('keeps the geometric cues of a route outside the region', async () => {

@@ -1,14 +1,14 @@
 import isEqual from 'lodash/isEqual';
 import type {RouteResponse, RoutingProfile} from '../../../contract/geo';
 import type {GeoPoint} from '../geo/point';
+import type {RoutePlan} from './route';
 import type {RoutePoint} from './routePath';
 
 /** What the builder needs to change a saved route. */
-export interface EditableRoute {
+export interface EditableRoute extends RoutePlan {
   routeId: string;
   name: string;
   routingProfile: RoutingProfile;
-  waypoints: GeoPoint[];
 }
 
 /** The backend's route, with the waypoints that it was requested for. */

@@ -44,13 +44,14 @@ export function useRouteActions(
 
   async function editRoute(): Promise<void> {
     const {name, routingProfile, plan} = await loadRoute();
-    const waypoints = plan?.waypoints ?? [];
-    navigation.navigate('RouteBuilder', {
-      routeId,
-      name,
-      routingProfile,
-      waypoints,
-    });
+    if (plan) {
+      navigation.navigate('RouteBuilder', {
+        ...plan,
+        routeId,
+        name,
+        routingProfile,
+      });
+    }
   }
 
   async function addReversedRoute(): Promise<void> {

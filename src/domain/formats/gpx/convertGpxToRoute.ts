@@ -37,7 +37,9 @@ export function* convertGpxToRoute(
   {name, tracks, instructions}: GpxDocument,
   fallbackName: string,
 ): Task<RouteDraft> {
-  const points = tracks.flatMap(track => track.points);
+  // concat copies memory, whereas flatMap would block while it visits each point.
+  const [firstPoints, ...otherPoints] = tracks.map(track => track.points);
+  const points = firstPoints.concat(...otherPoints);
   if (
     points.every(({lat, lon}) => lat === points[0].lat && lon === points[0].lon)
   ) {

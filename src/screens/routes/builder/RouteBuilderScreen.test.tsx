@@ -32,6 +32,7 @@ async function expectDistance(text: string) {
 }
 
 async function saveRoute() {
+  await screen.findByRole('button', {name: 'Save route', disabled: false});
   await pressButton('Save route');
   fireEvent(await screen.findByLabelText('Name'), 'submitEditing');
   await screen.findByText('Cue sheet');
@@ -78,6 +79,26 @@ describe('with a snapped leg', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['replaces', 'online', 1],
+    ['keeps', 'offline', 2],
+  ])(
+    '%s the saved route when it is edited %s',
+    async (_outcome, connection, expectedCount) => {
+      await saveRoute();
+      await setOnline(connection === 'online');
+      await pressButton('Options for My route');
+      await pressButton('Edit on the map');
+      await tapMap(4000, 4000);
+
+      await saveRoute();
+
+      expect(await phone.runtime.repositories.routes.listRoutes()).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
   it('asks before discarding it', async () => {
     await pressButton('Back');
 
@@ -89,7 +110,7 @@ describe('with a leg drawn offline', () => {
   beforeEach(async () => {
     await setOnline(false);
     await drawLeg();
-    await screen.findByText('Roads are unavailable right now');
+    await screen.findByText('Roads are unavailable');
   });
 
   it('snaps it when the connection returns', async () => {

@@ -1,4 +1,4 @@
-import {type ReactElement, useReducer, useRef, useState} from 'react';
+import {type ReactElement, useReducer, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,25 +14,25 @@ import {
   canReturnToStart,
   type WaypointEdit,
 } from '../../../domain/routes/waypointEditor';
-import {useRuntime} from '../../../hooks/useRuntime';
 import {useSettings} from '../../../hooks/useSettings';
 import {useSheet} from '../../../hooks/useSheet';
 import type {RootScreenProps} from '../../../navigation/types';
 import {SPACING} from '../../../theme/sizes';
+import {useTheme} from '../../../theme/theme';
 import {DiscardGuard} from '../../shared/DiscardGuard';
 import {RouteStatistics} from '../RouteStatistics';
 import {BuilderMap} from './BuilderMap';
 import {BuilderStatus} from './BuilderStatus';
 import {usePlannedRoute} from './usePlannedRoute';
+import {useSaveRoute} from './useSaveRoute';
 
 const PROFILE_ICONS = {road: 'bike', gravel: 'terrain', foot: 'run'} as const;
 
 export function RouteBuilderScreen({
-  navigation,
   route: {params: editedRoute},
 }: RootScreenProps<'RouteBuilder'>): ReactElement {
   const {t} = useTranslation(['routes', 'common']);
-  const {device, routes} = useRuntime();
+  const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const [{sport}] = useSettings();
   const initialProfile =
@@ -43,7 +43,7 @@ export function RouteBuilderScreen({
   });
   const plannedRoute = usePlannedRoute(editor.waypoints, profile);
   const {openSheet, sheetProps} = useSheet();
-  const isSavedRef = useRef(false);
+  const {saveRoute, isSavedRef} = useSaveRoute(plannedRoute, editedRoute);
 
   function handleEdit(edit: WaypointEdit): void {
     if (edit.type === 'add' && editor.waypoints.length >= MAX_WAYPOINT_COUNT) {
@@ -53,20 +53,6 @@ export function RouteBuilderScreen({
       );
     } else {
       dispatchEdit(edit);
-    }
-  }
-
-  async function handleSave(name: string): Promise<void> {
-    try {
-      const draft = await plannedRoute.createDraft(name);
-      const routeId = editedRoute
-        ? await routes.replaceRoute(editedRoute.routeId, draft)
-        : await routes.addRoute(draft);
-      isSavedRef.current = true;
-      navigation.popTo('RouteDetail', {routeId});
-    } catch (error) {
-      device.logger.logError('Saving a built route failed', error);
-      showToast('error', t('saveFailed'));
     }
   }
 
@@ -82,7 +68,10 @@ export function RouteBuilderScreen({
       <Card
         style={[
           styles.panel,
-          {paddingBottom: Math.max(insets.bottom, SPACING.m)},
+          {
+            borderColor: colors.border,
+            paddingBottom: Math.max(insets.bottom, SPACING.m),
+          },
         ]}>
         <ScrollView bounces={false} contentContainerStyle={styles.details}>
           <RouteStatistics
@@ -132,7 +121,7 @@ export function RouteBuilderScreen({
         title={t('builder.nameTitle')}
         initialName={editedRoute?.name ?? t('builder.defaultName')}
         maxLength={MAX_ROUTE_NAME_LENGTH}
-        onSave={handleSave}
+        onSave={saveRoute}
       />
       <DiscardGuard
         hasUnsavedChanges={isChanged && editor.waypoints.length > 0}
@@ -147,6 +136,7 @@ const styles = StyleSheet.create({
   panel: {
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
+    borderTopWidth: 1,
     maxHeight: '55%',
   },
   details: {gap: SPACING.s},

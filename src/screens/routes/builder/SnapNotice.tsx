@@ -1,6 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
+import {View} from 'react-native';
+import {IconBadge} from '../../../components/IconBadge';
+import {IconButton} from '../../../components/IconButton';
+import {ListRow} from '../../../components/ListRow';
 
 /** Repeating the request cannot help with these. */
 const WAYPOINT_ERROR_CODES = [
@@ -20,18 +23,29 @@ export function SnapNotice({errorCode, onRetry}: Props): ReactElement {
   const waypointErrorCode = WAYPOINT_ERROR_CODES.find(
     code => code === errorCode,
   );
-  return waypointErrorCode ? (
-    <Banner
-      icon="map-marker-alert-outline"
-      title={t(`builder.errors.${waypointErrorCode}`)}
-      message={t('builder.changePoints')}
-    />
-  ) : (
-    <Banner
-      icon="cloud-off-outline"
-      title={t('builder.errors.unreachable')}
-      message={t('builder.snapLater')}
-      action={{label: t('builder.snap'), onPress: onRetry}}
-    />
+  return (
+    <View role="alert">
+      {waypointErrorCode ? (
+        <ListRow
+          title={t(`builder.errors.${waypointErrorCode}`)}
+          subtitle={t('builder.changePoints')}
+          leading={<IconBadge icon="map-marker-alert-outline" color="danger" />}
+        />
+      ) : (
+        <ListRow
+          title={t('builder.errors.unreachable')}
+          subtitle={t('builder.snapLater')}
+          leading={<IconBadge icon="cloud-off-outline" color="danger" />}
+          trailing={
+            <IconButton
+              icon="refresh"
+              label={t('builder.snap')}
+              variant="tinted"
+              onPress={onRetry}
+            />
+          }
+        />
+      )}
+    </View>
   );
 }

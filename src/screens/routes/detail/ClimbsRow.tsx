@@ -2,10 +2,10 @@ import maxBy from 'lodash/maxBy';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {Chip} from '../../../components/Chip';
 import {Divider} from '../../../components/Divider';
 import {IconBadge} from '../../../components/IconBadge';
 import {ListRow} from '../../../components/ListRow';
-import {QuantityFigure} from '../../../components/QuantityFigure';
 import {Sheet} from '../../../components/Sheet';
 import type {Climb} from '../../../domain/routes/climbs';
 import type {Route} from '../../../domain/routes/route';
@@ -18,7 +18,7 @@ import {GradeLegend} from './GradeLegend';
 
 /** `route` has at least one climb. The row opens a sheet with the profile of each. */
 export function ClimbsRow({route}: {route: Route}): ReactElement {
-  const {t} = useTranslation('routes');
+  const {t} = useTranslation(['routes', 'common']);
   const units = useUnits();
   const {openSheet, sheetProps} = useSheet();
   const {climbs, profile} = route;
@@ -51,10 +51,10 @@ export function ClimbsRow({route}: {route: Route}): ReactElement {
         <ListRow
           {...describeClimb(index)}
           trailing={
-            <QuantityFigure
-              quantity="elevation"
-              value={climb.gainM}
-              size={22}
+            <Chip
+              label={t('common:ascentUp', {
+                ascent: formatQuantity('elevation', climb.gainM, units),
+              })}
             />
           }
         />

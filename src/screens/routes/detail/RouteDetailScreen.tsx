@@ -6,6 +6,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {ErrorState} from '../../../components/ErrorState';
 import {ListSkeleton} from '../../../components/ListSkeleton';
 import {RowGroup} from '../../../components/RowGroup';
+import {Screen} from '../../../components/Screen';
 import type {ActivityMapProps} from '../../../components/map/ActivityMap';
 import {MapScreen} from '../../../components/map/MapScreen';
 import {listEndpointMarkers} from '../../../components/map/mapContent';
@@ -44,24 +45,27 @@ export function RouteDetailScreen({
   const {editRoute} = useRouteActions(params.routeId);
   const mapContent = useMemo(() => route && createMapContent(route), [route]);
 
-  if (!route || !mapContent) {
+  if (isError || route === null) {
     return (
-      <MapScreen onBack={navigation.goBack}>
-        {isError && (
+      <Screen title={t('detail.title')} onBack={navigation.goBack}>
+        {isError ? (
           <ErrorState title={t('detail.loadFailed')} onRetry={refetch} />
-        )}
-        {route === null && (
+        ) : (
           <EmptyState
             icon="map-marker-off-outline"
             title={t('detail.deletedTitle')}
             message={t('detail.deletedMessage')}
           />
         )}
-        {route === undefined && !isError && (
-          <Card>
-            <ListSkeleton />
-          </Card>
-        )}
+      </Screen>
+    );
+  }
+  if (!route || !mapContent) {
+    return (
+      <MapScreen onBack={navigation.goBack}>
+        <Card>
+          <ListSkeleton />
+        </Card>
       </MapScreen>
     );
   }
