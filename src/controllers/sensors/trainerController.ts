@@ -66,9 +66,10 @@ export class TrainerController {
 
   private handleSensorEvent(event: SensorEvent): void {
     if (event.type === 'connected') {
-      const protocol = event.protocols.find(({trainer}) => {
-        return trainer && event.gatt.hasCharacteristic(trainer.controlPoint);
-      })?.trainer;
+      const protocol = event.protocols.find(
+        ({trainer}) =>
+          trainer && event.gatt.hasCharacteristic(trainer.controlPoint),
+      )?.trainer;
       if (protocol) {
         const {clock} = this.context.device;
         const client = new TrainerClient(event.gatt, clock, protocol);

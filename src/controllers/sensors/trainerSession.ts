@@ -56,6 +56,9 @@ export class TrainerSession {
     if (target === undefined) {
       return {capabilities, status: 'idle'};
     }
+    if (isEqual(target, this.acceptedTarget)) {
+      return {capabilities, target, status: 'controlling'};
+    }
     const isSupported = capabilities.modes.includes(target.mode);
     const status = isSupported ? this.status : 'unsupported';
     return {capabilities, target, status};

@@ -3,7 +3,8 @@ import partition from 'lodash/partition';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
+import {IconBadge} from '../../components/IconBadge';
+import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {selectTrainer} from '../../core/slices/sensorStatus.slice';
 import {selectSensors} from '../../core/slices/sensors.slice';
@@ -19,11 +20,13 @@ export function PairedSensorCards(): ReactElement {
 
   if (sensors.length === 0) {
     return (
-      <EmptyState
-        icon="bluetooth"
-        title={t('empty.title')}
-        message={t('empty.message')}
-      />
+      <Card>
+        <ListRow
+          title={t('empty.title')}
+          subtitle={t('empty.message')}
+          leading={<IconBadge icon="bluetooth" size={56} />}
+        />
+      </Card>
     );
   }
   const [trainerSensors, otherSensors] = partition(

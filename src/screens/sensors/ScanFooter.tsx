@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {Text} from '../../components/Text';
@@ -21,25 +22,29 @@ export function ScanFooter({hasDevices}: Props): ReactElement {
 
   const hasFailed = status === 'failed';
   const hint = hasFailed ? t('scan.failedHint') : t('scan.hint');
+  const hintText = (
+    <Text variant="caption" color="textSecondary" align="center">
+      {hint}
+    </Text>
+  );
   const scanButton = (
     <Button label={t('scan.again')} onPress={() => pairing.startScan()} />
   );
   if (hasDevices) {
     return (
-      <View style={styles.footer}>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          align="center"
-          style={styles.hint}>
-          {hint}
-        </Text>
+      <Card style={styles.footer}>
+        {hintText}
         {status !== 'scanning' && scanButton}
-      </View>
+      </Card>
     );
   }
   if (status === 'scanning') {
-    return <ListSkeleton rowCount={2} />;
+    return (
+      <Card>
+        <ListSkeleton rowCount={2} />
+        {hintText}
+      </Card>
+    );
   }
   return (
     <EmptyState
@@ -53,6 +58,5 @@ export function ScanFooter({hasDevices}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: {gap: SPACING.m, paddingTop: SPACING.m},
-  hint: {paddingHorizontal: SPACING.xxl},
+  footer: {marginTop: SPACING.m},
 });

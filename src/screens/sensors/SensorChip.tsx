@@ -38,12 +38,11 @@ export function SensorChip({sensor, onPress}: Props): ReactElement {
     sensor.type === 'radar' && !hasRadarAlerts && t('radar.locked.short'),
     isBatteryLow(values.batteryPct) && t('battery.low'),
   ]);
-  const label = joinDetails([
+  const valueText =
     values.radarTargets?.length === 0
       ? t('radar.clearShort')
-      : formatFigure(figure),
-    warning,
-  ]);
+      : formatFigure(figure);
+  const label = warning || valueText;
   return (
     <Chip
       icon={icon}

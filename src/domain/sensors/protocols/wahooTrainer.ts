@@ -1,6 +1,6 @@
 import {getWindCoefficientKgPerM} from '../../estimatedPower';
 import {encodeInteger} from '../bytes';
-import {defineCharacteristic} from '../gatt';
+import {advertisesService, defineCharacteristic} from '../gatt';
 import type {Protocol} from '../protocol';
 import type {CommandResponse} from '../commandResponse';
 import type {TrainerTarget} from '../trainer';
@@ -83,6 +83,10 @@ function listTargetCommands(
 /** Wahoo trainers from before FTMS. They advertise and measure as power meters. */
 export const WAHOO_TRAINER: Protocol = {
   id: 'wahooTrainer',
+  identifyType: advertisement =>
+    advertisesService(advertisement, CONTROL_POINT.serviceUuid) &&
+    advertisement.name.includes('KICKR') &&
+    'trainer',
   characteristic: CONTROL_POINT,
   role: 'trainer',
   trainer: {

@@ -5,6 +5,7 @@ import {Icon} from '../../../components/Icon';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {selectIsTrainerFollowingWorkout} from '../../../core/selectors/sensors';
 import {selectTrainer} from '../../../core/slices/sensorStatus.slice';
 import {isTrainerFault} from '../../../domain/sensors/trainer';
 import {useSheet} from '../../../hooks/useSheet';
@@ -19,9 +20,10 @@ export function TrainerBar(): ReactElement | null {
   const {t} = useTranslation('sensors');
   const {colors} = useTheme();
   const trainer = useAppSelector(selectTrainer);
+  const isFollowingWorkout = useAppSelector(selectIsTrainerFollowingWorkout);
   const {openSheet, sheetProps} = useSheet();
 
-  if (trainer === undefined || trainer.capabilities.modes.length === 0) {
+  if (!trainer?.capabilities.modes.length || isFollowingWorkout) {
     return null;
   }
   const {capabilities, status, target} = trainer;

@@ -4,12 +4,14 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
+import {selectIsTrainerFollowingWorkout} from '../../../core/selectors/sensors';
 import {
   isTrainerFault,
   type TrainerMode,
   type TrainerState,
 } from '../../../domain/sensors/trainer';
 import {useRuntime} from '../../../hooks/useRuntime';
+import {useAppSelector} from '../../../hooks/useStore';
 import {TargetStepper} from './TargetStepper';
 
 interface Props {
@@ -21,9 +23,13 @@ export function TrainerControls({
 }: Props): ReactElement {
   const {t} = useTranslation('sensors');
   const {trainer} = useRuntime();
+  const isFollowingWorkout = useAppSelector(selectIsTrainerFollowingWorkout);
 
   if (capabilities.modes.length === 0) {
     return <Text color="textSecondary">{t('trainer.notControllable')}</Text>;
+  }
+  if (isFollowingWorkout) {
+    return <Text color="textSecondary">{t('trainer.followsWorkout')}</Text>;
   }
   const takeControl = target && {
     label: t('trainer.takeControl'),
