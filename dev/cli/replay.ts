@@ -8,7 +8,7 @@ import {replayRecording} from '../replay/replayRecording';
 import {runCommand} from './runCommand';
 
 const USAGE =
-  'Usage: npm run -s replay -- FILE.csv --sport ride|run|indoor-ride [--weight-kg N] [--no-auto-pause]';
+  'Usage: npm run -s replay -- FILE.csv --sport ride|run|indoor-ride [--weight-kg N] [--no-auto-pause] [--estimate-power]';
 
 const SPORTS_BY_ARGUMENT = new Map<string | undefined, Sport>([
   ['ride', 'ride'],
@@ -34,6 +34,7 @@ runCommand(async () => {
       sport: {type: 'string'},
       'weight-kg': {type: 'string', default: '75'},
       'no-auto-pause': {type: 'boolean', default: false},
+      'estimate-power': {type: 'boolean', default: false},
     },
   });
   const sport = SPORTS_BY_ARGUMENT.get(values.sport);
@@ -46,6 +47,7 @@ runCommand(async () => {
       sport,
       weightKg: parseWeightKg(values['weight-kg']),
       isAutoPauseEnabled: !values['no-auto-pause'],
+      isPowerEstimated: values['estimate-power'],
     },
   );
   const samples = await phone.runtime.repositories.activities.listSamples(

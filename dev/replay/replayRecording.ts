@@ -13,6 +13,8 @@ export interface ReplayOptions {
   sport: Sport;
   weightKg: number;
   isAutoPauseEnabled: boolean;
+  /** Replays as a subscriber without a power meter. */
+  isPowerEstimated?: boolean;
 }
 
 function emitFix({device}: SimulatedPhone, row: ReplayRow): void {
@@ -41,14 +43,18 @@ function skipPause({device, runtime}: SimulatedPhone, durationS: number): void {
 /** Feeds `rows` through the fakes into the real controllers and saves the activity. */
 export async function replayRecording(
   rows: ReplayRow[],
-  {sport, weightKg, isAutoPauseEnabled}: ReplayOptions,
+  {sport, weightKg, isAutoPauseEnabled, isPowerEstimated}: ReplayOptions,
 ): Promise<{activity: Activity; phone: SimulatedPhone}> {
   const phone = await launchPhone({
     profile: {weightKg},
     settings: {isAutoPauseEnabled},
+    tier: isPowerEstimated ? 'tier1' : 'free',
   });
   phone.rider.hasSignal = false;
-  const sendPackets = await pairReplaySensors(phone, sport);
+  const sendPackets = await pairReplaySensors(phone, {
+    sport,
+    hasPowerMeter: !isPowerEstimated,
+  });
   phone.runtime.recorder.startRecording(sport);
   phone.device.appState.setInForeground(false);
 

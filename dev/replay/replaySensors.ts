@@ -22,9 +22,11 @@ const CHANNELS_BY_SPORT: Record<Sport, Channels> = {
 /** Pairs the sensors of `sport`. Returns a function that sends a row as their packets. */
 export async function pairReplaySensors(
   phone: SimulatedPhone,
-  sport: Sport,
+  {sport, hasPowerMeter}: {sport: Sport; hasPowerMeter: boolean},
 ): Promise<(row: ReplayRow) => void> {
-  const channels = Object.entries(CHANNELS_BY_SPORT[sport]);
+  const channels = Object.entries(CHANNELS_BY_SPORT[sport]).filter(
+    ([, name]) => hasPowerMeter || name !== 'powerMeter',
+  );
   // The sensors send nothing by themselves.
   phone.sensors.effort = {speedMs: undefined};
   for (const [, name] of channels) {
