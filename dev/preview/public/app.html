@@ -48,6 +48,10 @@
       [role='dialog'] * {
         outline: none;
       }
+      /* Here react-native-sortables gets its iOS shadow without the color that hides it. */
+      [style*='drop-shadow'] {
+        box-shadow: none !important;
+      }
     </style>
   </head>
   <body>

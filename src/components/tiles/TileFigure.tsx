@@ -4,21 +4,39 @@ import type {Size} from '../../domain/geo/projection';
 import {Figure} from '../Figure';
 import {fitFigureSize} from './fitFigureSize';
 
+/** Digits have no descenders, so they sit below the middle of their line. */
+const LIFT_EM = 0.1;
+
 interface Props extends Size {
   text: string;
   /** The figure is sized for this text too, so that its size stays constant. */
   widestText: string;
+  /** Kept clear at the bottom. The figure leaves the center only as far as that requires. */
+  bottomInset?: number;
 }
 
 /** The largest figure that fits, centered. */
-export function TileFigure({text, widestText, ...size}: Props): ReactElement {
+export function TileFigure({
+  text,
+  widestText,
+  width,
+  height,
+  bottomInset = 2,
+}: Props): ReactElement {
+  const size = fitFigureSize([widestText, text], {
+    width,
+    height: height - bottomInset,
+  });
+  const lift = LIFT_EM * size + Math.max(0, bottomInset - (height - size) / 2);
   return (
-    <View style={[styles.frame, size]}>
-      <Figure text={text} size={fitFigureSize([widestText, text], size)} />
+    <View style={[styles.frame, {width, height}]}>
+      <View style={{top: -lift}}>
+        <Figure text={text} size={size} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {alignItems: 'center', justifyContent: 'center', paddingBottom: 4},
+  frame: {alignItems: 'center', justifyContent: 'center'},
 });

@@ -42,7 +42,8 @@ export function ValueTile({
             text={text}
             widestText={QUANTITY_FORMATS[metric.quantity].widestText}
             width={width - 2 * padding}
-            height={hasZoneBar ? height - ZONE_BAR_HEIGHT : height}
+            height={height}
+            bottomInset={hasZoneBar ? ZONE_BAR_HEIGHT : undefined}
           />
           {hasZoneBar && (
             <ZoneBar

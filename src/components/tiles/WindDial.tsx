@@ -7,7 +7,7 @@ import type {TileBody} from './TilePanel';
 
 /** Points down: a wind from straight ahead blows toward the rider. */
 const ARROW_PATH = 'M0 34L-22 -26L0 -14L22 -26Z';
-const MAX_WIDTH_FRACTION = 0.4;
+const MAX_WIDTH_FRACTION = 0.33;
 
 interface Props {
   body: TileBody;
@@ -36,7 +36,7 @@ export function WindDial({
       <TileFigure
         text={speedText}
         widestText={speedText}
-        width={Math.min(2 * diameter, width - diameter - 2 * padding)}
+        width={Math.min(2 * diameter, width - diameter - 1.5 * padding)}
         height={height}
       />
     </View>

@@ -33,10 +33,12 @@ export const ZoneBar = memo(
 const styles = StyleSheet.create({
   bar: {
     alignItems: 'flex-end',
+    bottom: 0,
     flexDirection: 'row',
     gap: 2,
     height: ZONE_BAR_HEIGHT,
     paddingBottom: 7,
+    position: 'absolute',
   },
   segment: {borderRadius: 2, flex: 1, height: 4, opacity: 0.35},
   current: {height: 7, opacity: 1},

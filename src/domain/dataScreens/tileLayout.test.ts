@@ -107,6 +107,17 @@ it('gives a large tile a full row that is half as high again', () => {
   ]);
 });
 
+it('takes height from the map to keep a row of figures readable', () => {
+  const tiles = [{metricKey: 'map', size: 'l'}, ...createTiles(['s'])];
+
+  const frames = layOutTiles(
+    {layout: 'mixed', tiles},
+    {width: 300, height: 200},
+  );
+
+  expect(frames.map(({height}) => Math.round(height))).toEqual([148, 52]);
+});
+
 it('puts the gap only between tiles', () => {
   const tiles = createTiles(['m', 'm']);
 

@@ -26,7 +26,7 @@ const ROW_SPAN = 6;
 /** From this width, as in landscape, a row holds twice as many tiles. */
 const DOUBLE_ROW_WIDTH = 500;
 /** A lower row has no room for a label and a figure that is readable at arm's length. */
-const MIN_ROW_HEIGHT = 48;
+const MIN_ROW_HEIGHT = 52;
 
 /** The width of a tile in sixths of a portrait row. */
 const TILE_SPANS: Record<DataScreenLayout, Record<TileSize, number>> = {
@@ -72,9 +72,18 @@ function packRows(
   return rows;
 }
 
-function isReadable(rows: TileRow[], height: number): boolean {
-  const heightPerWeight = height / sumBy(rows, 'weight');
-  return rows.every(({weight}) => weight * heightPerWeight >= MIN_ROW_HEIGHT);
+/** Moves the weights toward their mean, just far enough for the lowest row to be readable. */
+function raiseLowRows(rows: TileRow[], height: number): TileRow[] {
+  const totalWeight = sumBy(rows, 'weight');
+  const meanWeight = totalWeight / rows.length;
+  const minWeight = Math.min(...rows.map(({weight}) => weight));
+  const deficit = (totalWeight * MIN_ROW_HEIGHT) / height - minWeight;
+  const fraction =
+    deficit > 0 ? deficit / Math.max(deficit, meanWeight - minWeight) : 0;
+  return rows.map(({spans, weight}) => ({
+    spans,
+    weight: weight + fraction * (meanWeight - weight),
+  }));
 }
 
 /** Packs the tiles into rows in order. Where rows would be too low, it uses more columns. */
@@ -90,12 +99,12 @@ export function arrangeRows(
     {layout: 'threeColumns', tiles},
     {layout: 'twoColumns', tiles: smallTiles},
   ];
-  return (
+  const rows =
     arrangements
       .map(arrangement => packRows(arrangement, rowSpan))
-      .find(rows => isReadable(rows, height)) ??
-    packRows({layout: 'threeColumns', tiles: smallTiles}, rowSpan)
-  );
+      .find(({length}) => length * MIN_ROW_HEIGHT <= height) ??
+    packRows({layout: 'threeColumns', tiles: smallTiles}, rowSpan);
+  return raiseLowRows(rows, height);
 }
 
 /** Divides `totalLength` in proportion to `weights`, with `gap` between parts. */

@@ -9,7 +9,7 @@ import {getMetric} from '../../domain/metrics/catalog';
 import {useTheme} from '../../theme/theme';
 import {useGridSize} from './useGridSize';
 
-const SIZE = {width: 44, height: 64};
+const WIDTH = 40;
 const GAP = 2;
 
 interface Props {
@@ -18,23 +18,31 @@ interface Props {
 
 export function LayoutThumbnail({screen}: Props): ReactElement {
   const {colors} = useTheme();
-  const rows = arrangeRows(screen, useGridSize(screen));
+  const gridSize = useGridSize(screen);
+  const rows = arrangeRows(screen, gridSize);
+  const size = {
+    width: WIDTH,
+    height: (WIDTH * gridSize.height) / gridSize.width,
+  };
   return (
-    <Svg {...SIZE}>
-      {computeTileFrames(rows, SIZE, GAP).map(({left, top, ...size}, index) => (
-        <Rect
-          key={index}
-          x={left}
-          y={top}
-          {...size}
-          rx={3}
-          fill={
-            getMetric(screen.tiles[index].metricKey).graphic
-              ? colors.primary
-              : colors.primarySoft
-          }
-        />
-      ))}
+    <Svg {...size}>
+      {computeTileFrames(rows, size, GAP).map(
+        ({left, top, width, height}, index) => (
+          <Rect
+            key={index}
+            x={left}
+            y={top}
+            width={width}
+            height={height}
+            rx={3}
+            fill={
+              getMetric(screen.tiles[index].metricKey).graphic
+                ? colors.primary
+                : colors.primarySoft
+            }
+          />
+        ),
+      )}
     </Svg>
   );
 }
