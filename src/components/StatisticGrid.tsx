@@ -30,7 +30,7 @@ export function StatisticGrid({statistics}: Props): ReactElement {
           <QuantityFigure
             quantity={quantity}
             value={value}
-            size={scaleSize(26)}
+            size={scaleSize(25)}
           />
           <Text variant="caption" color="textSecondary">
             {label}

@@ -80,15 +80,6 @@ export class ActivityRepository {
     return parseActivityRow(row);
   }
 
-  async sumDistanceSinceM(startedAt: string): Promise<number> {
-    const [{distanceM}] = await this.database.execute<{distanceM: number}>(
-      `SELECT total(summary ->> 'distanceM') AS distanceM FROM activities
-       WHERE state = 'saved' AND startedAt >= ?`,
-      [startedAt],
-    );
-    return distanceM;
-  }
-
   async sumTotals(
     period: Period,
     filter: ActivityFilter,

@@ -10,10 +10,10 @@ import {useLayoutSize} from '../useLayoutSize';
 import type {ChartValues} from './createAreaPaths';
 import {getAxisFraction} from './getAxisFraction';
 
-const TICK_COUNT = 3;
+/** The tick labels lie left of the chart's frame, so its parent needs this margin. */
+export const VALUE_AXIS_WIDTH = 32;
+const TICK_SPACING = 50;
 const TICK_FONT_SIZE = 12;
-/** The gap between a grid line and its label, and the room for a stroke at the bottom. */
-const PADDING = 3;
 
 export interface ChartLine {
   label: string;
@@ -47,29 +47,37 @@ export const LineChart = memo(
     const readings = lines
       .flatMap(({values}) => values)
       .filter(value => value !== null);
+    const tickCount = Math.round(height / TICK_SPACING);
     const scaleY = scaleLinear(
       [Math.min(...readings), Math.max(...readings)],
-      [height - PADDING, TICK_FONT_SIZE + PADDING],
-    ).nice(TICK_COUNT);
+      [height - TICK_FONT_SIZE, TICK_FONT_SIZE],
+    ).nice(tickCount);
     const createPath = line<number | null>()
       .defined(value => value !== null)
-      .x((_value, index, {length}) => width * getAxisFraction(index, length))
+      .x(
+        (_value, index, {length}) =>
+          VALUE_AXIS_WIDTH + width * getAxisFraction(index, length),
+      )
       .y(value => scaleY(Number(value)))
       .curve(curveMonotoneX);
 
     return (
       <View onLayout={handleLayout} style={{height}}>
-        <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-          {scaleY.ticks(TICK_COUNT).map(tick => (
+        <Svg
+          width={VALUE_AXIS_WIDTH + width}
+          height={height}
+          style={styles.canvas}>
+          {scaleY.ticks(tickCount).map(tick => (
             <Fragment key={tick}>
               <Line
-                x2={width}
+                x1={VALUE_AXIS_WIDTH}
+                x2={VALUE_AXIS_WIDTH + width}
                 y1={scaleY(tick)}
                 y2={scaleY(tick)}
                 stroke={tick === 0 ? colors.inactive : colors.border}
               />
               <Text
-                y={scaleY(tick) - PADDING}
+                y={scaleY(tick) + TICK_FONT_SIZE / 3}
                 fill={colors.textSecondary}
                 fontFamily={FONTS.figureUnit}
                 fontSize={TICK_FONT_SIZE}>
@@ -92,3 +100,7 @@ export const LineChart = memo(
     );
   },
 );
+
+const styles = StyleSheet.create({
+  canvas: {left: -VALUE_AXIS_WIDTH, position: 'absolute'},
+});

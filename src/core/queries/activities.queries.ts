@@ -97,12 +97,6 @@ export const activitiesApi = localApi
         ),
         providesTags: ['ActivityList'],
       }),
-      getDistanceSince: build.query<number, string>({
-        queryFn: createLocalQuery((startedAt, {repositories}) =>
-          repositories.activities.sumDistanceSinceM(startedAt),
-        ),
-        providesTags: ['ActivityList'],
-      }),
       getActivity: build.query<ActivityReview, string>({
         queryFn: createLocalQuery(async (activityId, {repositories}) => {
           const {activities, analyses} = repositories;
@@ -149,7 +143,6 @@ export const {
   useListActivitiesInfiniteQuery,
   useListRecentActivitiesQuery,
   useListTotalsQuery,
-  useGetDistanceSinceQuery,
   useGetActivityQuery,
   useGetTrackQuery,
   useGetRecordedOutlineQuery,

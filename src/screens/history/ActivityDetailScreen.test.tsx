@@ -8,8 +8,11 @@ import {
   openActivity,
   openHistory,
 } from '../../../__tests__/support/openActivity';
+import {launchRecording} from '../../../__tests__/support/recordingFixtures';
 import {
   fillField,
+  mountApp,
+  openTab,
   pressButton,
   selectOption,
 } from '../../../__tests__/support/renderApp';
@@ -169,4 +172,21 @@ it('reports a change that could not be stored', async () => {
   expect(
     await screen.findByText(/storage could not be changed/),
   ).toBeOnTheScreen();
+});
+
+it('retries an analysis that could not be stored', async () => {
+  const phone = await launchRecording();
+  phone.device.logger.areErrorsExpected = true;
+  await phone.moveRider(8, 10);
+  await phone.saveActivity('Commute');
+  phone.device.database.isDiskFull = true;
+  await mountApp(phone);
+  await openTab('History');
+  await pressButton(/Commute/);
+  await screen.findByText('The charts could not be prepared');
+
+  phone.device.database.isDiskFull = false;
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText('Speed chart')).toBeOnTheScreen();
 });

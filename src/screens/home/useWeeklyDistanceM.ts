@@ -1,15 +1,9 @@
-import {useIsFocused} from '@react-navigation/native';
-import moment from 'moment';
-import useAppState from 'react-native-appstate-hook';
-import {useGetDistanceSinceQuery} from '../../core/queries/activities.queries';
-import {useRuntime} from '../../hooks/useRuntime';
+import {useListTotalsQuery} from '../../core/queries/activities.queries';
+import {getPeriod} from '../../domain/analysis/periods';
+import {useToday} from '../../hooks/useToday';
 
 /** Returns the distance since Monday, absent while it loads. */
 export function useWeeklyDistanceM(): number | undefined {
-  const {device} = useRuntime();
-  // Both hooks render again when Home becomes visible, which may be in a new week.
-  useIsFocused();
-  useAppState();
-  const weekStart = moment(device.clock.getTimeMs()).startOf('isoWeek');
-  return useGetDistanceSinceQuery(weekStart.toISOString()).data;
+  const week = getPeriod(useToday(), 'week');
+  return useListTotalsQuery({periods: [week]}).data?.[0].distanceM;
 }

@@ -1,6 +1,6 @@
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
@@ -10,7 +10,11 @@ import {Text} from '../../../components/Text';
 import {AxisLabels} from '../../../components/charts/AxisLabels';
 import {ChartCursor} from '../../../components/charts/ChartCursor';
 import {ChartLegend} from '../../../components/charts/ChartLegend';
-import {type ChartLine, LineChart} from '../../../components/charts/LineChart';
+import {
+  type ChartLine,
+  LineChart,
+  VALUE_AXIS_WIDTH,
+} from '../../../components/charts/LineChart';
 import {Scrubber} from '../../../components/charts/Scrubber';
 import {
   classifyForm,
@@ -100,7 +104,8 @@ export function FitnessCard({days: allDays}: Props): ReactElement {
         itemCount={dayCount}
         index={index}
         valueText={dateText}
-        onScrub={setIndex}>
+        onScrub={setIndex}
+        style={styles.chart}>
         <View>
           <LineChart lines={loadLines} height={150} />
           <LineChart lines={formLines} height={90} />
@@ -130,3 +135,7 @@ export function FitnessCard({days: allDays}: Props): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: {marginLeft: VALUE_AXIS_WIDTH},
+});

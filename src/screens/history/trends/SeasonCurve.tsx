@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {QuantityFigure} from '../../../components/QuantityFigure';
@@ -9,7 +9,11 @@ import {RowGroup} from '../../../components/RowGroup';
 import {AxisLabels} from '../../../components/charts/AxisLabels';
 import {ChartCursor} from '../../../components/charts/ChartCursor';
 import {ChartLegend} from '../../../components/charts/ChartLegend';
-import {type ChartLine, LineChart} from '../../../components/charts/LineChart';
+import {
+  type ChartLine,
+  LineChart,
+  VALUE_AXIS_WIDTH,
+} from '../../../components/charts/LineChart';
 import {Scrubber} from '../../../components/charts/Scrubber';
 import type {SeasonEffort} from '../../../domain/analysis/bestEfforts';
 import type {CurvePoint} from '../../../domain/analysis/seasonCurve';
@@ -101,10 +105,11 @@ export function SeasonCurve({kind, year, points}: Props): ReactElement {
         itemCount={points.length}
         index={index}
         valueText={span}
-        onScrub={setSelectedIndex}>
+        onScrub={setSelectedIndex}
+        style={styles.chart}>
         <View>
           <LineChart lines={lines} height={160} formatTick={formatTick} />
-          <ChartCursor index={index} itemCount={points.length} text={span} />
+          <ChartCursor index={index} itemCount={points.length} />
         </View>
         <AxisLabels
           itemCount={points.length}
@@ -121,3 +126,7 @@ export function SeasonCurve({kind, year, points}: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: {marginLeft: VALUE_AXIS_WIDTH},
+});
