@@ -1,10 +1,14 @@
 import {expect, test} from './support/fixtures';
 import {openMapPage} from './support/mapDriver';
 
-const getRiderX = async page => (await page.getByLabel('Your position').boundingBox()).x;
+const getRiderX = async page =>
+  (await page.getByLabel('Your position').boundingBox()).x;
 
 async function measureTrackSize(page) {
-  const {width, height} = await page.getByTestId('map-line').last().boundingBox();
+  const {width, height} = await page
+    .getByTestId('map-line')
+    .last()
+    .boundingBox();
   return Math.hypot(width, height);
 }
 
@@ -13,10 +17,17 @@ async function spreadFingers(page, gaps: number[]) {
   for (const [index, gap] of gaps.entries()) {
     await session.send('Input.dispatchTouchEvent', {
       type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [-0.5, 0.5].map((side, id) => ({id, x: 195 + side * gap, y: 260})),
+      touchPoints: [-0.5, 0.5].map((side, id) => ({
+        id,
+        x: 195 + side * gap,
+        y: 260,
+      })),
     });
   }
-  await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
 }
 
 test.beforeEach(async ({app}) => {
@@ -49,13 +60,20 @@ test('a double tap zooms in', async ({page}) => {
 
   await page.mouse.dblclick(120, 260, {delay: 30});
 
-  await expect.poll(() => measureTrackSize(page)).toBeGreaterThan(initialSize * 1.6);
+  await expect
+    .poll(() => measureTrackSize(page))
+    .toBeGreaterThan(initialSize * 1.6);
 });
 
 test('a pinch zooms in', async ({page}) => {
   const initialSize = await measureTrackSize(page);
 
-  await spreadFingers(page, [60, 70, 80, 90, 100, 110, 130, 160, 200, 240, 280]);
+  await spreadFingers(
+    page,
+    [60, 70, 80, 90, 100, 110, 130, 160, 200, 240, 280],
+  );
 
-  await expect.poll(() => measureTrackSize(page)).toBeGreaterThan(initialSize * 1.6);
+  await expect
+    .poll(() => measureTrackSize(page))
+    .toBeGreaterThan(initialSize * 1.6);
 });

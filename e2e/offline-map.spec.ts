@@ -8,7 +8,10 @@ import {
   waitForDownload,
 } from './support/mapDriver';
 
-test('a ride in airplane mode is recorded on downloaded tiles', async ({app, context}) => {
+test('a ride in airplane mode is recorded on downloaded tiles', async ({
+  app,
+  context,
+}) => {
   await app.openHome('Sign in with Plus');
   await openDemoRoute(app, createLakeLoop().name);
   await startRouteDownload(app);
@@ -21,6 +24,8 @@ test('a ride in airplane mode is recorded on downloaded tiles', async ({app, con
   await app.advanceTime(300);
   await openMapPage(app);
 
-  await expect.poll(async () => new Set(await listLoadedTiles(app)).size).toBeGreaterThanOrEqual(6);
+  await expect
+    .poll(async () => new Set(await listLoadedTiles(app)).size)
+    .toBeGreaterThanOrEqual(6);
   await app.expectLabel(/^Distance: 2\.\d+ km/);
 });

@@ -1,7 +1,12 @@
 import {createPassClimb} from '../../dev/region/demoTracks';
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {openDemoRoute, openMapPage, waitForDownload, waitForTiles} from '../support/mapDriver';
+import {
+  openDemoRoute,
+  openMapPage,
+  waitForDownload,
+  waitForTiles,
+} from '../support/mapDriver';
 
 const LAST_PARTS_PATTERN = '**/offline/parts/dark/16/**';
 
@@ -34,7 +39,10 @@ test('downloading the map of a route', async ({app, page}) => {
   await captureScreen(app, 'maps/estimate', DENSE_VARIANTS);
   const stalledRequests = [];
   await page.route(LAST_PARTS_PATTERN, route => stalledRequests.push(route));
-  await Promise.all([page.waitForRequest(LAST_PARTS_PATTERN, {timeout: 90_000}), app.pressButton('Download')]);
+  await Promise.all([
+    page.waitForRequest(LAST_PARTS_PATTERN, {timeout: 90_000}),
+    app.pressButton('Download'),
+  ]);
   await captureScreen(app, 'maps/downloading');
   await Promise.all(stalledRequests.map(route => route.abort()));
   await captureScreen(app, 'maps/download-failed');

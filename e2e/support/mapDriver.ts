@@ -7,13 +7,19 @@ export function listLoadedTiles({page}: AppDriver) {
     .getByTestId('map-tile')
     .filter({visible: true})
     .locator('img')
-    .evaluateAll(images => images.filter(image => image.naturalWidth === 512).map(image => image.src));
+    .evaluateAll(images =>
+      images
+        .filter(image => image.naturalWidth === 512)
+        .map(image => image.src),
+    );
 }
 
 export async function waitForTiles(app: AppDriver) {
   const tiles = app.page.getByTestId('map-tile').filter({visible: true});
   await expect
-    .poll(async () => (await listLoadedTiles(app)).length / (await tiles.count()))
+    .poll(
+      async () => (await listLoadedTiles(app)).length / (await tiles.count()),
+    )
     .toBeGreaterThan(0.7);
 }
 

@@ -19,7 +19,7 @@ export function useDownloadAccess(): DownloadAccess {
   if (!isSignedIn) {
     return {
       status: 'signedOut',
-      runIfAllowed: () => navigation.navigate('Tabs', {screen: 'SettingsTab'}),
+      runIfAllowed: () => navigation.navigate('SignIn'),
     };
   }
   return {status: 'allowed', runIfAllowed: action => action()};
