@@ -5,10 +5,12 @@ const getRiderX = async page =>
   (await page.getByLabel('Your position').boundingBox()).x;
 
 async function measureTrackSize(page) {
-  const {width, height} = await page
-    .getByTestId('map-line')
-    .last()
-    .boundingBox();
+  const {width, height} = await page.evaluate(() =>
+    document
+      .querySelector('[data-testid=map-line]')
+      .getBoundingClientRect()
+      .toJSON(),
+  );
   return Math.hypot(width, height);
 }
 

@@ -33,7 +33,7 @@ test('the map tile', async ({app}) => {
 test('downloading the map of a route', async ({app, page}) => {
   await app.openHome('Sign in with Plus');
   await openDemoRoute(app, createPassClimb().name);
-  await waitForTiles(app);
+  await app.pressButton('No thanks');
   await app.pressButton(/^Download offline area/);
   await app.expectText(/^About/);
   await captureScreen(app, 'maps/estimate', DENSE_VARIANTS);

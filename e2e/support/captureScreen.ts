@@ -77,6 +77,9 @@ export async function captureScreen(
   for (const variant of [...extraVariants, 'dark', 'light']) {
     await applyVariant(page, variant);
     await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await page.waitForFunction(() =>
+      [...document.images].every(image => image.complete),
+    );
     await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png`});
   }
 }

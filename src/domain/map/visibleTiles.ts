@@ -61,12 +61,14 @@ export function listTileImages(
   tiles: Tile[],
   locateTile: TileLocator,
 ): TileImage[] {
-  const parents = uniqBy(tiles.map(getParentTile), formatTileKey);
-  const images = [...tiles, ...parents].flatMap(
-    tile => findNearestImage(tile, locateTile) ?? [],
-  );
+  const findImages = (targets: Tile[]): TileImage[] =>
+    uniqBy(targets, formatTileKey).flatMap(
+      tile => findNearestImage(tile, locateTile) ?? [],
+    );
+  const images = findImages(tiles);
+  const backdrops = findImages(images.map(({tile}) => getParentTile(tile)));
   return sortBy(
-    uniqBy(images, image => formatTileKey(image.tile)),
+    uniqBy([...images, ...backdrops], image => formatTileKey(image.tile)),
     image => image.tile.zoom,
   );
 }

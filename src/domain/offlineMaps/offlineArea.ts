@@ -67,11 +67,12 @@ export function calculateMissingBytes(
   return Math.max(0, sizeBytes + RESERVED_SPACE_BYTES - freeSpaceBytes);
 }
 
-export function getDownloadFraction(area: OfflineArea): number {
-  return area.storedTileCount / area.tileCount;
-}
-
 /** Starts as the estimate and ends as the real size. */
 export function predictSizeMb(area: OfflineArea): number {
-  return area.sizeMb + area.estimatedSizeMb * (1 - getDownloadFraction(area));
+  const missingFraction = 1 - area.storedTileCount / area.tileCount;
+  return area.sizeMb + area.estimatedSizeMb * missingFraction;
+}
+
+export function getDownloadFraction(area: OfflineArea): number {
+  return area.sizeMb / predictSizeMb(area);
 }

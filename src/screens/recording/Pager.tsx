@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
@@ -10,6 +10,7 @@ import Animated, {
 import {scheduleOnRN} from 'react-native-worklets';
 import {useLayoutSize} from '../../components/useLayoutSize';
 import {SPACING} from '../../theme/sizes';
+import {SwipeLockContext} from '../tiles/swipeLock';
 
 const PAGE_GAP = SPACING.m;
 const SNAP_ANIMATION = {duration: 200};
@@ -35,6 +36,7 @@ export function Pager({pages, pageIndex, onPageChange}: Props): ReactElement {
   const position = useSharedValue(pageIndex);
   const stride = (size?.width ?? 0) + PAGE_GAP;
   const lastIndex = pages.length - 1;
+  const [lockedPageKey, setLockedPageKey] = useState<string>();
 
   useEffect(() => {
     position.set(withTiming(pageIndex, SNAP_ANIMATION));
@@ -42,6 +44,7 @@ export function Pager({pages, pageIndex, onPageChange}: Props): ReactElement {
 
   const pan = usePanGesture({
     activeOffsetX: [-12, 12],
+    enabled: lockedPageKey !== pages[pageIndex]?.key,
     onUpdate: ({translationX}) => {
       'worklet';
       position.set(clamp(pageIndex - translationX / stride, 0, lastIndex));
@@ -76,7 +79,12 @@ export function Pager({pages, pageIndex, onPageChange}: Props): ReactElement {
                     styles.page,
                     {left: index * stride, width: size.width},
                   ]}>
-                  {page.content}
+                  <SwipeLockContext
+                    value={isLocked =>
+                      setLockedPageKey(isLocked ? page.key : undefined)
+                    }>
+                    {page.content}
+                  </SwipeLockContext>
                 </View>
               ),
           )}

@@ -9,6 +9,7 @@ import type {MapCamera} from '../../../domain/map/camera';
 import {useMapSource} from '../../../hooks/useMapSource';
 import {useSettings} from '../../../hooks/useSettings';
 import {SPACING} from '../../../theme/sizes';
+import {useSwipeLock} from '../swipeLock';
 import type {TileProps} from '../tileProps';
 import {MapTileControls} from './MapTileControls';
 import {useRiderOverlays} from './useRiderOverlays';
@@ -26,6 +27,8 @@ export function MapTile({size}: TileProps): ReactElement {
   const rider = useRiderOverlays();
   const source = useMapSource(rider?.position);
   const [fixedCenter, setFixedCenter] = useState<GeoPoint>();
+  const isFollowing = fixedCenter === undefined;
+  useSwipeLock(!isFollowing);
 
   if (rider === undefined) {
     return (
@@ -42,7 +45,6 @@ export function MapTile({size}: TileProps): ReactElement {
     );
   }
 
-  const isFollowing = fixedCenter === undefined;
   const headingDeg = isMapHeadingUp ? rider.headingDeg : undefined;
   const camera: MapCamera = isFollowing
     ? {mode: 'follow', center: rider.position, zoom: INITIAL_ZOOM, headingDeg}
