@@ -30,7 +30,9 @@ export function IconButton({
       style={[
         styles.button,
         {backgroundColor: colors[background]},
-        variant === 'surface' && {boxShadow: `0 2px 10px ${colors.shadow}`},
+        variant === 'surface' && {
+          boxShadow: `0 0 0 1px ${colors.border}, 0 2px 10px ${colors.shadow}`,
+        },
       ]}>
       <Icon name={icon} size={24} color={content} />
     </Touchable>
