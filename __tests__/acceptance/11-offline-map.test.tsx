@@ -1,9 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 import {launchPhone} from '../../dev/simulators/simulatedPhone';
-import {setAccount} from '../../src/core/slices/account.slice';
 import {mountApp, moveRider, openTab, pressButton} from '../support/renderApp';
 import {CORNER_POINTS, createRouteDraft} from '../support/routeFixtures';
-import {createManifest, setUpPartServer} from '../support/setUpPartServer';
+import {
+  createManifest,
+  setUpPartServer,
+  startSession,
+} from '../support/setUpPartServer';
 
 // e2e/offline-map.spec.ts repeats this check with rendered tiles in Chromium.
 
@@ -14,9 +17,7 @@ async function navigateInAirplaneMode() {
   server.manifest = createManifest(1, {zoom: 15, x: 17294, y: 16382});
   const phone = await launchPhone({serverUrl: server.url});
   const {runtime, device, rider} = phone;
-  runtime.store.dispatch(
-    setAccount({id: '1', email: 'rider@example.com', tier: 'tier1'}),
-  );
+  await startSession(phone, 'tier1');
   await runtime.routes.addRoute(createRouteDraft());
   rider.setTrack(CORNER_POINTS);
   await mountApp(phone);

@@ -4,17 +4,17 @@ import {
   openTab,
   pressButton,
 } from '../../../__tests__/support/renderApp';
-import {setUpPartServer} from '../../../__tests__/support/setUpPartServer';
+import {
+  setUpPartServer,
+  startSession,
+} from '../../../__tests__/support/setUpPartServer';
 import {launchPhone} from '../../../dev/simulators/simulatedPhone';
-import {setAccount} from '../../core/slices/account.slice';
 
 const server = setUpPartServer();
 
 async function openOfflineMaps(tier = 'tier1') {
   const phone = await launchPhone({serverUrl: server.url});
-  phone.runtime.store.dispatch(
-    setAccount({id: '1', email: 'rider@example.com', tier}),
-  );
+  await startSession(phone, tier);
   server.handlers['/region'] = response =>
     response.json({center: {lat: 42.5, lon: 1.5}});
   await mountApp(phone);
