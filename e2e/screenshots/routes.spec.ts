@@ -95,6 +95,7 @@ test('route builder', async ({app, page}) => {
   await captureScreen(app, 'routes/search-offline');
   await app.closeSheet();
   await page.mouse.click(250, 470);
+  await app.expectText('Roads are unavailable');
   await captureScreen(app, 'routes/builder-offline', ['small']);
   await app.pressButton('Save route');
   await app.pressButton('Save');
