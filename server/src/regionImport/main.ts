@@ -11,6 +11,8 @@ import type {RegionSource} from './regionSource';
 const USAGE =
   'Usage: npm run region:import -- FILE.osm.pbf [--elevation DIRECTORY] [--sea FILE]';
 
+const PROGRESS_INTERVAL_MS = 15_000;
+
 const environmentSchema = configurationSchema
   .pick(['DATABASE_URL'])
   .shape({REGION_DIRECTORY: string().default('regions')});
@@ -30,8 +32,17 @@ function parseSource(): RegionSource {
   };
 }
 
+let repeatTimer: NodeJS.Timeout | undefined;
+
+/** Repeats `message` until the next one, because a step can take minutes. */
 function printProgress(message: string): void {
   console.log(`${process.uptime().toFixed(0).padStart(5)} s  ${message}`);
+  clearTimeout(repeatTimer);
+  repeatTimer = setTimeout(
+    printProgress,
+    PROGRESS_INTERVAL_MS,
+    message,
+  ).unref();
 }
 
 async function runImport(): Promise<void> {

@@ -54,9 +54,12 @@ export function createRoutingRouter(dependencies: ServerDependencies): Router {
       throw createOutsideRegionError(region, `waypoints[${outsideIndex}]`);
     }
     assertLengthLimit(line);
-    response.json(
-      await workers.runTask('planRoute', region.directory, routeRequest),
+    const routeJson = await workers.runTask(
+      'planRouteAsJson',
+      region.directory,
+      routeRequest,
     );
+    response.type('json').end(routeJson);
   });
 
   router.post(GEO_PATHS.trackCues, limitRate, async (request, response) => {
