@@ -67,9 +67,14 @@ async function runImport(): Promise<void> {
 }
 
 // Ctrl-C ends the child processes, whose failure makes this one remove the partial files.
-process.on('SIGINT', () => printProgress('Cancelling'));
+let isCancelled = false;
+process.on('SIGINT', () => (isCancelled = true));
 
 runImport().catch(error => {
-  console.error(`The import failed. ${error.message || error.code}`);
+  console.error(
+    isCancelled
+      ? 'The import was cancelled.'
+      : `The import failed. ${error.message || error.code}`,
+  );
   process.exitCode = 1;
 });

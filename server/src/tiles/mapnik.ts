@@ -1,6 +1,6 @@
 // The package has no type declarations. These cover what the server uses.
 import path from 'node:path';
-import once from 'lodash/once';
+import memoize from 'lodash/memoize';
 import type {BoundingBox} from '../../../contract/geo';
 import {loadEngine} from '../region/loadEngine';
 
@@ -52,7 +52,7 @@ interface Mapnik {
   settings: {paths: {mapnik_index: string}};
 }
 
-export const loadMapnik = once((): Mapnik => {
+export const loadMapnik = memoize((): Mapnik => {
   const mapnik = loadEngine<Mapnik>('@mapnik/mapnik');
   mapnik.register_default_input_plugins();
   mapnik.register_default_fonts();
