@@ -1,13 +1,7 @@
 import {readFileSync} from 'node:fs';
-import path from 'node:path';
+import {resolveTestData} from '../../bench/support/testData';
 
-/** Resolves a path inside the directory of real recordings, routes and map extracts. */
-export function resolveTestData(relativePath: string) {
-  if (!process.env.TEST_DATA_DIRECTORY) {
-    throw new Error('TEST_DATA_DIRECTORY must name the test data directory');
-  }
-  return path.resolve(process.env.TEST_DATA_DIRECTORY, relativePath);
-}
+export {resolveTestData};
 
 export function readCorpusFile(relativePath: string) {
   return readFileSync(resolveTestData(`corpus/${relativePath}`));
