@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
+import {formatHex, parseHex} from '../support/sensorFixtures';
 import {resolveTestData} from './corpusFiles';
 import {DECODERS, ENCODERS, renameFields} from './vectorCodecs';
-import {formatHex, parseHex} from '../support/sensorFixtures';
 
 /** The app has no treadmill sport, and this radar's units are disputed. */
 const UNIMPLEMENTED_PROTOCOLS = ['ftms.treadmill', 'radar.coospo'];

@@ -1,8 +1,8 @@
 import type {GattClient} from '../../device/bluetooth';
 import type {Clock} from '../../device/clock';
 import {Emitter, type Unsubscribe} from '../../device/emitter';
-import type {Characteristic} from '../../domain/sensors/gatt';
 import type {CommandResponse} from '../../domain/sensors/commandResponse';
+import type {Characteristic} from '../../domain/sensors/gatt';
 
 /** Returns nothing if the device lacks `characteristic`, refuses the read or drops out. */
 export async function readOptionalValue(

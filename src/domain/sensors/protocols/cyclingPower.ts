@@ -6,10 +6,10 @@ import {
   readFields,
   readInteger,
 } from '../bytes';
+import {type CommandResponse, decodeResultCode} from '../commandResponse';
 import {advertisesService, defineCharacteristic} from '../gatt';
 import type {Measurement, Packet, Protocol} from '../protocol';
 import {createRevolutionEvent} from '../revolutionRate';
-import {type CommandResponse, decodeResultCode} from '../commandResponse';
 
 const SERVICE_UUID = '1818';
 const WHEEL_TICKS_PER_S = 2048;

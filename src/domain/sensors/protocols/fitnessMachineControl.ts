@@ -1,8 +1,8 @@
 import clamp from 'lodash/clamp';
 import {getWindCoefficientKgPerM} from '../../estimatedPower';
 import {encodeInteger, hasBit, readFields, readInteger} from '../bytes';
-import {type Characteristic, defineCharacteristic} from '../gatt';
 import {type CommandResponse, decodeResultCode} from '../commandResponse';
+import {type Characteristic, defineCharacteristic} from '../gatt';
 import {
   type SupportedRange,
   TRAINER_MODES,

@@ -1,8 +1,8 @@
 import {getWindCoefficientKgPerM} from '../../estimatedPower';
 import {encodeInteger} from '../bytes';
+import type {CommandResponse} from '../commandResponse';
 import {advertisesService, defineCharacteristic} from '../gatt';
 import type {Protocol} from '../protocol';
-import type {CommandResponse} from '../commandResponse';
 import type {TrainerTarget} from '../trainer';
 import type {TrainerSetup} from '../trainerProtocol';
 
