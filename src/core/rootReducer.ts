@@ -8,6 +8,7 @@ import {deviceStatusSlice} from './slices/deviceStatus.slice';
 import {liveSlice} from './slices/live.slice';
 import {offlineAreasSlice} from './slices/offlineAreas.slice';
 import {pairingSlice} from './slices/pairing.slice';
+import {privacyZonesSlice} from './slices/privacyZones.slice';
 import {profileSlice} from './slices/profile.slice';
 import {recordingSlice} from './slices/recording.slice';
 import {routesSlice} from './slices/routes.slice';
@@ -24,6 +25,7 @@ export const PERSISTED_SLICES = [
   accountSlice,
   bikesSlice,
   dataScreensSlice,
+  privacyZonesSlice,
   profileSlice,
   recordingSlice,
   routesSlice,

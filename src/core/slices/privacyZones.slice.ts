@@ -1,0 +1,28 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {PrivacyZone} from '../../domain/privacyZones';
+
+interface PrivacyZonesState {
+  zones: PrivacyZone[];
+}
+
+const initialState: PrivacyZonesState = {zones: []};
+
+export const privacyZonesSlice = createSlice({
+  name: 'privacyZones',
+  initialState,
+  reducers: {
+    savePrivacyZone(state, {payload}: PayloadAction<PrivacyZone>) {
+      const index = state.zones.findIndex(zone => zone.id === payload.id);
+      state.zones[index === -1 ? state.zones.length : index] = payload;
+    },
+    deletePrivacyZone(state, {payload: zoneId}: PayloadAction<string>) {
+      state.zones = state.zones.filter(zone => zone.id !== zoneId);
+    },
+  },
+  selectors: {
+    selectPrivacyZones: state => state.zones,
+  },
+});
+
+export const {savePrivacyZone, deletePrivacyZone} = privacyZonesSlice.actions;
+export const {selectPrivacyZones} = privacyZonesSlice.selectors;
