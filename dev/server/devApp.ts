@@ -34,14 +34,19 @@ export async function createTestSession(
   };
 }
 
-/** The production app, behind the routes for test logins and the inbox. */
+/** The production app, behind the routes for test logins, consent and the inbox. */
 export function createDevApp(
   dependencies: ServerDependencies,
-  {inbox}: StandIns,
+  {fitnessService, inbox}: StandIns,
 ): Express {
   const app = express();
   app.post('/dev/sessions', express.json(), async (request, response) => {
     response.json(await createTestSession(dependencies, request.body));
+  });
+  app.post('/dev/consents', express.json(), ({body}, response) => {
+    const {authorizationServer} = fitnessService;
+    const {search} = authorizationServer.submitConsent(body.url, body.decision);
+    response.json({callbackQuery: search});
   });
   app.get('/dev/inbox', (_request, response) => {
     const lines = inbox.messages.map(

@@ -1,25 +1,8 @@
-import {
-  type InferType,
-  number,
-  object,
-  string,
-  type StringSchema,
-  ValidationError,
-} from 'yup';
+import {type InferType, number, object, string, ValidationError} from 'yup';
+import {createUrlSchema} from './createUrlSchema';
+import {serviceListSchema} from './services/serviceConfiguration';
 
 const MIN_SECRET_KEY_LENGTH = 32;
-
-/** The message omits the value, because a URL can contain a password. */
-function createUrlSchema(...schemes: string[]): StringSchema {
-  return string().test(
-    'url',
-    ({path}) => `${path} must be a URL with the scheme ${schemes.join(' or ')}`,
-    value =>
-      value === undefined ||
-      (URL.canParse(value) &&
-        schemes.some(scheme => value.startsWith(`${scheme}://`))),
-  );
-}
 
 /** Has no trailing slash, so that a path can be appended. */
 const baseUrlSchema = createUrlSchema('https', 'http').transform(value =>
@@ -36,6 +19,7 @@ export const configurationSchema = object({
   PORT: number().integer().min(1).max(65535).default(4000),
   TRUSTED_PROXY_COUNT: number().integer().min(0).default(0),
   WEATHER_URL: baseUrlSchema,
+  FITNESS_SERVICES: serviceListSchema,
 });
 
 export type Configuration = InferType<typeof configurationSchema>;

@@ -12,6 +12,7 @@ import {createPlaceRouter} from './places/placeRouter';
 import {createRegionRouter} from './region/regionRouter';
 import {createRoutingRouter} from './routing/routingRouter';
 import {scheduleCleanup} from './scheduleJob';
+import {createServiceRouter} from './services/serviceRouter';
 import {createTileRouter} from './tiles/tileRouter';
 import {createWeatherRouter} from './weather/weatherRouter';
 
@@ -36,6 +37,7 @@ export function createApp(dependencies: ServerDependencies): Express {
   app.use(createAccountRouter(dependencies));
   app.use(createBillingRouter(dependencies));
   app.use(createFileRouter(dependencies));
+  app.use(createServiceRouter(dependencies));
   app.use(createWeatherRouter(dependencies));
 
   app.use(rejectUnknownRoute);

@@ -14,6 +14,7 @@ import {recordingSlice} from './slices/recording.slice';
 import {routesSlice} from './slices/routes.slice';
 import {sensorStatusSlice} from './slices/sensorStatus.slice';
 import {sensorsSlice} from './slices/sensors.slice';
+import {servicesSlice} from './slices/services.slice';
 import {settingsSlice} from './slices/settings.slice';
 import {subscriptionSlice} from './slices/subscription.slice';
 import {trainingSlice} from './slices/training.slice';
@@ -30,6 +31,7 @@ export const PERSISTED_SLICES = [
   recordingSlice,
   routesSlice,
   sensorsSlice,
+  servicesSlice,
   settingsSlice,
   subscriptionSlice,
   trainingSlice,

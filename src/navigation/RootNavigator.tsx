@@ -27,6 +27,8 @@ import {RouteDetailScreen} from '../screens/routes/detail/RouteDetailScreen';
 import {SaveActivityScreen} from '../screens/save/SaveActivityScreen';
 import {SensorsScreen} from '../screens/sensors/SensorsScreen';
 import {SensorDetailScreen} from '../screens/sensors/detail/SensorDetailScreen';
+import {ConnectedServicesScreen} from '../screens/services/ConnectedServicesScreen';
+import {ServiceCallbackHandler} from '../screens/services/ServiceCallbackHandler';
 import {WorkoutDetailScreen} from '../screens/training/detail/WorkoutDetailScreen';
 import {WorkoutEditorScreen} from '../screens/training/editor/WorkoutEditorScreen';
 import {UpgradeSheet} from '../screens/upgrade/UpgradeSheet';
@@ -81,6 +83,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
             <Stack.Screen
+              name="ConnectedServices"
+              component={ConnectedServicesScreen}
+            />
+            <Stack.Screen
               name="WorkoutDetail"
               component={WorkoutDetailScreen}
             />
@@ -110,6 +116,7 @@ export function RootNavigator(): ReactElement {
       </Stack.Navigator>
       <UpgradeSheet />
       <SignInPrompt />
+      <ServiceCallbackHandler />
       <OpenedFileImporter />
     </NavigationContainer>
   );

@@ -62,6 +62,7 @@ export type RootStackParams = {
   SensorDetail: {sensorId: string};
   SignIn: {isForUpgrade: boolean} | undefined;
   SignInCode: {email: string; isForUpgrade?: boolean};
+  ConnectedServices: undefined;
   DataScreens: undefined;
   DataScreenEditor: {screenId?: string};
   RouteDetail: {routeId: string};

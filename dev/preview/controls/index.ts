@@ -7,6 +7,7 @@ import {PHONE_CONTROLS} from './phoneControls';
 import {RIDER_CONTROLS} from './riderControls';
 import {ROUTE_CONTROLS} from './routeControls';
 import {SENSOR_CONTROLS} from './sensorControls';
+import {SERVICE_CONTROLS} from './serviceControls';
 import {SUBSCRIPTION_CONTROLS} from './subscriptionControls';
 import {TIME_CONTROLS} from './timeControls';
 
@@ -20,5 +21,6 @@ export const CONTROL_GROUPS: ControlGroup[] = [
   PERMISSION_CONTROLS,
   HISTORY_CONTROLS,
   ACCOUNT_CONTROLS,
+  SERVICE_CONTROLS,
   SUBSCRIPTION_CONTROLS,
 ];

@@ -1,10 +1,5 @@
 import {pipeline} from 'node:stream/promises';
-import express, {
-  type NextFunction,
-  type Request,
-  type Response,
-  Router,
-} from 'express';
+import {type Request, type Response, Router} from 'express';
 import findKey from 'lodash/findKey';
 import {object} from 'yup';
 import {
@@ -12,7 +7,6 @@ import {
   FILE_CONTENT_TYPES,
   fileDetailsSchema,
   type FileListResponse,
-  MAX_FILE_SIZE_BYTES,
 } from '../../../contract/files';
 import {
   getAccount,
@@ -20,9 +14,10 @@ import {
   requireAccount,
 } from '../accounts/authentication';
 import type {ServerDependencies} from '../dependencies';
-import {ApiError, PayloadTooLargeError} from '../http/apiError';
+import {ApiError} from '../http/apiError';
 import {parseInput} from '../http/parseInput';
 import type {RateLimit} from '../http/rateLimit';
+import {getFileContent, readFileBody} from './fileBody';
 import {type FileKey, FileRepository} from './fileRepository';
 
 const FILE_PATH = '/activities/:id/file';
@@ -33,23 +28,6 @@ const UPLOADS_PER_ACCOUNT: RateLimit = {
 };
 
 const pathSchema = object({id: activityIdSchema});
-
-const parseRawBody = express.raw({
-  type: () => true,
-  limit: MAX_FILE_SIZE_BYTES,
-});
-
-/** The parser alone would refuse an oversized file only after all of it has arrived. */
-function readBody(
-  request: Request,
-  response: Response,
-  next: NextFunction,
-): void {
-  if (Number(request.get('Content-Length')) > MAX_FILE_SIZE_BYTES) {
-    throw new PayloadTooLargeError(MAX_FILE_SIZE_BYTES);
-  }
-  parseRawBody(request, response, next);
-}
 
 function getFileKey(request: Request, response: Response): FileKey {
   return {
@@ -84,18 +62,11 @@ export function createFileRouter(dependencies: ServerDependencies): Router {
     FILE_PATH,
     authenticate,
     limitByAccount(dependencies, UPLOADS_PER_ACCOUNT),
-    readBody,
+    readFileBody,
     async (request, response) => {
-      if (!Buffer.isBuffer(request.body) || request.body.length === 0) {
-        throw new ApiError(
-          400,
-          'invalidRequest',
-          'The body must be a GPX or FIT file',
-        );
-      }
       response.json(
         await files.saveFile(getFileKey(request, response), {
-          content: request.body,
+          content: getFileContent(request),
           contentType: getContentType(request),
           details: parseInput(fileDetailsSchema, request.query),
         }),

@@ -12,6 +12,7 @@ import routes from './routes.json';
 import save from './save.json';
 import sensors from './sensors.json';
 import settings from './settings.json';
+import sharing from './sharing.json';
 import speech from './speech.json';
 import training from './training.json';
 import units from './units.json';
@@ -33,6 +34,7 @@ export const en = {
   save,
   sensors,
   settings,
+  sharing,
   speech,
   training,
   units,

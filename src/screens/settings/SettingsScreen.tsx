@@ -4,6 +4,7 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useRuntime} from '../../hooks/useRuntime';
 import {AccountCard} from './AccountCard';
+import {DataCard} from './DataCard';
 import {PreferencesCard} from './PreferencesCard';
 import {SettingsGrid} from './SettingsGrid';
 
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
       <AccountCard />
       <SettingsGrid />
       <PreferencesCard />
+      <DataCard />
       <Text variant="caption" color="textSecondary" align="center">
         {t('version', {version: device.deviceInfo.getAppVersion()})}
       </Text>
