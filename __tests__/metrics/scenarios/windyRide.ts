@@ -1,3 +1,4 @@
+import {WINDY_WEATHER} from '../../../dev/simulators/windyWeather';
 import {launchRecording} from '../../support/recordingFixtures';
 import {
   collectSnapshots,
@@ -6,20 +7,11 @@ import {
   type Scenario,
 } from '../scenario';
 
-const WEATHER = {
-  temperatureC: 18,
-  apparentTemperatureC: 16,
-  humidityPct: 60,
-  windSpeedMs: 5,
-  windGustMs: 9,
-  windDirectionDeg: 250,
-};
-
 export const WINDY_RIDE: Scenario = {
   families: ['estimatedPower', 'weather'],
   async recordSnapshots() {
     const phone = await launchRecording('ride', PRO_ATHLETE);
-    phone.runtime.snapshots.addSource(() => ({weather: WEATHER}));
+    phone.runtime.snapshots.addSource(() => ({weather: WINDY_WEATHER}));
     return collectSnapshots(phone, {
       durationS: 300,
       prepareSecond(t) {

@@ -69,3 +69,21 @@ it('stores the estimate with the ride', async () => {
 
   expect((await phone.saveActivity()).hasEstPower).toBe(true);
 });
+
+it('stores no estimate during a short dropout of the power meter', async () => {
+  const phone = await recordClimb({sensorNames: ['powerMeter']});
+
+  phone.sensors.devices.powerMeter.setInRange(false);
+  await phone.advanceTime(20);
+
+  expect((await phone.saveActivity()).hasEstPower).toBe(false);
+});
+
+it('takes over when the power meter stays silent', async () => {
+  const phone = await recordClimb({sensorNames: ['powerMeter']});
+
+  phone.sensors.devices.powerMeter.setInRange(false);
+  await phone.advanceTime(40);
+
+  expect(phone.readMetric('estPower')).toBe('201');
+});

@@ -10,7 +10,10 @@ import {
   listStoredScreens,
   selectMetric,
 } from '../../../__tests__/support/dataScreenSteps';
-import {launchRecording} from '../../../__tests__/support/recordingFixtures';
+import {
+  createFix,
+  launchRecording,
+} from '../../../__tests__/support/recordingFixtures';
 import {
   mountApp,
   moveRider,
@@ -21,6 +24,8 @@ import {
   createTiles,
   setFirstScreenTiles,
 } from '../../../dev/simulators/demoDataScreens';
+import {pairSensor} from '../../../dev/simulators/sensors/pairSensor';
+import {WINDY_WEATHER} from '../../../dev/simulators/windyWeather';
 import {LiveTile} from './LiveTile';
 import {TileGrid} from './TileGrid';
 
@@ -87,6 +92,30 @@ it.each([
   await reportLayouts();
 
   expect(screen.getByLabelText(expected)).toBeOnTheScreen();
+});
+
+it('shows the engaged gears', async () => {
+  const phone = await launchWithTiles(['gearDiagram']);
+  await pairSensor(phone, 'shifting');
+  await phone.advanceTime(2);
+
+  await mountApp(phone);
+
+  expect(screen.getByLabelText('Gears: 2/7')).toBeOnTheScreen();
+});
+
+it('shows a west wind as from the left when riding north', async () => {
+  const phone = await launchRecording();
+  setFirstScreenTiles(phone.runtime.store, createTiles('m', ['windDial']));
+  phone.runtime.snapshots.addSource(() => ({weather: WINDY_WEATHER}));
+  phone.rider.setTrack([createFix(0), createFix(1000)]);
+  await phone.moveRider(5, 5);
+
+  await mountApp(phone);
+
+  expect(
+    screen.getByLabelText('Wind: 18 km/h from the left'),
+  ).toBeOnTheScreen();
 });
 
 it('renders only the tiles whose value changed', async () => {

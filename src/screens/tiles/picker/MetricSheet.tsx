@@ -1,6 +1,6 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Divider} from '../../../components/Divider';
 import {SegmentedControl} from '../../../components/SegmentedControl';
@@ -60,6 +60,7 @@ export function MetricSheet({
   const {t} = useTranslation(['dataScreens', 'common']);
   const dispatch = useAppDispatch();
   const tier = useAppSelector(selectTier);
+  const {width, height} = useWindowDimensions();
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<MetricGroup>(
     selectedKey ? getMetric(selectedKey).family : 'all',
@@ -75,6 +76,8 @@ export function MetricSheet({
   }
 
   const isSearching = query.trim() !== '';
+  // Beside the keyboard or in landscape, the list needs the room.
+  const showsActions = !isSearching && height > width;
   const metrics = METRIC_CATALOG.filter(
     metric =>
       (size !== undefined || metric.graphic === undefined) &&
@@ -140,7 +143,7 @@ export function MetricSheet({
         keyboardShouldPersistTaps="handled"
         windowSize={5}
       />
-      {!isSearching && (
+      {showsActions && (
         <View style={styles.actions}>
           {actions}
           <Button
