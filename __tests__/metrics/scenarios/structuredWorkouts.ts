@@ -7,10 +7,10 @@ import {collectSnapshots, getVariation, type Scenario} from '../scenario';
 
 const REST = createPowerStep(20, 70, {role: 'rest', target: 'hr'});
 
-async function recordWorkout(sport, effort) {
+async function recordWorkout(sport, effort, sensors = []) {
   const phone = await launchWorkout([{repeat: 3, steps: [effort, REST]}], {
     sport,
-    sensors: ['heartRate', 'powerMeter'],
+    sensors: ['heartRate', ...sensors],
   });
   return collectSnapshots(phone, {
     durationS: 80,
@@ -22,10 +22,11 @@ async function recordWorkout(sport, effort) {
   });
 }
 
-/** A ride by power and a run by distance, both with rests by heart rate. */
+/** Rides by measured and estimated power and a run by distance, all with rests by heart rate. */
 export const STRUCTURED_WORKOUTS: Scenario = {
   families: ['workout'],
   recordSnapshots: async () => [
+    ...(await recordWorkout('ride', createPowerStep(30, 100), ['powerMeter'])),
     ...(await recordWorkout('ride', createPowerStep(30, 100))),
     ...(await recordWorkout('run', createPaceStep(100))),
   ],

@@ -105,6 +105,23 @@ describe('an FTP test', () => {
     expect(await runTest({sensors: ['powerMeter']}, 120)).toBe(285);
   });
 
+  it('tolerates a short dropout of the power meter outdoors', async () => {
+    const phone = await launchWorkout(
+      [createPowerStep(400, 105, {mode: 'free'})],
+      {sport: 'ride', sensors: ['powerMeter'], ftpFactor: 0.95},
+    );
+    const {powerMeter} = phone.sensors.devices;
+    await pedalAt(phone, 300, 100);
+    powerMeter.setInRange(false);
+    await phone.advanceTime(8);
+    powerMeter.setInRange(true);
+    await phone.advanceTime(292);
+
+    const [result] = await saveWorkoutResults(phone);
+
+    expect(result.testedFtpW).toBe(285);
+  });
+
   it('gives no FTP if the test step was cut short', async () => {
     expect(await runTest({sensors: ['powerMeter']}, 90)).toBeUndefined();
   });

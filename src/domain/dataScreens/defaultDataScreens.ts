@@ -75,6 +75,6 @@ export const DEFAULT_INTERVAL_SCREEN: DefaultDataScreen = {
   tiles: [
     createTile('s', 'heartRate', 'movingTime'),
     createTile('s', 'cadence', 'distance', 'timeOfDay'),
-    createTile('s', 'stepAvgPower'),
+    createTile('s', 'avgPowerLap', 'avgEstPowerLap', 'avgPaceLap', 'stepAvgHr'),
   ],
 };

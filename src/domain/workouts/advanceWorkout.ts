@@ -12,7 +12,7 @@ import {
   updateProgress,
 } from './progress';
 import {listCurrentResult, type StepResult} from './result';
-import {getCurrentStatus, getReading, isPowerEstimated} from './targetReading';
+import {getCurrentStatus} from './targetReading';
 
 /** Later than this in a step, Back restarts it instead of going to the previous one. */
 const RESTART_THRESHOLD_S = 5;
@@ -36,7 +36,7 @@ function addSpan(
 ): ActiveWorkout {
   const {progress} = workout;
   const {totals} = progress;
-  const {power, hr, pace} = totals.readings;
+  const {power, estPower, hr, pace} = totals.readings;
   const {sample} = recording;
   const readingS = Math.min(durationS, MAX_READING_SPAN_S);
   const band = getCurrentBand(workout);
@@ -50,13 +50,13 @@ function addSpan(
       elapsedS: totals.elapsedS + durationS,
       distanceM: totals.distanceM + distanceM,
       readings: {
-        power: addToAggregate(power, getReading(sample, 'power'), readingS),
-        hr: addToAggregate(hr, getReading(sample, 'hr'), readingS),
-        pace: addToAggregate(pace, getReading(sample, 'pace'), readingS),
+        power: addToAggregate(power, sample.powerW, readingS),
+        estPower: addToAggregate(estPower, sample.estPowerW, readingS),
+        hr: addToAggregate(hr, sample.hr, readingS),
+        pace: addToAggregate(pace, sample.speedMs, readingS),
       },
       targetLow: addToAggregate(totals.targetLow, band?.low, readingS),
       targetHigh: addToAggregate(totals.targetHigh, band?.high, readingS),
-      hasEstimatedPower: totals.hasEstimatedPower || isPowerEstimated(sample),
       comparedS: totals.comparedS + comparedS,
       onTargetS: totals.onTargetS + onTargetS,
       offTargetS: status === 'on' ? 0 : totals.offTargetS + comparedS,

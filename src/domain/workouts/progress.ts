@@ -38,13 +38,13 @@ export interface Compliance {
   onTargetS: number;
 }
 
-export interface StepTotals extends Compliance {
+interface StepTotals extends Compliance {
   elapsedS: number;
   distanceM: number;
-  readings: Partial<Record<TargetType, Aggregate>>;
+  /** `power` is measured power, and `pace` is a speed. */
+  readings: Partial<Record<TargetType | 'estPower', Aggregate>>;
   targetLow?: Aggregate;
   targetHigh?: Aggregate;
-  hasEstimatedPower: boolean;
   /** Consecutive seconds outside the target band. */
   offTargetS: number;
 }
@@ -75,7 +75,6 @@ export const EMPTY_STEP_TOTALS: StepTotals = {
   elapsedS: 0,
   distanceM: 0,
   readings: {},
-  hasEstimatedPower: false,
   comparedS: 0,
   onTargetS: 0,
   offTargetS: 0,

@@ -18,9 +18,11 @@ export interface StepResult extends Compliance {
   band?: TargetBand;
   /** The average of the reading that the step targets. */
   average?: number;
+  /** Measured power only. */
   avgPowerW?: number;
   /** The seconds that `avgPowerW` covers. */
   powerS: number;
+  /** True if `average` is an estimate, because most of the step lacked measured power. */
   hasEstimatedPower: boolean;
 }
 
@@ -41,6 +43,9 @@ export function listCurrentResult(workout: ActiveWorkout): StepResult[] {
     return [];
   }
   const {readings, targetLow, targetHigh, offTargetS, ...counts} = totals;
+  const powerS = readings.power?.durationS ?? 0;
+  const hasEstimatedPower =
+    step.target === 'power' && (readings.estPower?.durationS ?? 0) > powerS;
   const low = getAverage(targetLow);
   const high = getAverage(targetHigh);
   return [
@@ -49,18 +54,18 @@ export function listCurrentResult(workout: ActiveWorkout): StepResult[] {
       stepIndex,
       step,
       band: low === undefined || high === undefined ? undefined : {low, high},
-      average: getAverage(readings[step.target]),
+      average: getAverage(
+        readings[hasEstimatedPower ? 'estPower' : step.target],
+      ),
       avgPowerW: getAverage(readings.power),
-      powerS: readings.power?.durationS ?? 0,
+      powerS,
+      hasEstimatedPower,
     },
   ];
 }
 
 function isValidTest(result: StepResult): boolean {
-  return (
-    !result.hasEstimatedPower &&
-    result.powerS >= MIN_TEST_COVERAGE * result.step.plannedS
-  );
+  return result.powerS >= MIN_TEST_COVERAGE * result.step.plannedS;
 }
 
 function calculateFtpW(

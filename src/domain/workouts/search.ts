@@ -22,7 +22,7 @@ const LENGTH_RANGES_MIN = {
   extraLong: {min: 90, max: Infinity},
 };
 
-export type WorkoutLength = keyof typeof LENGTH_RANGES_MIN;
+type WorkoutLength = keyof typeof LENGTH_RANGES_MIN;
 
 export const WORKOUT_LENGTHS = Object.keys(
   LENGTH_RANGES_MIN,

@@ -13,22 +13,7 @@ export function isPowerEstimated({powerW, estPowerW}: Sample): boolean {
   return powerW === undefined && estPowerW !== undefined;
 }
 
-/** Returns the unsmoothed reading. That of a pace target is a speed. */
-export function getReading(
-  sample: Sample,
-  target: TargetType,
-): number | undefined {
-  switch (target) {
-    case 'power':
-      return sample.powerW ?? sample.estPowerW;
-    case 'hr':
-      return sample.hr;
-    case 'pace':
-      return sample.speedMs;
-  }
-}
-
-/** Returns the reading that is shown and compared with the target band. */
+/** Returns the reading that is shown and compared with the band. That of a pace target is a speed. */
 export function getSmoothedReading(
   recording: Recording,
   target: TargetType,

@@ -76,6 +76,12 @@ const DEFINITIONS: WorkoutDefinition[] = [
   ...definePerTarget('stepAvg', ({progress}, target) =>
     getAverage(progress.totals.readings[target]),
   ),
+  {
+    key: 'stepAvgEstPower',
+    quantity: 'power',
+    sports: ['ride'],
+    getValue: ({progress}) => getAverage(progress.totals.readings.estPower),
+  },
   ...definePerTarget('nextStepTarget', getNextTarget),
   {
     key: 'nextStepTime',

@@ -16,7 +16,7 @@ interface IntervalPattern extends Pattern, Pick<Series, 'rows'> {
 }
 
 /** Returns "90 min", "2 h" or "2 h 30". */
-export function formatMinutes(durationMin: number): string {
+function formatMinutes(durationMin: number): string {
   if (durationMin < 120) {
     return `${durationMin} min`;
   }

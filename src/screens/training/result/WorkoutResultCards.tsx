@@ -55,10 +55,7 @@ function ResultCard({
           {formatCompliance(compliance)}
         </Text>
       }>
-      {steps.some(
-        ({step, hasEstimatedPower}) =>
-          hasEstimatedPower && step.target === 'power',
-      ) && (
+      {steps.some(step => step.hasEstimatedPower) && (
         <Text variant="caption" color="textSecondary">
           {t('result.estimated')}
         </Text>
