@@ -66,7 +66,12 @@ test('plans', async ({app}) => {
     .last()
     .click();
   await captureScreen(app, 'training/calendar-menu');
+  await app.pressButton(/^Shift the rest/);
+  await captureScreen(app, 'training/calendar-shift');
   await app.closeSheet();
+  await app.pressButton('Add workout');
+  await captureScreen(app, 'training/calendar-picker');
+  await app.pressButton('Back');
   await app.openTab('Home');
   await captureScreen(app, 'training/home');
   await app.pressButton(/^Select /);
@@ -92,6 +97,8 @@ test('workout on a trainer', async ({app}) => {
     ...DENSE_VARIANTS,
     'landscape',
   ]);
+  await app.pressButton('Pause');
+  await captureScreen(app, 'training/interval-paused', ['small']);
   await app.pressButton('Options');
   await captureScreen(app, 'training/interval-menu');
   await app.pressButton('End workout');
@@ -114,7 +121,18 @@ test('track run', async ({app}) => {
     await app.pressButton('Skip');
   }
   await app.advanceTime(40);
-  await captureScreen(app, 'training/interval-run');
+  await captureScreen(app, 'training/interval-run', ['small']);
+});
+
+test('outdoor workout', async ({app}) => {
+  await app.runControl('Ride');
+  await openWorkout(app, 'VO₂ max 30/15, 3 × 13');
+  await app.pressButton('Start workout');
+  await enterThreshold(app, 'FTP', '250');
+  await captureScreen(app, 'training/start');
+  await app.pressButton(/^Outdoors/);
+  await app.advanceTime(40);
+  await captureScreen(app, 'training/interval-estimated', ['small']);
 });
 
 test('FTP test', async ({app}) => {

@@ -4,7 +4,9 @@ import {createBuiltInId} from '../workouts/series/series';
 import {createTimeline, summarizeTimeline} from '../workouts/timeline';
 import type {Workout, WorkoutSport} from '../workouts/workout';
 
-export type WeekPhase = 'build' | 'recovery' | 'taper';
+export const WEEK_PHASES = ['build', 'recovery', 'taper'] as const;
+
+type WeekPhase = (typeof WEEK_PHASES)[number];
 
 /** The longest session comes last. Every week of a plan has the same length. */
 type WeekRow = [phase: WeekPhase, ...workoutNames: string[]];

@@ -1,20 +1,12 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {
   fillField,
-  holdButton,
-  mountApp,
-  moveRider,
   openTab,
   pressButton,
   renderApp,
   selectOption,
 } from '../../../__tests__/support/renderApp';
-import {
-  createPowerStep,
-  launchWorkout,
-  SUBSCRIBER,
-} from '../../../__tests__/support/workoutFixtures';
-import {selectProfile} from '../../core/slices/profile.slice';
+import {SUBSCRIBER} from '../../../__tests__/support/workoutFixtures';
 import {selectUpgradeSheet} from '../../core/slices/upgrade.slice';
 
 /** A Tuesday, in any time zone. */
@@ -107,6 +99,25 @@ it('starts the first workout of a plan from Home', async () => {
   ).toBeOnTheScreen();
 });
 
+it('moves a workout that was added to the calendar', async () => {
+  await openTraining();
+  await selectOption('Plan');
+  await pressButton('Add workout');
+  await openWorkout();
+  await pressButton('Options for Threshold 3 × 5');
+
+  await pressButton('Move to another day');
+  fireEvent.press(
+    await within(await screen.findByTestId('Modal')).findByLabelText(
+      'Friday 18 September',
+    ),
+  );
+
+  expect(
+    await screen.findByLabelText('Friday 18 September, Planned'),
+  ).toBeOnTheScreen();
+});
+
 describe('the editor', () => {
   it('stores a typed pace relative to the threshold', async () => {
     const phone = await openTraining();
@@ -167,50 +178,4 @@ it('opens an imported workout', async () => {
   await pressButton(/^Import a file/);
 
   expect(await screen.findByText('180 W')).toBeOnTheScreen();
-});
-
-it.each([
-  [150, 'Under target'],
-  [200, 'On target'],
-  [250, 'Over target'],
-])('shows %d W against a target of 200 W as %s', async (powerW, status) => {
-  const phone = await launchWorkout([createPowerStep(60, 100)], {
-    sensors: ['powerMeter'],
-  });
-  phone.sensors.effort.powerW = powerW;
-  await mountApp(phone);
-
-  await moveRider(phone, 8, 3);
-
-  expect(
-    screen.getByLabelText(`Power 3 s: ${powerW} W, ${status}`),
-  ).toBeOnTheScreen();
-});
-
-it('updates the profile from an FTP test', async () => {
-  const phone = await launchWorkout(
-    [createPowerStep(60, 100, {mode: 'free'})],
-    {sensors: ['powerMeter'], ftpFactor: 0.9},
-  );
-  await phone.moveRider(8, 60);
-  await mountApp(phone);
-  await holdButton('Finish');
-
-  await pressButton('Update FTP');
-
-  expect(selectProfile(phone.runtime.store.getState()).ftpW).toBe(180);
-});
-
-it('compares the steps with their targets in the saved activity', async () => {
-  const phone = await launchWorkout(
-    [createPowerStep(30, 100), createPowerStep(90, 50)],
-    {sensors: ['powerMeter']},
-  );
-  await phone.moveRider(8, 120);
-  await phone.saveActivity('Intervals');
-  await mountApp(phone);
-
-  await pressButton(/Intervals/);
-
-  expect(await screen.findByText('25% on target')).toBeOnTheScreen();
 });

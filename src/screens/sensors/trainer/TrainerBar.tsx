@@ -23,7 +23,10 @@ export function TrainerBar(): ReactElement | null {
   const isFollowingWorkout = useAppSelector(selectIsTrainerFollowingWorkout);
   const {openSheet, sheetProps} = useSheet();
 
-  if (!trainer?.capabilities.modes.length || isFollowingWorkout) {
+  if (
+    !trainer?.capabilities.modes.length ||
+    (isFollowingWorkout && !isTrainerFault(trainer.status))
+  ) {
     return null;
   }
   const {capabilities, status, target} = trainer;

@@ -76,5 +76,5 @@ export function CountdownPanel(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  panel: {flex: 3},
+  panel: {flex: 3.2},
 });

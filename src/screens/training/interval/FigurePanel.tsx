@@ -80,8 +80,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.m,
     paddingTop: SPACING.s,
   },
-  header: {alignItems: 'center', flexDirection: 'row', gap: SPACING.s},
-  label: {flex: 1},
+  header: {
+    alignItems: 'center',
+    columnGap: SPACING.s,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  label: {flexGrow: 1},
   body: {alignItems: 'center', flex: 1, justifyContent: 'center'},
   // Its line height exceeds the body, which must not grow with it.
   figure: {position: 'absolute'},

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useLayoutSize} from '../../../components/useLayoutSize';
 import {selectIntervalScreen} from '../../../core/slices/dataScreens.slice';
 import {useAppSelector} from '../../../hooks/useStore';
 import {TILE_GAP} from '../../../theme/sizes';
@@ -11,33 +12,28 @@ import {TargetPanel} from './TargetPanel';
 
 const TILES_PER_ROW = 3;
 /** The countdown and the target together are as high as this many rows of tiles. */
-const PANEL_ROW_COUNT = 3.5;
+const PANEL_ROW_COUNT = 3.3;
 const MAX_TILE_ROW_COUNT = 4;
+/** Below this height, stacked panels would leave no room for their figures. */
+const MIN_STACKED_HEIGHT = 200;
 
 /** The recording page of a workout: fixed panels around the user's own tiles. */
 export function IntervalPage(): ReactElement {
   const {width, height} = useWindowDimensions();
   const screen = useAppSelector(selectIntervalScreen);
 
-  const rowCount = Math.min(
-    Math.ceil(screen.tiles.length / TILES_PER_ROW),
-    MAX_TILE_ROW_COUNT,
-  );
-  const panels = (
-    <View style={styles.panels}>
-      <CountdownPanel />
-      <TargetPanel />
-    </View>
-  );
+  const rowCount = Math.ceil(screen.tiles.length / TILES_PER_ROW);
   const tiles = (
-    <View style={{flex: rowCount}}>
+    <View style={{flex: Math.min(rowCount, MAX_TILE_ROW_COUNT)}}>
       <TileGrid screen={screen} />
     </View>
   );
   if (width > height) {
     return (
-      <View style={[styles.column, styles.landscape]}>
-        <View style={styles.column}>{panels}</View>
+      <View style={[styles.column, styles.row]}>
+        <View style={styles.column}>
+          <StepPanels />
+        </View>
         <View style={styles.column}>
           <IntervalHeader />
           {tiles}
@@ -49,15 +45,28 @@ export function IntervalPage(): ReactElement {
   return (
     <View style={styles.column}>
       <IntervalHeader />
-      {panels}
+      <StepPanels />
       {tiles}
       <ProgressPanel />
     </View>
   );
 }
 
+function StepPanels(): ReactElement {
+  const [size, handleLayout] = useLayoutSize();
+  const isSideBySide = size !== undefined && size.height < MIN_STACKED_HEIGHT;
+  return (
+    <View
+      onLayout={handleLayout}
+      style={[styles.panels, isSideBySide && styles.row]}>
+      <CountdownPanel />
+      <TargetPanel />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   column: {flex: 1, gap: TILE_GAP},
-  landscape: {flexDirection: 'row'},
+  row: {flexDirection: 'row'},
   panels: {flex: PANEL_ROW_COUNT, gap: TILE_GAP},
 });

@@ -5,10 +5,14 @@ import {Button} from '../../../components/Button';
 import {Figure} from '../../../components/Figure';
 import {IconButton} from '../../../components/IconButton';
 import {Stepper} from '../../../components/Stepper';
+import {useLayoutSize} from '../../../components/useLayoutSize';
 import {INTENSITY_RANGE_PCT} from '../../../domain/workouts/progress';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {RADII, SPACING, TOUCH_TARGET_SIZE} from '../../../theme/sizes';
 import {useTheme} from '../../../theme/theme';
+
+/** Below this width, Skip shows only its icon. */
+const MIN_LABELED_WIDTH = 300;
 
 interface Props {
   intensityPct: number;
@@ -20,8 +24,17 @@ export const WorkoutControls = memo(
     const {t} = useTranslation('training');
     const {colors} = useTheme();
     const {workouts} = useRuntime();
+    const [size, handleLayout] = useLayoutSize();
+
+    const skipProps = {
+      icon: 'skip-next',
+      label: t('interval.skip'),
+      variant: 'muted',
+      isDisabled: isComplete,
+      onPress: () => workouts.skipStep(),
+    } as const;
     return (
-      <View style={styles.row}>
+      <View onLayout={handleLayout} style={styles.row}>
         <View
           style={[styles.intensity, {backgroundColor: colors.surfaceMuted}]}>
           <Stepper
@@ -45,15 +58,11 @@ export const WorkoutControls = memo(
           variant="muted"
           onPress={() => workouts.rewindStep()}
         />
-        <Button
-          icon="skip-next"
-          label={t('interval.skip')}
-          size="small"
-          variant="muted"
-          isDisabled={isComplete}
-          style={styles.skip}
-          onPress={() => workouts.skipStep()}
-        />
+        {size && size.width < MIN_LABELED_WIDTH ? (
+          <IconButton {...skipProps} />
+        ) : (
+          <Button {...skipProps} size="small" style={styles.skip} />
+        )}
       </View>
     );
   },
