@@ -15,6 +15,8 @@ import {appendItem, createRamp} from './importedSteps';
 
 const HEAD_BYTES = 4096;
 const LINES_PER_SLICE = 500;
+/** Longer than the longest description that is kept. It bounds the work per line. */
+const MAX_LINE_LENGTH = 4096;
 const LINE_PATTERN = /([^\r\n]*)(?:\r\n?|\n|$)/g;
 const UNIT_PATTERN = /^MINUTES\s+(WATTS|PERCENT|FTP)$/i;
 const LAP_MARKER_PATTERN = /^\S+\s+LAP\b/i;
@@ -133,7 +135,8 @@ export function* readCourseFile(
   let lineNumber = 0;
   for (const match of text.matchAll(LINE_PATTERN)) {
     lineNumber++;
-    readLine(course, {lineNumber, text: match[1].replace(/\s+/g, ' ').trim()});
+    const lineText = match[1].slice(0, MAX_LINE_LENGTH);
+    readLine(course, {lineNumber, text: lineText.replace(/\s+/g, ' ').trim()});
     if (lineNumber % LINES_PER_SLICE === 0) {
       yield match.index / text.length;
     }
