@@ -43,7 +43,7 @@ export function createNativeForegroundService(): ForegroundService {
 
   return {
     async showNotification(notification) {
-      WakeLock?.acquire();
+      WakeLock?.acquireLock();
       const channelId = await notifee.createChannel({
         id: NOTIFICATION_ID,
         name: notification.channelName,
@@ -81,10 +81,14 @@ export function createNativeForegroundService(): ForegroundService {
       });
     },
     async stopService() {
-      WakeLock?.release();
-      endHeadlessTask?.();
-      await notifee.stopForegroundService();
-      await notifee.cancelNotification(NOTIFICATION_ID);
+      try {
+        await notifee.stopForegroundService();
+        await notifee.cancelNotification(NOTIFICATION_ID);
+      } finally {
+        // Once the task has ended, notifee treats a queued update as a new start.
+        endHeadlessTask?.();
+        WakeLock?.releaseLock();
+      }
     },
   };
 }

@@ -15,7 +15,7 @@
     <uses-permission android:name="android.permission.BLUETOOTH" android:maxSdkVersion="30" />
     <uses-permission android:name="android.permission.BLUETOOTH_ADMIN" android:maxSdkVersion="30" />
 
-    <!-- Merged in by notifee and react-native-fs; the app uses neither. -->
+    <!-- Merged in by notifee and react-native-fs; the app needs neither. -->
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
@@ -29,11 +29,14 @@
       android:name=".MainApplication"
       android:label="@string/app_name"
       android:icon="@mipmap/ic_launcher"
-      android:roundIcon="@mipmap/ic_launcher_round"
       android:allowBackup="false"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:supportsRtl="false">
+      <meta-data
+        android:name="com.google.android.geo.API_KEY"
+        android:value="${googleMapsApiKey}" />
+
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
@@ -44,6 +47,37 @@
         <intent-filter>
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.LAUNCHER" />
+        </intent-filter>
+        <!-- The browser returns here after a fitness service's consent page. -->
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="switchback" />
+        </intent-filter>
+        <!-- Most apps give GPX, FIT and workout files a generic type. -->
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:scheme="content" />
+            <data android:mimeType="application/gpx+xml" />
+            <data android:mimeType="application/gpx" />
+            <data android:mimeType="application/vnd.ant.fit" />
+            <data android:mimeType="application/fit" />
+            <data android:mimeType="application/xml" />
+            <data android:mimeType="text/xml" />
+            <data android:mimeType="application/octet-stream" />
+        </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.SEND" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:mimeType="application/gpx+xml" />
+            <data android:mimeType="application/gpx" />
+            <data android:mimeType="application/vnd.ant.fit" />
+            <data android:mimeType="application/fit" />
+            <data android:mimeType="application/xml" />
+            <data android:mimeType="text/xml" />
+            <data android:mimeType="application/octet-stream" />
         </intent-filter>
       </activity>
 
