@@ -5,9 +5,11 @@ import {
   types,
 } from '@react-native-documents/picker';
 import type {DocumentPicker} from '../documentPicker';
+import {waitForModalDismissal} from './waitForModalDismissal';
 
 export const nativeDocumentPicker: DocumentPicker = {
   async pickFiles({allowsMultiple}) {
+    await waitForModalDismissal();
     try {
       // Providers report inconsistent types for GPX and FIT, so a filter disables valid files.
       const files = await pick({
