@@ -12,14 +12,15 @@ export class FakePermissions implements Permissions {
   };
   readonly requestedNames: PermissionName[] = [];
   openSettingsCount = 0;
+  canPrompt = false;
 
   async checkPermission(name: PermissionName): Promise<PermissionStatus> {
     return this.statuses[name];
   }
 
-  async requestPermission(name: PermissionName): Promise<PermissionStatus> {
+  async showPrompt(name: PermissionName): Promise<boolean> {
     this.requestedNames.push(name);
-    return this.statuses[name];
+    return this.canPrompt;
   }
 
   async openSettings(): Promise<void> {

@@ -11,7 +11,7 @@ export type PermissionStatus = 'granted' | 'approximate' | 'denied';
 
 export interface Permissions {
   checkPermission(name: PermissionName): Promise<PermissionStatus>;
-  /** Shows the system prompt, unless the system no longer allows it. */
-  requestPermission(name: PermissionName): Promise<PermissionStatus>;
+  /** Resolves after the user's answer, or to false if the system no longer prompts. */
+  showPrompt(name: PermissionName): Promise<boolean>;
   openSettings(): Promise<void>;
 }

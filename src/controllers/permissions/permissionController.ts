@@ -14,31 +14,34 @@ export class PermissionController {
   }
 
   async refreshStatuses(): Promise<void> {
-    const {permissions} = this.context.device;
-    await Promise.all(
-      PERMISSION_NAMES.map(name =>
-        this.storeStatus(name, permissions.checkPermission(name)),
-      ),
-    );
+    await Promise.all(PERMISSION_NAMES.map(name => this.refreshStatus(name)));
   }
 
-  requestPermission(name: PermissionName): Promise<PermissionStatus> {
-    const {permissions} = this.context.device;
-    return this.storeStatus(name, permissions.requestPermission(name));
+  async requestPermission(name: PermissionName): Promise<PermissionStatus> {
+    await this.showPrompt(name);
+    return this.refreshStatus(name);
   }
 
   /** Prompts if the system still allows it, and otherwise opens its settings. */
   async requestOrOpenSettings(name: PermissionName): Promise<void> {
-    if ((await this.requestPermission(name)) !== 'granted') {
+    const wasShown = await this.showPrompt(name);
+    const status = await this.refreshStatus(name);
+    if (!wasShown && status !== 'granted') {
       await this.context.device.permissions.openSettings();
     }
   }
 
-  private async storeStatus(
-    name: PermissionName,
-    pendingStatus: Promise<PermissionStatus>,
-  ): Promise<PermissionStatus> {
+  private showPrompt(name: PermissionName): Promise<boolean> {
+    const {permissions, logger} = this.context.device;
+    return permissions.showPrompt(name).catch(error => {
+      logger.logError(`Requesting permission ${name} failed`, error);
+      return false;
+    });
+  }
+
+  private async refreshStatus(name: PermissionName): Promise<PermissionStatus> {
     const {device, store} = this.context;
+    const pendingStatus = device.permissions.checkPermission(name);
     const status = await pendingStatus.catch((error): PermissionStatus => {
       device.logger.logError(`Reading permission ${name} failed`, error);
       return 'denied';

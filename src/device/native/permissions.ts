@@ -7,6 +7,7 @@ import {
   openSettings,
   type Permission,
   PERMISSIONS,
+  type PermissionStatus as SystemStatus,
   request,
   requestLocationAccuracy,
   requestMultiple,
@@ -23,11 +24,24 @@ const ANDROID_12_API_LEVEL = 31;
 
 interface PermissionHandler {
   checkStatus(): Promise<PermissionStatus>;
-  showPrompts(): Promise<unknown>;
+  showPrompt(): Promise<boolean>;
 }
 
 async function isGranted(permission: Permission): Promise<boolean> {
   return (await check(permission)) === 'granted';
+}
+
+/** On iOS a fresh refusal is also `blocked`. On Android only a request reports `blocked`. */
+function wasPromptShown(before: SystemStatus, after: SystemStatus): boolean {
+  return (Platform.OS === 'ios' ? before : after) !== 'blocked';
+}
+
+async function requestPermissions(permissions: Permission[]): Promise<boolean> {
+  const statusesBefore = await checkMultiple(permissions);
+  const statusesAfter = await requestMultiple(permissions);
+  return permissions.every(permission =>
+    wasPromptShown(statusesBefore[permission], statusesAfter[permission]),
+  );
 }
 
 // "Always" is requested but never required: a recording that starts in the
@@ -40,14 +54,15 @@ const androidLocation: PermissionHandler = {
     const isCoarse = await isGranted(ANDROID.ACCESS_COARSE_LOCATION);
     return isCoarse ? 'approximate' : 'denied';
   },
-  async showPrompts() {
-    await requestMultiple([
+  async showPrompt() {
+    const wasShown = await requestPermissions([
       ANDROID.ACCESS_FINE_LOCATION,
       ANDROID.ACCESS_COARSE_LOCATION,
     ]);
     if (await isGranted(ANDROID.ACCESS_FINE_LOCATION)) {
       await request(ANDROID.ACCESS_BACKGROUND_LOCATION);
     }
+    return wasShown;
   },
 };
 
@@ -59,11 +74,18 @@ const iosLocation: PermissionHandler = {
     const accuracy = await checkLocationAccuracy();
     return accuracy === 'full' ? 'granted' : 'approximate';
   },
-  async showPrompts() {
-    if ((await request(IOS.LOCATION_WHEN_IN_USE)) === 'granted') {
+  async showPrompt() {
+    if (await isGranted(IOS.LOCATION_WHEN_IN_USE)) {
+      // Grants precise location for as long as the app stays in use.
       await requestLocationAccuracy({purposeKey: 'recording'});
+      return true;
+    }
+    const wasShown = await requestPermissions([IOS.LOCATION_WHEN_IN_USE]);
+    if (await isGranted(IOS.LOCATION_WHEN_IN_USE)) {
+      // If iOS skips this prompt, as after "Allow Once", the library resolves in 250 ms.
       await request(IOS.LOCATION_ALWAYS);
     }
+    return wasShown;
   },
 };
 
@@ -83,7 +105,7 @@ const bluetooth: PermissionHandler = {
       ? 'granted'
       : 'denied';
   },
-  showPrompts: () => requestMultiple(listBluetoothPermissions()),
+  showPrompt: () => requestPermissions(listBluetoothPermissions()),
 };
 
 const notifications: PermissionHandler = {
@@ -91,7 +113,11 @@ const notifications: PermissionHandler = {
     const {status} = await checkNotifications();
     return status === 'granted' ? 'granted' : 'denied';
   },
-  showPrompts: () => requestNotifications(['alert']),
+  async showPrompt() {
+    const before = await checkNotifications();
+    const after = await requestNotifications(['alert']);
+    return wasPromptShown(before.status, after.status);
+  },
 };
 
 function getHandler(name: PermissionName): PermissionHandler {
@@ -101,9 +127,6 @@ function getHandler(name: PermissionName): PermissionHandler {
 
 export const nativePermissions: Permissions = {
   checkPermission: name => getHandler(name).checkStatus(),
-  async requestPermission(name) {
-    await getHandler(name).showPrompts();
-    return getHandler(name).checkStatus();
-  },
+  showPrompt: name => getHandler(name).showPrompt(),
   openSettings: () => openSettings('application'),
 };
