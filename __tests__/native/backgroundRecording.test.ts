@@ -1,12 +1,4 @@
-import {readFileSync} from 'node:fs';
-import {XMLParser} from 'fast-xml-parser';
-import {parse as parsePlist} from 'plist';
-
-const {manifest} = new XMLParser({
-  ignoreAttributes: false,
-  attributeNamePrefix: '',
-}).parse(readFileSync('android/app/src/main/AndroidManifest.xml'));
-const infoPlist = parsePlist(readFileSync('ios/Switchback/Info.plist', 'utf8'));
+import {infoPlist, manifest} from './projects';
 
 it("replaces notifee's three-minute service type", () => {
   expect(manifest.application.service).toMatchObject({
