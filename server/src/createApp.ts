@@ -7,6 +7,8 @@ import {createFileRouter} from './files/fileRouter';
 import {createErrorHandler, rejectUnknownRoute} from './http/errorHandler';
 import {createHealthRouter} from './http/healthRouter';
 import {createRequestLogger} from './http/requestLogger';
+import {createLiveRouter} from './live/liveRouter';
+import {createViewerRouter} from './live/viewerRouter';
 import {createOfflineMapRouter} from './offlineMaps/offlineMapRouter';
 import {createPlaceRouter} from './places/placeRouter';
 import {createRegionRouter} from './region/regionRouter';
@@ -39,6 +41,8 @@ export function createApp(dependencies: ServerDependencies): Express {
   app.use(createFileRouter(dependencies));
   app.use(createServiceRouter(dependencies));
   app.use(createWeatherRouter(dependencies));
+  app.use(createLiveRouter(dependencies));
+  app.use(createViewerRouter(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));

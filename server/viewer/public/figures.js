@@ -1,0 +1,96 @@
+/** @import {ViewerUpdate} from '../../../contract/live' */
+
+const MISSING_VALUE_TEXT = '--';
+const MIN_PACE_SPEED_MS = 0.5;
+
+const UNIT_SYSTEMS = {
+  metric: {
+    distance: 'km',
+    distanceM: 1000,
+    speed: 'km/h',
+    height: 'm',
+    heightM: 1,
+  },
+  imperial: {
+    distance: 'mi',
+    distanceM: 1609.344,
+    speed: 'mph',
+    height: 'ft',
+    heightM: 0.3048,
+  },
+};
+
+function formatInteger(value) {
+  return Math.round(value).toLocaleString('en');
+}
+
+function formatDuration(durationS) {
+  const totalS = Math.round(durationS);
+  const hours = Math.floor(totalS / 3600);
+  const minutes = String(Math.floor(totalS / 60) % 60);
+  const seconds = String(totalS % 60).padStart(2, '0');
+  return hours > 0
+    ? `${hours}:${minutes.padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
+}
+
+function defineSpeedFigure(units, isRun) {
+  return isRun
+    ? {
+        label: 'Pace',
+        unit: `/${units.distance}`,
+        formatValue: speedMs =>
+          speedMs < MIN_PACE_SPEED_MS
+            ? MISSING_VALUE_TEXT
+            : formatDuration(units.distanceM / speedMs),
+      }
+    : {
+        label: 'Speed',
+        unit: units.speed,
+        formatValue: speedMs => ((speedMs * 3600) / units.distanceM).toFixed(1),
+      };
+}
+
+/** Keyed by shared field. `key` names the value in a point. */
+function defineFigures(units, isRun) {
+  return {
+    distance: {
+      key: 'distanceM',
+      label: 'Distance',
+      unit: units.distance,
+      formatValue: distanceM => (distanceM / units.distanceM).toFixed(2),
+    },
+    movingTime: {
+      key: 'movingS',
+      label: 'Moving time',
+      formatValue: formatDuration,
+    },
+    speed: {key: 'speedMs', ...defineSpeedFigure(units, isRun)},
+    ascent: {
+      key: 'ascentM',
+      label: 'Ascent',
+      unit: units.height,
+      formatValue: ascentM => formatInteger(ascentM / units.heightM),
+    },
+    heartRate: {key: 'hr', label: 'Heart rate', unit: 'bpm'},
+    power: {key: 'powerW', label: 'Power', unit: 'W'},
+    cadence: {key: 'cadence', label: 'Cadence', unit: isRun ? 'spm' : 'rpm'},
+  };
+}
+
+/**
+ * @param {ViewerUpdate} update
+ * @returns {{label: string, value: string, unit: string}[]} In the rider's units.
+ */
+export function listFigures({fields, latestPoint, sport, units = 'metric'}) {
+  return Object.entries(defineFigures(UNIT_SYSTEMS[units], sport === 'run'))
+    .filter(([field]) => fields.includes(field))
+    .map(([, {key, label, unit = '', formatValue = formatInteger}]) => {
+      const value = latestPoint?.[key];
+      return {
+        label,
+        unit,
+        value: value === undefined ? MISSING_VALUE_TEXT : formatValue(value),
+      };
+    });
+}
