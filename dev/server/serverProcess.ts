@@ -1,0 +1,39 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import path from 'node:path';
+import type {Environment} from '../../server/src/configuration';
+import {findFreePort, type LocalServer, LOOPBACK_HOST} from './loopback';
+import {createDevEnvironment} from './standIns';
+import type {TestServer} from './testServer';
+
+const ENTRY_POINT_PATH = path.join(__dirname, '../../server/src/main.ts');
+
+/** Runs the production entry point in its own process, on the database and stand-ins of a test server. */
+export async function startServerProcess(
+  {databaseUrl, standIns}: TestServer,
+  environment: Environment = {},
+): Promise<LocalServer> {
+  const port = await findFreePort();
+  const url = `http://${LOOPBACK_HOST}:${port}`;
+  const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_POINT_PATH], {
+    env: {
+      ...createDevEnvironment(standIns),
+      DATABASE_URL: databaseUrl,
+      NODE_ENV: 'production',
+      PORT: String(port),
+      PUBLIC_URL: url,
+      ...environment,
+    },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exit = once(child, 'exit');
+  // The first log entry reports that the server is listening.
+  await once(child.stdout, 'data');
+  return {
+    url,
+    async stopServer() {
+      child.kill();
+      await exit;
+    },
+  };
+}
