@@ -1,17 +1,18 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ToggleSwitch from 'toggle-switch-react-native';
+import {SPACING} from '../theme/sizes';
 import {useTheme} from '../theme/theme';
 import {ListRow, type ListRowProps} from './ListRow';
 import {Touchable} from './Touchable';
 
-interface Props extends Omit<ListRowProps, 'trailing' | 'onPress'> {
+interface Props extends Omit<ListRowProps, 'trailing'> {
   isOn: boolean;
   isDisabled?: boolean;
   onChange(isOn: boolean): void;
 }
 
-/** The whole row is the switch, because the library's own has no role or label. */
+/** The library's switch has no role or label. Without `onPress`, the whole row is the switch. */
 export function ToggleRow({
   isOn,
   isDisabled,
@@ -19,36 +20,51 @@ export function ToggleRow({
   ...rowProps
 }: Props): ReactElement {
   const {colors} = useTheme();
-  return (
-    <Touchable
-      role="switch"
-      aria-label={rowProps.title}
-      aria-checked={isOn}
-      disabled={isDisabled}
-      onPress={() => onChange(!isOn)}>
-      <ListRow
-        {...rowProps}
-        trailing={
-          <View aria-hidden style={styles.toggle}>
-            <ToggleSwitch
-              isOn={isOn}
-              onColor={colors.primary}
-              offColor={colors.inactive}
-              animationSpeed={150}
-              trackOnStyle={styles.track}
-              trackOffStyle={styles.track}
-              thumbOnStyle={styles.thumb}
-              thumbOffStyle={styles.thumb}
-              onToggle={onChange}
-            />
-          </View>
-        }
+  const switchProps = {
+    role: 'switch',
+    'aria-label': rowProps.title,
+    'aria-checked': isOn,
+    disabled: isDisabled,
+    onPress: () => onChange(!isOn),
+  } as const;
+  const toggle = (
+    <View aria-hidden style={styles.toggle}>
+      <ToggleSwitch
+        isOn={isOn}
+        onColor={colors.primary}
+        offColor={colors.inactive}
+        animationSpeed={150}
+        trackOnStyle={styles.track}
+        trackOffStyle={styles.track}
+        thumbOnStyle={styles.thumb}
+        thumbOffStyle={styles.thumb}
+        onToggle={onChange}
       />
-    </Touchable>
+    </View>
+  );
+  if (rowProps.onPress === undefined) {
+    return (
+      <Touchable {...switchProps}>
+        <ListRow {...rowProps} trailing={toggle} />
+      </Touchable>
+    );
+  }
+  return (
+    <View style={styles.splitRow}>
+      <View style={styles.fill}>
+        <ListRow {...rowProps} trailing={false} />
+      </View>
+      <Touchable {...switchProps} style={styles.switch}>
+        {toggle}
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  splitRow: {flexDirection: 'row'},
+  fill: {flex: 1},
+  switch: {justifyContent: 'center', paddingLeft: SPACING.m},
   toggle: {pointerEvents: 'none'},
   track: {height: 28, width: 49},
   thumb: {borderRadius: 11, height: 22, width: 22},

@@ -9,6 +9,8 @@ import {AccountController} from './account/accountController';
 import {ActivityController} from './activities/activityController';
 import {type BaseControllers, createBaseControllers} from './baseControllers';
 import type {ControllerContext} from './controllerContext';
+import type {LiveTrackingController} from './liveTracking/liveTrackingController';
+import {startLiveTracking} from './liveTracking/startLiveTracking';
 import {startMetricSources} from './metrics/startMetricSources';
 import {OfflineMapController} from './offlineMaps/offlineMapController';
 import {OutgoingQueue} from './outgoing/outgoingQueue';
@@ -29,6 +31,7 @@ import type {WorkoutController} from './workouts/workoutController';
 export interface Runtime
   extends ControllerContext, BaseControllers, SensorControllers {
   account: AccountController;
+  liveTracking: LiveTrackingController;
   offlineMaps: OfflineMapController;
   outgoing: OutgoingQueue;
   persistor: Persistor;
@@ -71,6 +74,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
     ...controllers,
     ...sensorControllers,
     account,
+    liveTracking: startLiveTracking(context, controllers.recorder, outgoing),
     offlineMaps: new OfflineMapController(context),
     outgoing,
     persistor,

@@ -6,6 +6,7 @@ import {bikesSlice} from './slices/bikes.slice';
 import {dataScreensSlice} from './slices/dataScreens.slice';
 import {deviceStatusSlice} from './slices/deviceStatus.slice';
 import {liveSlice} from './slices/live.slice';
+import {liveTrackingSlice} from './slices/liveTracking.slice';
 import {offlineAreasSlice} from './slices/offlineAreas.slice';
 import {pairingSlice} from './slices/pairing.slice';
 import {privacyZonesSlice} from './slices/privacyZones.slice';
@@ -26,6 +27,7 @@ export const PERSISTED_SLICES = [
   accountSlice,
   bikesSlice,
   dataScreensSlice,
+  liveTrackingSlice,
   privacyZonesSlice,
   profileSlice,
   recordingSlice,

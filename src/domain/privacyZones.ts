@@ -2,7 +2,9 @@ import {type GeoPoint, measureDistanceM, movePoint} from './geo/point';
 
 export const PRIVACY_ZONE_RADII_M = [200, 400, 800, 1600] as const;
 /** Independent of the radius, so that resizing a zone reveals nothing about its center. */
-export const MAX_CENTER_OFFSET_M = 200;
+const MAX_CENTER_OFFSET_M = 200;
+
+export type PrivacyZoneRadius = (typeof PRIVACY_ZONE_RADII_M)[number];
 
 interface Circle {
   center: GeoPoint;
@@ -18,6 +20,7 @@ interface CenterOffset {
 export interface PrivacyZone extends Circle {
   id: string;
   name: string;
+  radiusM: PrivacyZoneRadius;
   /** Chosen once: the average of several offsets would reveal `center`. */
   offset: CenterOffset;
 }

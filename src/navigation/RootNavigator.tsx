@@ -19,7 +19,10 @@ import {OpenedFileImporter} from '../screens/fileImport/OpenedFileImporter';
 import {ActivityDetailScreen} from '../screens/history/ActivityDetailScreen';
 import {EditActivityScreen} from '../screens/history/EditActivityScreen';
 import {TrimActivityScreen} from '../screens/history/TrimActivityScreen';
+import {LiveTrackingScreen} from '../screens/liveTracking/LiveTrackingScreen';
 import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
+import {PrivacyScreen} from '../screens/privacy/PrivacyScreen';
+import {PrivacyZoneEditorScreen} from '../screens/privacy/PrivacyZoneEditorScreen';
 import {RecordingScreen} from '../screens/recording/RecordingScreen';
 import {getRecordingRouteName} from '../screens/recording/getRecordingRouteName';
 import {RouteBuilderScreen} from '../screens/routes/builder/RouteBuilderScreen';
@@ -80,6 +83,12 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="SaveActivity" component={SaveActivityScreen} />
             <Stack.Screen name="Sensors" component={SensorsScreen} />
             <Stack.Screen name="SensorDetail" component={SensorDetailScreen} />
+            <Stack.Screen name="LiveTracking" component={LiveTrackingScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen
+              name="PrivacyZoneEditor"
+              component={PrivacyZoneEditorScreen}
+            />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
             <Stack.Screen

@@ -60,6 +60,9 @@ export type RootStackParams = {
   SaveActivity: undefined;
   Sensors: undefined;
   SensorDetail: {sensorId: string};
+  LiveTracking: undefined;
+  Privacy: undefined;
+  PrivacyZoneEditor: {zoneId?: string};
   SignIn: {isForUpgrade: boolean} | undefined;
   SignInCode: {email: string; isForUpgrade?: boolean};
   ConnectedServices: undefined;

@@ -1,5 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {selectActiveBike} from '../../core/slices/bikes.slice';
+import {selectReservedActivityId} from '../../core/slices/liveTracking.slice';
 import {selectProfile} from '../../core/slices/profile.slice';
 import type {ActivityHeader} from '../../domain/activity/activity';
 import {createAthlete} from '../../domain/profile';
@@ -13,7 +14,7 @@ export function createActivityHeader(
   const state = store.getState();
   const timeMs = device.clock.getTimeMs();
   return {
-    id: createUuid(),
+    id: selectReservedActivityId(state) ?? createUuid(),
     sport,
     startedAt: new Date(timeMs).toISOString(),
     utcOffsetMin: device.clock.getUtcOffsetMin(),

@@ -4,9 +4,11 @@ import dataScreens from './dataScreens.json';
 import files from './files.json';
 import history from './history.json';
 import home from './home.json';
+import liveTracking from './liveTracking.json';
 import maps from './maps.json';
 import {metrics} from './metrics';
 import onboarding from './onboarding.json';
+import privacy from './privacy.json';
 import recording from './recording.json';
 import routes from './routes.json';
 import save from './save.json';
@@ -26,9 +28,11 @@ export const en = {
   files,
   history,
   home,
+  liveTracking,
   maps,
   metrics,
   onboarding,
+  privacy,
   recording,
   routes,
   save,

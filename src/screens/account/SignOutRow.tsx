@@ -13,11 +13,12 @@ interface Props {
 
 export function SignOutRow({onSignedOut}: Props): ReactElement {
   const {t} = useTranslation('account');
-  const {account} = useRuntime();
+  const {account, liveTracking} = useRuntime();
   const hasQueuedItems = useQueuedItemCount() > 0;
   const {openSheet, sheetProps} = useSheet();
 
   async function handleConfirm(): Promise<void> {
+    await liveTracking.revokeAllShares();
     await account.signOut();
     onSignedOut();
   }

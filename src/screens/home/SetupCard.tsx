@@ -6,6 +6,7 @@ import {SportPicker} from '../../components/SportPicker';
 import {isCyclingSport} from '../../domain/sport';
 import {useSettings} from '../../hooks/useSettings';
 import {SPACING} from '../../theme/sizes';
+import {LiveTrackingRow} from '../liveTracking/LiveTrackingRow';
 import {BikeSelector} from './BikeSelector';
 import {GpsIndicator} from './GpsIndicator';
 import {RouteRow} from './RouteRow';
@@ -32,6 +33,7 @@ export function SetupCard(): ReactElement {
       <SensorChips />
       <RowGroup>
         <RouteRow />
+        <LiveTrackingRow />
       </RowGroup>
     </Card>
   );

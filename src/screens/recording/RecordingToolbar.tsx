@@ -7,6 +7,7 @@ import {PageDots} from '../../components/PageDots';
 import {Touchable} from '../../components/Touchable';
 import {useSheet} from '../../hooks/useSheet';
 import {SPACING, TOUCH_TARGET_SIZE} from '../../theme/sizes';
+import {LiveTrackingButton} from '../liveTracking/LiveTrackingButton';
 import {RecordingMenu} from './RecordingMenu';
 
 interface Props {
@@ -51,6 +52,7 @@ export function RecordingToolbar({
         <PageDots pageCount={pageCount} pageIndex={pageIndex} />
       </Touchable>
       <View style={[styles.side, styles.end]}>
+        <LiveTrackingButton isDisabled={isLocked} />
         <IconButton
           icon="dots-horizontal"
           label={t('menu.title')}

@@ -9,7 +9,6 @@ import {UNIT_SYSTEMS} from '../../domain/units';
 import {useSettings} from '../../hooks/useSettings';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useUnits} from '../../i18n/unitsContext';
-import {RoutingConsentRow} from '../routes/RoutingConsentRow';
 import {AutoPauseRow} from './AutoPauseRow';
 
 export function PreferencesCard(): ReactElement {
@@ -39,7 +38,6 @@ export function PreferencesCard(): ReactElement {
           value={settings.appearance}
           onChange={appearance => updateSettings({appearance})}
         />
-        <RoutingConsentRow />
       </RowGroup>
     </Card>
   );

@@ -10,7 +10,9 @@ import {useAppSelector} from '../../hooks/useStore';
 import {formatQuantity} from '../../i18n/formatQuantity';
 import type {SettingsScreenProps} from '../../navigation/types';
 import {DataScreensTile} from '../dataScreens/DataScreensTile';
+import {LiveTrackingTile} from '../liveTracking/LiveTrackingTile';
 import {OfflineMapsTile} from '../offlineMaps/OfflineMapsTile';
+import {PrivacyTile} from '../privacy/PrivacyTile';
 import {SensorsTile} from '../sensors/SensorsTile';
 import {SettingsTile} from './SettingsTile';
 
@@ -56,6 +58,8 @@ export function SettingsGrid(): ReactElement {
         onPress={() => navigation.navigate('RecordingSettings')}
       />
       <OfflineMapsTile />
+      <PrivacyTile />
+      <LiveTrackingTile />
     </Card>
   );
 }

@@ -1,0 +1,133 @@
+import differenceWith from 'lodash/differenceWith';
+import isEqual from 'lodash/isEqual';
+import {SHARE_LIFETIME_MS} from '../../../contract/live';
+import {observeStore} from '../../core/observeStore';
+import {
+  selectAccountShares,
+  selectCurrentActivityId,
+  selectCurrentShare,
+  selectShare,
+  selectShareSetup,
+} from '../../core/selectors/liveTracking';
+import {
+  removeShare,
+  selectAllShares,
+  updateShare,
+} from '../../core/slices/liveTracking.slice';
+import {selectPrivacyZones} from '../../core/slices/privacyZones.slice';
+import {selectActiveRecording} from '../../core/slices/recording.slice';
+import type {LiveShare} from '../../domain/liveTracking/liveShare';
+import {getHiddenCircle} from '../../domain/privacyZones';
+import type {ControllerContext} from '../controllerContext';
+import type {OutgoingQueue} from '../outgoing/outgoingQueue';
+import type {RecordingController} from '../recording/recordingController';
+import {
+  createPointHandler,
+  createSettingsHandler,
+  REVOCATION_HANDLER,
+} from './liveHandlers';
+import {LiveTrackingController} from './liveTrackingController';
+import {PointSampler} from './pointSampler';
+
+interface LiveContext extends ControllerContext {
+  controller: LiveTrackingController;
+  recorder: RecordingController;
+  sampler: PointSampler;
+  logFailure(error: unknown): void;
+}
+
+function syncRecording(context: LiveContext): void {
+  const {controller, device, logFailure, recorder, sampler, store} = context;
+  recorder.subscribe((event, state) => {
+    const share = selectShare(store.getState(), state.activity.id);
+    if (share === undefined) {
+      return;
+    }
+    if (event.type === 'updated') {
+      sampler.queuePointIfDue(state);
+    } else if (event.type === 'closed') {
+      if (event.outcome === 'saved' && share.isActive) {
+        const expiresAtMs = device.clock.getTimeMs() + SHARE_LIFETIME_MS;
+        store.dispatch(updateShare({token: share.token, expiresAtMs}));
+      } else {
+        controller.revokeShare(share).catch(logFailure);
+      }
+    }
+  });
+}
+
+function syncSetup({controller, logFailure, store}: LiveContext): void {
+  observeStore(store, selectShareSetup, setup => {
+    const share = selectCurrentShare(store.getState());
+    if (share) {
+      controller.changeShare(share, setup).catch(logFailure);
+    }
+  });
+}
+
+/** Returns a point time after every point that `share` has so far. */
+function getTrackEndMs(
+  {recorder, sampler, store}: LiveContext,
+  share: LiveShare,
+): number {
+  if (share.activityId !== selectCurrentActivityId(store.getState())) {
+    return Number.MAX_SAFE_INTEGER;
+  }
+  const state = recorder.getState();
+  return state ? sampler.getNextTimeMs(state) : 0;
+}
+
+/** The server never learns a zone, so a new one withdraws the whole track sent before it. */
+function syncPrivacyZones(context: LiveContext): void {
+  const {controller, logFailure, store} = context;
+  let circles = selectPrivacyZones(store.getState()).map(getHiddenCircle);
+  observeStore(store, selectPrivacyZones, zones => {
+    const previousCircles = circles;
+    circles = zones.map(getHiddenCircle);
+    const hasNewCircle =
+      differenceWith(circles, previousCircles, isEqual).length > 0;
+    for (const share of selectAccountShares(store.getState())) {
+      const trackStartMs = hasNewCircle
+        ? getTrackEndMs(context, share)
+        : share.trackStartMs;
+      controller.changeShare(share, {trackStartMs}).catch(logFailure);
+    }
+  });
+}
+
+function removeExpiredShares({device, store}: ControllerContext): void {
+  const state = store.getState();
+  for (const {activityId, expiresAtMs, token} of selectAllShares(state)) {
+    const isOpen = activityId === selectActiveRecording(state)?.activityId;
+    if (!isOpen && expiresAtMs <= device.clock.getTimeMs()) {
+      store.dispatch(removeShare(token));
+    }
+  }
+}
+
+export function startLiveTracking(
+  context: ControllerContext,
+  recorder: RecordingController,
+  outgoing: OutgoingQueue,
+): LiveTrackingController {
+  const {appState, logger} = context.device;
+  const channels = {
+    revocations: outgoing.openChannel(REVOCATION_HANDLER),
+    settings: outgoing.openChannel(createSettingsHandler(context)),
+    points: outgoing.openChannel(createPointHandler(context)),
+  };
+  const liveContext: LiveContext = {
+    ...context,
+    controller: new LiveTrackingController(context, channels),
+    recorder,
+    sampler: new PointSampler(context, channels.points),
+    logFailure: error =>
+      logger.logError('Queueing a share change failed', error),
+  };
+  syncRecording(liveContext);
+  syncSetup(liveContext);
+  syncPrivacyZones(liveContext);
+  removeExpiredShares(context);
+  appState.subscribe(() => removeExpiredShares(context));
+  return liveContext.controller;
+}
