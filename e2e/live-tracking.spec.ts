@@ -1,0 +1,68 @@
+import {expect, test} from './support/fixtures';
+import {
+  advancePageClock,
+  openViewerPage,
+  revokeLink,
+  startSharedRide,
+  startSharing,
+} from './support/liveTrackingActions';
+
+test.beforeEach(({app}) => app.openHome('Sign in with Plus'));
+
+test('acceptance check 10: the link shows the position until it is revoked', async ({
+  app,
+}) => {
+  const viewer = await openViewerPage(app, await startSharing(app));
+  const position = viewer.page.getByTitle('Last position');
+  await viewer.expectText('Waiting for the start');
+
+  await app.pressButton('Back');
+  await app.recordActivity('Ride', 30);
+  await expect(position).toBeInViewport();
+  // 9 m/s.
+  await viewer.expectText('32.4 km/h');
+
+  await app.pressButton('Live tracking, on');
+  await revokeLink(app);
+  await viewer.expectText('Live tracking has ended');
+  await expect(position).toHaveCount(0);
+
+  await viewer.page.reload();
+  await viewer.expectText('Live tracking has ended');
+});
+
+test('the viewer tells a pause from a lost signal', async ({app}) => {
+  const viewer = await startSharedRide(app, 10);
+  await app.pressButton('Back');
+
+  await app.pressButton('Pause');
+  await viewer.expectText('Paused');
+
+  await advancePageClock(viewer, 30);
+  await viewer.expectText('Signal lost');
+  await viewer.expectText(/^Updated [34]\d s ago$/);
+});
+
+test('a field that is switched off mid-ride leaves the open page', async ({
+  app,
+}) => {
+  const viewer = await startSharedRide(app, 10);
+  await viewer.expectText('Speed');
+
+  await app.page.getByRole('switch', {name: 'Speed or pace'}).click();
+
+  await expect(viewer.getText('Speed')).toHaveCount(0);
+});
+
+test('the viewer page loads everything, tiles included, from its own origin', async ({
+  app,
+}) => {
+  const {page} = await startSharedRide(app, 10);
+  const origins = new Set();
+  page.on('request', request => origins.add(new URL(request.url()).origin));
+
+  await page.reload();
+  await expect(page.locator('img.leaflet-tile-loaded').first()).toBeVisible();
+
+  expect([...origins]).toEqual([new URL(page.url()).origin]);
+});
