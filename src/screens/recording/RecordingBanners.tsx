@@ -9,6 +9,7 @@ import type {ActiveRecording} from '../../core/slices/recording.slice';
 import {isOutdoorSport} from '../../domain/sport';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
+import {CueBanner} from '../guidance/CueBanner';
 
 interface Props {
   recording: ActiveRecording;
@@ -20,6 +21,7 @@ export function RecordingBanners({recording}: Props): ReactElement {
   const {pauseTrigger, sport} = recording;
   return (
     <>
+      {isOutdoorSport(sport) && <CueBanner />}
       {hasWriteFailure && (
         <Banner
           variant="danger"

@@ -13,6 +13,7 @@ import {useSwipeLock} from '../swipeLock';
 import type {TileProps} from '../tileProps';
 import {MapTileControls} from './MapTileControls';
 import {useRiderOverlays} from './useRiderOverlays';
+import {useRouteOverlays} from './useRouteOverlays';
 
 const INITIAL_ZOOM = 15;
 /** Heading-up lowers the rider, to show more of the way ahead. */
@@ -25,6 +26,7 @@ export function MapTile({size}: TileProps): ReactElement {
   const {t} = useTranslation('maps');
   const [{isMapHeadingUp}] = useSettings();
   const rider = useRiderOverlays();
+  const {polylines, markers} = useRouteOverlays(rider?.polylines ?? []);
   const source = useMapSource(rider?.position);
   const [fixedCenter, setFixedCenter] = useState<GeoPoint>();
   const isFollowing = fixedCenter === undefined;
@@ -61,8 +63,8 @@ export function MapTile({size}: TileProps): ReactElement {
         insets={{
           top: isMapHeadingUp ? size.height * HEADING_UP_INSET_FRACTION : 0,
         }}
-        polylines={rider.polylines}
-        markers={[rider.marker]}
+        polylines={polylines}
+        markers={[...markers, rider.marker]}
       />
       {hasControls && (
         <MapTileControls

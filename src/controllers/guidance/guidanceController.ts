@@ -1,0 +1,165 @@
+import {observeStore} from '../../core/observeStore';
+import {selectIsRouteMode} from '../../core/selectors/guidance';
+import {setRouteMode} from '../../core/slices/guidance.slice';
+import {
+  clearSelectedRoute,
+  selectSelectedRouteId,
+} from '../../core/slices/routes.slice';
+import {Emitter} from '../../device/emitter';
+import type {Announcement} from '../../domain/guidance/advanceGuidance';
+import {
+  type Guidance,
+  type GuidanceStatus,
+  INITIAL_GUIDANCE,
+} from '../../domain/guidance/guidance';
+import {getGuidanceFix} from '../../domain/guidance/guidanceFix';
+import type {Navigation} from '../../domain/guidance/navigation';
+import {isOutdoorSport} from '../../domain/sport';
+import type {BaseControllers} from '../baseControllers';
+import type {ControllerContext} from '../controllerContext';
+import type {RecorderEvent, RecorderState} from '../recording/recorderEvent';
+import type {RouteController} from '../routes/routeController';
+import {GuidanceSession} from './guidanceSession';
+
+const PROGRESS_KEY = 'guidance';
+
+interface GuidanceCheckpoint {
+  routeId: string;
+  guidance: Guidance;
+}
+
+export interface GuidanceEvent {
+  navigation: Navigation;
+  previousStatus: GuidanceStatus;
+  announcement?: Announcement;
+}
+
+/** Follows the selected route during a recording, also in the background and in pauses. */
+export class GuidanceController {
+  /** Emits on each step along the route. */
+  readonly events = new Emitter<GuidanceEvent>();
+  /** Emits when a route stops being followed. */
+  readonly stops = new Emitter<void>();
+  /** The route that is being loaded or followed. */
+  private routeId?: string;
+  private session?: GuidanceSession;
+  private checkpoint?: GuidanceCheckpoint;
+
+  constructor(
+    private readonly context: ControllerContext,
+    private readonly controllers: BaseControllers,
+    routes: RouteController,
+  ) {
+    controllers.recorder.subscribe((event, state) =>
+      this.handleRecorderEvent(event, state),
+    );
+    controllers.snapshots.addSource(() => ({
+      navigation: this.session?.getNavigation(),
+    }));
+    observeStore(context.store, selectSelectedRouteId, () => this.syncRoute());
+    observeStore(context.store, selectIsRouteMode, () => this.syncRoute());
+    routes.subscribe(routeId => {
+      if (routeId === this.routeId) {
+        this.loadRoute(routeId);
+      }
+    });
+  }
+
+  private handleRecorderEvent(
+    event: RecorderEvent,
+    {activity: {sport}, recording}: RecorderState,
+  ): void {
+    if (event.type === 'opened') {
+      this.checkpoint = event.progress[PROGRESS_KEY] as
+        GuidanceCheckpoint | undefined;
+      this.syncRoute();
+    } else if (event.type === 'closed') {
+      this.closeActivity(event.outcome === 'saved');
+    } else if (event.type === 'sampleAdded' && !isOutdoorSport(sport)) {
+      this.advanceSession(session => {
+        session.addDistance(event.interval.distanceM);
+        return undefined;
+      });
+    } else if (event.type === 'updated' && recording.status !== 'finished') {
+      const fix = getGuidanceFix(recording);
+      if (fix && fix.t !== this.session?.guidance.lastFixT) {
+        this.advanceSession(session => session.addFix(fix, sport));
+      }
+    }
+  }
+
+  /** A completed route is deselected, so that the next activity is not sent to its start. */
+  private closeActivity(isSaved: boolean): void {
+    const {store} = this.context;
+    if (isSaved && this.session?.guidance.status === 'arrived') {
+      store.dispatch(clearSelectedRoute());
+    }
+    store.dispatch(setRouteMode(false));
+    this.syncRoute();
+  }
+
+  private getRequestedRouteId(): string | undefined {
+    const state = this.context.store.getState();
+    const sport = this.controllers.recorder.getState()?.activity.sport;
+    return sport && (isOutdoorSport(sport) || selectIsRouteMode(state))
+      ? selectSelectedRouteId(state)
+      : undefined;
+  }
+
+  private syncRoute(): void {
+    const routeId = this.getRequestedRouteId();
+    if (routeId === this.routeId) {
+      return;
+    }
+    this.routeId = routeId;
+    if (this.session) {
+      this.session = undefined;
+      this.saveCheckpoint(undefined);
+      this.stops.emit();
+      this.controllers.snapshots.publishSnapshot();
+    }
+    if (routeId !== undefined) {
+      this.loadRoute(routeId);
+    }
+  }
+
+  /** Keeps the progress after a restart, and when the route gets another name or other cues. */
+  private async loadRoute(routeId: string): Promise<void> {
+    const {device, repositories} = this.context;
+    try {
+      const route = await repositories.routes.findRoute(routeId);
+      if (route && routeId === this.routeId) {
+        this.session = new GuidanceSession(
+          this.context,
+          // Immer does not traverse a frozen object, which spares it every point.
+          Object.freeze(route),
+          this.checkpoint?.routeId === routeId
+            ? this.checkpoint.guidance
+            : INITIAL_GUIDANCE,
+        );
+        this.controllers.snapshots.publishSnapshot();
+      }
+    } catch (error) {
+      device.logger.logError(`Loading route ${routeId} failed`, error);
+    }
+  }
+
+  private advanceSession(
+    applyStep: (session: GuidanceSession) => Announcement | undefined,
+  ): void {
+    const {session} = this;
+    if (session === undefined) {
+      return;
+    }
+    const previousStatus = session.guidance.status;
+    const announcement = applyStep(session);
+    const navigation = session.getNavigation();
+    this.saveCheckpoint({routeId: session.route.id, guidance: session.guidance});
+    this.events.emit({navigation, previousStatus, announcement});
+  }
+
+  private saveCheckpoint(checkpoint: GuidanceCheckpoint | undefined): void {
+    this.checkpoint = checkpoint;
+    this.controllers.recorder.saveProgress(PROGRESS_KEY, checkpoint ?? null);
+  }
+}

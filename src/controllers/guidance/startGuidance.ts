@@ -1,0 +1,22 @@
+import type {BaseControllers} from '../baseControllers';
+import type {ControllerContext} from '../controllerContext';
+import type {RouteController} from '../routes/routeController';
+import type {TrainerController} from '../sensors/trainerController';
+import {announceGuidance} from './announceGuidance';
+import {GuidanceController} from './guidanceController';
+import {simulateRouteGrade} from './simulateRouteGrade';
+
+interface Controllers extends BaseControllers {
+  routes: RouteController;
+  trainer: TrainerController;
+}
+
+export function startGuidance(
+  context: ControllerContext,
+  controllers: Controllers,
+): void {
+  const {audio, recorder, routes, trainer} = controllers;
+  const guidance = new GuidanceController(context, controllers, routes);
+  announceGuidance(context, guidance, audio);
+  simulateRouteGrade(context, {guidance, recorder, trainer});
+}

@@ -1,0 +1,129 @@
+import Flatbush from 'flatbush';
+import {type GeoPoint, measureDistanceM} from '../geo/point';
+import {projectDistance, projectPoint} from '../geo/projection';
+import {type RoutePath, wrapAngleDeg} from '../routes/routePath';
+import type {Course, ProgressRange} from './course';
+
+const SEGMENTS_PER_SECTION = 32;
+/** The nearest bounding box does not always hold the nearest segment. */
+const NEAREST_SECTION_COUNT = 6;
+/** Covers the difference between the projection's sphere and the ellipsoid. */
+const SEARCH_RADIUS_FACTOR = 1.02;
+
+export interface IndexedCourse extends Course {
+  /** The Web Mercator bounds of each run of `SEGMENTS_PER_SECTION` segments. */
+  sections: Flatbush;
+}
+
+/** The point of one segment that is nearest to a position. */
+export interface Projection {
+  progressM: number;
+  /** From the position. */
+  offsetM: number;
+  /** The direction of the segment, from -180 to 180. */
+  bearingDeg: number;
+}
+
+function addSection(sections: Flatbush, points: GeoPoint[]): void {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const {lat, lon} of points) {
+    west = lon < west ? lon : west;
+    east = lon > east ? lon : east;
+    south = lat < south ? lat : south;
+    north = lat > north ? lat : north;
+  }
+  const min = projectPoint({lat: north, lon: west});
+  const max = projectPoint({lat: south, lon: east});
+  sections.add(min.x, min.y, max.x, max.y);
+}
+
+export function indexCourse({points, distancesM, cues}: Course): IndexedCourse {
+  const segmentCount = points.length - 1;
+  const sections = new Flatbush(Math.ceil(segmentCount / SEGMENTS_PER_SECTION));
+  for (let start = 0; start < segmentCount; start += SEGMENTS_PER_SECTION) {
+    addSection(sections, points.slice(start, start + SEGMENTS_PER_SECTION + 1));
+  }
+  sections.finish();
+  return {points, distancesM, cues, sections};
+}
+
+function getPointIndexRange(
+  {points}: RoutePath,
+  sectionIndex: number,
+): [first: number, last: number] {
+  const first = sectionIndex * SEGMENTS_PER_SECTION;
+  return [first, Math.min(first + SEGMENTS_PER_SECTION, points.length - 1)];
+}
+
+/** Works in a plane of meters east (x) and north (y) of the position. */
+function projectOntoSection(
+  path: RoutePath,
+  sectionIndex: number,
+  {lat, lon}: GeoPoint,
+): Projection[] {
+  const {points, distancesM} = path;
+  const xScale = measureDistanceM({lat, lon: 0}, {lat, lon: 1});
+  const yScale = measureDistanceM({lat: lat - 0.5, lon}, {lat: lat + 0.5, lon});
+  const [first, last] = getPointIndexRange(path, sectionIndex);
+  const projections: Projection[] = [];
+  for (let index = first; index < last; index++) {
+    const from = points[index];
+    const to = points[index + 1];
+    const lengthM = distancesM[index + 1] - distancesM[index];
+    if (lengthM > 0) {
+      const x = wrapAngleDeg(from.lon - lon) * xScale;
+      const y = (from.lat - lat) * yScale;
+      const dx = wrapAngleDeg(to.lon - from.lon) * xScale;
+      const dy = (to.lat - from.lat) * yScale;
+      const lineFraction = -(x * dx + y * dy) / (dx * dx + dy * dy);
+      const fraction = Math.max(0, Math.min(1, lineFraction));
+      projections.push({
+        progressM: distancesM[index] + fraction * lengthM,
+        offsetM: Math.hypot(x + fraction * dx, y + fraction * dy),
+        bearingDeg: (Math.atan2(dx, dy) * 180) / Math.PI,
+      });
+    }
+  }
+  return projections;
+}
+
+/** Returns a projection for each segment within `radiusM` of `position`. */
+export function listProjectionsWithin(
+  course: IndexedCourse,
+  position: GeoPoint,
+  radiusM: number,
+): Projection[] {
+  const {x, y} = projectPoint(position);
+  const radius = projectDistance(SEARCH_RADIUS_FACTOR * radiusM, position.lat);
+  return course.sections
+    .search(x - radius, y - radius, x + radius, y + radius)
+    .flatMap(sectionIndex => projectOntoSection(course, sectionIndex, position))
+    .filter(({offsetM}) => offsetM <= radiusM);
+}
+
+export function filterByProgress(
+  projections: Projection[],
+  {startM, endM}: ProgressRange,
+): Projection[] {
+  return projections.filter(
+    ({progressM}) => progressM >= startM && progressM <= endM,
+  );
+}
+
+/** Returns projections onto the part of `range` that is nearest to `position`, at any distance. */
+export function listNearestProjections(
+  course: IndexedCourse,
+  position: GeoPoint,
+  range: ProgressRange,
+): Projection[] {
+  const {distancesM, sections} = course;
+  const {x, y} = projectPoint(position);
+  const overlapsRange = (sectionIndex: number): boolean => {
+    const [first, last] = getPointIndexRange(course, sectionIndex);
+    return distancesM[first] <= range.endM && distancesM[last] >= range.startM;
+  };
+  const projections = sections
+    .neighbors(x, y, NEAREST_SECTION_COUNT, Infinity, overlapsRange)
+    .flatMap(sectionIndex => projectOntoSection(course, sectionIndex, position));
+  return filterByProgress(projections, range);
+}

@@ -1,0 +1,66 @@
+import minBy from 'lodash/minBy';
+import {type GeoPoint, measureBearingDeg, measureDistanceM} from '../geo/point';
+import {interpolatePosition, wrapAngleDeg} from '../routes/routePath';
+import {type IndexedCourse, listNearestProjections} from './courseIndex';
+import type {Guidance} from './guidance';
+import {getJoinableRange, getReachableRange} from './matching';
+
+/** A rider is led to the start unless another part of the route is nearer by this much. */
+const START_PREFERENCE_M = 500;
+
+/** The straight line from the rider to where the route is best joined. */
+export interface WayBack {
+  origin: GeoPoint;
+  target: GeoPoint;
+  distanceM: number;
+  bearingDeg: number;
+  /** Relative to the heading, positive to the right. Absent without a heading. */
+  relativeBearingDeg?: number;
+}
+
+/** The nearest point that is neither ridden already nor far ahead on the route. */
+function findTarget(
+  guidance: Guidance,
+  course: IndexedCourse,
+  position: GeoPoint,
+): GeoPoint {
+  const isApproaching = guidance.status === 'approaching';
+  const startM = guidance.progressM;
+  const endM = Math.min(
+    getJoinableRange(course, guidance).endM,
+    isApproaching
+      ? Infinity
+      : getReachableRange(course, guidance, position).endM,
+  );
+  const nearest = minBy(
+    listNearestProjections(course, position, {startM, endM}),
+    'offsetM',
+  );
+  const start = interpolatePosition(course, startM);
+  const maxOffsetM =
+    measureDistanceM(position, start) -
+    (isApproaching ? START_PREFERENCE_M : 0);
+  return nearest && nearest.offsetM < maxOffsetM
+    ? interpolatePosition(course, nearest.progressM)
+    : start;
+}
+
+export function findWayBack(
+  guidance: Guidance,
+  course: IndexedCourse,
+  origin: GeoPoint,
+): WayBack {
+  const {headingDeg} = guidance;
+  const target = findTarget(guidance, course, origin);
+  const bearingDeg = measureBearingDeg(origin, target);
+  return {
+    origin,
+    target,
+    distanceM: measureDistanceM(origin, target),
+    bearingDeg,
+    relativeBearingDeg:
+      headingDeg === undefined
+        ? undefined
+        : wrapAngleDeg(bearingDeg - headingDeg),
+  };
+}
