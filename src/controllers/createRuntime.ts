@@ -11,6 +11,7 @@ import {type BaseControllers, createBaseControllers} from './baseControllers';
 import type {ControllerContext} from './controllerContext';
 import type {LiveTrackingController} from './liveTracking/liveTrackingController';
 import {startLiveTracking} from './liveTracking/startLiveTracking';
+import {startGuidance} from './guidance/startGuidance';
 import {startMetricSources} from './metrics/startMetricSources';
 import {OfflineMapController} from './offlineMaps/offlineMapController';
 import {OutgoingQueue} from './outgoing/outgoingQueue';
@@ -87,6 +88,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
 
   recordWeather(context, controllers, runtime.weather);
   startMetricSources(context, controllers);
+  startGuidance(context, runtime);
   await account.restoreSession();
   runtime.offlineMaps.restoreAreas();
   new RoadCueUpdater(context, runtime.routes).startUpdating();

@@ -5,6 +5,7 @@ import {accountSlice} from './slices/account.slice';
 import {bikesSlice} from './slices/bikes.slice';
 import {dataScreensSlice} from './slices/dataScreens.slice';
 import {deviceStatusSlice} from './slices/deviceStatus.slice';
+import {guidanceSlice} from './slices/guidance.slice';
 import {liveSlice} from './slices/live.slice';
 import {liveTrackingSlice} from './slices/liveTracking.slice';
 import {offlineAreasSlice} from './slices/offlineAreas.slice';
@@ -28,6 +29,7 @@ export const PERSISTED_SLICES = [
   bikesSlice,
   dataScreensSlice,
   liveTrackingSlice,
+  guidanceSlice,
   privacyZonesSlice,
   profileSlice,
   recordingSlice,

@@ -22,6 +22,9 @@ export const routingApi = backendApi.injectEndpoints({
         waypoints,
       }),
     }),
+    findDetour: build.mutation<RouteResponse, RouteRequest>({
+      query: data => ({method: 'POST', url: GEO_PATHS.route, data}),
+    }),
     matchTrack: build.mutation<TrackCuesResponse, TrackCuesRequest>({
       query: data => ({
         method: 'POST',

@@ -16,6 +16,12 @@ const SHARED_COLORS = {
   cadence: '#F5862B',
   elevation: '#22B573',
   track: '#F5662B',
+  /** The ridden track beside a route. */
+  ridden: '#7C8898',
+  /** The navigation banner, on and off the route. */
+  cue: '#0868C6',
+  cueWarning: '#BE4108',
+  onCue: '#FFFFFF',
   goal: '#22B573',
   highlight: '#F2C12E',
 };

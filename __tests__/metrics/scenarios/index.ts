@@ -1,5 +1,6 @@
 export {ACCESSORY_RIDE} from './accessoryRide';
 export {FOOTPOD_RUN} from './footpodRun';
+export {NAVIGATED_RIDE} from './navigatedRide';
 export {POWER_RIDE} from './powerRide';
 export {STRUCTURED_WORKOUTS} from './structuredWorkouts';
 export {TRAINER_RIDE} from './trainerRide';

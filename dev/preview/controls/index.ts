@@ -1,6 +1,7 @@
 import type {ControlGroup} from '../previewSimulation';
 import {ACCOUNT_CONTROLS} from './accountControls';
 import {DATA_SCREEN_CONTROLS} from './dataScreenControls';
+import {GUIDANCE_CONTROLS} from './guidanceControls';
 import {HISTORY_CONTROLS} from './historyControls';
 import {PERMISSION_CONTROLS} from './permissionControls';
 import {PHONE_CONTROLS} from './phoneControls';
@@ -14,6 +15,7 @@ import {TIME_CONTROLS} from './timeControls';
 export const CONTROL_GROUPS: ControlGroup[] = [
   RIDER_CONTROLS,
   ROUTE_CONTROLS,
+  GUIDANCE_CONTROLS,
   TIME_CONTROLS,
   SENSOR_CONTROLS,
   DATA_SCREEN_CONTROLS,

@@ -11,6 +11,7 @@ import {
   type TileConditions,
 } from '../../domain/dataScreens/resolveTiles';
 import {listTileSources} from '../../domain/dataScreens/tileSources';
+import {hasProfile} from '../../domain/guidance/routeTerrain';
 import type {Sport} from '../../domain/sport';
 import type {RootState} from '../rootReducer';
 import {selectDataScreens} from '../slices/dataScreens.slice';
@@ -19,6 +20,7 @@ import {selectActiveRecording} from '../slices/recording.slice';
 import {selectSensors} from '../slices/sensors.slice';
 import {selectSettings} from '../slices/settings.slice';
 import {selectTier} from '../slices/subscription.slice';
+import {selectFollowedRoute} from './guidance';
 
 /** Shown when none of the user's screens applies to the sport. It is not stored. */
 const FALLBACK_SCREEN: DataScreen = {
@@ -46,10 +48,12 @@ export const selectTileConditions = createSelector(
     selectCurrentSport,
     selectSensors,
     (state: RootState) => selectSnapshot(state)?.recording.activityStatistics,
+    selectFollowedRoute,
   ],
-  (sport, sensors, statistics): TileConditions => ({
+  (sport, sensors, statistics, route): TileConditions => ({
     sport,
     sources: listTileSources(sport, sensors, statistics),
+    route: route && {hasProfile: hasProfile(route)},
   }),
   {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: isEqual}},
 );

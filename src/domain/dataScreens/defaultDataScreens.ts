@@ -61,10 +61,16 @@ export const DEFAULT_DATA_SCREENS: readonly DefaultDataScreen[] = [
     layout: 'threeColumns',
     tiles: [
       createTile('l', 'map', 'powerChart', 'speedChart', 'movingTime'),
-      createTile('l', 'elevationProfile', 'heartRateChart', 'cadenceChart'),
+      createTile(
+        'l',
+        'climbProfile',
+        'elevationProfile',
+        'heartRateChart',
+        'cadenceChart',
+      ),
       createTile('s', 'speed', 'power3s', 'movingTimeLap'),
       createTile('s', 'grade', 'heartRate', 'cadence'),
-      createTile('s', 'distance', 'movingTime', 'elapsedTime'),
+      createTile('s', 'arrivalTime', 'distance', 'movingTime', 'elapsedTime'),
     ],
   },
 ];

@@ -1,5 +1,6 @@
 import {METRIC_CATALOG, resolveMetric} from '../metrics/catalog';
 import type {Metric, MetricFamily} from '../metrics/metric';
+import {hasRouteSource, type RouteSource} from '../metrics/routeMetrics';
 import type {Sport} from '../sport';
 import type {MetricTile} from './dataScreen';
 import type {TileSource} from './tileSources';
@@ -8,6 +9,8 @@ export interface TileConditions {
   sport: Sport;
   /** The readings that the location receiver or a sensor provides. */
   sources: readonly TileSource[];
+  /** Present while a route is followed. */
+  route?: RouteSource;
 }
 
 export interface ResolvedTile extends Omit<MetricTile, 'fallbackKeys'> {
@@ -37,7 +40,11 @@ function findAvailableKey(
 ): string | undefined {
   return keys.find(key => {
     const metric = resolveMetric(key, conditions.sport);
-    return metric && hasSource(metric, conditions);
+    return (
+      metric &&
+      hasSource(metric, conditions) &&
+      hasRouteSource(metric, conditions.route)
+    );
   });
 }
 

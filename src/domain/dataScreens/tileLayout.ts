@@ -38,8 +38,8 @@ const TILE_SPANS: Record<DataScreenLayout, Record<TileSize, number>> = {
 
 const ROW_WEIGHTS: Record<TileSize, number> = {s: 0.85, m: 1, l: 1.5};
 const LARGE_GRAPHIC_WEIGHTS: Record<GraphicKind, number> = {
-  map: 4,
-  profile: 1.25,
+  map: 3.4,
+  profile: 1.75,
   chart: 1,
   bars: 1.25,
   dial: 1.5,

@@ -1,5 +1,6 @@
 import type {Sport} from '../sport';
 import {CADENCE_METRICS} from './families/cadence';
+import {CLIMB_METRICS} from './families/climb';
 import {DEVICE_METRICS} from './families/device';
 import {DISTANCE_METRICS} from './families/distance';
 import {ELEVATION_METRICS} from './families/elevation';
@@ -8,6 +9,7 @@ import {ESTIMATED_POWER_METRICS} from './families/estimatedPower';
 import {FOOTPOD_METRICS} from './families/footpod';
 import {HEART_RATE_METRICS} from './families/heartRate';
 import {MAP_METRICS} from './families/map';
+import {NAVIGATION_METRICS} from './families/navigation';
 import {PACE_METRICS} from './families/pace';
 import {PEDALLING_METRICS} from './families/pedalling';
 import {POWER_METRICS} from './families/power';
@@ -34,7 +36,9 @@ export const METRIC_CATALOG: readonly Metric[] = [
   ...PEDALLING_METRICS,
   ...CADENCE_METRICS,
   ...ELEVATION_METRICS,
+  ...CLIMB_METRICS,
   ...MAP_METRICS,
+  ...NAVIGATION_METRICS,
   ...WORKOUT_METRICS,
   ...TRAINER_METRICS,
   ...RADAR_METRICS,

@@ -1,4 +1,5 @@
 import type {ActivityHeader} from '../activity/activity';
+import type {Navigation} from '../guidance/navigation';
 import type {LiveTrack} from '../map/liveTrack';
 import type {Recording} from '../recording/recording';
 import type {SensorSnapshot} from '../sensors/sensorSnapshot';
@@ -15,6 +16,7 @@ export interface MetricContext {
   /** Wall-clock time. */
   timeMs: number;
   analysis?: LiveAnalysis;
+  navigation?: Navigation;
   phoneBattery?: PhoneBattery;
   sensors?: SensorSnapshot;
   weather?: Weather;

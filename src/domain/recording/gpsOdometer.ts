@@ -7,7 +7,7 @@ import {
   removeImplausibleSpeed,
 } from './fixPlausibility';
 
-const MAX_FIX_AGE_S = 2.5;
+export const MAX_FIX_AGE_S = 2.5;
 const SPEED_WINDOW_FIX_COUNT = 5;
 /** A stationary receiver reports up to about 0.5 m/s. */
 const CLEAR_SPEED_MS = 0.8;

@@ -2,6 +2,7 @@ import account from './account.json';
 import common from './common.json';
 import dataScreens from './dataScreens.json';
 import files from './files.json';
+import guidance from './guidance.json';
 import history from './history.json';
 import home from './home.json';
 import liveTracking from './liveTracking.json';
@@ -26,6 +27,7 @@ export const en = {
   common,
   dataScreens,
   files,
+  guidance,
   history,
   home,
   liveTracking,

@@ -3,7 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {IconBadge} from '../../components/IconBadge';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
+import {useSheet} from '../../hooks/useSheet';
 import {DataScreensMenuRow} from '../dataScreens/DataScreensMenuRow';
+import {RouteMenuRow} from '../guidance/RouteMenuRow';
+import {RoutePickerSheet} from '../routes/RoutePickerSheet';
 import {SensorsMenuRow} from '../sensors/SensorsMenuRow';
 import {AutoPauseRow} from '../settings/AutoPauseRow';
 import {VoiceRow} from '../settings/VoiceRow';
@@ -16,9 +19,15 @@ interface Props {
 
 export function RecordingMenu({isOpen, onClose}: Props): ReactElement {
   const {t} = useTranslation('recording');
+  const routePicker = useSheet();
+
+  if (routePicker.sheetProps.isOpen) {
+    return <RoutePickerSheet {...routePicker.sheetProps} />;
+  }
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('menu.title')}>
       <RowGroup>
+        <RouteMenuRow onClose={onClose} onPickerOpen={routePicker.openSheet} />
         <SensorsMenuRow onClose={onClose} />
         <WorkoutMenuRow onClose={onClose} />
         <DataScreensMenuRow onClose={onClose} />

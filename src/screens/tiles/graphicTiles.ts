@@ -1,4 +1,6 @@
 import type {ComponentType} from 'react';
+import {ClimbTile} from '../guidance/ClimbTile';
+import {ProfileAheadTile} from '../guidance/ProfileAheadTile';
 import {WorkoutGraphTile} from '../training/interval/WorkoutGraphTile';
 import {ChartTile} from './ChartTile';
 import {GearsTile} from './GearsTile';
@@ -25,6 +27,8 @@ export const GRAPHIC_TILES: Partial<Record<string, ComponentType<TileProps>>> =
     powerZoneBars: ZoneBarsTile,
     estPowerZoneBars: ZoneBarsTile,
     elevationProfile: RiddenProfileTile,
+    climbProfile: ClimbTile,
+    profileAhead: ProfileAheadTile,
     gearDiagram: GearsTile,
     windDial: WindTile,
     workoutGraph: WorkoutGraphTile,

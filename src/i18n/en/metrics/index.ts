@@ -6,6 +6,7 @@ import energy from './energy.json';
 import estimatedPower from './estimatedPower.json';
 import heartRate from './heartRate.json';
 import map from './map.json';
+import navigation from './navigation.json';
 import pace from './pace.json';
 import power from './power.json';
 import sensors from './sensors.json';
@@ -24,6 +25,7 @@ export const metrics = {
   ...estimatedPower,
   ...heartRate,
   ...map,
+  ...navigation,
   ...pace,
   ...power,
   ...sensors,

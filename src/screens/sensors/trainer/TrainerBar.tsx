@@ -5,6 +5,7 @@ import {Icon} from '../../../components/Icon';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {selectIsRouteMode} from '../../../core/selectors/guidance';
 import {selectIsTrainerFollowingWorkout} from '../../../core/selectors/sensors';
 import {selectTrainer} from '../../../core/slices/sensorStatus.slice';
 import {isTrainerFault} from '../../../domain/sensors/trainer';
@@ -12,6 +13,7 @@ import {useSheet} from '../../../hooks/useSheet';
 import {useAppSelector} from '../../../hooks/useStore';
 import {RADII, SPACING, TOUCH_TARGET_SIZE} from '../../../theme/sizes';
 import {useTheme} from '../../../theme/theme';
+import {TrainerRouteFigures} from '../../guidance/TrainerRouteFigures';
 import {TargetStepper} from './TargetStepper';
 import {TrainerControls} from './TrainerControls';
 
@@ -21,6 +23,7 @@ export function TrainerBar(): ReactElement | null {
   const {colors} = useTheme();
   const trainer = useAppSelector(selectTrainer);
   const isFollowingWorkout = useAppSelector(selectIsTrainerFollowingWorkout);
+  const isRouteMode = useAppSelector(selectIsRouteMode);
   const {openSheet, sheetProps} = useSheet();
 
   if (
@@ -30,6 +33,7 @@ export function TrainerBar(): ReactElement | null {
     return null;
   }
   const {capabilities, status, target} = trainer;
+  const mode = isRouteMode ? 'route' : target?.mode;
   return (
     <View style={[styles.bar, {backgroundColor: colors.surface}]}>
       <Touchable onPress={openSheet} style={styles.mode}>
@@ -43,12 +47,13 @@ export function TrainerBar(): ReactElement | null {
               : t('types.trainer')}
           </Text>
           <Text variant="label" numberOfLines={1}>
-            {target ? t(`trainer.modes.${target.mode}`) : t('trainer.idle')}
+            {mode ? t(`trainer.modes.${mode}`) : t('trainer.idle')}
           </Text>
         </View>
         <Icon name="chevron-down" size={18} color="textSecondary" />
       </Touchable>
-      {target && (
+      {isRouteMode && <TrainerRouteFigures />}
+      {target && !isRouteMode && (
         <TargetStepper
           target={target}
           capabilities={capabilities}
@@ -56,7 +61,7 @@ export function TrainerBar(): ReactElement | null {
         />
       )}
       <Sheet {...sheetProps} title={t('types.trainer')}>
-        <TrainerControls trainer={trainer} />
+        <TrainerControls trainer={trainer} onClose={sheetProps.onClose} />
       </Sheet>
     </View>
   );

@@ -2,28 +2,40 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
-import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
+import {selectIsRouteMode} from '../../../core/selectors/guidance';
 import {selectIsTrainerFollowingWorkout} from '../../../core/selectors/sensors';
+import {setRouteMode} from '../../../core/slices/guidance.slice';
 import {
   isTrainerFault,
-  type TrainerMode,
   type TrainerState,
 } from '../../../domain/sensors/trainer';
 import {useRuntime} from '../../../hooks/useRuntime';
-import {useAppSelector} from '../../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+import {TrainerRoutePicker} from '../../guidance/TrainerRoutePicker';
 import {TargetStepper} from './TargetStepper';
+import {TrainerModeControl} from './TrainerModeControl';
 
 interface Props {
   trainer: TrainerState;
+  /** Closes the sheet that the controls are in. */
+  onClose?(): void;
 }
 
 export function TrainerControls({
   trainer: {capabilities, status, target},
+  onClose,
 }: Props): ReactElement {
   const {t} = useTranslation('sensors');
   const {trainer} = useRuntime();
+  const dispatch = useAppDispatch();
   const isFollowingWorkout = useAppSelector(selectIsTrainerFollowingWorkout);
+  const isRouteMode = useAppSelector(selectIsRouteMode);
+
+  function handleRelease(): void {
+    dispatch(setRouteMode(false));
+    trainer.clearTarget();
+  }
 
   if (capabilities.modes.length === 0) {
     return <Text color="textSecondary">{t('trainer.notControllable')}</Text>;
@@ -37,14 +49,10 @@ export function TrainerControls({
   };
   return (
     <>
-      <SegmentedControl<TrainerMode | ''>
-        label={t('trainer.mode')}
-        options={capabilities.modes.map(value => ({
-          value,
-          label: t(`trainer.modes.${value}`),
-        }))}
-        value={target?.mode ?? ''}
-        onChange={mode => mode && trainer.setMode(mode)}
+      <TrainerModeControl
+        capabilities={capabilities}
+        target={target}
+        onClose={onClose}
       />
       {isTrainerFault(status) && (
         <Banner
@@ -54,20 +62,21 @@ export function TrainerControls({
           action={status === 'lost' ? takeControl : undefined}
         />
       )}
-      {target ? (
-        <>
-          <TargetStepper
-            target={target}
-            capabilities={capabilities}
-            figureSize={46}
-          />
-          <Button
-            label={t('trainer.release')}
-            size="small"
-            variant="link"
-            onPress={() => trainer.clearTarget()}
-          />
-        </>
+      {isRouteMode && <TrainerRoutePicker />}
+      {target && !isRouteMode && (
+        <TargetStepper
+          target={target}
+          capabilities={capabilities}
+          figureSize={46}
+        />
+      )}
+      {target || isRouteMode ? (
+        <Button
+          label={t('trainer.release')}
+          size="small"
+          variant="link"
+          onPress={handleRelease}
+        />
       ) : (
         <Text variant="caption" color="textSecondary" align="center">
           {t('trainer.idleHint')}
