@@ -5,10 +5,11 @@ import {WEIGHT_RANGE_KG} from '../../src/domain/profile';
 import type {Sport} from '../../src/domain/sport';
 import {parseReplayRows} from '../replay/parseReplayRows';
 import {replayRecording} from '../replay/replayRecording';
+import {readRouteFile} from './readRouteFile';
 import {runCommand} from './runCommand';
 
 const USAGE =
-  'Usage: npm run -s replay -- FILE.csv --sport ride|run|indoor-ride [--weight-kg N] [--no-auto-pause] [--estimate-power]';
+  'Usage: npm run -s replay -- FILE.csv --sport ride|run|indoor-ride [--weight-kg N] [--no-auto-pause] [--route FILE.gpx] [--estimate-power]';
 
 const SPORTS_BY_ARGUMENT = new Map<string | undefined, Sport>([
   ['ride', 'ride'],
@@ -34,6 +35,7 @@ runCommand(async () => {
       sport: {type: 'string'},
       'weight-kg': {type: 'string', default: '75'},
       'no-auto-pause': {type: 'boolean', default: false},
+      route: {type: 'string'},
       'estimate-power': {type: 'boolean', default: false},
     },
   });
@@ -41,13 +43,14 @@ runCommand(async () => {
   if (positionals.length !== 1 || sport === undefined) {
     throw new Error(USAGE);
   }
-  const {activity, phone} = await replayRecording(
+  const {activity, phone, navigation} = await replayRecording(
     parseReplayRows(await readFile(positionals[0])),
     {
       sport,
       weightKg: parseWeightKg(values['weight-kg']),
       isAutoPauseEnabled: !values['no-auto-pause'],
       isPowerEstimated: values['estimate-power'],
+      route: values.route === undefined ? undefined : await readRouteFile(values.route),
     },
   );
   const samples = await phone.runtime.repositories.activities.listSamples(
@@ -65,5 +68,6 @@ runCommand(async () => {
     avgEstPowerW: activity.avgEstPowerW,
     calories: activity.calories,
     sampleCount: samples.length,
+    ...navigation,
   };
 });

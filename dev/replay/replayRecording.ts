@@ -1,8 +1,11 @@
 import type {Activity} from '../../src/domain/activity/activity';
 import {hasPosition} from '../../src/domain/geo/point';
+import type {RouteDraft} from '../../src/domain/routes/analyzeRoute';
 import type {Sport} from '../../src/domain/sport';
+import {followRoute} from '../simulators/followRoute';
 import {launchPhone, type SimulatedPhone} from '../simulators/simulatedPhone';
 import type {ReplayRow} from './parseReplayRows';
+import {type NavigationReport, observeNavigation} from './replayNavigation';
 import {pairReplaySensors} from './replaySensors';
 
 /** A longer jump in `t` is a manual pause. */
@@ -15,6 +18,14 @@ export interface ReplayOptions {
   isAutoPauseEnabled: boolean;
   /** Replays as a subscriber without a power meter. */
   isPowerEstimated?: boolean;
+  route?: RouteDraft;
+}
+
+interface Replay {
+  activity: Activity;
+  phone: SimulatedPhone;
+  /** Present with the option `route`. */
+  navigation?: NavigationReport;
 }
 
 function emitFix({device}: SimulatedPhone, row: ReplayRow): void {
@@ -43,8 +54,8 @@ function skipPause({device, runtime}: SimulatedPhone, durationS: number): void {
 /** Feeds `rows` through the fakes into the real controllers and saves the activity. */
 export async function replayRecording(
   rows: ReplayRow[],
-  {sport, weightKg, isAutoPauseEnabled, isPowerEstimated}: ReplayOptions,
-): Promise<{activity: Activity; phone: SimulatedPhone}> {
+  {sport, weightKg, isAutoPauseEnabled, isPowerEstimated, route}: ReplayOptions,
+): Promise<Replay> {
   const phone = await launchPhone({
     profile: {weightKg},
     settings: {isAutoPauseEnabled},
@@ -57,8 +68,12 @@ export async function replayRecording(
   });
   phone.runtime.recorder.startRecording(sport);
   phone.device.appState.setInForeground(false);
+  if (route) {
+    await followRoute(phone.runtime, route);
+  }
 
   let previousT = rows[0].t - 1;
+  const createReport = observeNavigation(phone, previousT);
   for (const row of rows) {
     const intervalS = row.t - previousT;
     if (intervalS > MAX_ROW_INTERVAL_S) {
@@ -74,5 +89,5 @@ export async function replayRecording(
     unsubscribe();
     previousT = row.t;
   }
-  return {activity: await phone.saveActivity(), phone};
+  return {activity: await phone.saveActivity(), phone, navigation: route && createReport()};
 }

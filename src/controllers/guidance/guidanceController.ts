@@ -54,7 +54,7 @@ export class GuidanceController {
       this.handleRecorderEvent(event, state),
     );
     controllers.snapshots.addSource(() => ({
-      navigation: this.session?.getNavigation(),
+      navigation: this.getNavigation(),
     }));
     observeStore(context.store, selectSelectedRouteId, () => this.syncRoute());
     observeStore(context.store, selectIsRouteMode, () => this.syncRoute());
@@ -63,6 +63,11 @@ export class GuidanceController {
         this.loadRoute(routeId);
       }
     });
+  }
+
+  /** Absent while no route is followed. */
+  getNavigation(): Navigation | undefined {
+    return this.session?.getNavigation();
   }
 
   private handleRecorderEvent(

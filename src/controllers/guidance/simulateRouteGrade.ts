@@ -1,12 +1,8 @@
 import isEqual from 'lodash/isEqual';
-import round from 'lodash/round';
 import {observeStore} from '../../core/observeStore';
 import {selectIsRouteMode} from '../../core/selectors/guidance';
-import type {Navigation} from '../../domain/guidance/navigation';
 import {
-  hasProfile,
-  measureRouteGradePct,
-} from '../../domain/guidance/routeTerrain';
+getSimulatedGradePct} from '../../domain/guidance/routeTerrain';
 import {createTarget} from '../../domain/sensors/trainer';
 import type {ControllerContext} from '../controllerContext';
 import type {RecordingController} from '../recording/recordingController';
@@ -17,12 +13,6 @@ interface Controllers {
   guidance: GuidanceController;
   recorder: RecordingController;
   trainer: TrainerController;
-}
-
-function getTrainerGradePct(navigation: Navigation): number {
-  return navigation.status === 'onRoute' && hasProfile(navigation.route)
-    ? round(measureRouteGradePct(navigation) ?? 0, 1)
-    : 0;
 }
 
 /** In Route mode, holds the trainer at the grade of the route. */
@@ -47,6 +37,6 @@ export function simulateRouteGrade(
   observeStore(store, selectIsRouteMode, () => trainer.clearTarget());
   guidance.stops.subscribe(() => setGrade(0));
   guidance.events.subscribe(({navigation}) =>
-    setGrade(getTrainerGradePct(navigation)),
+    setGrade(getSimulatedGradePct(navigation)),
   );
 }

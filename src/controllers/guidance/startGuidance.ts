@@ -5,6 +5,7 @@ import type {TrainerController} from '../sensors/trainerController';
 import {announceGuidance} from './announceGuidance';
 import {GuidanceController} from './guidanceController';
 import {simulateRouteGrade} from './simulateRouteGrade';
+import {simulateRouteSpeed} from './simulateRouteSpeed';
 
 interface Controllers extends BaseControllers {
   routes: RouteController;
@@ -14,9 +15,11 @@ interface Controllers extends BaseControllers {
 export function startGuidance(
   context: ControllerContext,
   controllers: Controllers,
-): void {
+): GuidanceController {
   const {audio, recorder, routes, trainer} = controllers;
   const guidance = new GuidanceController(context, controllers, routes);
   announceGuidance(context, guidance, audio);
   simulateRouteGrade(context, {guidance, recorder, trainer});
+  simulateRouteSpeed(context, guidance, recorder);
+  return guidance;
 }

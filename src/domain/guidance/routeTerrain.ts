@@ -1,9 +1,10 @@
 import clamp from 'lodash/clamp';
+import round from 'lodash/round';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import type {Climb} from '../routes/climbs';
 import {interpolateElevationM} from '../routes/elevationProfile';
 import type {Route} from '../routes/route';
-import type {RoutePosition} from './navigation';
+import type {Navigation, RoutePosition} from './navigation';
 
 const GRADE_BASELINE_M = 60;
 
@@ -58,6 +59,13 @@ export function measureRouteGradePct({
     {route, progressM: Math.max(0, progressM - GRADE_BASELINE_M / 2)},
     progressM + GRADE_BASELINE_M / 2,
   );
+}
+
+/** Indoors, the road is flat after the finish and on a route without a profile. */
+export function getSimulatedGradePct(navigation: Navigation): number {
+  return navigation.status === 'onRoute' && hasProfile(navigation.route)
+    ? round(measureRouteGradePct(navigation) ?? 0, 1)
+    : 0;
 }
 
 /** It is also the index of the climb that the rider is on or reaches next. */

@@ -1,0 +1,72 @@
+import {createPassClimb} from '../../dev/region/demoTracks';
+import type {AppDriver} from '../support/appDriver';
+import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+import {openDemoRoute, openMapPage, waitForTiles} from '../support/mapDriver';
+
+const ROUTE_NAME = createPassClimb().name;
+
+async function startNavigation(app: AppDriver) {
+  await app.pressButton('Navigate');
+  await app.expectText('Waiting for your position');
+  await app.runControl('Move to the start of the route');
+  await app.runControl('Ride');
+  await app.advanceTime(40);
+}
+
+test('following a route', async ({app}) => {
+  await app.openHome();
+  await openDemoRoute(app, ROUTE_NAME);
+  await app.pressButton('Allow');
+  await app.expectText(/Turns with street names/);
+  await startNavigation(app);
+  await captureScreen(app, 'navigation/turn', DENSE_VARIANTS);
+  await openMapPage(app);
+  await waitForTiles(app);
+  await captureScreen(app, 'navigation/profile-ahead');
+  await app.advanceTime(600);
+  await waitForTiles(app);
+  await captureScreen(app, 'navigation/climb', ['small', 'landscape']);
+  await app.pressButton('Options');
+  await captureScreen(app, 'navigation/menu');
+  await app.closeSheet();
+  await app.advanceTime(800);
+  await app.expectText('You have arrived');
+  await captureScreen(app, 'navigation/arrived', ['small']);
+});
+
+test('the way back', async ({app, page}) => {
+  await app.openHome();
+  await openDemoRoute(app, ROUTE_NAME);
+  await startNavigation(app);
+  await openMapPage(app);
+  await app.runControl('Move 250 m off the route');
+  await app.advanceTime(12);
+  await app.expectText('Off route');
+  await waitForTiles(app);
+  await captureScreen(app, 'navigation/off-route', DENSE_VARIANTS);
+  await app.pressButton('Show the way by road');
+  await captureScreen(app, 'navigation/consent');
+  await page.getByRole('dialog').getByRole('button', {name: 'Allow'}).click();
+  await Promise.all([
+    page.waitForResponse('**/routing/route').then(response => response.finished()),
+    app.advanceTime(1),
+  ]);
+  await app.advanceTime(2);
+  await captureScreen(app, 'navigation/detour');
+});
+
+test('riding a route indoors', async ({app}) => {
+  await app.openHome('Pair a trainer', 'Vary the effort', 'Pro', 'Add demo routes');
+  await app.selectOption('Indoor ride');
+  await app.recordActivity('Ride', 5);
+  await app.pressButton(/Free ride/);
+  await app.selectOption('Route');
+  await captureScreen(app, 'navigation/indoor-picker', DENSE_VARIANTS);
+  await app.selectOption(/^Corvo Pass and/);
+  await app.closeSheet();
+  await app.advanceTime(600);
+  await app.pressButton('Next data screen');
+  await app.pressButton('Next data screen');
+  await captureScreen(app, 'navigation/indoor', ['small']);
+});
