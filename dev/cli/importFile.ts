@@ -2,7 +2,6 @@ import {readFile, stat} from 'node:fs/promises';
 import {basename} from 'node:path';
 import {parseArgs} from 'node:util';
 import {GPX_FORMAT} from '../../src/domain/formats/gpx/gpxFormat';
-import {ImportError} from '../../src/domain/formats/importError';
 import {
   assertImportSize,
   type FileFormat,
@@ -10,7 +9,6 @@ import {
   selectImporter,
 } from '../../src/domain/formats/importFile';
 import {WORKOUT_FORMAT} from '../../src/domain/formats/workout/readWorkoutFile';
-import {formatImportError} from '../../src/i18n/formatImportError';
 import {runCommand} from './runCommand';
 import {summarizeRouteFile} from './summarizeRouteFile';
 import {summarizeWorkoutFile} from './summarizeWorkoutFile';
@@ -38,9 +36,5 @@ runCommand(async () => {
   if (positionals.length !== 1) {
     throw new Error(USAGE);
   }
-  return importFile(positionals[0]).catch(error => {
-    throw error instanceof ImportError
-      ? new Error(formatImportError(error))
-      : error;
-  });
+  return importFile(positionals[0]);
 });

@@ -50,7 +50,10 @@ runCommand(async () => {
       weightKg: parseWeightKg(values['weight-kg']),
       isAutoPauseEnabled: !values['no-auto-pause'],
       isPowerEstimated: values['estimate-power'],
-      route: values.route === undefined ? undefined : await readRouteFile(values.route),
+      route:
+        values.route === undefined
+          ? undefined
+          : await readRouteFile(values.route),
     },
   );
   const samples = await phone.runtime.repositories.activities.listSamples(

@@ -17,13 +17,16 @@ export function observeNavigation(
   const convertToT = (monotonicMs: number): number =>
     startT + Math.floor((monotonicMs - startMs) / 1000);
   const changes: {t: number; status: GuidanceStatus}[] = [];
-  runtime.guidance.events.subscribe(({navigation: {status}, previousStatus}) => {
-    if (status !== previousStatus) {
-      changes.push({t: convertToT(device.clock.getMonotonicMs()), status});
-    }
-  });
+  runtime.guidance.events.subscribe(
+    ({navigation: {status}, previousStatus}) => {
+      if (status !== previousStatus) {
+        changes.push({t: convertToT(device.clock.getMonotonicMs()), status});
+      }
+    },
+  );
   return () => ({
-    offRouteWarningCount: changes.filter(({status}) => status === 'offRoute').length,
+    offRouteWarningCount: changes.filter(({status}) => status === 'offRoute')
+      .length,
     arrivalTimeS: changes.findLast(({status}) => status === 'arrived')?.t,
     utterances: device.speech.utterances.map(utterance => ({
       t: convertToT(utterance.startMs),

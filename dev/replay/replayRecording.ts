@@ -89,5 +89,9 @@ export async function replayRecording(
     unsubscribe();
     previousT = row.t;
   }
-  return {activity: await phone.saveActivity(), phone, navigation: route && createReport()};
+  return {
+    activity: await phone.saveActivity(),
+    phone,
+    navigation: route && createReport(),
+  };
 }

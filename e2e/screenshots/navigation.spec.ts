@@ -49,7 +49,9 @@ test('the way back', async ({app, page}) => {
   await captureScreen(app, 'navigation/consent');
   await page.getByRole('dialog').getByRole('button', {name: 'Allow'}).click();
   await Promise.all([
-    page.waitForResponse('**/routing/route').then(response => response.finished()),
+    page
+      .waitForResponse('**/routing/route')
+      .then(response => response.finished()),
     app.advanceTime(1),
   ]);
   await app.advanceTime(2);
@@ -57,7 +59,12 @@ test('the way back', async ({app, page}) => {
 });
 
 test('riding a route indoors', async ({app}) => {
-  await app.openHome('Pair a trainer', 'Vary the effort', 'Pro', 'Add demo routes');
+  await app.openHome(
+    'Pair a trainer',
+    'Vary the effort',
+    'Pro',
+    'Add demo routes',
+  );
   await app.selectOption('Indoor ride');
   await app.recordActivity('Ride', 5);
   await app.pressButton(/Free ride/);

@@ -11,6 +11,7 @@ import {type BaseControllers, createBaseControllers} from './baseControllers';
 import type {ControllerContext} from './controllerContext';
 import type {LiveTrackingController} from './liveTracking/liveTrackingController';
 import {startLiveTracking} from './liveTracking/startLiveTracking';
+import type {GuidanceController} from './guidance/guidanceController';
 import {startGuidance} from './guidance/startGuidance';
 import {startMetricSources} from './metrics/startMetricSources';
 import {OfflineMapController} from './offlineMaps/offlineMapController';
@@ -33,6 +34,7 @@ export interface Runtime
   extends ControllerContext, BaseControllers, SensorControllers {
   account: AccountController;
   liveTracking: LiveTrackingController;
+  guidance: GuidanceController;
   offlineMaps: OfflineMapController;
   outgoing: OutgoingQueue;
   persistor: Persistor;
@@ -70,6 +72,8 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
   const sensorControllers = createSensorControllers(context, controllers);
   const account = new AccountController(context);
   const outgoing = new OutgoingQueue(context, account);
+  const routes = new RouteController(context);
+  const {trainer} = sensorControllers;
   const runtime: Runtime = {
     ...context,
     ...controllers,
@@ -80,15 +84,15 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
     outgoing,
     persistor,
     activities: new ActivityController(context, controllers.recorder),
-    routes: new RouteController(context),
+    routes,
     subscription: new SubscriptionController(context, account),
     weather: new WeatherController(context),
-    workouts: startWorkouts(context, controllers, sensorControllers.trainer),
+    workouts: startWorkouts(context, controllers, trainer),
+    guidance: startGuidance(context, {...controllers, routes, trainer}),
   };
 
   recordWeather(context, controllers, runtime.weather);
   startMetricSources(context, controllers);
-  startGuidance(context, runtime);
   await account.restoreSession();
   runtime.offlineMaps.restoreAreas();
   new RoadCueUpdater(context, runtime.routes).startUpdating();

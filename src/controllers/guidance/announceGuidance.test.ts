@@ -31,13 +31,16 @@ it.each([
   ['metric', 15, 'In 450 meters, turn right.'],
   ['imperial', 5, 'In 500 feet, turn right.'],
   ['imperial', 15, 'In 0.3 miles, turn right.'],
-])('speaks 30 s ahead in %s units at %d m/s', async (units, speedMs, expected) => {
-  const phone = await launchNavigation(CORNER_POINTS, {profile: {units}});
+])(
+  'speaks 30 s ahead in %s units at %d m/s',
+  async (units, speedMs, expected) => {
+    const phone = await launchNavigation(CORNER_POINTS, {profile: {units}});
 
-  await phone.moveRider(speedMs, 1000 / speedMs - 20);
+    await phone.moveRider(speedMs, 1000 / speedMs - 20);
 
-  expect(listTurns(phone)).toEqual([expected]);
-});
+    expect(listTurns(phone)).toEqual([expected]);
+  },
+);
 
 it('combines close turns', async () => {
   const phone = await launchNavigation(DOGLEG_POINTS);

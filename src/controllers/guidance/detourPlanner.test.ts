@@ -60,13 +60,16 @@ it('drops the way back on the route', async () => {
   expect(getNavigation()).toMatchObject({status: 'onRoute', detour: undefined});
 });
 
-it.each(['undecided', 'denied'])('sends no position if consent is %s', async consent => {
-  const {phone, requests} = await launchAwayFromRoute(consent);
+it.each(['undecided', 'denied'])(
+  'sends no position if consent is %s',
+  async consent => {
+    const {phone, requests} = await launchAwayFromRoute(consent);
 
-  await phone.moveRider(5, 30);
+    await phone.moveRider(5, 30);
 
-  expect(requests).toEqual([]);
-});
+    expect(requests).toEqual([]);
+  },
+);
 
 it('gives the straight line to the route when offline', async () => {
   const {phone, getNavigation} = await launchAwayFromRoute();

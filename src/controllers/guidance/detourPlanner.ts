@@ -64,7 +64,11 @@ export class DetourPlanner {
   }
 
   /** With the user's consent, requests a detour unless the rider is following one. */
-  planDetour(wayBack: WayBack, headingDeg: number | undefined, t: number): void {
+  planDetour(
+    wayBack: WayBack,
+    headingDeg: number | undefined,
+    t: number,
+  ): void {
     const {device, store} = this.context;
     const isDue =
       this.guidance.status !== 'onRoute' &&

@@ -79,7 +79,9 @@ it('speaks cues that arrive during the ride', async () => {
   });
   await phone.advanceTime(50);
 
-  expect(phone.device.speech.listTexts()).toContain('Turn right onto Mill Lane.');
+  expect(phone.device.speech.listTexts()).toContain(
+    'Turn right onto Mill Lane.',
+  );
 });
 
 it('deselects a completed route on Save', async () => {

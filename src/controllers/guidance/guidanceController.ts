@@ -159,7 +159,10 @@ export class GuidanceController {
     const previousStatus = session.guidance.status;
     const announcement = applyStep(session);
     const navigation = session.getNavigation();
-    this.saveCheckpoint({routeId: session.route.id, guidance: session.guidance});
+    this.saveCheckpoint({
+      routeId: session.route.id,
+      guidance: session.guidance,
+    });
     this.events.emit({navigation, previousStatus, announcement});
   }
 

@@ -55,7 +55,11 @@ export class GuidanceSession {
   /** Returns the turn that is due to be spoken. */
   addFix(fix: GuidanceFix, sport: Sport): Announcement | undefined {
     const {context, course, route} = this;
-    const {guidance, announcement} = advanceGuidance(this.guidance, course, fix);
+    const {guidance, announcement} = advanceGuidance(
+      this.guidance,
+      course,
+      fix,
+    );
     this.guidance = guidance;
     if (!needsWayBack(guidance.status)) {
       this.wayBack = undefined;

@@ -1,8 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import {observeStore} from '../../core/observeStore';
 import {selectIsRouteMode} from '../../core/selectors/guidance';
-import {
-getSimulatedGradePct} from '../../domain/guidance/routeTerrain';
+import {getSimulatedGradePct} from '../../domain/guidance/routeTerrain';
 import {createTarget} from '../../domain/sensors/trainer';
 import type {ControllerContext} from '../controllerContext';
 import type {RecordingController} from '../recording/recordingController';

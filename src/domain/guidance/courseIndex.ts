@@ -124,6 +124,8 @@ export function listNearestProjections(
   };
   const projections = sections
     .neighbors(x, y, NEAREST_SECTION_COUNT, Infinity, overlapsRange)
-    .flatMap(sectionIndex => projectOntoSection(course, sectionIndex, position));
+    .flatMap(sectionIndex =>
+      projectOntoSection(course, sectionIndex, position),
+    );
   return filterByProgress(projections, range);
 }

@@ -69,7 +69,10 @@ export function getSimulatedGradePct(navigation: Navigation): number {
 }
 
 /** It is also the index of the climb that the rider is on or reaches next. */
-export function countCompletedClimbs({route, progressM}: RoutePosition): number {
+export function countCompletedClimbs({
+  route,
+  progressM,
+}: RoutePosition): number {
   return sortedLastIndexBy<Pick<Climb, 'endM'>>(
     route.climbs,
     {endM: progressM},

@@ -11,7 +11,9 @@ import {
 
 /** Parses pairs of meters east and north, such as "0,0 0,500". */
 function parsePoints(text: string) {
-  return createPoints(...text.split(' ').map(pair => pair.split(',').map(Number)));
+  return createPoints(
+    ...text.split(' ').map(pair => pair.split(',').map(Number)),
+  );
 }
 
 const STRAIGHT = '0,0 0,2000';
@@ -38,11 +40,15 @@ describe.each([
 ])('%s with 5 m of noise', (_name, route) => {
   it('arrives without a warning', () => {
     fc.assert(
-      fc.property(fc.string(), fc.integer({min: 3, max: 15}), (seed, speedMs) => {
-        const steps = rideTrack(route, route, {noiseM: 5, seed, speedMs});
+      fc.property(
+        fc.string(),
+        fc.integer({min: 3, max: 15}),
+        (seed, speedMs) => {
+          const steps = rideTrack(route, route, {noiseM: 5, seed, speedMs});
 
-        expect(listStatusChanges(steps)).toEqual(['onRoute', 'arrived']);
-      }),
+          expect(listStatusChanges(steps)).toEqual(['onRoute', 'arrived']);
+        },
+      ),
       {numRuns: 5},
     );
   });
@@ -75,11 +81,14 @@ describe('starting', () => {
     expect(listStatusChanges(steps)).toEqual(['approaching', 'onRoute']);
   });
 
-  it.each([300, 900])('starts a loop that is approached along its last %d m', eastM => {
-    const steps = rideTrack(LOOP, `${eastM},0 0,0 0,400`);
+  it.each([300, 900])(
+    'starts a loop that is approached along its last %d m',
+    eastM => {
+      const steps = rideTrack(LOOP, `${eastM},0 0,0 0,400`);
 
-    expect(steps.at(-1).progressM).toBeCloseTo(400, 0);
-  });
+      expect(steps.at(-1).progressM).toBeCloseTo(400, 0);
+    },
+  );
 
   it('finds the return leg from the direction of travel', () => {
     const steps = rideTrack(OUT_AND_BACK, '0,3000 0,2880');
@@ -128,7 +137,11 @@ describe('leaving the route', () => {
   it('reports riding against the route', () => {
     const steps = rideTrack(STRAIGHT, '0,0 0,500 0,300 0,600');
 
-    expect(listStatusChanges(steps)).toEqual(['onRoute', 'wrongWay', 'onRoute']);
+    expect(listStatusChanges(steps)).toEqual([
+      'onRoute',
+      'wrongWay',
+      'onRoute',
+    ]);
   });
 
   it('continues on the return leg after turning early', () => {

@@ -73,7 +73,11 @@ function applyDeviation(guidance: Guidance, {t}: Step): Guidance {
   }
   const {deviationStartT = t, status} = guidance;
   const isOffRoute = t - deviationStartT >= OFF_ROUTE_DURATION_S;
-  return {...guidance, deviationStartT, status: isOffRoute ? 'offRoute' : status};
+  return {
+    ...guidance,
+    deviationStartT,
+    status: isOffRoute ? 'offRoute' : status,
+  };
 }
 
 function findAlignedEntry(

@@ -3,16 +3,17 @@ import {estimatePowerW, type RiderModel} from '../estimatedPower';
 const MAX_SPEED_MS = 40;
 const TOLERANCE_MS = 0.001;
 
-/** Returns the speed that `powerW` holds on a flat road in still air, by bisection. */
-export function solveFlatRoadSpeedMs(
+/** Returns the speed that `powerW` holds in still air, by bisection. */
+export function solveSpeedMs(
   riderModel: RiderModel,
   powerW: number,
+  gradePct = 0,
 ): number {
   let lowMs = 0;
   let highMs = MAX_SPEED_MS;
   while (highMs - lowMs > TOLERANCE_MS) {
     const speedMs = (lowMs + highMs) / 2;
-    const conditions = {speedMs, gradePct: 0, headwindMs: 0};
+    const conditions = {speedMs, gradePct, headwindMs: 0};
     if (estimatePowerW(riderModel, conditions) < powerW) {
       lowMs = speedMs;
     } else {

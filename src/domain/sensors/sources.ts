@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import type {RiderModel} from '../estimatedPower';
 import type {SensorReadings} from '../recording/readings';
-import {solveFlatRoadSpeedMs} from '../recording/virtualSpeed';
+import {solveSpeedMs} from '../recording/virtualSpeed';
 import {CYCLING_SPORTS, type Sport, SPORTS} from '../sport';
 import type {Sensor, SensorType} from './sensor';
 import {type SensorValues, suppliesRole} from './sensorValues';
@@ -91,7 +91,7 @@ export function createSensorReadings(
     footpodSpeedMs: footpod?.footpodSpeedMs,
     virtualSpeedMs:
       sport === 'indoorRide' && powerW !== undefined
-        ? solveFlatRoadSpeedMs(riderModel, powerW)
+        ? solveSpeedMs(riderModel, powerW)
         : undefined,
   };
 }

@@ -32,7 +32,12 @@ export function CueBanner(): ReactElement | null {
     return null;
   }
   const {status, wayBack} = navigation;
-  const {icon, iconRotationDeg = 0, title, message} = describeNavigation(navigation, units);
+  const {
+    icon,
+    iconRotationDeg = 0,
+    title,
+    message,
+  } = describeNavigation(navigation, units);
   const isWarning = status === 'offRoute' || status === 'wrongWay';
   const backgroundColor = isWarning ? colors.cueWarning : colors.cue;
   const sizes =

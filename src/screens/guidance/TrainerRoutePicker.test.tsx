@@ -32,5 +32,7 @@ it('sets the trainer to the grade of the chosen route', async () => {
 it('offers Pro to a Plus subscriber', async () => {
   await selectRouteMode('tier1');
 
-  expect(await screen.findByText(/^Pro makes your trainer follow/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Pro makes your trainer follow/),
+  ).toBeOnTheScreen();
 });

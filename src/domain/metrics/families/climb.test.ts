@@ -1,10 +1,19 @@
-import {createPoints, createRouteDraft} from '../../../../__tests__/support/routeFixtures';
+import {
+  createPoints,
+  createRouteDraft,
+} from '../../../../__tests__/support/routeFixtures';
 import {getMetric} from '../catalog';
 
 /** 1 km flat, 2 km at 6%, 1 km at -5%, 1 km at 8%. */
 const route = createRouteDraft(
   '',
-  createPoints([0, 0, 100], [0, 1000, 100], [0, 3000, 220], [0, 4000, 170], [0, 5000, 250]),
+  createPoints(
+    [0, 0, 100],
+    [0, 1000, 100],
+    [0, 3000, 220],
+    [0, 4000, 170],
+    [0, 5000, 250],
+  ),
 );
 
 // The profile is smoothed over points 40 m apart, which rounds off each summit and valley.

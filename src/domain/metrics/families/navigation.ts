@@ -48,7 +48,9 @@ function createFinishGetter(
   measure: (from: GeoPoint, to: GeoPoint) => number,
 ): RouteMetricDefinition['getValue'] {
   return ({route: {points}}, {recording: {sample}}) =>
-    hasPosition(sample) ? measure(sample, points[points.length - 1]) : undefined;
+    hasPosition(sample)
+      ? measure(sample, points[points.length - 1])
+      : undefined;
 }
 
 const DEFINITIONS: RouteMetricDefinition[] = [

@@ -45,7 +45,10 @@ export function TrainerModeControl({
   return (
     <SegmentedControl<Mode | ''>
       label={t('trainer.mode')}
-      options={modes.map(value => ({value, label: t(`trainer.modes.${value}`)}))}
+      options={modes.map(value => ({
+        value,
+        label: t(`trainer.modes.${value}`),
+      }))}
       value={isRouteMode ? 'route' : (target?.mode ?? '')}
       onChange={mode => mode && handleChange(mode)}
     />

@@ -41,7 +41,12 @@ export function useRouteOverlays(trackLines: MapPolyline[]): RouteOverlays {
       {id: 'upcoming', points: upcomingPoints, ...ROUTE_STYLE},
       detour
         ? {id: 'detour', points: detour.course.points, ...WAY_BACK_STYLE}
-        : {id: 'direct', points: directPoints, isDashed: true, ...WAY_BACK_STYLE},
+        : {
+            id: 'direct',
+            points: directPoints,
+            isDashed: true,
+            ...WAY_BACK_STYLE,
+          },
     ],
     markers: [{id: 'end', kind: 'end', point: points[points.length - 1]}],
   };
