@@ -14,6 +14,7 @@ import {
 } from '../../domain/guidance/guidance';
 import {getGuidanceFix} from '../../domain/guidance/guidanceFix';
 import type {Navigation} from '../../domain/guidance/navigation';
+import type {Route} from '../../domain/routes/route';
 import {isOutdoorSport} from '../../domain/sport';
 import type {BaseControllers} from '../baseControllers';
 import type {ControllerContext} from '../controllerContext';
@@ -128,25 +129,31 @@ export class GuidanceController {
     }
   }
 
-  /** Keeps the progress after a restart, and when the route gets another name or other cues. */
   private async loadRoute(routeId: string): Promise<void> {
     const {device, repositories} = this.context;
     try {
       const route = await repositories.routes.findRoute(routeId);
       if (route && routeId === this.routeId) {
-        this.session = new GuidanceSession(
-          this.context,
-          // Immer does not traverse a frozen object, which spares it every point.
-          Object.freeze(route),
-          this.checkpoint?.routeId === routeId
-            ? this.checkpoint.guidance
-            : INITIAL_GUIDANCE,
-        );
-        this.controllers.snapshots.publishSnapshot();
+        // Immer does not traverse a frozen object, which spares it every point.
+        this.applyRoute(Object.freeze(route));
       }
     } catch (error) {
       device.logger.logError(`Loading route ${routeId} failed`, error);
     }
+  }
+
+  private applyRoute(route: Route): void {
+    const {checkpoint, context} = this;
+    if (this.session) {
+      this.session.updateRoute(route);
+    } else {
+      const guidance =
+        checkpoint?.routeId === route.id
+          ? checkpoint.guidance
+          : INITIAL_GUIDANCE;
+      this.session = new GuidanceSession(context, route, guidance);
+    }
+    this.controllers.snapshots.publishSnapshot();
   }
 
   private advanceSession(
@@ -160,7 +167,7 @@ export class GuidanceController {
     const announcement = applyStep(session);
     const navigation = session.getNavigation();
     this.saveCheckpoint({
-      routeId: session.route.id,
+      routeId: navigation.route.id,
       guidance: session.guidance,
     });
     this.events.emit({navigation, previousStatus, announcement});

@@ -26,13 +26,13 @@ function getDetourProfile(route: Route, sport: Sport): RoutingProfile {
 
 /** Follows one route, and the way back to it. */
 export class GuidanceSession {
-  private readonly course: IndexedCourse;
+  private course: IndexedCourse;
   private wayBack?: WayBack;
   private detourPlanner?: DetourPlanner;
 
   constructor(
     private readonly context: ControllerContext,
-    readonly route: Route,
+    private route: Route,
     public guidance: Guidance,
   ) {
     this.course = indexCourse(route);
@@ -46,6 +46,12 @@ export class GuidanceSession {
       wayBack: this.wayBack,
       detour: this.detourPlanner?.getDetour(),
     };
+  }
+
+  /** For another name or other cues. The points of a route never change. */
+  updateRoute(route: Route): void {
+    this.route = route;
+    this.course = {...this.course, cues: route.cues};
   }
 
   addDistance(distanceM: number): void {
