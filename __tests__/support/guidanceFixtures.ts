@@ -1,9 +1,9 @@
 import range from 'lodash/range';
 import {followRoute} from '../../dev/simulators/followRoute';
+import {movePoint} from '../../src/domain/geo/point';
 import {advanceGuidance} from '../../src/domain/guidance/advanceGuidance';
 import {indexCourse} from '../../src/domain/guidance/courseIndex';
 import {INITIAL_GUIDANCE} from '../../src/domain/guidance/guidance';
-import {movePoint} from '../../src/domain/geo/point';
 import {
   getPathLengthM,
   interpolatePosition,

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Figure} from '../../components/Figure';
 import {selectMetricText} from '../../core/selectors/metrics';
 import {useAppSelector} from '../../hooks/useStore';
