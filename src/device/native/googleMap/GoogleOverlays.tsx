@@ -37,6 +37,8 @@ export const GoogleLine = memo(
     return (
       <Polyline
         coordinates={coordinates}
+        // Android draws a dash with a round cap as a dot.
+        lineCap={dashPattern ? 'butt' : 'round'}
         lineDashPattern={dashPattern?.map(length => length * dashScale)}
         onPress={() => onPress?.()}
         strokeColor={color}
