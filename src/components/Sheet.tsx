@@ -17,9 +17,8 @@ import {RADII, SPACING} from '../theme/sizes';
 import {useTheme} from '../theme/theme';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+import {enqueueModal} from './modalQueue';
 
-/** iOS cannot present a modal while another one is still being dismissed. */
-const OPEN_DELAY_MS = 60;
 const SLIDE_DISTANCE = 320;
 const SLIDE_DURATION_MS = 220;
 
@@ -33,7 +32,10 @@ interface Props extends PropsWithChildren {
   hasList?: boolean;
 }
 
-/** A bottom sheet as high as its content. It hides toasts, so show errors inside it. */
+/**
+ * A bottom sheet as high as its content. It hides toasts, so show errors inside it.
+ * It waits until any other sheet has closed, so never nest one in another.
+ */
 export function Sheet({isOpen, ...sheetProps}: Props): ReactElement | null {
   return isOpen ? <OpenSheet {...sheetProps} /> : null;
 }
@@ -62,12 +64,12 @@ function OpenSheet({
       easing: Easing.out(Easing.cubic),
       useNativeDriver: false,
     });
-    const timerId = setTimeout(() => {
+    const dequeueModal = enqueueModal(() => {
       sheetRef.current?.open();
       slide.start();
-    }, OPEN_DELAY_MS);
+    });
     return () => {
-      clearTimeout(timerId);
+      dequeueModal();
       slide.stop();
     };
   }, [offset]);
