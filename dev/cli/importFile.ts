@@ -1,6 +1,7 @@
 import {readFile, stat} from 'node:fs/promises';
 import {basename} from 'node:path';
 import {parseArgs} from 'node:util';
+import {FIT_FORMAT} from '../../src/domain/formats/fit/fitFormat';
 import {GPX_FORMAT} from '../../src/domain/formats/gpx/gpxFormat';
 import {
   assertImportSize,
@@ -10,6 +11,7 @@ import {
 } from '../../src/domain/formats/importFile';
 import {WORKOUT_FORMAT} from '../../src/domain/formats/workout/readWorkoutFile';
 import {runCommand} from './runCommand';
+import {summarizeActivityFile} from './summarizeActivityFile';
 import {summarizeRouteFile} from './summarizeRouteFile';
 import {summarizeWorkoutFile} from './summarizeWorkoutFile';
 
@@ -22,6 +24,7 @@ interface Importer {
 
 const IMPORTERS: Importer[] = [
   {format: GPX_FORMAT, summarizeFile: summarizeRouteFile},
+  {format: FIT_FORMAT, summarizeFile: summarizeActivityFile},
   {format: WORKOUT_FORMAT, summarizeFile: summarizeWorkoutFile},
 ];
 

@@ -5,11 +5,12 @@ import {WEIGHT_RANGE_KG} from '../../src/domain/profile';
 import type {Sport} from '../../src/domain/sport';
 import {parseReplayRows} from '../replay/parseReplayRows';
 import {replayRecording} from '../replay/replayRecording';
+import {saveExport} from '../replay/saveExport';
 import {readRouteFile} from './readRouteFile';
 import {runCommand} from './runCommand';
 
 const USAGE =
-  'Usage: npm run -s replay -- FILE.csv --sport ride|run|indoor-ride [--weight-kg N] [--no-auto-pause] [--route FILE.gpx] [--estimate-power]';
+  'Usage: npm run -s replay -- FILE.csv --sport ride|run|indoor-ride [--weight-kg N] [--no-auto-pause] [--route FILE.gpx] [--estimate-power] [--export FILE.fit|FILE.gpx]';
 
 const SPORTS_BY_ARGUMENT = new Map<string | undefined, Sport>([
   ['ride', 'ride'],
@@ -33,6 +34,7 @@ runCommand(async () => {
     allowPositionals: true,
     options: {
       sport: {type: 'string'},
+      export: {type: 'string'},
       'weight-kg': {type: 'string', default: '75'},
       'no-auto-pause': {type: 'boolean', default: false},
       route: {type: 'string'},
@@ -56,6 +58,9 @@ runCommand(async () => {
           : await readRouteFile(values.route),
     },
   );
+  if (values.export !== undefined) {
+    await saveExport(phone, activity.id, values.export);
+  }
   const samples = await phone.runtime.repositories.activities.listSamples(
     activity.id,
   );

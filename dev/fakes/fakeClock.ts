@@ -31,8 +31,8 @@ export class FakeClock implements Clock {
     return this.monotonicMs;
   }
 
-  getUtcOffsetMin(): number {
-    return -new Date(this.getTimeMs()).getTimezoneOffset();
+  getUtcOffsetMin(timeMs = this.getTimeMs()): number {
+    return -new Date(timeMs).getTimezoneOffset();
   }
 
   setTimeout(callback: () => void, delayMs: number): CancelTimer {

@@ -7,6 +7,7 @@ import {BackendClient} from '../services/backendClient';
 import {openRepositories} from '../storage/repositories';
 import {AccountController} from './account/accountController';
 import {ActivityController} from './activities/activityController';
+import {AccountBackupController} from './backup/accountBackupController';
 import {type BaseControllers, createBaseControllers} from './baseControllers';
 import type {ControllerContext} from './controllerContext';
 import type {LiveTrackingController} from './liveTracking/liveTrackingController';
@@ -23,6 +24,7 @@ import {
   createSensorControllers,
   type SensorControllers,
 } from './sensors/sensorControllers';
+import {ShareController} from './sharing/shareController';
 import {SubscriptionController} from './subscription/subscriptionController';
 import {recordWeather} from './weather/recordWeather';
 import {WeatherController} from './weather/weatherController';
@@ -35,11 +37,13 @@ export interface Runtime
   account: AccountController;
   liveTracking: LiveTrackingController;
   guidance: GuidanceController;
+  accountBackup: AccountBackupController;
   offlineMaps: OfflineMapController;
   outgoing: OutgoingQueue;
   persistor: Persistor;
   activities: ActivityController;
   routes: RouteController;
+  shares: ShareController;
   subscription: SubscriptionController;
   weather: WeatherController;
   workouts: WorkoutController;
@@ -74,6 +78,8 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
   const outgoing = new OutgoingQueue(context, account);
   const routes = new RouteController(context);
   const {trainer} = sensorControllers;
+  const activities = new ActivityController(context, controllers.recorder);
+  const uploadContext = {...context, activities, outgoing};
   const runtime: Runtime = {
     ...context,
     ...controllers,
@@ -83,8 +89,10 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
     offlineMaps: new OfflineMapController(context),
     outgoing,
     persistor,
-    activities: new ActivityController(context, controllers.recorder),
     routes,
+    activities,
+    accountBackup: new AccountBackupController(uploadContext),
+    shares: new ShareController(uploadContext),
     subscription: new SubscriptionController(context, account),
     weather: new WeatherController(context),
     workouts: startWorkouts(context, controllers, trainer),

@@ -6,9 +6,10 @@ import {
 } from '@reduxjs/toolkit';
 import {type Persistor, persistReducer, persistStore} from 'redux-persist';
 import {backendApi} from '../services/backendApi';
+import {restorableReducer} from './archivedState';
 import {loadPersistConfig} from './persistence';
 import {localApi} from './queries/localApi';
-import {rootReducer, type RootState} from './rootReducer';
+import type {RootState} from './rootReducer';
 import type {StoreDependencies} from './storeDependencies';
 
 export type AppDispatch = ThunkDispatch<
@@ -27,7 +28,7 @@ export async function createStore(
 ): Promise<{store: AppStore; persistor: Persistor}> {
   const persistConfig = await loadPersistConfig(dependencies.device);
   const store = configureStore({
-    reducer: persistReducer(persistConfig, rootReducer),
+    reducer: persistReducer(persistConfig, restorableReducer),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: dependencies},

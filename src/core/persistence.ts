@@ -9,13 +9,17 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import type {DeviceServices} from '../device/deviceServices';
 import {PERSISTED_SLICES, type RootState} from './rootReducer';
 
-const STATE_VERSION = 1;
+export const STATE_VERSION = 1;
 
 /**
  * Migrations by target version. A new slice, or a new top-level field with an
  * initial value, needs none.
  */
 const STATE_MIGRATIONS: MigrationManifest = {};
+
+export function migrateState(state: PersistedState): Promise<PersistedState> {
+  return createMigrate(STATE_MIGRATIONS)(state, STATE_VERSION);
+}
 
 /**
  * Reads and migrates the stored state before any store exists, and rejects if
@@ -37,9 +41,6 @@ export async function loadPersistConfig({
       logger.logError('Persisting state failed', error),
   };
   const storedState = (await getStoredState(config)) as PersistedState;
-  const state = await createMigrate(STATE_MIGRATIONS)(
-    storedState,
-    STATE_VERSION,
-  );
+  const state = await migrateState(storedState);
   return {...config, getStoredState: async () => state};
 }

@@ -12,7 +12,8 @@ export interface Clock {
   getTimeMs(): number;
   /** Never decreases while the process runs. Use it for durations. */
   getMonotonicMs(): number;
-  getUtcOffsetMin(): number;
+  /** `timeMs` defaults to the current time. */
+  getUtcOffsetMin(timeMs?: number): number;
   setTimeout(callback: () => void, delayMs: number): CancelTimer;
   setInterval(callback: () => void, intervalMs: number): CancelTimer;
   /** Resolves after pending events and timers have run. */

@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {AccountScreen} from '../screens/account/AccountScreen';
+import {BackupScreen} from '../screens/backup/BackupScreen';
 import {BikeEditorScreen} from '../screens/bikes/BikeEditorScreen';
 import {BikesScreen} from '../screens/bikes/BikesScreen';
 import {OfflineAreaPickerScreen} from '../screens/offlineMaps/OfflineAreaPickerScreen';
@@ -23,6 +24,7 @@ export function SettingsStack(): ReactElement {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="Subscription" component={SubscriptionScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Zones" component={ZonesScreen} />

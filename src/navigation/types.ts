@@ -31,6 +31,7 @@ export type HistoryStackParams = {
 export type SettingsStackParams = {
   Settings: undefined;
   Account: undefined;
+  Backup: undefined;
   Subscription: undefined;
   Profile: undefined;
   Zones: undefined;

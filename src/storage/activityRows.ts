@@ -15,7 +15,9 @@ import {convertRow, createInsert, createUpsert} from './sql';
 
 export const HEADER_COLUMNS =
   'id, sport, startedAt, utcOffsetMin, athlete, bikeId';
-export const ACTIVITY_COLUMNS = `${HEADER_COLUMNS}, name, notes, localDate, estimateSetup, elapsedS, summary, outline`;
+const SHARED_TO_COLUMN = `(SELECT json_group_array(serviceId) FROM activityShares
+  WHERE activityId = activities.id AND errorCode IS NULL) AS sharedTo`;
+export const ACTIVITY_COLUMNS = `${HEADER_COLUMNS}, name, notes, localDate, estimateSetup, elapsedS, summary, outline, ${SHARED_TO_COLUMN}`;
 export const SAMPLE_FIELDS: (keyof Sample)[] = [
   't',
   'distanceM',
@@ -59,6 +61,7 @@ export function parseActivityRow({
   return {
     ...activity,
     hasEstPower: activity.avgEstPowerW !== undefined,
+    sharedTo: JSON.parse(String(row.sharedTo)),
     estimateSetup: estimateSetup
       ? JSON.parse(String(estimateSetup))
       : undefined,

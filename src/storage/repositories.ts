@@ -4,11 +4,12 @@ import {ActivityRepository} from './activityRepository';
 import {AnalysisRepository} from './analysisRepository';
 import {migrateDatabase} from './migrateDatabase';
 import {MIGRATIONS} from './migrations';
+import {OfflineAreaRepository} from './offlineAreaRepository';
 import {OutgoingItemRepository} from './outgoingItemRepository';
 import {PlanRepository} from './planRepository';
-import {OfflineAreaRepository} from './offlineAreaRepository';
 import {RecordingRepository} from './recordingRepository';
 import {RouteRepository} from './routeRepository';
+import {UploadRepository} from './uploadRepository';
 import {WeatherRepository} from './weatherRepository';
 import {WorkoutRepository} from './workoutRepository';
 
@@ -21,6 +22,7 @@ export interface Repositories {
   offlineAreas: OfflineAreaRepository;
   recordings: RecordingRepository;
   routes: RouteRepository;
+  uploads: UploadRepository;
   weather: WeatherRepository;
   workouts: WorkoutRepository;
 }
@@ -38,6 +40,7 @@ export async function openRepositories(
     offlineAreas: new OfflineAreaRepository(database),
     recordings: new RecordingRepository(database),
     routes: new RouteRepository(database),
+    uploads: new UploadRepository(database),
     weather: new WeatherRepository(database),
     workouts: new WorkoutRepository(database),
   };

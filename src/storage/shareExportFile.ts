@@ -13,6 +13,11 @@ interface ExportFile {
   chunks: readonly Uint8Array[];
 }
 
+export interface SharableFile {
+  path: `caches/${string}`;
+  mimeType: string;
+}
+
 export function createFileName(title: string, extension: string): string {
   const codePoints = Array.from(title.replace(RESERVED_CHARACTER_PATTERN, ' '));
   const baseName = codePoints.slice(0, MAX_BASE_NAME_LENGTH).join('').trim();
@@ -20,14 +25,22 @@ export function createFileName(title: string, extension: string): string {
 }
 
 /** The file stays in the caches, because the receiving app may read it after the sheet closes. */
-export async function shareExportFile(
-  {fileSystem, shareSheet}: Pick<DeviceServices, 'fileSystem' | 'shareSheet'>,
+export async function writeExportFile(
+  {fileSystem}: Pick<DeviceServices, 'fileSystem'>,
   {title, extension, mimeType, chunks}: ExportFile,
-): Promise<void> {
+): Promise<SharableFile> {
   const path = `caches/exports/${createFileName(title, extension)}` as const;
   await fileSystem.deletePath(path);
   for (const chunk of chunks) {
     await fileSystem.appendFile(path, chunk);
   }
-  await shareSheet.shareFile(path, mimeType);
+  return {path, mimeType};
+}
+
+export async function shareExportFile(
+  device: Pick<DeviceServices, 'fileSystem' | 'shareSheet'>,
+  file: ExportFile,
+): Promise<void> {
+  const {path, mimeType} = await writeExportFile(device, file);
+  await device.shareSheet.shareFile(path, mimeType);
 }

@@ -62,6 +62,13 @@ export class ActivityController {
     );
   }
 
+  /** Tells listeners about activities that a restore has stored. */
+  announceImports(activityIds: string[]): void {
+    for (const activityId of activityIds) {
+      this.events.emit({type: 'imported', activityId});
+    }
+  }
+
   trimActivity(
     activityId: string,
     range: SampleRange,

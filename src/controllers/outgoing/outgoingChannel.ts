@@ -90,6 +90,7 @@ export class OutgoingChannel<Payload> {
     await lastCancellation;
     if (
       !session ||
+      this.handler.isPaused?.() ||
       (!isUrgent && (await this.items.hasUrgentItem(session.accountId)))
     ) {
       return;

@@ -17,6 +17,8 @@ export interface OutgoingHandler<Payload> {
   isUrgent?: boolean;
   /** Defaults to 1. */
   maxBatchSize?: number;
+  /** Items wait while this is true. Call the channel's `retryNow` when that ends. */
+  isPaused?(): boolean;
   /** Must be idempotent: items are sent again if the response was lost, possibly in a larger batch. */
   sendBatch(batch: OutgoingBatch<Payload>): Promise<unknown>;
   /** Called before the queue drops a batch that the server has refused for good. */

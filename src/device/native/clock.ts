@@ -3,7 +3,8 @@ import {type Clock, TIME_SLICE_MS} from '../clock';
 export const nativeClock: Clock = {
   getTimeMs: () => Date.now(),
   getMonotonicMs: () => performance.now(),
-  getUtcOffsetMin: () => -new Date().getTimezoneOffset(),
+  getUtcOffsetMin: (timeMs = Date.now()) =>
+    -new Date(timeMs).getTimezoneOffset(),
   setTimeout(callback, delayMs) {
     const timerId = setTimeout(callback, delayMs);
     return () => clearTimeout(timerId);

@@ -88,6 +88,8 @@ export interface Activity extends ActivityHeader, ActivityDetails, Summary {
   localDate: string;
   elapsedS: number;
   hasEstPower: boolean;
+  /** The ids of the fitness services that have received it. */
+  sharedTo: string[];
   /** The bike, position and surface of an estimate that was added after the ride. */
   estimateSetup?: Bike;
   /** An encoded polyline of the simplified track; empty without positions. */

@@ -1,13 +1,19 @@
 /** Each reason is a key under `errors` in `i18n/en/files.json`. */
 export type ImportErrorReason =
+  | 'compressed'
   | 'courseTimeOrder'
+  | 'damaged'
   | 'ftpRequired'
   | 'invalidCourseRow'
   | 'invalidValue'
   | 'malformedXml'
   | 'missingAttribute'
   | 'missingCourseUnit'
+  | 'newerBackup'
+  | 'noActivity'
   | 'noSteps'
+  | 'notBackup'
+  | 'noTimes'
   | 'noTrack'
   | 'singlePosition'
   | 'tooLarge'
@@ -15,6 +21,7 @@ export type ImportErrorReason =
   | 'truncated'
   | 'unknownStep'
   | 'unreadable'
+  | 'unsupportedSport'
   | 'wrongFormat';
 
 /** A file was rejected. `formatImportError` returns the message for the user. */

@@ -1,4 +1,5 @@
 import account from './account.json';
+import backup from './backup.json';
 import common from './common.json';
 import dataScreens from './dataScreens.json';
 import files from './files.json';
@@ -24,6 +25,7 @@ import weather from './weather.json';
 
 export const en = {
   account,
+  backup,
   common,
   dataScreens,
   files,

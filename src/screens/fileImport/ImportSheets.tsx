@@ -6,10 +6,15 @@ import {Divider} from '../../components/Divider';
 import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
 import {ProgressSheet} from '../../components/ProgressSheet';
+import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {SPACING} from '../../theme/sizes';
+import {type ImportReport, ImportReportSheet} from './ImportReportSheet';
 import type {ImportQuestion} from './fileImporter';
+
+/** More options are shown in a virtualized list of fixed height. */
+const MAX_INLINE_OPTION_COUNT = 6;
 
 interface QuestionSheetProps extends ImportQuestion {
   onSelect(optionIndex: number): void;
@@ -20,8 +25,9 @@ export interface ImportSheetsProps {
   fileName: string;
   progress: {isOpen: boolean; fraction: number; onCancel(): void};
   question?: QuestionSheetProps;
+  report?: ImportReport;
   errorMessage?: string;
-  onCloseError(): void;
+  onCloseResult(): void;
 }
 
 /** Shows the one sheet that the state of an import calls for. */
@@ -29,12 +35,16 @@ export function ImportSheets({
   fileName,
   progress,
   question,
+  report,
   errorMessage,
-  onCloseError,
+  onCloseResult,
 }: ImportSheetsProps): ReactElement {
   const {t} = useTranslation(['files', 'common']);
   if (question) {
     return <QuestionSheet {...question} />;
+  }
+  if (report) {
+    return <ImportReportSheet {...report} onClose={onCloseResult} />;
   }
   if (errorMessage === undefined) {
     return (
@@ -42,7 +52,7 @@ export function ImportSheets({
     );
   }
   return (
-    <Sheet isOpen onClose={onCloseError}>
+    <Sheet isOpen onClose={onCloseResult}>
       <View role="alert" style={styles.error}>
         <IconBadge icon="file-alert-outline" color="danger" size={64} />
         <Text variant="cardTitle" align="center">
@@ -55,7 +65,7 @@ export function ImportSheets({
       <Button
         label={t('common:close')}
         variant="muted"
-        onPress={onCloseError}
+        onPress={onCloseResult}
       />
     </Sheet>
   );
@@ -68,16 +78,22 @@ function QuestionSheet({
   onSelect,
   onClose,
 }: QuestionSheetProps): ReactElement {
+  const hasList = options.length > MAX_INLINE_OPTION_COUNT;
+  const rows = options.map((option, index) => (
+    <ListRow key={index} {...option} onPress={() => onSelect(index)} />
+  ));
   return (
-    <Sheet isOpen hasList title={title} onClose={onClose}>
+    <Sheet isOpen hasList={hasList} title={title} onClose={onClose}>
       <Text color="textSecondary">{message}</Text>
-      <FlatList
-        data={options}
-        ItemSeparatorComponent={Divider}
-        renderItem={({item, index}) => (
-          <ListRow {...item} onPress={() => onSelect(index)} />
-        )}
-      />
+      {hasList ? (
+        <FlatList
+          data={rows}
+          ItemSeparatorComponent={Divider}
+          renderItem={({item}) => item}
+        />
+      ) : (
+        <RowGroup>{rows}</RowGroup>
+      )}
     </Sheet>
   );
 }

@@ -2,14 +2,19 @@ import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 import type {ExternalFile} from '../../device/documentPicker';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSettings} from '../../hooks/useSettings';
-import {ROUTE_IMPORTER} from '../routes/routeImporter';
+import {FIT_IMPORTER} from '../history/import/activityImporter';
 import {WORKOUT_IMPORTER} from '../training/workoutImporter';
 import {ImportSheets} from './ImportSheets';
 import type {FileImporter} from './fileImporter';
+import {GPX_IMPORTER} from './gpxImporter';
 import {parseFileUrl} from './parseFileUrl';
 import {useFileImport} from './useFileImport';
 
-const IMPORTERS: FileImporter[] = [ROUTE_IMPORTER, WORKOUT_IMPORTER];
+const IMPORTERS: FileImporter[] = [
+  GPX_IMPORTER,
+  FIT_IMPORTER,
+  WORKOUT_IMPORTER,
+];
 
 /** Imports the file that another app opens with this one. During onboarding, the file waits. */
 export function OpenedFileImporter(): ReactElement {

@@ -25,15 +25,3 @@ export interface FileImporter {
   /** Rejects with `ImportError` to show its message. */
   importFile(file: ImportFile, context: ImportContext): Promise<void>;
 }
-
-/** Returns the options for a step that covers the progress from `start` to `end`. */
-export function createStepOptions(
-  {signal, onProgress}: TaskOptions,
-  start: number,
-  end: number,
-): TaskOptions {
-  return {
-    signal,
-    onProgress: fraction => onProgress?.(start + fraction * (end - start)),
-  };
-}

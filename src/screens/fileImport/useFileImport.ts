@@ -1,19 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {createStepOptions} from '../../device/createStepOptions';
 import type {ExternalFile} from '../../device/documentPicker';
-import {CancellationError, type TaskOptions} from '../../device/runTask';
-import {ImportError} from '../../domain/formats/importError';
+import type {TaskOptions} from '../../device/runTask';
 import {selectImporter} from '../../domain/formats/importFile';
 import {useProgress} from '../../hooks/useProgress';
 import {useRuntime} from '../../hooks/useRuntime';
-import {formatImportError} from '../../i18n/formatImportError';
 import {readImportFile} from '../../storage/readImportFile';
 import type {ImportSheetsProps} from './ImportSheets';
-import {
-  createStepOptions,
-  type FileImporter,
-  type ImportQuestion,
-} from './fileImporter';
+import {describeImportError} from './describeImportError';
+import type {FileImporter} from './fileImporter';
+import {useImportQuestion} from './useImportQuestion';
 
 const READING_FRACTION = 0.2;
 
@@ -30,19 +27,9 @@ export function useFileImport(importers: readonly FileImporter[]): FileImport {
   const navigation = useNavigation();
   const {runWithProgress, progressProps} = useProgress();
   const [fileName, setFileName] = useState('');
-  const [question, setQuestion] = useState<ImportSheetsProps['question']>();
+  const {question, askQuestion} = useImportQuestion();
   const [errorMessage, setErrorMessage] = useState<string>();
   const {documentPicker, fileSystem, logger} = runtime.device;
-
-  function askQuestion(content: ImportQuestion): Promise<number> {
-    return new Promise<number>((resolve, reject) =>
-      setQuestion({
-        ...content,
-        onSelect: resolve,
-        onClose: () => reject(new CancellationError('No option was selected')),
-      }),
-    ).finally(() => setQuestion(undefined));
-  }
 
   async function runImporter(
     externalFile: ExternalFile,
@@ -59,10 +46,7 @@ export function useFileImport(importers: readonly FileImporter[]): FileImport {
   }
 
   function showError(error: unknown): void {
-    if (!(error instanceof ImportError)) {
-      logger.logError('Importing a file failed', error);
-    }
-    setErrorMessage(formatImportError(error));
+    setErrorMessage(describeImportError(error, logger));
   }
 
   function importFile(file: ExternalFile): void {
@@ -86,7 +70,7 @@ export function useFileImport(importers: readonly FileImporter[]): FileImport {
       progress: progressProps,
       question,
       errorMessage,
-      onCloseError: () => setErrorMessage(undefined),
+      onCloseResult: () => setErrorMessage(undefined),
     },
   };
 }

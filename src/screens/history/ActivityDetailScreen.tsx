@@ -12,6 +12,7 @@ import {EstimatedPowerCard} from './detail/EstimatedPowerCard';
 import {RadarCard} from './detail/RadarCard';
 import {SummaryCard} from './detail/SummaryCard';
 import {WeatherCard} from './detail/WeatherCard';
+import {SharesCard} from './sharing/SharesCard';
 
 export function ActivityDetailScreen({
   route,
@@ -34,6 +35,7 @@ export function ActivityDetailScreen({
         <ActivityActions activity={activity} variant={variant} />
       )}>
       <SummaryCard activity={activity} bestEfforts={bestEfforts} />
+      <SharesCard activityId={activity.id} />
       <WorkoutResultCards activityId={activity.id} />
       <AnalysisCard review={review} />
       {canEstimatePower(activity) && (

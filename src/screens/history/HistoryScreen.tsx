@@ -10,13 +10,25 @@ import {ListSkeleton} from '../../components/ListSkeleton';
 import {Screen} from '../../components/Screen';
 import {useListActivitiesInfiniteQuery} from '../../core/queries/activities.queries';
 import type {Sport} from '../../domain/sport';
+import {ImportSheets} from '../fileImport/ImportSheets';
+import {useActivityImport} from './import/useActivityImport';
 import {ActivityList} from './list/ActivityList';
 import {SearchCard} from './list/SearchCard';
 import {SportFilter} from './list/SportFilter';
 import {TotalsCard} from './list/TotalsCard';
 
 export function HistoryScreen(): ReactElement {
-  const {t} = useTranslation('history');
+  const {pickFiles, sheetsProps} = useActivityImport();
+  return (
+    <>
+      <HistoryContent onImport={pickFiles} />
+      <ImportSheets {...sheetsProps} />
+    </>
+  );
+}
+
+function HistoryContent({onImport}: {onImport(): void}): ReactElement {
+  const {t} = useTranslation(['history', 'sharing']);
   const navigation = useNavigation();
   const [sport, setSport] = useState<Sport>();
   // Absent while the search is closed.
@@ -28,6 +40,14 @@ export function HistoryScreen(): ReactElement {
   const isHistoryEmpty =
     !isSearching && !sport && currentData?.pages[0].activities.length === 0;
   const sportFilter = <SportFilter sport={sport} onChange={setSport} />;
+  const importButton = (
+    <IconButton
+      icon="tray-arrow-down"
+      label={t('sharing:import.action')}
+      variant="header"
+      onPress={onImport}
+    />
+  );
 
   if (isError) {
     return (
@@ -47,11 +67,16 @@ export function HistoryScreen(): ReactElement {
   }
   if (isHistoryEmpty) {
     return (
-      <Screen title={t('title')}>
+      <Screen title={t('title')} actions={importButton}>
         <EmptyState title={t('empty.title')} message={t('empty.message')}>
           <Button
             label={t('empty.action')}
             onPress={() => navigation.navigate('Tabs', {screen: 'HomeTab'})}
+          />
+          <Button
+            label={t('sharing:import.emptyAction')}
+            variant="tinted"
+            onPress={onImport}
           />
         </EmptyState>
       </Screen>
@@ -61,12 +86,15 @@ export function HistoryScreen(): ReactElement {
     <Screen
       title={t('title')}
       actions={
-        <IconButton
-          icon={isSearching ? 'close' : 'magnify'}
-          label={isSearching ? t('search.close') : t('search.open')}
-          variant="header"
-          onPress={() => setQuery(isSearching ? undefined : '')}
-        />
+        <>
+          <IconButton
+            icon={isSearching ? 'close' : 'magnify'}
+            label={isSearching ? t('search.close') : t('search.open')}
+            variant="header"
+            onPress={() => setQuery(isSearching ? undefined : '')}
+          />
+          {importButton}
+        </>
       }>
       {scrollProps => (
         <ActivityList

@@ -1,5 +1,6 @@
 import {TrackThumbnail} from '../../components/map/TrackThumbnail';
 import {selectUnits} from '../../core/slices/profile.slice';
+import {createStepOptions} from '../../device/createStepOptions';
 import {runTask} from '../../device/runTask';
 import {
   convertGpxToRoute,
@@ -10,11 +11,7 @@ import {GPX_FORMAT} from '../../domain/formats/gpx/gpxFormat';
 import {type GpxDocument, readGpx} from '../../domain/formats/gpx/readGpx';
 import {removeExtension} from '../../domain/formats/importFile';
 import {i18n} from '../../i18n/i18n';
-import {
-  createStepOptions,
-  type FileImporter,
-  type ImportContext,
-} from '../fileImport/fileImporter';
+import type {FileImporter, ImportContext} from '../fileImport/fileImporter';
 import {formatRouteFigures} from './formatRouteFigures';
 
 async function chooseTracks(

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Card} from '../../components/Card';
 import {RowGroup} from '../../components/RowGroup';
+import {BackupRow} from '../backup/BackupRow';
 import {ConnectedServicesRow} from '../services/ConnectedServicesRow';
 
 export function DataCard(): ReactElement {
@@ -8,6 +9,7 @@ export function DataCard(): ReactElement {
     <Card>
       <RowGroup>
         <ConnectedServicesRow />
+        <BackupRow />
       </RowGroup>
     </Card>
   );

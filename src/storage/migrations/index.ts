@@ -3,6 +3,7 @@ import {CREATE_OFFLINE_AREA_TABLES} from './offlineAreas';
 import {CREATE_OUTGOING_ITEM_TABLE} from './outgoingItems';
 import {CREATE_ROUTE_TABLES} from './routes';
 import {CREATE_TRAINING_TABLES} from './training';
+import {CREATE_UPLOAD_TABLES} from './uploads';
 import {CREATE_WEATHER_TABLE} from './weather';
 
 /**
@@ -15,5 +16,6 @@ export const MIGRATIONS: readonly string[][] = [
   CREATE_TRAINING_TABLES,
   CREATE_OFFLINE_AREA_TABLES,
   CREATE_OUTGOING_ITEM_TABLE,
+  CREATE_UPLOAD_TABLES,
   CREATE_WEATHER_TABLE,
 ];

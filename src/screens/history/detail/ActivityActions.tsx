@@ -10,6 +10,8 @@ import {showToast} from '../../../components/Toast';
 import type {Activity} from '../../../domain/activity/activity';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {useSheet} from '../../../hooks/useSheet';
+import {ActivityFileSheet} from '../sharing/ActivityFileSheet';
+import {ShareButton} from '../sharing/ShareButton';
 import {useActivityChange} from '../useActivityChange';
 import {SaveRouteSheet} from './SaveRouteSheet';
 
@@ -20,12 +22,13 @@ interface Props {
 
 /** The buttons in the detail's header, and the sheets that they open. */
 export function ActivityActions({activity, variant}: Props): ReactElement {
-  const {t} = useTranslation(['history', 'common']);
+  const {t} = useTranslation(['history', 'common', 'sharing']);
   const navigation = useNavigation();
   const {activities} = useRuntime();
   const {runChange} = useActivityChange();
   const menuSheet = useSheet();
   const routeSheet = useSheet();
+  const exportSheet = useSheet();
   const deleteSheet = useSheet();
 
   const activityId = activity.id;
@@ -47,6 +50,11 @@ export function ActivityActions({activity, variant}: Props): ReactElement {
       onPress: routeSheet.openSheet,
     },
     {
+      icon: 'tray-arrow-up',
+      label: t('sharing:export.title'),
+      onPress: exportSheet.openSheet,
+    },
+    {
       icon: 'trash-can-outline',
       label: t('delete.action'),
       isDestructive: true,
@@ -64,6 +72,7 @@ export function ActivityActions({activity, variant}: Props): ReactElement {
 
   return (
     <>
+      <ShareButton activity={activity} variant={variant} />
       <IconButton
         icon="dots-horizontal"
         label={t('detail.menu')}
@@ -76,6 +85,12 @@ export function ActivityActions({activity, variant}: Props): ReactElement {
         items={menuItems}
       />
       <SaveRouteSheet {...routeSheet.sheetProps} activity={activity} />
+      <ActivityFileSheet
+        {...exportSheet.sheetProps}
+        title={t('sharing:export.title')}
+        activity={activity}
+        scope="complete"
+      />
       <ConfirmSheet
         {...deleteSheet.sheetProps}
         title={t('delete.title')}

@@ -1,0 +1,228 @@
+import {FitWriter} from '@markw65/fit-file-writer';
+import {gzipSync} from 'fflate';
+import {
+  exportBytes,
+  importContent,
+  importOnNewPhone,
+} from '../../../__tests__/support/activityFiles';
+import {storeActivity} from '../../../__tests__/support/activityFixtures';
+import {
+  formatActivityGpx,
+  formatTimedPoint,
+  formatTimedPoints,
+} from '../../../__tests__/support/gpxFixtures';
+import {launchPhone} from '../../../dev/simulators/simulatedPhone';
+
+const START_TIME = 1_100_000_000;
+
+function createFit(messages, type = 'activity') {
+  const writer = new FitWriter();
+  [['file_id', {type}], ...messages].forEach(([name, fields]) =>
+    writer.writeMessage(name, fields),
+  );
+  const {buffer, byteLength} = writer.finish();
+  return Buffer.from(buffer, 0, byteLength);
+}
+
+/** Returns the messages of 100 s at 4 m/s. */
+function createSession(sport, startT = 0) {
+  return [
+    ...[0, 50, 100].map(t => [
+      'record',
+      {timestamp: START_TIME + startT + t, distance: 4 * (startT + t)},
+    ]),
+    [
+      'session',
+      {sport, start_time: START_TIME + startT, total_elapsed_time: 100},
+    ],
+  ];
+}
+
+async function importGpx(segments?, header?, chooseSport?) {
+  return (
+    await importOnNewPhone(formatActivityGpx(segments, header), chooseSport)
+  ).activity;
+}
+
+describe('GPX', () => {
+  it('treats the gap between segments as a pause', async () => {
+    const activity = await importGpx([
+      formatTimedPoints(),
+      formatTimedPoints({startT: 120, startM: 1000}),
+    ]);
+
+    expect(activity.distanceM).toBeCloseTo(960, -1);
+  });
+
+  it('leaves a stop out of the moving time', async () => {
+    const activity = await importGpx([
+      formatTimedPoints() +
+        formatTimedPoints({startT: 60, startM: 480, speedMs: 0}) +
+        formatTimedPoints({startT: 120, startM: 480}),
+    ]);
+
+    expect(activity.movingS).toBe(120);
+  });
+
+  it('counts a gap at riding speed as moving time', async () => {
+    const activity = await importGpx([
+      formatTimedPoint(0, 0) + formatTimedPoint(120, 1000),
+    ]);
+
+    expect(activity.movingS).toBe(120);
+  });
+
+  it('derives the speed from positions', async () => {
+    expect((await importGpx()).maxSpeedMs).toBeCloseTo(8, 1);
+  });
+
+  it('reads sensor extensions under any prefix', async () => {
+    const content =
+      '<extensions><power>210</power><ns3:TrackPointExtension><ns3:hr>141</ns3:hr><ns3:cad>88</ns3:cad></ns3:TrackPointExtension></extensions>';
+
+    expect(await importGpx([formatTimedPoints({content})])).toMatchObject({
+      avgPowerW: 210,
+      avgHr: 141,
+      avgCadence: 88,
+    });
+  });
+
+  it('does not double a running cadence that is in steps', async () => {
+    const points = formatTimedPoints({speedMs: 3, content: '<cad>172</cad>'});
+
+    expect((await importGpx([points], '<type>running</type>')).avgCadence).toBe(
+      172,
+    );
+  });
+
+  it('asks for the sport of a slow track without a type', async () => {
+    const activity = await importGpx(
+      [formatTimedPoints({speedMs: 3})],
+      '',
+      async () => 'run',
+    );
+
+    expect(activity.sport).toBe('run');
+  });
+
+  it.each([
+    '2026-09-10T08:00:00',
+    '2026-09-10T10:00:00+02:00',
+    '2026-09-10 03:00:00.250-0500',
+  ])('reads the time %s as 08:00 UTC', async time => {
+    const gpx = formatActivityGpx().replace('2026-09-10T08:00:00.000Z', time);
+
+    expect((await importOnNewPhone(gpx)).activity.startedAt).toBe(
+      '2026-09-10T08:00:00.000Z',
+    );
+  });
+});
+
+describe('FIT', () => {
+  it('imports each supported leg of a multisport file', async () => {
+    const phone = await launchPhone();
+    const sessions = ['swimming', 'cycling', 'running'].flatMap(
+      (sport, index) => createSession(sport, index * 200),
+    );
+
+    const results = await importContent(phone, createFit(sessions));
+
+    const {activities} = phone.runtime.repositories;
+    expect(
+      await Promise.all(
+        results.map(({activityId}) => activities.getActivity(activityId)),
+      ),
+    ).toMatchObject([
+      {sport: 'ride', distanceM: 400},
+      {sport: 'run', distanceM: 400},
+    ]);
+  });
+
+  it('merges the records of one second', async () => {
+    const record = ['record', {timestamp: START_TIME + 50, heart_rate: 150}];
+
+    const {samples} = await importOnNewPhone(
+      createFit([record, ...createSession('cycling')]),
+    );
+
+    expect(samples[1]).toMatchObject({t: 50, distanceM: 200, hr: 150});
+  });
+});
+
+describe('rejection', () => {
+  const fit = createFit(createSession('cycling'));
+  const gpx = formatActivityGpx();
+
+  it.each([
+    ['a truncated FIT file', 'truncated', fit.subarray(0, -10)],
+    ['a wrong checksum', 'damaged', Buffer.from(fit).fill(7, 45, 46)],
+    [
+      'a FIT course',
+      'noActivity',
+      createFit(createSession('cycling'), 'course'),
+    ],
+    ['a swim', 'unsupportedSport', createFit(createSession('swimming'))],
+    [
+      'a hike',
+      'unsupportedSport',
+      formatActivityGpx(undefined, '<type>hiking</type>'),
+    ],
+    ['a gzip file', 'compressed', gzipSync(fit)],
+    ['a track without times', 'noTimes', gpx.replace(/<time>.*?<\/time>/g, '')],
+    [
+      'an ambiguous date',
+      'invalidValue',
+      gpx.replace('2026-09-10', '10/09/2026'),
+    ],
+    [
+      'a single point',
+      'noActivity',
+      formatActivityGpx([formatTimedPoint(0, 0)]),
+    ],
+    ['plain text', 'wrongFormat', 'Dear diary'],
+  ])('gives %s the reason %s', async (_description, reason, content) => {
+    await expect(importOnNewPhone(content)).rejects.toMatchObject({reason});
+  });
+});
+
+describe('duplicates', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchPhone();
+    await storeActivity(phone, [
+      {durationS: 100, speedMs: 8},
+      {pauseS: 600},
+      {durationS: 100, speedMs: 8},
+    ]);
+  });
+
+  it.each(['fit', 'gpx'])(
+    'skips the %s export of a stored activity',
+    async format => {
+      expect(
+        await importContent(phone, await exportBytes(phone, format)),
+      ).toEqual([{activityId: 'activity', isDuplicate: true}]);
+    },
+  );
+
+  it('skips the original of a trimmed activity', async () => {
+    const bytes = await exportBytes(phone, 'fit');
+    await phone.runtime.activities.trimActivity('activity', {
+      startIndex: 150,
+      endIndex: 199,
+    });
+
+    expect(await importContent(phone, bytes)).toMatchObject([
+      {isDuplicate: true},
+    ]);
+  });
+
+  it("imports an activity that lies in another one's pause", async () => {
+    const gpx = formatActivityGpx([formatTimedPoints({startT: 200})]);
+
+    expect(await importContent(phone, gpx)).toMatchObject([
+      {isDuplicate: false},
+    ]);
+  });
+});

@@ -1,0 +1,101 @@
+import moment from 'moment';
+import type {PersistedState} from 'redux-persist';
+import {pickArchivedState, restoreState} from '../../core/archivedState';
+import {migrateState, STATE_VERSION} from '../../core/persistence';
+import {localApi} from '../../core/queries/localApi';
+import type {ExternalFile} from '../../device/documentPicker';
+import type {TaskOptions} from '../../device/runTask';
+import {ImportError} from '../../domain/formats/importError';
+import {EntityExporter} from '../../storage/archive/entityExporter';
+import {
+  EntityRestorer,
+  type RestoreCounts,
+} from '../../storage/archive/entityRestorer';
+import {listArchivedTables} from '../../storage/archive/listArchivedTables';
+import {
+  type ArchiveInput,
+  readArchive,
+} from '../../storage/archive/readArchive';
+import {writeArchive} from '../../storage/archive/writeArchive';
+import type {SharableFile} from '../../storage/shareExportFile';
+import type {ActivityContext} from '../activities/activityContext';
+import type {ControllerContext} from '../controllerContext';
+
+const EXPORT_DIRECTORY = 'caches/backups';
+const RESTORE_PATH = 'caches/restore.jsonl.gz';
+
+/** Writes all of the user's data to one file for the share sheet. */
+export async function exportArchive(
+  {device, store}: ControllerContext,
+  {signal, onProgress}: TaskOptions = {},
+): Promise<SharableFile> {
+  const {clock, database, fileSystem} = device;
+  const date = moment(clock.getTimeMs()).utcOffset(clock.getUtcOffsetMin());
+  const path =
+    `${EXPORT_DIRECTORY}/switchback-backup-${date.format('YYYY-MM-DD')}.jsonl.gz` as const;
+  const exporter = new EntityExporter(
+    database,
+    await listArchivedTables(database),
+  );
+  const entityKeys = await exporter.listEntityKeys();
+  const state = {
+    ...pickArchivedState(store.getState()),
+    _persist: {version: STATE_VERSION},
+  };
+  await fileSystem.deletePath(EXPORT_DIRECTORY);
+  await writeArchive(
+    {clock, signal, writeChunk: chunk => fileSystem.appendFile(path, chunk)},
+    async writeLine => {
+      await writeLine({type: 'state', state});
+      for (const [index, key] of entityKeys.entries()) {
+        onProgress?.(index / entityKeys.length);
+        await exporter.exportEntity(key, writeLine);
+      }
+    },
+  );
+  return {path, mimeType: 'application/gzip'};
+}
+
+/** Adds what the phone lacks. After a failure or a cancellation, the entities so far stay. */
+export async function restoreArchive(
+  {activities, device, store}: ActivityContext,
+  input: ArchiveInput,
+  options?: TaskOptions,
+): Promise<RestoreCounts> {
+  const {clock, database} = device;
+  const restorer = new EntityRestorer(
+    database,
+    await listArchivedTables(database),
+  );
+  await readArchive(input, {...options, clock}, async line => {
+    if (line.type === 'state') {
+      const state = await migrateState(line.state as PersistedState);
+      store.dispatch(restoreState({...state}));
+    } else {
+      await restorer.restoreLine(line);
+    }
+  }).finally(() => activities.announceImports(restorer.addedActivityIds));
+  return restorer.counts;
+}
+
+export async function restoreArchiveFile(
+  context: ActivityContext,
+  {uri}: ExternalFile,
+  options?: TaskOptions,
+): Promise<RestoreCounts> {
+  const {fileSystem} = context.device;
+  await fileSystem.copyExternalFile(uri, RESTORE_PATH).catch(() => {
+    throw new ImportError('unreadable');
+  });
+  try {
+    const input: ArchiveInput = {
+      sizeBytes: (await fileSystem.getFileSizeBytes(RESTORE_PATH)) ?? 0,
+      readRange: (offset, byteCount) =>
+        fileSystem.readRange(RESTORE_PATH, offset, byteCount),
+    };
+    return await restoreArchive(context, input, options);
+  } finally {
+    context.store.dispatch(localApi.util.resetApiState());
+    await fileSystem.deletePath(RESTORE_PATH);
+  }
+}

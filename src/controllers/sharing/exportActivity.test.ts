@@ -1,0 +1,289 @@
+import fc from 'fast-check';
+import {XMLValidator} from 'fast-xml-parser';
+import FitParser, {readFitMessages} from 'fit-file-parser';
+import {
+  exportBytes,
+  importOnNewPhone,
+} from '../../../__tests__/support/activityFiles';
+import {createActivityData} from '../../../__tests__/support/activityFixtures';
+import {
+  launchRecording,
+  ORIGIN,
+} from '../../../__tests__/support/recordingFixtures';
+import {launchPhone} from '../../../dev/simulators/simulatedPhone';
+import {savePrivacyZone} from '../../core/slices/privacyZones.slice';
+import {hasPosition, measureDistanceM} from '../../domain/geo/point';
+
+const SECTIONS = [
+  {
+    durationS: 100,
+    speedMs: 10,
+    gradePct: 5,
+    hr: 140,
+    powerW: 200,
+    cadence: 90,
+    eleAccuracyM: 4,
+  },
+  {pauseS: 60},
+  {durationS: 100, speedMs: 5, hr: 160, powerW: 0, cadence: 0},
+];
+
+async function launchWithActivity(sections = SECTIONS, activity?) {
+  const phone = await launchPhone();
+  await phone.runtime.activities.importActivity({
+    ...createActivityData(sections, activity),
+    laps: [{endT: 50, trigger: 'manual'}],
+  });
+  return phone;
+}
+
+async function exportSections(format, sections?, activity?) {
+  return exportBytes(await launchWithActivity(sections, activity), format);
+}
+
+function decodeFit(bytes) {
+  return new FitParser({force: false, strict: true}).parseAsync(bytes);
+}
+
+describe.each(['fit', 'gpx'])('%s export followed by import', format => {
+  async function reimport(sections?, activity?) {
+    return importOnNewPhone(await exportSections(format, sections, activity));
+  }
+
+  it('keeps the totals', async () => {
+    expect((await reimport()).activity).toMatchObject({
+      distanceM: 1500,
+      movingS: 200,
+      elapsedS: 260,
+      maxSpeedMs: 10,
+      avgHr: 150,
+      avgPowerW: 100,
+      avgCadence: 90,
+    });
+  });
+
+  it('keeps the ascent within 1 m', async () => {
+    const phone = await launchWithActivity();
+    const {ascentM} =
+      await phone.runtime.repositories.activities.getActivity('activity');
+
+    const {activity} = await importOnNewPhone(await exportBytes(phone, format));
+
+    expect(Math.abs(activity.ascentM - ascentM)).toBeLessThan(1);
+  });
+
+  it('keeps the vertical accuracy that filters the ascent', async () => {
+    expect((await reimport()).samples[0].eleAccuracyM).toBe(4);
+  });
+
+  it('keeps the laps', async () => {
+    expect((await reimport()).laps).toMatchObject([
+      {distanceM: 500},
+      {distanceM: 1000},
+    ]);
+  });
+
+  it('keeps the local start time', async () => {
+    expect(
+      (await reimport(SECTIONS, {utcOffsetMin: -210})).activity,
+    ).toMatchObject({
+      startedAt: '2026-09-10T08:00:00.000Z',
+      utcOffsetMin: -210,
+    });
+  });
+
+  it.each(['Tom & Jerry <3', 'Col de l’Échelle 🚴'])(
+    'keeps the name %s',
+    async name => {
+      expect((await reimport(SECTIONS, {name})).activity.name).toBe(name);
+    },
+  );
+
+  it.each([170, 171])('keeps a running cadence of %i', async cadence => {
+    const {activity} = await reimport([{durationS: 60, speedMs: 3, cadence}], {
+      sport: 'run',
+    });
+
+    expect(activity.avgCadence).toBe(cadence);
+  });
+
+  it('never turns estimated power into measured power', async () => {
+    const {activity} = await reimport([
+      {durationS: 60, speedMs: 8, estPowerW: 180},
+    ]);
+
+    expect(activity.avgPowerW).toBeUndefined();
+  });
+
+  it('adds no distance for movement during a recorded pause', async () => {
+    const phone = await launchRecording();
+    await phone.moveRider(10, 101);
+    phone.runtime.recorder.pauseRecording();
+    await phone.moveRider(10, 50);
+    phone.runtime.recorder.resumeRecording();
+    await phone.moveRider(10, 101);
+    const {id: activityId} = await phone.saveActivity();
+
+    const {activity} = await importOnNewPhone(
+      await exportBytes(phone, format, {activityId}),
+    );
+
+    expect(activity.distanceM / 1000).toBeCloseTo(2, 1);
+  });
+
+  it('keeps any sequence of pauses', async () => {
+    const durations = fc.integer({min: 1, max: 30});
+    const steps = fc.array(
+      fc.tuple(durations, fc.integer({min: 1, max: 5000})),
+      {maxLength: 5},
+    );
+    await fc.assert(
+      fc.asyncProperty(steps, async pairs => {
+        const sections = [
+          ...pairs.flatMap(([durationS, pauseS]) => [
+            {durationS, speedMs: 7},
+            {pauseS},
+          ]),
+          {durationS: 1, speedMs: 7},
+        ];
+
+        expect((await reimport(sections)).pauses).toEqual(
+          createActivityData(sections).pauses,
+        );
+      }),
+      {numRuns: 10},
+    );
+  });
+
+  describe('with a 400 m privacy zone around the start', () => {
+    async function reimportWithZone(scope) {
+      const phone = await launchWithActivity(SECTIONS, {
+        notes: 'Key under the mat',
+      });
+      const offset = {distanceM: 200, bearingDeg: 180};
+      phone.runtime.store.dispatch(
+        savePrivacyZone({
+          id: 'home',
+          name: 'Home',
+          center: ORIGIN,
+          radiusM: 400,
+          offset,
+        }),
+      );
+      return importOnNewPhone(await exportBytes(phone, format, {scope}));
+    }
+
+    function measureNearestM({samples}) {
+      return Math.min(
+        ...samples
+          .filter(hasPosition)
+          .map(point => measureDistanceM(ORIGIN, point)),
+      );
+    }
+
+    it('shares no position inside it', async () => {
+      const nearestM = measureNearestM(await reimportWithZone('shared'));
+
+      expect(nearestM).toBeGreaterThan(399.9);
+      expect(nearestM).toBeLessThan(411);
+    });
+
+    it('shares the full distance', async () => {
+      expect((await reimportWithZone('shared')).activity.distanceM).toBe(1500);
+    });
+
+    it('shares no notes', async () => {
+      expect((await reimportWithZone('shared')).activity.notes).toBe('');
+    });
+
+    it('exports every position', async () => {
+      expect(measureNearestM(await reimportWithZone('complete'))).toBeCloseTo(
+        10,
+        0,
+      );
+    });
+  });
+});
+
+describe('a FIT export', () => {
+  it('starts with file_id', async () => {
+    const {messages} = readFitMessages(
+      new Uint8Array(await exportSections('fit')),
+    );
+
+    expect(messages[0].globalMessageNumber).toBe(0);
+  });
+
+  it('has the messages of an activity with matching totals', async () => {
+    expect(await decodeFit(await exportSections('fit'))).toMatchObject({
+      events: ['start', 'stop_all', 'start', 'stop_all'].map(event_type => ({
+        event: 'timer',
+        event_type,
+      })),
+      laps: [
+        {total_distance: 500, total_timer_time: 50, total_elapsed_time: 50},
+        {total_distance: 1000, total_timer_time: 150, total_elapsed_time: 210},
+      ],
+      sessions: [
+        {
+          sport: 'cycling',
+          num_laps: 2,
+          total_distance: 1500,
+          total_timer_time: 200,
+          total_elapsed_time: 260,
+        },
+      ],
+      activity: {num_sessions: 1, total_timer_time: 200},
+    });
+  });
+
+  it('states 170 steps per minute as cadence 85', async () => {
+    const bytes = await exportSections(
+      'fit',
+      [{durationS: 5, speedMs: 3, cadence: 170}],
+      {sport: 'run'},
+    );
+
+    expect((await decodeFit(bytes)).records[0].cadence).toBe(85);
+  });
+
+  it('is deterministic', async () => {
+    expect(await exportSections('fit')).toEqual(await exportSections('fit'));
+  });
+
+  it('keeps an indoor ride without a speed source', async () => {
+    const bytes = await exportSections('fit', [{durationS: 60, hr: 130}], {
+      sport: 'indoorRide',
+    });
+
+    expect((await importOnNewPhone(bytes)).activity).toMatchObject({
+      sport: 'indoorRide',
+      movingS: 60,
+      distanceM: 0,
+    });
+  });
+
+  it('shortens a name to the whole characters that fit 254 bytes', async () => {
+    const bytes = await exportSections('fit', SECTIONS, {
+      name: '峠'.repeat(100),
+    });
+
+    expect((await importOnNewPhone(bytes)).activity.name).toBe('峠'.repeat(84));
+  });
+});
+
+describe('a GPX export', () => {
+  it('is valid XML with markup in the name', async () => {
+    const bytes = await exportSections('gpx', SECTIONS, {
+      name: 'Tom & Jerry <3',
+    });
+
+    expect(XMLValidator.validate(String(bytes))).toBe(true);
+  });
+
+  it('starts a segment after a pause', async () => {
+    expect(String(await exportSections('gpx')).match(/<trkseg>/g)).toHaveLength(
+      2,
+    );
+  });
+});

@@ -1,0 +1,169 @@
+import FitParser, {type ParsedFit} from 'fit-file-parser';
+import type {Pause} from '../../activity/activity';
+import type {LapEnd} from '../../activity/activityData';
+import type {Sport} from '../../sport';
+import {type Task, visitItems} from '../../task';
+import {
+  convertToUnixS,
+  type FileActivity,
+  type FileRecord,
+} from '../activity/fileActivity';
+import {findStops} from '../activity/findStops';
+import {ImportError} from '../importError';
+import {DEVELOPER_FIELDS, FIT_FORMAT} from './fitFormat';
+
+const TRUNCATION_ERRORS = [
+  'File data exceeds input length',
+  'File CRC missing',
+];
+const INDOOR_SUB_SPORTS = ['indoor_cycling', 'spin', 'virtual_activity'];
+const AUTO_TIMER_TRIGGER = 1;
+const MAX_UTC_OFFSET_MIN = 14 * 60;
+
+/** `generic` is supported, but names no sport. */
+const SPORTS_BY_FIT_NAME: Record<string, Sport | undefined> = {
+  cycling: 'ride',
+  e_biking: 'ride',
+  running: 'run',
+  generic: undefined,
+};
+
+type FitSession = NonNullable<ParsedFit['sessions']>[number] & {
+  [DEVELOPER_FIELDS.name.name]?: string;
+};
+type FitRecord = NonNullable<ParsedFit['records']>[number] & {
+  [DEVELOPER_FIELDS.eleAccuracyM.name]?: number;
+};
+
+/** The library cannot be suspended, so this blocks in proportion to the file's size. */
+function parseMessages(bytes: Uint8Array): ParsedFit {
+  if (!FIT_FORMAT.matchesContent(bytes)) {
+    throw new ImportError('wrongFormat', {format: 'FIT'});
+  }
+  let result: {error?: string; fit?: ParsedFit} = {};
+  try {
+    // Without `force`, the library verifies the checksums.
+    new FitParser({force: false}).parse(
+      new Uint8Array(bytes).buffer,
+      (error, fit) => (result = {error, fit}),
+    );
+  } catch {
+    throw new ImportError('damaged');
+  }
+  const {error = '', fit} = result;
+  if (fit === undefined) {
+    throw new ImportError(
+      TRUNCATION_ERRORS.includes(error) ? 'truncated' : 'damaged',
+    );
+  }
+  return fit;
+}
+
+function convertRecord(record: FitRecord, timestamp: Date): FileRecord {
+  const {cadence, fractional_cadence: cadenceFraction = 0} = record;
+  return {
+    t: convertToUnixS(timestamp),
+    distanceM: record.distance,
+    lat: record.position_lat,
+    lon: record.position_long,
+    ele: record.enhanced_altitude ?? record.altitude,
+    eleAccuracyM: record[DEVELOPER_FIELDS.eleAccuracyM.name],
+    speedMs: record.enhanced_speed ?? record.speed,
+    hr: record.heart_rate,
+    powerW: record.power,
+    cadence: cadence && cadence + cadenceFraction,
+  };
+}
+
+/** Absent if the file has no timer events. */
+function listPauses({events = []}: ParsedFit): Pause[] | undefined {
+  const timerEvents = events.filter(({event}) => event === 'timer');
+  const pauses: Pause[] = [];
+  let stop: Omit<Pause, 'endT'> | undefined;
+  for (const {event_type: type, timestamp, data} of timerEvents) {
+    if (timestamp && String(type).startsWith('stop')) {
+      const trigger = data === AUTO_TIMER_TRIGGER ? 'auto' : 'manual';
+      stop ??= {startT: convertToUnixS(timestamp), trigger};
+    } else if (timestamp && type === 'start' && stop) {
+      pauses.push({...stop, endT: convertToUnixS(timestamp)});
+      stop = undefined;
+    }
+  }
+  return timerEvents.length > 0 ? pauses : undefined;
+}
+
+/** A lap ends where the next starts; recent devices set a lap's `timestamp` to the activity's start. */
+function listLapEnds({laps = []}: ParsedFit): LapEnd[] {
+  return laps.flatMap(({lap_trigger: trigger}, index) => {
+    const endTime = laps.at(index + 1)?.start_time;
+    return endTime
+      ? {
+          endT: convertToUnixS(endTime),
+          trigger: trigger === 'distance' ? 'distance' : 'manual',
+        }
+      : [];
+  });
+}
+
+function getUtcOffsetMin({activity}: Partial<ParsedFit>): number | undefined {
+  const offsetMs =
+    Number(activity?.local_timestamp) - Number(activity?.timestamp);
+  const offsetMin = Math.round(offsetMs / 60_000);
+  return Math.abs(offsetMin) <= MAX_UTC_OFFSET_MIN ? offsetMin : undefined;
+}
+
+function getSport({
+  sport = 'generic',
+  sub_sport,
+}: FitSession): Sport | undefined {
+  const isIndoor = INDOOR_SUB_SPORTS.includes(String(sub_sport));
+  const baseSport = SPORTS_BY_FIT_NAME[sport];
+  return baseSport === 'ride' && isIndoor ? 'indoorRide' : baseSport;
+}
+
+function selectSessionRecords(
+  records: FileRecord[],
+  {start_time, total_elapsed_time = Infinity}: FitSession,
+): FileRecord[] {
+  const startT = start_time ? convertToUnixS(start_time) : 0;
+  return records.filter(
+    ({t}) => t >= startT && t <= startT + total_elapsed_time,
+  );
+}
+
+/** Returns each session that is a ride or a run. Throws `ImportError`. */
+export function* readFit(bytes: Uint8Array): Task<FileActivity[]> {
+  const fit = parseMessages(bytes);
+  if (fit.file_ids?.[0]?.type !== 'activity') {
+    throw new ImportError('noActivity');
+  }
+  // A device that loses power writes no session.
+  const sessions: FitSession[] = fit.sessions?.length ? fit.sessions : [{}];
+  const supportedSessions = sessions.filter(
+    ({sport = 'generic'}) => sport in SPORTS_BY_FIT_NAME,
+  );
+  if (supportedSessions.length === 0) {
+    const sport = String(sessions[0].sport).replaceAll('_', ' ');
+    throw new ImportError('unsupportedSport', {sport});
+  }
+  const records: FileRecord[] = [];
+  yield* visitItems(fit.records ?? [], record => {
+    if (record.timestamp) {
+      records.push(convertRecord(record, record.timestamp));
+    }
+  });
+  const pauses = listPauses(fit) ?? (yield* findStops(records));
+  return supportedSessions
+    .map(session => ({
+      sport: getSport(session),
+      name: session[DEVELOPER_FIELDS.name.name],
+      utcOffsetMin: getUtcOffsetMin(fit),
+      startT: session.start_time && convertToUnixS(session.start_time),
+      totalDistanceM: session.total_distance || undefined,
+      records:
+        sessions.length > 1 ? selectSessionRecords(records, session) : records,
+      pauses,
+      laps: listLapEnds(fit),
+    }))
+    .filter(activity => activity.records.length > 0);
+}

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {showToast} from '../components/Toast';
+import type {TaskOptions} from '../device/runTask';
+import type {SharableFile} from '../storage/shareExportFile';
+import {useProgress} from './useProgress';
+import {useRuntime} from './useRuntime';
+
+/** iOS cannot present the share sheet while the progress sheet is still being dismissed. */
+const DISMISSAL_DELAY_MS = 200;
+
+interface FileExport {
+  exportFile(
+    writeFile: (options: TaskOptions) => Promise<SharableFile>,
+  ): Promise<void>;
+  /** Spread onto a `ProgressSheet`. */
+  progressProps: ReturnType<typeof useProgress>['progressProps'];
+}
+
+/** Writes a file with progress and Cancel, then opens the system's share sheet. */
+export function useFileExport(): FileExport {
+  const {t} = useTranslation('files');
+  const {logger, shareSheet} = useRuntime().device;
+  const {runWithProgress, progressProps} = useProgress();
+  return {
+    progressProps,
+    async exportFile(writeFile) {
+      try {
+        const file = await runWithProgress(writeFile);
+        if (file) {
+          await new Promise<void>(resolve =>
+            setTimeout(resolve, DISMISSAL_DELAY_MS),
+          );
+          await shareSheet.shareFile(file.path, file.mimeType);
+        }
+      } catch (error) {
+        logger.logError('Exporting a file failed', error);
+        showToast('error', t('exportFailed'));
+      }
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {IconBadge} from '../../components/IconBadge';
+import {ListRow} from '../../components/ListRow';
+import {RowGroup} from '../../components/RowGroup';
+import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
+import {SPACING} from '../../theme/sizes';
+
+export interface ImportFailure {
+  name: string;
+  reason: string;
+}
+
+export interface ImportReport {
+  title: string;
+  message: string;
+  failures: ImportFailure[];
+}
+
+interface Props extends ImportReport {
+  onClose(): void;
+}
+
+export function ImportReportSheet({
+  title,
+  message,
+  failures,
+  onClose,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const hasFailures = failures.length > 0;
+  return (
+    <Sheet isOpen onClose={onClose}>
+      <View role="alert" style={styles.summary}>
+        <IconBadge
+          icon={hasFailures ? 'tray-alert' : 'check'}
+          color={hasFailures ? 'primary' : 'success'}
+          size={64}
+        />
+        <Text variant="heading" align="center">
+          {title}
+        </Text>
+        {message !== '' && (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
+      </View>
+      {hasFailures && (
+        <RowGroup>
+          {failures.map(({name, reason}, index) => (
+            <ListRow
+              key={index}
+              title={name}
+              subtitle={reason}
+              leading={
+                <IconBadge icon="file-alert-outline" color="danger" size={40} />
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      <Button label={t('done')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {alignItems: 'center', gap: SPACING.s, paddingBottom: SPACING.xs},
+});

@@ -1,0 +1,12 @@
+import {useRuntime} from '../../../hooks/useRuntime';
+import type {ShareTarget} from '../../../storage/uploadRepository';
+import {useActivityChange} from '../useActivityChange';
+
+/** Returns a function that queues a share, and shows a failure to store it. */
+export function useShareActivity(
+  activityId: string,
+): (target: ShareTarget) => void {
+  const {shares} = useRuntime();
+  const {runChange} = useActivityChange();
+  return target => runChange(() => shares.shareActivity(activityId, target));
+}

@@ -1,0 +1,55 @@
+import {Gzip, strToU8} from 'fflate';
+import type {Clock} from '../../device/clock';
+import {runTask} from '../../device/runTask';
+import type {Task} from '../../domain/task';
+import {MIGRATIONS} from '../migrations';
+import {ARCHIVE_FORMAT, type ArchiveLine} from './archiveLine';
+
+/** Compressing this many bytes blocks for about one frame. */
+const STEP_BYTES = 16 * 1024;
+
+export type LineWriter = (line: ArchiveLine) => Promise<void>;
+
+interface ArchiveOutput {
+  clock: Clock;
+  signal?: AbortSignal;
+  writeChunk(chunk: Uint8Array): unknown;
+}
+
+function* compressText(gzip: Gzip, text: string): Task<void> {
+  const bytes = strToU8(text);
+  for (let offset = 0; offset < bytes.length; offset += STEP_BYTES) {
+    yield offset / bytes.length;
+    gzip.push(bytes.subarray(offset, offset + STEP_BYTES));
+  }
+}
+
+/** Streams the lines of `writeContent`, so memory use does not grow with the archive. */
+export async function writeArchive(
+  {clock, signal, writeChunk}: ArchiveOutput,
+  writeContent: (writeLine: LineWriter) => Promise<void>,
+): Promise<void> {
+  const chunks: Uint8Array[] = [];
+  const gzip = new Gzip({level: 1, mtime: 0}, chunk => chunks.push(chunk));
+  let bufferedText = '';
+
+  const writeLine: LineWriter = async line => {
+    const isLast = line.type === 'end';
+    bufferedText += `${JSON.stringify(line)}\n`;
+    if (isLast || bufferedText.length >= STEP_BYTES) {
+      await runTask(compressText(gzip, bufferedText), clock, {signal});
+      bufferedText = '';
+    }
+    if (isLast) {
+      gzip.push(new Uint8Array(), true);
+    }
+    for (const chunk of chunks.splice(0)) {
+      await writeChunk(chunk);
+    }
+  };
+
+  const schemaVersion = MIGRATIONS.length;
+  await writeLine({type: 'header', format: ARCHIVE_FORMAT, schemaVersion});
+  await writeContent(writeLine);
+  await writeLine({type: 'end'});
+}
