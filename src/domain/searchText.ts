@@ -1,8 +1,8 @@
 import deburr from 'lodash/deburr';
 
-/** Removes what a search ignores: case, accents and the curly apostrophe of iOS keyboards. */
+/** Removes what a search ignores: case, accents, character width, subscripts and the curly apostrophe of iOS. */
 export function normalizeSearchText(text: string): string {
-  return deburr(text.normalize('NFD')).toLowerCase().replaceAll('’', "'");
+  return deburr(text.normalize('NFKD')).toLowerCase().replaceAll('’', "'");
 }
 
 export function listSearchTerms(query: string): string[] {

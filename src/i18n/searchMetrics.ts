@@ -1,7 +1,7 @@
-import deburr from 'lodash/deburr';
 import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import type {Metric} from '../domain/metrics/metric';
+import {normalizeSearchText} from '../domain/searchText';
 import {
   getFamilyName,
   getMetricDescription,
@@ -11,11 +11,7 @@ import {
 
 /** Splits at digits too, so that "3s" matches "3 s". */
 function splitWords(text: string): string[] {
-  return (
-    deburr(text.normalize('NFKC'))
-      .toLowerCase()
-      .match(/[a-z]+|\d+|%/g) ?? []
-  );
+  return normalizeSearchText(text).match(/[a-z]+|\d+|%/g) ?? [];
 }
 
 /** Returns ever wider sets of words: the label's, then with the keywords, then with the description. */

@@ -40,3 +40,12 @@ it('combines filters', () => {
     'Recovery spin 35 min by heart rate',
   ]);
 });
+
+it.each([
+  ["anna's", 'Anna’s hills'],
+  ['tromso', 'Tromsø hills'],
+])('finds "%s" in an own workout named "%s"', (query, name) => {
+  const entry = createWorkoutEntry({...entries[0].workout, name});
+
+  expect(searchWorkouts([entry], {query})).toHaveLength(1);
+});

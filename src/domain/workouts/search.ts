@@ -1,5 +1,6 @@
 import lowerCase from 'lodash/lowerCase';
 import partition from 'lodash/partition';
+import {normalizeSearchText} from '../searchText';
 import {
   createTimeline,
   summarizeTimeline,
@@ -48,17 +49,13 @@ export interface WorkoutFilter {
 }
 
 /** Makes "VO₂ max 5 × 3" match a typed "vo2 5x3". */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/(\d)\s*[x×*]\s*/g, '$1x');
+function normalizeWorkoutText(text: string): string {
+  return normalizeSearchText(text).replace(/(\d)\s*[x×*]\s*/g, '$1x');
 }
 
 /** Without separators, "sweetspot" and "400m" match too. */
-function createSearchText(text: string): string {
-  return normalizeText(text).replace(/[\s-]/g, '');
+function createSearchTitle(text: string): string {
+  return normalizeWorkoutText(text).replace(/[\s-]/g, '');
 }
 
 export function createWorkoutEntry(
@@ -66,7 +63,7 @@ export function createWorkoutEntry(
   thresholdSpeedMs?: number,
 ): WorkoutEntry {
   const timeline = createTimeline(workout, thresholdSpeedMs);
-  const searchTitle = createSearchText(
+  const searchTitle = createSearchTitle(
     `${workout.name}/${lowerCase(workout.goal)}/${workout.sport}`,
   );
   return {
@@ -75,7 +72,7 @@ export function createWorkoutEntry(
     timeline,
     targets: listTargetTypes(workout.steps),
     searchTitle,
-    searchText: `${searchTitle} ${normalizeText(workout.description)}`,
+    searchText: `${searchTitle} ${normalizeWorkoutText(workout.description)}`,
   };
 }
 
@@ -89,7 +86,7 @@ export function searchWorkouts(
   entries: readonly WorkoutEntry[],
   {query = '', sport, goal, length, target, workoutIds}: WorkoutFilter,
 ): WorkoutEntry[] {
-  const terms = normalizeText(query).split(/[\s-]+/);
+  const terms = normalizeWorkoutText(query).split(/[\s-]+/);
   const matches = entries.filter(
     entry =>
       (!sport || entry.workout.sport === sport) &&
