@@ -122,7 +122,7 @@ function createSamples(
   );
   return samples.map(sample => ({
     ...(omit(sample, session.missingReadings ?? []) as Sample),
-    radarCars: session.hasRadar
+    passedCarCount: session.hasRadar
       ? Number(generateRandom() < CAR_PROBABILITY)
       : undefined,
   }));

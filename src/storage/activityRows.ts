@@ -31,6 +31,7 @@ export const SAMPLE_FIELDS: (keyof Sample)[] = [
   'estPowerW',
   'cadence',
   'radarCars',
+  'passedCarCount',
 ];
 
 /** SQLite allows 32,766 parameters in a statement. */

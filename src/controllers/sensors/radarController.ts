@@ -15,7 +15,6 @@ import {appliesToSport} from '../../domain/sensors/sources';
 import {
   EMPTY_TRAFFIC,
   type RadarAlert,
-  type Traffic,
   updateTraffic,
 } from '../../domain/sensors/traffic';
 import {i18n} from '../../i18n/i18n';
@@ -58,10 +57,6 @@ export class RadarController {
 
   getState(): RadarState | undefined {
     return this.sensorId === undefined ? undefined : {cars: this.traffic.cars};
-  }
-
-  getTraffic(): Traffic {
-    return this.traffic;
   }
 
   /** Alerts also work without a recording, so that a rider can try the radar. */

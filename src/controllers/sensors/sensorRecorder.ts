@@ -19,10 +19,6 @@ import {
   selectSources,
   type Sources,
 } from '../../domain/sensors/sources';
-import {
-  type CarCountSample,
-  sampleCarCount,
-} from '../../domain/sensors/traffic';
 import type {BaseControllers} from '../baseControllers';
 import type {ControllerContext} from '../controllerContext';
 import type {RecorderEvent, RecorderState} from '../recording/recorderEvent';
@@ -43,7 +39,6 @@ export class SensorRecorder {
   private devices: LiveSensor[] = [];
   private sources: Sources = {};
   private totals = EMPTY_SENSOR_TOTALS;
-  private carCountSample: CarCountSample = {carCount: 0, arrivalCount: 0};
   /** The cars that have passed since the previous sample. */
   private passedCars: RadarCar[] = [];
 
@@ -81,17 +76,14 @@ export class SensorRecorder {
     }
     this.sources = selectSources(this.devices, selectPreferredSourceIds(state));
     const model = createRiderModel(selectActiveBike(state), athlete.weightKg);
+    const radar = appliesToSport('radar', sport)
+      ? this.controllers.radar.getState()
+      : undefined;
     return {
       ...createSensorReadings(this.sources, sport, model),
-      radarCars: appliesToSport('radar', sport) ? this.countCars() : undefined,
+      radarCars: radar?.cars.length,
+      passedCarCount: radar && this.passedCars.length,
     };
-  }
-
-  private countCars(): number | undefined {
-    const {radar} = this.controllers;
-    const sample = sampleCarCount(this.carCountSample, radar.getTraffic());
-    this.carCountSample = sample;
-    return radar.getState() && sample.carCount;
   }
 
   private handleRecorderEvent(event: RecorderEvent): void {
@@ -105,24 +97,21 @@ export class SensorRecorder {
   }
 
   private resetState(totals = EMPTY_SENSOR_TOTALS): void {
-    const {cars, arrivalCount} = this.controllers.radar.getTraffic();
     this.devices = [];
     this.sources = {};
     this.totals = totals;
-    this.carCountSample = {carCount: cars.length, arrivalCount};
     this.passedCars = [];
   }
 
   private addInterval({sample, durationS}: Interval): void {
     const {power, shifting} = this.sources;
-    const passedCars = this.passedCars.splice(0);
     this.saveTotals(
       addSensorInterval(this.totals, {
         sample,
         durationS,
         leftBalancePct: power?.leftBalancePct,
         gears: shifting?.gears,
-        passedCars: sample.radarCars === undefined ? undefined : passedCars,
+        passedCars: this.passedCars.splice(0),
       }),
     );
   }

@@ -23,7 +23,10 @@ export interface Sample {
   estPowerW?: number;
   /** Revolutions per minute on a bike; steps per minute on a run. */
   cadence?: number;
+  /** The number of cars behind. */
   radarCars?: number;
+  /** The cars that passed since the previous sample. Absent without a radar. */
+  passedCarCount?: number;
 }
 
 /** No sample has `startT < t <= endT`. */

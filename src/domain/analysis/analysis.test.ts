@@ -128,23 +128,3 @@ it('counts a reading on a lower bound toward that zone', () => {
     0, 30, 20,
   ]);
 });
-
-describe('radar passes', () => {
-  it.each([
-    ['one car', [0, 1, 1, 0], 1],
-    ['a line of cars', [1, 2, 3, 2, 0], 3],
-    ['a radar that falls silent', [0, 2, undefined, 0], 0],
-  ])('counts the passes of %s', (_name, counts, expected) => {
-    const {analysis} = analyzeSections(
-      counts.map(radarCars => ({durationS: 1, speedMs: 8, radarCars})),
-    );
-
-    expect(sumBy(analysis.radarPasses, 'carCount')).toBe(expected);
-  });
-
-  it('are absent without a radar', () => {
-    const {analysis} = analyzeSections([{durationS: 10, speedMs: 8}]);
-
-    expect(analysis.radarPasses).toBeUndefined();
-  });
-});

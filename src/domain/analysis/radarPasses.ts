@@ -8,25 +8,16 @@ export interface RadarPass {
   carCount: number;
 }
 
-/**
- * A car has passed when the number of cars behind drops. A radar that falls
- * silent reports no pass. Absent if no sample has a radar reading.
- */
+/** Absent if no sample has a radar reading. */
 export function listRadarPasses(
   samples: readonly Sample[],
 ): RadarPass[] | undefined {
-  if (samples.every(({radarCars}) => radarCars === undefined)) {
+  if (samples.every(({passedCarCount}) => passedCarCount === undefined)) {
     return undefined;
   }
-  const passes: RadarPass[] = [];
-  let previousCount = 0;
-  for (const {radarCars, distanceM} of samples) {
-    if (radarCars !== undefined && radarCars < previousCount) {
-      passes.push({distanceM, carCount: previousCount - radarCars});
-    }
-    previousCount = radarCars ?? 0;
-  }
-  return passes;
+  return samples.flatMap(({distanceM, passedCarCount}) =>
+    passedCarCount ? {distanceM, carCount: passedCarCount} : [],
+  );
 }
 
 /** Divides `totalDistanceM` into equal sections and counts the cars that passed in each. */

@@ -29,7 +29,8 @@ interface Step {
 }
 
 function createSample({readings, motion}: Step, distanceM: number): Sample {
-  const {hr, powerW, estPowerW, cadence, radarCars} = readings.sensors;
+  const {hr, powerW, estPowerW, cadence, radarCars, passedCarCount} =
+    readings.sensors;
   return {
     t: readings.t,
     distanceM,
@@ -43,6 +44,7 @@ function createSample({readings, motion}: Step, distanceM: number): Sample {
     estPowerW,
     cadence,
     radarCars,
+    passedCarCount,
   };
 }
 

@@ -4,7 +4,7 @@ import type {TimedFix} from './fix';
 /** Current values from sources other than the location receiver. */
 export interface SensorReadings extends Pick<
   Sample,
-  'hr' | 'powerW' | 'estPowerW' | 'cadence' | 'radarCars'
+  'hr' | 'powerW' | 'estPowerW' | 'cadence' | 'radarCars' | 'passedCarCount'
 > {
   wheelSpeedMs?: number;
   /** Cumulative since the wheel sensor connected. */

@@ -28,8 +28,7 @@ export interface SensorInterval {
   durationS: number;
   leftBalancePct?: number;
   gears?: GearPosition;
-  /** Absent without a radar. */
-  passedCars?: readonly RadarCar[];
+  passedCars: readonly RadarCar[];
 }
 
 export const EMPTY_SENSOR_TOTALS: SensorTotals = {
@@ -66,8 +65,9 @@ function addToStatistics(
 ): SensorStatistics {
   const {sample, durationS, gears, passedCars} = interval;
   const workJ = (sample.powerW ?? 0) * durationS;
-  const passSpeedsMs =
-    passedCars?.map(car => getCarSpeedMs(car, sample.speedMs)) ?? [];
+  const passSpeedsMs = passedCars.map(car =>
+    getCarSpeedMs(car, sample.speedMs),
+  );
   return {
     leftBalancePct: addToAggregate(
       statistics.leftBalancePct,
@@ -87,7 +87,7 @@ function addToStatistics(
       statistics.rearShiftCount,
       countShifts(gears?.rearGear, previousGears?.rearGear),
     ),
-    passCount: addToTotal(statistics.passCount, passedCars?.length),
+    passCount: addToTotal(statistics.passCount, sample.passedCarCount),
     maxPassSpeedMs: max([statistics.maxPassSpeedMs, ...passSpeedsMs]),
   };
 }

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import {getTimeToPassS} from './radar';
-import {EMPTY_TRAFFIC, sampleCarCount, updateTraffic} from './traffic';
+import {EMPTY_TRAFFIC, updateTraffic} from './traffic';
 
 function applyFrames(frames) {
   let traffic = EMPTY_TRAFFIC;
@@ -81,15 +81,4 @@ it('alerts for a new car that reuses the track of one that has just passed', () 
   ]);
 
   expect(updates[1].alert).toBe('newCar');
-});
-
-it('samples a rise for a car that arrives as another departs', () => {
-  let sample = {carCount: 0, arrivalCount: 0};
-
-  const counts = applyDistances([[5], [], [140], [130]]).map(({traffic}) => {
-    sample = sampleCarCount(sample, traffic);
-    return sample.carCount;
-  });
-
-  expect(counts).toEqual([1, 1, 2, 1]);
 });

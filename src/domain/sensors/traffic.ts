@@ -151,24 +151,3 @@ export function updateTraffic(
     ),
   };
 }
-
-/** The `radarCars` of a sample, with the traffic's `arrivalCount` at that time. */
-export interface CarCountSample {
-  carCount: number;
-  arrivalCount: number;
-}
-
-/**
- * A departure in the same second as an arrival is deferred to the next sample.
- * Every car is then one rise and one fall of the count, and can be counted later.
- */
-export function sampleCarCount(
-  previous: CarCountSample,
-  {cars, arrivalCount}: Traffic,
-): CarCountSample {
-  const newCarCount = arrivalCount - previous.arrivalCount;
-  return {
-    carCount: newCarCount > 0 ? previous.carCount + newCarCount : cars.length,
-    arrivalCount,
-  };
-}

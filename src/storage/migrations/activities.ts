@@ -32,6 +32,7 @@ export const CREATE_ACTIVITY_TABLES = [
     estPowerW INTEGER,
     cadence INTEGER,
     radarCars INTEGER,
+    passedCarCount INTEGER,
     PRIMARY KEY (activityId, t)
   ) WITHOUT ROWID`,
   `CREATE TABLE laps (
