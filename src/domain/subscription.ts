@@ -6,15 +6,18 @@ export interface Subscription {
   tier: Tier;
   /** ISO 8601. Absent if the tier does not expire. */
   expiresAt?: string;
+  /** ISO 8601. Set after a 401, from when the server can no longer report a change. */
+  sessionExpiredAt?: string;
 }
 
-/** Returns whether a cached subscription is more than 7 days past its expiry. */
+/** Returns whether more than 7 days have passed since the expiry of the tier or, if it has none, of the session. */
 export function isSubscriptionLapsed(
-  {expiresAt}: Subscription,
+  {expiresAt, sessionExpiredAt}: Subscription,
   timeMs: number,
 ): boolean {
+  const validUntil = expiresAt ?? sessionExpiredAt;
   return (
-    expiresAt !== undefined &&
-    timeMs > Date.parse(expiresAt) + OFFLINE_GRACE_PERIOD_MS
+    validUntil !== undefined &&
+    timeMs > Date.parse(validUntil) + OFFLINE_GRACE_PERIOD_MS
   );
 }

@@ -119,6 +119,16 @@ it('keeps the cached tier after a 401', async () => {
   expect(getTier(phone)).toBe('tier1');
 });
 
+it('drops a tier without an expiry 8 days after a 401', async () => {
+  const {phone, token} = await launchSignedInPhone();
+  await revokeSession(phone, token);
+
+  phone.device.clock.shiftWallClock(8 * 24 * 3600 * 1000);
+  await phone.restartApp();
+
+  expect(getTier(phone)).toBe('free');
+});
+
 it('removes a token that survived a reinstall', async () => {
   const {phone} = await launchSignedInPhone();
   await phone.runtime.persistor.flush();

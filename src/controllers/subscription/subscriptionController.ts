@@ -1,5 +1,6 @@
 import type {Account} from '../../../contract/accounts';
 import type {Receipt} from '../../../contract/billing';
+import {selectIsSessionExpired} from '../../core/slices/account.slice';
 import {
   selectSubscription,
   selectUnconfirmedPurchase,
@@ -45,6 +46,7 @@ export class SubscriptionController {
   ) {
     const {device} = context;
     const refreshSubscription = (): void => {
+      this.recordSessionExpiry();
       this.dropLapsedSubscription();
       this.confirmPurchase();
     };
@@ -138,6 +140,18 @@ export class SubscriptionController {
       }
       this.retryTimer.handleFailure('Sending a receipt failed', error);
       return 'unconfirmed';
+    }
+  }
+
+  private recordSessionExpiry(): void {
+    const {device, store} = this.context;
+    const subscription = selectSubscription(store.getState());
+    if (
+      selectIsSessionExpired(store.getState()) &&
+      !subscription.sessionExpiredAt
+    ) {
+      const sessionExpiredAt = new Date(device.clock.getTimeMs()).toISOString();
+      store.dispatch(setSubscription({...subscription, sessionExpiredAt}));
     }
   }
 
