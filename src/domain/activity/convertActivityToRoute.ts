@@ -19,7 +19,7 @@ export function* convertActivityToRoute(
   return {
     ...(yield* analyzeRoute(points)),
     name,
-    source: 'gpx',
+    source: 'activity',
     routingProfile: sport === 'run' ? 'foot' : 'road',
   };
 }

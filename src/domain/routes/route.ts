@@ -11,14 +11,14 @@ export const MAX_ROUTE_NAME_LENGTH = 100;
  * the bends of the line, until the backend replaces them. `unmatched`: from the
  * bends, because the line follows no road that the backend knows.
  */
-export type CueSource = 'file' | 'roads' | 'geometry' | 'unmatched';
+type CueSource = 'file' | 'roads' | 'geometry' | 'unmatched';
 
 /** What a list shows. */
 export interface RouteSummary {
   /** The points of an id never change: editing or reversing creates another route. */
   id: string;
   name: string;
-  source: 'gpx' | 'built';
+  source: 'gpx' | 'built' | 'activity';
   createdAt: string;
   distanceM: number;
   /** Absent if the points have no elevation. */

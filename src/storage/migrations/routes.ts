@@ -3,7 +3,7 @@ export const CREATE_ROUTE_TABLES = [
   `CREATE TABLE routes (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
-    source TEXT NOT NULL CHECK (source IN ('gpx', 'built')),
+    source TEXT NOT NULL CHECK (source IN ('gpx', 'built', 'activity')),
     createdAt TEXT NOT NULL,
     distanceM REAL NOT NULL,
     ascentM REAL,

@@ -21,9 +21,9 @@ export function RouteSummaryCard({route}: {route: Route}): ReactElement {
         </Text>
         <Text variant="caption" color="textSecondary">
           {joinDetails([
-            route.source === 'gpx'
-              ? t('detail.imported')
-              : t(`profiles.${route.routingProfile}`),
+            route.source === 'built'
+              ? t(`profiles.${route.routingProfile}`)
+              : t(`detail.sources.${route.source}`),
             t('detail.turnCount', {count: countTurns(route.cues)}),
             !hasProfile && t('detail.noElevation'),
           ])}
