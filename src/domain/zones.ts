@@ -1,6 +1,8 @@
 const HR_ZONE_FRACTIONS = [0.5, 0.6, 0.7, 0.8, 0.9];
 /** Coggan's seven levels, as fractions of FTP. */
-export const POWER_ZONE_FRACTIONS = [0, 0.56, 0.76, 0.91, 1.06, 1.21, 1.51];
+const POWER_ZONE_FRACTIONS = [0, 0.56, 0.76, 0.91, 1.06, 1.21, 1.51];
+/** The heart rate at threshold, in percent of the maximum. */
+export const THRESHOLD_HR_PCT = 90;
 
 export function deriveHrZones(maxHr: number): number[] {
   return HR_ZONE_FRACTIONS.map(fraction => Math.round(fraction * maxHr));

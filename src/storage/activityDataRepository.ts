@@ -4,6 +4,7 @@ import type {
   SavedActivityData,
 } from '../domain/activity/activityData';
 import type {DerivedData} from '../domain/analysis/analysis';
+import type {WorkoutResult} from '../domain/workouts/result';
 import {ActivityRepository} from './activityRepository';
 import {
   createActivityUpsert,
@@ -14,6 +15,7 @@ import {
 } from './activityRows';
 import {listAnalysisStatements} from './analysisRepository';
 import {createWeatherUpsert, WeatherRepository} from './weatherRepository';
+import {listResultStatements} from './workoutRepository';
 
 const REPLACED_TABLES = ['samples', 'pauses', 'laps', 'weatherRecords'];
 
@@ -39,11 +41,13 @@ export class ActivityDataRepository {
 
   /**
    * Adds or replaces the activity in one transaction. Rows of other features
-   * that refer to it are kept. Call it through `ActivityController`.
+   * that refer to it are kept, and so are its workout results unless
+   * `workoutResults` is given. Call it through `ActivityController`.
    */
   saveActivityData(
     data: ActivityData,
     derivedData: DerivedData,
+    workoutResults?: WorkoutResult[],
   ): Promise<void> {
     const {id} = data.activity;
     return this.database.executeBatch([
@@ -54,6 +58,9 @@ export class ActivityDataRepository {
       ...derivedData.laps.map(lap => createLapInsert(id, lap)),
       ...data.weatherRecords.map(record => createWeatherUpsert(id, record)),
       ...listAnalysisStatements(id, derivedData),
+      ...(workoutResults
+        ? listResultStatements(data.activity, workoutResults)
+        : []),
     ]);
   }
 }

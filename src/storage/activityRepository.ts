@@ -7,6 +7,7 @@ import type {
   Sample,
 } from '../domain/activity/activity';
 import type {Period, PeriodTotals} from '../domain/analysis/periods';
+import type {Athlete} from '../domain/profile';
 import {listSearchTerms} from '../domain/searchText';
 import type {Sport} from '../domain/sport';
 import {
@@ -127,6 +128,17 @@ export class ActivityRepository {
   updateDetails(activityId: string, details: ActivityDetails): Promise<void> {
     return this.database.executeBatch([
       createDetailsUpdate(activityId, details),
+    ]);
+  }
+
+  /** Gives every saved activity those of `thresholds` that it lacks. */
+  fillMissingThresholds(thresholds: Partial<Athlete>): Promise<void> {
+    return this.database.executeBatch([
+      {
+        sql: `UPDATE activities SET athlete = json_patch(?1, athlete) WHERE state = 'saved'
+          AND EXISTS (SELECT 1 FROM json_each(?1) WHERE athlete ->> key IS NULL)`,
+        parameters: [JSON.stringify(thresholds)],
+      },
     ]);
   }
 

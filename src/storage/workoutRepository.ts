@@ -4,6 +4,7 @@ import {getLocalDate} from '../domain/plans/calendarDate';
 import {findBuiltInWorkout} from '../domain/workouts/library';
 import type {WorkoutResult} from '../domain/workouts/result';
 import type {Workout} from '../domain/workouts/workout';
+import {createRowsDelete} from './activityRows';
 import {IS_OPEN_DAY} from './planRepository';
 import {convertRow, createUpsert} from './sql';
 
@@ -35,6 +36,17 @@ function createResultInsert(
       getLocalDate(Date.parse(startedAt), utcOffsetMin),
     ],
   };
+}
+
+/** Replaces the results of `activity`. */
+export function listResultStatements(
+  activity: ActivityHeader,
+  results: WorkoutResult[],
+): SqlStatement[] {
+  return [
+    createRowsDelete('workoutResults', activity.id),
+    ...results.map(result => createResultInsert(activity, result)),
+  ];
 }
 
 /** The user's own workouts, and the results of all workouts. */
@@ -79,18 +91,11 @@ export class WorkoutRepository {
     ]);
   }
 
-  /** Replaces the results of `activity`. */
   saveResults(
     activity: ActivityHeader,
     results: WorkoutResult[],
   ): Promise<void> {
-    return this.database.executeBatch([
-      {
-        sql: 'DELETE FROM workoutResults WHERE activityId = ?',
-        parameters: [activity.id],
-      },
-      ...results.map(result => createResultInsert(activity, result)),
-    ]);
+    return this.database.executeBatch(listResultStatements(activity, results));
   }
 
   async listResults(activityId: string): Promise<WorkoutResult[]> {

@@ -1,4 +1,5 @@
 import {activitiesApi} from '../../core/queries/activities.queries';
+import {workoutsApi} from '../../core/queries/workouts.queries';
 import {Emitter, type Listener, type Unsubscribe} from '../../device/emitter';
 import {runTask, type TaskOptions} from '../../device/runTask';
 import type {ActivityDetails} from '../../domain/activity/activity';
@@ -10,9 +11,12 @@ import {
   type SampleRange,
   trimActivity,
 } from '../../domain/activity/trimActivity';
+import {pickThresholds} from '../../domain/analysis/activityLoad';
 import {analyzeActivity} from '../../domain/analysis/analysis';
 import {replaceEstimatedPower} from '../../domain/analysis/estimateActivityPower';
 import type {Bike} from '../../domain/bike';
+import type {WorkoutResult} from '../../domain/workouts/result';
+import {trimResults} from '../../domain/workouts/trimResults';
 import type {ControllerContext} from '../controllerContext';
 import type {RecordingController} from '../recording/recordingController';
 
@@ -74,9 +78,18 @@ export class ActivityController {
     range: SampleRange,
     options?: TaskOptions,
   ): Promise<void> {
+    const {repositories, store} = this.context;
     return this.applyChange({type: 'trimmed', activityId}, async () => {
       const data = await this.loadActivity(activityId);
-      await this.storeActivity(trimActivity(data, range), options);
+      const results = await repositories.workouts.listResults(activityId);
+      await this.storeActivity(
+        trimActivity(data, range),
+        options,
+        trimResults(results, data, range),
+      );
+      store.dispatch(
+        workoutsApi.util.invalidateTags(['WorkoutResult', 'Calendar']),
+      );
     });
   }
 
@@ -133,17 +146,25 @@ export class ActivityController {
   private async storeActivity(
     data: ActivityData,
     options?: TaskOptions,
+    workoutResults?: WorkoutResult[],
   ): Promise<void> {
     const {device, repositories} = this.context;
     const task = analyzeActivity(data);
     const derivedData = await runTask(task, device.clock, options);
-    await repositories.activityData.saveActivityData(data, derivedData);
+    await repositories.activityData.saveActivityData(
+      data,
+      derivedData,
+      workoutResults,
+    );
   }
 
   private async storeAnalysis(activityId: string): Promise<void> {
     const {device, repositories} = this.context;
     const data = await this.loadActivity(activityId);
     const derivedData = await runTask(analyzeActivity(data), device.clock);
+    await repositories.activities.fillMissingThresholds(
+      pickThresholds(data.activity.athlete),
+    );
     await repositories.analyses.saveAnalysis(activityId, derivedData);
     this.invalidateTag('ActivityList');
     this.invalidateTag('Activity');

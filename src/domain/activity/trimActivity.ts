@@ -26,7 +26,7 @@ export function moveNearestBound(
 }
 
 /** Returns where the time and distance that the sample at `index` covers begin. */
-function findOrigin(
+export function findOrigin(
   {samples, pauses}: Track,
   index: number,
 ): Pick<Sample, 't' | 'distanceM'> {

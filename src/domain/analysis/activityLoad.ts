@@ -1,14 +1,23 @@
 import defaults from 'lodash/defaults';
+import pick from 'lodash/pick';
 import type {Activity} from '../activity/activity';
 import {getPowerLoad} from '../metrics/trainingLoad';
 import {type Athlete, createAthlete, type Profile} from '../profile';
+import {THRESHOLD_HR_PCT} from '../zones';
 
-/** The heart rate at threshold, as a fraction of the maximum. */
-const THRESHOLD_HR_FRACTION = 0.9;
+/** Power that covers less of the moving time is the last choice, because it would understate the load. */
+const MIN_POWER_COVERAGE = 0.5;
+const THRESHOLD_FIELDS = [
+  'ftpW',
+  'maxHr',
+  'thresholdSpeedMs',
+  'hrZones',
+  'powerZones',
+] as const;
 
 type LoadSource = 'power' | 'pace' | 'hr' | 'estPower';
 
-export interface ActivityLoad {
+interface ActivityLoad {
   source: LoadSource;
   intensity: number;
   load: number;
@@ -22,7 +31,12 @@ interface LoadInput {
   durationS?: number;
 }
 
-/** Returns the activity's own thresholds. `profile` supplies only those that were not set on that day. */
+/** Returns the values that a saved activity passes on to those that have none. */
+export function pickThresholds(athlete: Athlete): Partial<Athlete> {
+  return pick(athlete, THRESHOLD_FIELDS);
+}
+
+/** Returns the activity's own thresholds. `profile` supplies only those that it lacks. */
 export function resolveAthlete(activity: Activity, profile: Profile): Athlete {
   const fallback = createAthlete(profile, Date.parse(activity.startedAt));
   return defaults({}, activity.athlete, fallback);
@@ -30,12 +44,18 @@ export function resolveAthlete(activity: Activity, profile: Profile): Athlete {
 
 /** In order of preference. Pace and heart rate take the place of power in its formula. */
 function listLoadInputs(activity: Activity, athlete: Athlete): LoadInput[] {
-  const {weightedPowerW, powerS, avgEstPowerW, avgSpeedMs, avgHr} = activity;
+  const {
+    weightedPowerW,
+    powerS = 0,
+    avgEstPowerW,
+    avgSpeedMs,
+    avgHr,
+  } = activity;
   const {ftpW, maxHr, thresholdSpeedMs} = athlete;
   const hrInput: LoadInput = {
     source: 'hr',
     value: avgHr,
-    threshold: maxHr && maxHr * THRESHOLD_HR_FRACTION,
+    threshold: maxHr && (maxHr * THRESHOLD_HR_PCT) / 100,
   };
   if (activity.sport === 'run') {
     return [
@@ -43,16 +63,20 @@ function listLoadInputs(activity: Activity, athlete: Athlete): LoadInput[] {
       hrInput,
     ];
   }
-  return [
-    {
-      source: 'power',
-      value: weightedPowerW,
-      threshold: ftpW,
-      durationS: powerS,
-    },
-    hrInput,
-    {source: 'estPower', value: avgEstPowerW, threshold: ftpW},
-  ];
+  const powerInput: LoadInput = {
+    source: 'power',
+    value: weightedPowerW,
+    threshold: ftpW,
+    durationS: powerS,
+  };
+  const estPowerInput: LoadInput = {
+    source: 'estPower',
+    value: avgEstPowerW,
+    threshold: ftpW,
+  };
+  return powerS >= MIN_POWER_COVERAGE * activity.movingS
+    ? [powerInput, hrInput, estPowerInput]
+    : [hrInput, estPowerInput, powerInput];
 }
 
 /** Absent if no reading of the activity has a threshold. */

@@ -12,6 +12,7 @@ import {
   updateProgress,
 } from './progress';
 import {listCurrentResult, type StepResult} from './result';
+import {addReadings} from './stepReadings';
 import {getCurrentStatus} from './targetReading';
 
 /** Later than this in a step, Back restarts it instead of going to the previous one. */
@@ -36,8 +37,6 @@ function addSpan(
 ): ActiveWorkout {
   const {progress} = workout;
   const {totals} = progress;
-  const {power, estPower, hr, pace} = totals.readings;
-  const {sample} = recording;
   const readingS = Math.min(durationS, MAX_READING_SPAN_S);
   const band = getCurrentBand(workout);
   const status = getCurrentStatus(workout, recording);
@@ -49,12 +48,7 @@ function addSpan(
     totals: {
       elapsedS: totals.elapsedS + durationS,
       distanceM: totals.distanceM + distanceM,
-      readings: {
-        power: addToAggregate(power, sample.powerW, readingS),
-        estPower: addToAggregate(estPower, sample.estPowerW, readingS),
-        hr: addToAggregate(hr, sample.hr, readingS),
-        pace: addToAggregate(pace, sample.speedMs, readingS),
-      },
+      readings: addReadings(totals.readings, recording.sample, readingS),
       targetLow: addToAggregate(totals.targetLow, band?.low, readingS),
       targetHigh: addToAggregate(totals.targetHigh, band?.high, readingS),
       comparedS: totals.comparedS + comparedS,
@@ -81,7 +75,11 @@ function findFinalSpan(workout: ActiveWorkout, span: Span): Span | undefined {
 
 function moveToStep(workout: ActiveWorkout, stepIndex: number): WorkoutUpdate {
   return {
-    workout: updateProgress(workout, {stepIndex, totals: EMPTY_STEP_TOTALS}),
+    workout: updateProgress(workout, {
+      stepIndex,
+      stepStartT: workout.progress.counters.t,
+      totals: EMPTY_STEP_TOTALS,
+    }),
     results: listCurrentResult(workout),
   };
 }

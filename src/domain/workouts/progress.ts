@@ -1,5 +1,7 @@
 import type {Aggregate} from '../activity/aggregate';
+import {getPercentage} from '../metrics/arithmetic';
 import type {Recording} from '../recording/recording';
+import type {StepReadings} from './stepReadings';
 import {
   getMidpoint,
   resolveBand,
@@ -41,8 +43,7 @@ export interface Compliance {
 interface StepTotals extends Compliance {
   elapsedS: number;
   distanceM: number;
-  /** `power` is measured power, and `pace` is a speed. */
-  readings: Partial<Record<TargetType | 'estPower', Aggregate>>;
+  readings: StepReadings;
   targetLow?: Aggregate;
   targetHigh?: Aggregate;
   /** Consecutive seconds outside the target band. */
@@ -60,6 +61,8 @@ interface Counters {
 export interface WorkoutProgress extends Compliance {
   /** Equals the number of steps once the workout is complete. */
   stepIndex: number;
+  /** The recording's `t` at which the step began. */
+  stepStartT: number;
   intensityPct: number;
   isTrainerControlled: boolean;
   totals: StepTotals;
@@ -103,6 +106,7 @@ export function createActiveWorkout(
     },
     progress: {
       stepIndex: 0,
+      stepStartT: recording.sample.t,
       intensityPct: 100,
       isTrainerControlled: true,
       comparedS: 0,
@@ -203,5 +207,5 @@ export function getOnTargetPct({
   comparedS,
   onTargetS,
 }: Compliance): number | undefined {
-  return comparedS === 0 ? undefined : (100 * onTargetS) / comparedS;
+  return getPercentage(onTargetS, comparedS);
 }

@@ -2,20 +2,15 @@ import meanBy from 'lodash/meanBy';
 import {getAverage} from '../activity/aggregate';
 import {FTP_RANGE_W} from '../profile';
 import {type ActiveWorkout, type Compliance, getCurrentStep} from './progress';
+import type {StepReadings} from './stepReadings';
 import type {TargetBand} from './targets';
 import type {TimelineStep} from './timeline';
+import type {TargetType} from './workout';
 
 /** The part of a test step that must have measured power. */
 const MIN_TEST_COVERAGE = 0.95;
 
-/** One attempt at a step. A step that was repeated with Back has several. */
-export interface StepResult extends Compliance {
-  stepIndex: number;
-  step: TimelineStep;
-  elapsedS: number;
-  distanceM: number;
-  /** The target band, averaged over the attempt. Absent for a free step. */
-  band?: TargetBand;
+interface ReadingSummary {
   /** The average of the reading that the step targets. */
   average?: number;
   /** Measured power only. */
@@ -24,6 +19,19 @@ export interface StepResult extends Compliance {
   powerS: number;
   /** True if `average` is an estimate, because most of the step lacked measured power. */
   hasEstimatedPower: boolean;
+}
+
+/** One attempt at a step. A step that was repeated with Back has several. */
+export interface StepResult extends Compliance, ReadingSummary {
+  stepIndex: number;
+  step: TimelineStep;
+  /** The attempt has the samples with `startT < t <= endT`. */
+  startT: number;
+  endT: number;
+  elapsedS: number;
+  distanceM: number;
+  /** The target band, averaged over the attempt. Absent for a free step. */
+  band?: TargetBand;
 }
 
 export interface WorkoutResult {
@@ -35,31 +43,40 @@ export interface WorkoutResult {
   testedFtpW?: number;
 }
 
+export function summarizeReadings(
+  readings: StepReadings,
+  target: TargetType,
+): ReadingSummary {
+  const powerS = readings.power?.durationS ?? 0;
+  const hasEstimatedPower =
+    target === 'power' && (readings.estPower?.durationS ?? 0) > powerS;
+  return {
+    average: getAverage(readings[hasEstimatedPower ? 'estPower' : target]),
+    avgPowerW: getAverage(readings.power),
+    powerS,
+    hasEstimatedPower,
+  };
+}
+
 /** Returns the result of the current step, or none if it has not begun. */
 export function listCurrentResult(workout: ActiveWorkout): StepResult[] {
-  const {stepIndex, totals} = workout.progress;
+  const {stepIndex, stepStartT, counters, totals} = workout.progress;
   const step = getCurrentStep(workout);
   if (step === undefined || totals.elapsedS === 0) {
     return [];
   }
   const {readings, targetLow, targetHigh, offTargetS, ...counts} = totals;
-  const powerS = readings.power?.durationS ?? 0;
-  const hasEstimatedPower =
-    step.target === 'power' && (readings.estPower?.durationS ?? 0) > powerS;
   const low = getAverage(targetLow);
   const high = getAverage(targetHigh);
   return [
     {
       ...counts,
+      ...summarizeReadings(readings, step.target),
       stepIndex,
       step,
+      startT: stepStartT,
+      endT: counters.t,
       band: low === undefined || high === undefined ? undefined : {low, high},
-      average: getAverage(
-        readings[hasEstimatedPower ? 'estPower' : step.target],
-      ),
-      avgPowerW: getAverage(readings.power),
-      powerS,
-      hasEstimatedPower,
     },
   ];
 }

@@ -1,6 +1,7 @@
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import {SECONDS_PER_HOUR} from '../units';
+import {THRESHOLD_HR_PCT} from '../zones';
 import {getMidpoint} from './targets';
 import {
   isOpenStep,
@@ -15,8 +16,6 @@ import {
 const TYPICAL_THRESHOLD_SPEED_MS = 1000 / 300;
 const TYPICAL_RIDE_SPEED_MS = 27 / 3.6;
 const OPEN_STEP_ESTIMATE_S = 300;
-
-const THRESHOLD_HR_PCT = 90;
 /** Percent of threshold power or speed per percent of maximum heart rate. */
 const INTENSITY_PER_HR = {ride: 1.7, run: 1.05};
 

@@ -28,7 +28,7 @@ export function StepResultRow({result}: {result: StepResult}): ReactElement {
   const {t} = useTranslation('training');
   const units = useUnits();
 
-  const {step, band, average, elapsedS, distanceM} = result;
+  const {step, band, average, elapsedS, distanceM, comparedS} = result;
   const {target} = step;
   const planned = formatStepLength(step, units);
   const done = formatStepLength(
@@ -36,7 +36,10 @@ export function StepResultRow({result}: {result: StepResult}): ReactElement {
     units,
   );
   const status =
-    band && average !== undefined && getTargetStatus(target, average, band);
+    band &&
+    comparedS > 0 &&
+    average !== undefined &&
+    getTargetStatus(target, average, band);
   return (
     <ListRow
       title={formatStepTitle(step)}
