@@ -18,6 +18,7 @@ import type {Bike} from '../../domain/bike';
 import type {WorkoutResult} from '../../domain/workouts/result';
 import {trimResults} from '../../domain/workouts/trimResults';
 import type {ControllerContext} from '../controllerContext';
+import {OperationQueue} from '../operationQueue';
 import type {RecordingController} from '../recording/recordingController';
 
 /** Fires after the change is stored. `edited` leaves time and position untouched. */
@@ -32,7 +33,7 @@ export interface ActivityEvent {
  */
 export class ActivityController {
   private readonly events = new Emitter<ActivityEvent>();
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly queue = new OperationQueue();
 
   constructor(
     private readonly context: ControllerContext,
@@ -127,7 +128,7 @@ export class ActivityController {
   async completeAnalyses(): Promise<boolean> {
     const {analyses} = this.context.repositories;
     try {
-      await this.enqueueOperation(async () => {
+      await this.queue.enqueueOperation(async () => {
         for (const activityId of await analyses.listUnanalyzedActivityIds()) {
           await this.storeAnalysis(activityId);
         }
@@ -174,19 +175,13 @@ export class ActivityController {
     event: ActivityEvent,
     operation: () => Promise<void>,
   ): Promise<void> {
-    await this.enqueueOperation(operation);
+    await this.queue.enqueueOperation(operation);
     this.invalidateTag('ActivityList');
     // The screen of a deleted activity is still open, and would fail to reload it.
     if (event.type !== 'deleted') {
       this.invalidateTag('Activity');
     }
     this.events.emit(event);
-  }
-
-  private enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    const result = this.lastOperation.then(operation);
-    this.lastOperation = Promise.allSettled([result]);
-    return result;
   }
 
   private invalidateTag(tag: 'Activity' | 'ActivityList'): void {

@@ -1,7 +1,7 @@
-import round from 'lodash/round';
 import type {WeatherResponse} from '../../../contract/weather';
 import {setCurrentWeather} from '../../core/slices/weather.slice';
 import {type GeoPoint, measureDistanceM} from '../../domain/geo/point';
+import {roundPosition} from '../../domain/geo/roundPosition';
 import type {Weather} from '../../domain/weather';
 import type {ControllerContext} from '../controllerContext';
 import {RetryTimer} from '../retryTimer';
@@ -9,8 +9,6 @@ import {RetryTimer} from '../retryTimer';
 const REFRESH_INTERVAL_MS = 15 * 60 * 1000;
 const REFRESH_DISTANCE_M = 10_000;
 const MAX_AGE_MS = 3 * 60 * 60 * 1000;
-/** About 1 km, so that a request does not reveal an address. */
-const COORDINATE_DECIMAL_COUNT = 2;
 
 interface Observation {
   weather: Weather;
@@ -62,12 +60,9 @@ export class WeatherController {
       : undefined;
   }
 
-  private async fetchWeather({lat, lon}: GeoPoint): Promise<void> {
+  private async fetchWeather(exactPosition: GeoPoint): Promise<void> {
     const {backend, device, store} = this.context;
-    const position = {
-      lat: round(lat, COORDINATE_DECIMAL_COUNT),
-      lon: round(lon, COORDINATE_DECIMAL_COUNT),
-    };
+    const position = roundPosition(exactPosition);
     try {
       const weather = await backend.sendRequest<WeatherResponse>({
         url: '/weather',

@@ -1,17 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {Touchable} from '../../../components/Touchable';
+import {StarToggle} from '../../../components/StarToggle';
 import {
   selectFavoriteIds,
   toggleFavorite,
 } from '../../../core/slices/training.slice';
 import type {Workout} from '../../../domain/workouts/workout';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
-import {TOUCH_TARGET_SIZE} from '../../../theme/sizes';
-
-const ICON_SIZE = 24;
 
 export function FavoriteButton({
   workout: {id, name},
@@ -24,22 +19,12 @@ export function FavoriteButton({
     selectFavoriteIds(state).includes(id),
   );
   return (
-    <Touchable
-      aria-label={t(
-        isFavorite ? 'browser.removeFavorite' : 'browser.addFavorite',
-        {name},
-      )}
+    <StarToggle
+      label={t(isFavorite ? 'browser.removeFavorite' : 'browser.addFavorite', {
+        name,
+      })}
+      isStarred={isFavorite}
       onPress={() => dispatch(toggleFavorite(id))}
-      style={styles.button}>
-      <Icon
-        name={isFavorite ? 'star' : 'star-outline'}
-        color={isFavorite ? 'highlight' : 'textSecondary'}
-        size={ICON_SIZE}
-      />
-    </Touchable>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {padding: (TOUCH_TARGET_SIZE - ICON_SIZE) / 2},
-});
