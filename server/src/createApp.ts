@@ -13,6 +13,7 @@ import {createOfflineMapRouter} from './offlineMaps/offlineMapRouter';
 import {createPlaceRouter} from './places/placeRouter';
 import {createRegionRouter} from './region/regionRouter';
 import {createRoutingRouter} from './routing/routingRouter';
+import {createSegmentRouter} from './segments/segmentRouter';
 import {scheduleCleanup} from './scheduleJob';
 import {createServiceRouter} from './services/serviceRouter';
 import {createTileRouter} from './tiles/tileRouter';
@@ -43,6 +44,7 @@ export function createApp(dependencies: ServerDependencies): Express {
   app.use(createWeatherRouter(dependencies));
   app.use(createLiveRouter(dependencies));
   app.use(createViewerRouter(dependencies));
+  app.use(createSegmentRouter(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));

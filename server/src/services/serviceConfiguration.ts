@@ -20,6 +20,7 @@ const serviceSchema = object({
   tokenUrl: httpUrlSchema.required(),
   revocationUrl: httpUrlSchema,
   uploadUrl: httpUrlSchema.required(),
+  segmentsUrl: httpUrlSchema,
   scope: string().required(),
   clientId: string().required(),
   clientSecret: string().required(),
