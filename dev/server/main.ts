@@ -10,6 +10,7 @@ import {
   DEV_DATABASE_URL,
   dropDatabase,
 } from './databases';
+import {installDemoSegments} from './installDemoSegments';
 import {startStandIns, stopStandIns} from './standIns';
 import {startDevServer} from './startDevServer';
 
@@ -22,6 +23,7 @@ async function serveUntilTerminated(databaseUrl: string): Promise<void> {
     logger: createLogger('warn'),
     standIns,
   });
+  await installDemoSegments(server.dependencies);
   console.log(`Dev server: ${url}\nSign-in codes: ${url}/dev/inbox`);
   await waitForTerminationSignal();
   await server.stopServer();

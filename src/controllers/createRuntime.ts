@@ -21,6 +21,10 @@ import {publishLiveTrack} from './recording/publishLiveTrack';
 import {RoadCueUpdater} from './routes/roadCueUpdater';
 import {RouteController} from './routes/routeController';
 import {
+  createSegmentControllers,
+  type SegmentControllers,
+} from './segments/segmentControllers';
+import {
   createSensorControllers,
   type SensorControllers,
 } from './sensors/sensorControllers';
@@ -33,7 +37,11 @@ import type {WorkoutController} from './workouts/workoutController';
 
 /** The running app without its UI. It keeps working while no React tree is mounted. */
 export interface Runtime
-  extends ControllerContext, BaseControllers, SensorControllers {
+  extends
+    ControllerContext,
+    BaseControllers,
+    SegmentControllers,
+    SensorControllers {
   account: AccountController;
   liveTracking: LiveTrackingController;
   guidance: GuidanceController;
@@ -84,6 +92,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
     ...context,
     ...controllers,
     ...sensorControllers,
+    ...createSegmentControllers(context, {...controllers, account, activities}),
     account,
     liveTracking: startLiveTracking(context, controllers.recorder, outgoing),
     offlineMaps: new OfflineMapController(context),

@@ -14,6 +14,7 @@ import {privacyZonesSlice} from './slices/privacyZones.slice';
 import {profileSlice} from './slices/profile.slice';
 import {recordingSlice} from './slices/recording.slice';
 import {routesSlice} from './slices/routes.slice';
+import {segmentsSlice} from './slices/segments.slice';
 import {sensorStatusSlice} from './slices/sensorStatus.slice';
 import {sensorsSlice} from './slices/sensors.slice';
 import {servicesSlice} from './slices/services.slice';
@@ -34,6 +35,7 @@ export const PERSISTED_SLICES = [
   profileSlice,
   recordingSlice,
   routesSlice,
+  segmentsSlice,
   sensorsSlice,
   servicesSlice,
   settingsSlice,

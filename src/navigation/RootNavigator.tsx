@@ -28,6 +28,9 @@ import {getRecordingRouteName} from '../screens/recording/getRecordingRouteName'
 import {RouteBuilderScreen} from '../screens/routes/builder/RouteBuilderScreen';
 import {RouteDetailScreen} from '../screens/routes/detail/RouteDetailScreen';
 import {SaveActivityScreen} from '../screens/save/SaveActivityScreen';
+import {CreateSegmentScreen} from '../screens/segments/create/CreateSegmentScreen';
+import {SegmentDetailScreen} from '../screens/segments/detail/SegmentDetailScreen';
+import {LiveSegmentsScreen} from '../screens/segments/live/LiveSegmentsScreen';
 import {SensorsScreen} from '../screens/sensors/SensorsScreen';
 import {SensorDetailScreen} from '../screens/sensors/detail/SensorDetailScreen';
 import {ConnectedServicesScreen} from '../screens/services/ConnectedServicesScreen';
@@ -112,6 +115,15 @@ export function RootNavigator(): ReactElement {
             />
             <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
             <Stack.Screen name="RouteBuilder" component={RouteBuilderScreen} />
+            <Stack.Screen
+              name="SegmentDetail"
+              component={SegmentDetailScreen}
+            />
+            <Stack.Screen
+              name="CreateSegment"
+              component={CreateSegmentScreen}
+            />
+            <Stack.Screen name="LiveSegments" component={LiveSegmentsScreen} />
             <Stack.Screen name="EditActivity" component={EditActivityScreen} />
             <Stack.Screen name="TrimActivity" component={TrimActivityScreen} />
             <Stack.Screen

@@ -4,6 +4,7 @@ import type {
   ParamListBase,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Segment} from '../../contract/segments';
 import type {CalendarDate} from '../domain/plans/calendarDate';
 import type {EditableRoute} from '../domain/routes/routePlan';
 import type {Workout} from '../domain/workouts/workout';
@@ -71,6 +72,9 @@ export type RootStackParams = {
   DataScreenEditor: {screenId?: string};
   RouteDetail: {routeId: string};
   RouteBuilder: EditableRoute | undefined;
+  SegmentDetail: {segmentId: string};
+  CreateSegment: {activityId: string; sport: Segment['sport']};
+  LiveSegments: undefined;
   EditActivity: {activityId: string};
   TrimActivity: {activityId: string};
   ActivityDetail: {activityId: string};

@@ -2,6 +2,7 @@ import type {Database} from '../device/database';
 import {ActivityDataRepository} from './activityDataRepository';
 import {ActivityRepository} from './activityRepository';
 import {AnalysisRepository} from './analysisRepository';
+import {EffortRepository} from './effortRepository';
 import {migrateDatabase} from './migrateDatabase';
 import {MIGRATIONS} from './migrations';
 import {OfflineAreaRepository} from './offlineAreaRepository';
@@ -10,6 +11,7 @@ import {PlanRepository} from './planRepository';
 import {RecordingRepository} from './recordingRepository';
 import {RouteRepository} from './routeRepository';
 import {UploadRepository} from './uploadRepository';
+import {SegmentRepository} from './segmentRepository';
 import {WeatherRepository} from './weatherRepository';
 import {WorkoutRepository} from './workoutRepository';
 
@@ -17,12 +19,14 @@ export interface Repositories {
   activities: ActivityRepository;
   activityData: ActivityDataRepository;
   analyses: AnalysisRepository;
+  efforts: EffortRepository;
   outgoingItems: OutgoingItemRepository;
   plans: PlanRepository;
   offlineAreas: OfflineAreaRepository;
   recordings: RecordingRepository;
   routes: RouteRepository;
   uploads: UploadRepository;
+  segments: SegmentRepository;
   weather: WeatherRepository;
   workouts: WorkoutRepository;
 }
@@ -35,12 +39,14 @@ export async function openRepositories(
     activities: new ActivityRepository(database),
     activityData: new ActivityDataRepository(database),
     analyses: new AnalysisRepository(database),
+    efforts: new EffortRepository(database),
     outgoingItems: new OutgoingItemRepository(database),
     plans: new PlanRepository(database),
     offlineAreas: new OfflineAreaRepository(database),
     recordings: new RecordingRepository(database),
     routes: new RouteRepository(database),
     uploads: new UploadRepository(database),
+    segments: new SegmentRepository(database),
     weather: new WeatherRepository(database),
     workouts: new WorkoutRepository(database),
   };

@@ -1,6 +1,7 @@
 import express from 'express';
 import multer from 'multer';
 import type {ServiceConfiguration} from '../../../server/src/services/serviceConfiguration';
+import {listServiceSegments} from '../../region/demoSegments';
 import {type LocalServer, startLocalServer} from '../loopback';
 import {
   AuthorizationServer,
@@ -14,14 +15,20 @@ interface FitnessServiceState {
   uploads: {fields: Record<string, string>; content: Buffer}[];
   /** If set, the status with which every upload fails. */
   uploadErrorStatus?: number;
+  /** The response body at `segmentsUrl`. */
+  segments: unknown;
 }
 
 export type FitnessServiceServer = LocalServer & FitnessServiceState;
 
-/** A stand-in for a fitness service with OAuth 2.0 and a multipart upload. */
+/** A stand-in for a fitness service with OAuth 2.0, a multipart upload and segments. */
 export async function startFitnessService(): Promise<FitnessServiceServer> {
   const authorizationServer = new AuthorizationServer();
-  const state: FitnessServiceState = {authorizationServer, uploads: []};
+  const state: FitnessServiceState = {
+    authorizationServer,
+    uploads: [],
+    segments: listServiceSegments(),
+  };
   const app = express();
   app.use('/oauth', authorizationServer.createRouter());
   app.use(authorizationServer.requireAccessToken);
@@ -32,6 +39,9 @@ export async function startFitnessService(): Promise<FitnessServiceServer> {
     }
     state.uploads.push({fields: {...body}, content: file.buffer});
     response.status(201).json({id: String(state.uploads.length)});
+  });
+  app.get('/segments', (_request, response) => {
+    response.json(state.segments);
   });
   return Object.assign(state, await startLocalServer(app));
 }
@@ -46,6 +56,7 @@ export function createServiceConfiguration({
     tokenUrl: `${url}/oauth/token`,
     revocationUrl: `${url}/oauth/revoke`,
     uploadUrl: `${url}/uploads`,
+    segmentsUrl: `${url}/segments`,
     scope: 'read write',
     clientId: CLIENT_ID,
     clientSecret: CLIENT_SECRET,

@@ -14,6 +14,7 @@ import {PACE_METRICS} from './families/pace';
 import {PEDALLING_METRICS} from './families/pedalling';
 import {POWER_METRICS} from './families/power';
 import {RADAR_METRICS} from './families/radar';
+import {SEGMENT_METRICS} from './families/segment';
 import {SENSOR_BATTERY_METRICS} from './families/sensorBatteries';
 import {SHIFTING_METRICS} from './families/shifting';
 import {SPEED_METRICS} from './families/speed';
@@ -41,6 +42,7 @@ export const METRIC_CATALOG: readonly Metric[] = [
   ...NAVIGATION_METRICS,
   ...WORKOUT_METRICS,
   ...TRAINER_METRICS,
+  ...SEGMENT_METRICS,
   ...RADAR_METRICS,
   ...SHIFTING_METRICS,
   ...TIRE_METRICS,

@@ -2,6 +2,7 @@ import type {ActivityHeader} from '../activity/activity';
 import type {Navigation} from '../guidance/navigation';
 import type {LiveTrack} from '../map/liveTrack';
 import type {Recording} from '../recording/recording';
+import type {LiveSegments} from '../segments/liveSegments';
 import type {SensorSnapshot} from '../sensors/sensorSnapshot';
 import type {Weather} from '../weather';
 import type {ActiveWorkout} from '../workouts/progress';
@@ -18,6 +19,7 @@ export interface MetricContext {
   analysis?: LiveAnalysis;
   navigation?: Navigation;
   phoneBattery?: PhoneBattery;
+  segments?: LiveSegments;
   sensors?: SensorSnapshot;
   weather?: Weather;
   workout?: ActiveWorkout;

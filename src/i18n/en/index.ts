@@ -14,6 +14,7 @@ import privacy from './privacy.json';
 import recording from './recording.json';
 import routes from './routes.json';
 import save from './save.json';
+import segments from './segments.json';
 import sensors from './sensors.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
@@ -40,6 +41,7 @@ export const en = {
   recording,
   routes,
   save,
+  segments,
   sensors,
   settings,
   sharing,

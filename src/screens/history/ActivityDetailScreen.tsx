@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useGetActivityQuery} from '../../core/queries/activities.queries';
 import {canEstimatePower} from '../../domain/analysis/estimateActivityPower';
 import type {RootScreenProps} from '../../navigation/types';
+import {ActivityEffortsCard} from '../segments/ActivityEffortsCard';
 import {WorkoutResultCards} from '../training/result/WorkoutResultCards';
 import {ActivityPlaceholder} from './ActivityPlaceholder';
 import {ActivityActions} from './detail/ActivityActions';
@@ -38,6 +39,7 @@ export function ActivityDetailScreen({
       <SharesCard activityId={activity.id} />
       <WorkoutResultCards activityId={activity.id} />
       <AnalysisCard review={review} />
+      <ActivityEffortsCard activityId={activity.id} />
       {canEstimatePower(activity) && (
         <EstimatedPowerCard activity={activity} hasWeather={hasWeather} />
       )}

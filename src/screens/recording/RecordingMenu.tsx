@@ -7,6 +7,7 @@ import {useSheet} from '../../hooks/useSheet';
 import {DataScreensMenuRow} from '../dataScreens/DataScreensMenuRow';
 import {RouteMenuRow} from '../guidance/RouteMenuRow';
 import {RoutePickerSheet} from '../routes/RoutePickerSheet';
+import {SegmentsMenuRow} from '../segments/live/SegmentsMenuRow';
 import {SensorsMenuRow} from '../sensors/SensorsMenuRow';
 import {AutoPauseRow} from '../settings/AutoPauseRow';
 import {VoiceRow} from '../settings/VoiceRow';
@@ -30,6 +31,7 @@ export function RecordingMenu({isOpen, onClose}: Props): ReactElement {
         <RouteMenuRow onClose={onClose} onPickerOpen={routePicker.openSheet} />
         <SensorsMenuRow onClose={onClose} />
         <WorkoutMenuRow onClose={onClose} />
+        <SegmentsMenuRow onClose={onClose} />
         <DataScreensMenuRow onClose={onClose} />
         <VoiceRow leading={<IconBadge icon="volume-high" />} />
         <AutoPauseRow leading={<IconBadge icon="pause" />} />

@@ -10,6 +10,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/types';
 import {SPACING, TILE_GAP} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
+import {SegmentPanel} from '../segments/live/SegmentPanel';
 import {RecordingSensorFrame} from '../sensors/RecordingSensorFrame';
 import {Pager} from './Pager';
 import {RecordingBanners} from './RecordingBanners';
@@ -57,6 +58,7 @@ export function RecordingScreen({
             onPageChange={setSelectedIndex}
           />
         </RecordingSensorFrame>
+        <SegmentPanel />
       </View>
       <View style={[styles.footer, isLandscape && styles.landscapeFooter]}>
         <View style={isLandscape && styles.half}>

@@ -9,6 +9,7 @@ import map from './map.json';
 import navigation from './navigation.json';
 import pace from './pace.json';
 import power from './power.json';
+import segment from './segment.json';
 import sensors from './sensors.json';
 import speed from './speed.json';
 import time from './time.json';
@@ -28,6 +29,7 @@ export const metrics = {
   ...navigation,
   ...pace,
   ...power,
+  ...segment,
   ...sensors,
   ...speed,
   ...time,

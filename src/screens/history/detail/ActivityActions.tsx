@@ -12,6 +12,7 @@ import {useRuntime} from '../../../hooks/useRuntime';
 import {useSheet} from '../../../hooks/useSheet';
 import {ActivityFileSheet} from '../sharing/ActivityFileSheet';
 import {ShareButton} from '../sharing/ShareButton';
+import {useCreateSegmentItem} from '../../segments/create/useCreateSegmentItem';
 import {useActivityChange} from '../useActivityChange';
 import {SaveRouteSheet} from './SaveRouteSheet';
 
@@ -30,6 +31,7 @@ export function ActivityActions({activity, variant}: Props): ReactElement {
   const routeSheet = useSheet();
   const exportSheet = useSheet();
   const deleteSheet = useSheet();
+  const segmentItem = useCreateSegmentItem(activity);
 
   const activityId = activity.id;
   const hasTrack = activity.outline !== '' && activity.distanceM > 0;
@@ -49,6 +51,7 @@ export function ActivityActions({activity, variant}: Props): ReactElement {
       label: t('saveRoute.title'),
       onPress: routeSheet.openSheet,
     },
+    segmentItem,
     {
       icon: 'tray-arrow-up',
       label: t('sharing:export.title'),

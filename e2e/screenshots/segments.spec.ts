@@ -1,0 +1,114 @@
+import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+import {dragAcross} from '../support/historyActions';
+import {waitForTiles} from '../support/mapDriver';
+
+async function openSegments(app) {
+  await app.openTab('Routes');
+  await app.selectOption('Segments');
+  await app.advanceTime(1);
+}
+
+async function openDemoSegments(app) {
+  await app.openHome('Sign in with Plus');
+  await app.runControl('Load a demo week');
+  await openSegments(app);
+  await app.expectText(/^Best \d/);
+}
+
+test('segments that are not available', async ({app}) => {
+  await app.openHome('Lose GPS');
+  await openSegments(app);
+  await captureScreen(app, 'segments/signed-out', ['small']);
+  await app.runControl('Sign in with Free');
+  await captureScreen(app, 'segments/locked');
+  await app.runControl('Sign in with Plus');
+  await app.expectText('Finding your position');
+  await captureScreen(app, 'segments/searching');
+  await app.runControl('Deny location');
+  await captureScreen(app, 'segments/no-location');
+  await app.runControl('Allow all');
+  await app.runControl('Regain GPS');
+  await app.page.evaluate(() =>
+    window.simulation.rider.setTrack([
+      {lat: 0, lon: 0},
+      {lat: 1, lon: 0},
+    ]),
+  );
+  await app.advanceTime(1);
+  await app.expectText('No segments nearby');
+  await captureScreen(app, 'segments/none-nearby');
+});
+
+test('browsing segments', async ({app}) => {
+  await openDemoSegments(app);
+  await waitForTiles(app);
+  await app.pressButton('Star Lido sprint');
+  await captureScreen(app, 'segments/list', DENSE_VARIANTS);
+  await app.pressButton(/^North shore time trial/);
+  await waitForTiles(app);
+  await captureScreen(app, 'segments/detail', DENSE_VARIANTS);
+  await app.pressButton(/^Lunch ride/);
+  await app.getButton(/^Lido sprint/).scrollIntoViewIfNeeded();
+  await captureScreen(app, 'segments/activity-efforts');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.runControl('Go offline');
+  await app.selectOption('Starred');
+  await captureScreen(app, 'segments/offline');
+});
+
+test('creating a segment', async ({app, page}) => {
+  await openDemoSegments(app);
+  await app.openTab('History');
+  await app.pressButton(/^Corvo Pass/);
+  await app.pressButton('Activity options');
+  await app.pressButton('Create segment');
+  const chart = page.getByLabel('Profile with start and end handles');
+  await dragAcross(chart, 0.02, 0.2);
+  await dragAcross(chart, 0.98, 0.62);
+  await captureScreen(app, 'segments/create', ['small']);
+  await app.pressButton('Continue');
+  await app.fillField('Name', 'The hairpins');
+  await captureScreen(app, 'segments/create-name', ['small']);
+  await app.pressButton('Save segment');
+  await app.expectText('Most recent');
+  await app.pressButton('Segment options');
+  await captureScreen(app, 'segments/menu');
+  await app.pressButton('Publish');
+  await app.expectText('Publish this segment?');
+  await app.pressButton('Publish');
+  await app.expectText('Ride · Published by you');
+  await app.pressButton('Segment options');
+  await app.pressButton('Rename');
+  await app.fillField('Name', 'Eleven bends');
+  await app.pressButton('Save');
+  await app.expectText('Eleven bends');
+  await captureScreen(app, 'segments/own');
+  await app.pressButton('Segment options');
+  await app.pressButton('Delete');
+  await app.pressButton('Delete segment');
+  await app.expectText('Segment deleted');
+});
+
+test('racing a segment', async ({app}) => {
+  await openDemoSegments(app);
+  await app.openTab('Home');
+  await app.recordActivity('Ride', 80);
+  await app.expectText('Starts in');
+  await captureScreen(app, 'segments/approach');
+  await app.page.evaluate(() => (window.simulation.rider.speedMs = 12));
+  await app.advanceTime(45);
+  await app.expectText('Ahead of best');
+  await captureScreen(app, 'segments/ahead', ['small', 'landscape']);
+  await app.advanceTime(58);
+  await app.expectText('New best');
+  await captureScreen(app, 'segments/result');
+  await app.runControl('Run');
+  await app.advanceTime(90);
+  await app.expectText('Behind best');
+  await captureScreen(app, 'segments/behind', ['small']);
+  await app.pressButton('Options');
+  await app.pressButton(/^Segments/);
+  await captureScreen(app, 'segments/choices', DENSE_VARIANTS);
+});

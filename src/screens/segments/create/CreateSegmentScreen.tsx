@@ -1,0 +1,106 @@
+import {type ReactElement, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  MAX_SEGMENT_DISTANCE_M,
+  MIN_SEGMENT_DISTANCE_M,
+} from '../../../../contract/segments';
+import {Button} from '../../../components/Button';
+import {Text} from '../../../components/Text';
+import {showToast} from '../../../components/Toast';
+import {useGetTrackQuery} from '../../../core/queries/activities.queries';
+import type {Sample} from '../../../domain/activity/activity';
+import type {
+  RangeTotals,
+  SampleRange,
+} from '../../../domain/activity/trimActivity';
+import {hasPosition} from '../../../domain/geo/point';
+import {useSheet} from '../../../hooks/useSheet';
+import {formatQuantity} from '../../../i18n/formatQuantity';
+import {useUnits} from '../../../i18n/unitsContext';
+import type {RootScreenProps} from '../../../navigation/types';
+import {ActivityPlaceholder} from '../../history/ActivityPlaceholder';
+import {DiscardGuard} from '../../shared/DiscardGuard';
+import {TrackRangeScreen} from '../../shared/trackRange/TrackRangeScreen';
+import {formatLengthError} from '../useSegmentErrorMessage';
+import {SaveSegmentSheet} from './SaveSegmentSheet';
+
+/** Measures from the first position to the last, which are the segment's ends. */
+function measureStretch(samples: Sample[]): RangeTotals {
+  const first = samples.find(hasPosition);
+  const last = samples.findLast(hasPosition);
+  return first && last
+    ? {distanceM: last.distanceM - first.distanceM, elapsedS: last.t - first.t}
+    : {distanceM: 0, elapsedS: 0};
+}
+
+export function CreateSegmentScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CreateSegment'>): ReactElement {
+  const {activityId, sport} = route.params;
+  const {t} = useTranslation('segments');
+  const units = useUnits();
+  const {data: track, isError, refetch} = useGetTrackQuery(activityId);
+  const {openSheet, sheetProps} = useSheet();
+  const [chosenRange, setChosenRange] = useState<SampleRange>();
+  const isSavedRef = useRef(false);
+
+  function handleSaved(segmentId: string): void {
+    isSavedRef.current = true;
+    sheetProps.onClose();
+    showToast('success', t('create.success'));
+    navigation.replace('SegmentDetail', {segmentId});
+  }
+
+  if (track === undefined) {
+    return <ActivityPlaceholder isError={isError} onRetry={refetch} />;
+  }
+  const range = chosenRange ?? {
+    startIndex: 0,
+    endIndex: track.samples.length - 1,
+  };
+  const samples = track.samples.slice(range.startIndex, range.endIndex + 1);
+  const {distanceM, elapsedS} = measureStretch(samples);
+  const isValid =
+    distanceM >= MIN_SEGMENT_DISTANCE_M && distanceM <= MAX_SEGMENT_DISTANCE_M;
+  const summary = t('create.selection', {
+    distance: formatQuantity('distance', distanceM, units),
+    time: formatQuantity('duration', elapsedS, units),
+  });
+  return (
+    <>
+      <TrackRangeScreen
+        title={t('create.title')}
+        hint={t('create.hint')}
+        track={track}
+        range={range}
+        onChange={setChosenRange}
+        footer={
+          <>
+            <Text
+              variant="label"
+              align="center"
+              color={isValid ? 'text' : 'danger'}>
+              {isValid ? summary : formatLengthError(units)}
+            </Text>
+            <Button
+              label={t('create.continue')}
+              isDisabled={!isValid}
+              onPress={openSheet}
+            />
+          </>
+        }
+      />
+      <SaveSegmentSheet
+        {...sheetProps}
+        samples={samples}
+        sport={sport}
+        onSaved={handleSaved}
+      />
+      <DiscardGuard
+        hasUnsavedChanges={chosenRange !== undefined}
+        bypassRef={isSavedRef}
+      />
+    </>
+  );
+}

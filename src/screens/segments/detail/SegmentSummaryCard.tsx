@@ -1,0 +1,81 @@
+import {type ReactElement, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Segment} from '../../../../contract/segments';
+import {Card} from '../../../components/Card';
+import {StatisticGrid} from '../../../components/StatisticGrid';
+import {Text} from '../../../components/Text';
+import {
+  getAverageGradePct,
+  getElevationChangeM,
+  getSegmentProfile,
+} from '../../../domain/segments/segment';
+import {joinDetails} from '../../../i18n/joinDetails';
+import {SPACING} from '../../../theme/sizes';
+import {RouteProfileChart} from '../../routes/RouteProfileChart';
+import {StarButton} from '../StarButton';
+
+export function SegmentSummaryCard({
+  segment,
+}: {
+  segment: Segment;
+}): ReactElement {
+  const {t} = useTranslation(['segments', 'common']);
+  const profile = useMemo(() => getSegmentProfile(segment), [segment]);
+
+  const {distanceM, name, source, sport, visibility} = segment;
+  return (
+    <Card>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading">
+            {name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails([
+              t(`common:sports.${sport}`),
+              t(`detail.${source === 'own' ? visibility : source}`),
+              profile.length === 0 && t('detail.noElevation'),
+            ])}
+          </Text>
+        </View>
+        <StarButton segment={segment} />
+      </View>
+      <StatisticGrid
+        statistics={[
+          {
+            label: t('common:statistics.distance'),
+            quantity: 'distance',
+            value: distanceM,
+          },
+          {
+            label: t('detail.elevationChange'),
+            quantity: 'elevation',
+            value: getElevationChangeM(segment),
+          },
+          {
+            label: t('detail.grade'),
+            quantity: 'grade',
+            value: getAverageGradePct(segment),
+          },
+        ]}
+      />
+      {profile.length > 0 && (
+        <RouteProfileChart
+          profile={profile}
+          range={{startM: 0, endM: distanceM}}
+          height={88}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    marginRight: -SPACING.s,
+  },
+  titles: {flex: 1},
+});

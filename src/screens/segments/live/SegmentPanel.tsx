@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ProgressBar} from '../../../components/ProgressBar';
+import {selectLiveSegments} from '../../../core/selectors/segments';
+import {isTimed} from '../../../domain/segments/liveSegments';
+import {useAppSelector} from '../../../hooks/useStore';
+import {RADII, SPACING} from '../../../theme/sizes';
+import {useTheme} from '../../../theme/theme';
+import {GapFigure} from './GapFigure';
+import {HeadlineFigure} from './HeadlineFigure';
+import {PanelStatistics} from './PanelStatistics';
+import {PanelTitle} from './PanelTitle';
+
+/** Appears below the data screens from the approach to a segment until shortly after its finish. */
+export function SegmentPanel(): ReactElement | null {
+  const {t} = useTranslation('segments');
+  const {colors} = useTheme();
+  const {width, height} = useWindowDimensions();
+  const segments = useAppSelector(selectLiveSegments);
+
+  if (segments?.current === undefined) {
+    return null;
+  }
+  const {choices, comparison, current} = segments;
+  const isLandscape = width > height;
+  return (
+    <View
+      style={[
+        styles.panel,
+        isLandscape && styles.row,
+        {backgroundColor: colors.surface},
+      ]}>
+      <View style={[styles.title, isLandscape && styles.landscapeTitle]}>
+        <PanelTitle choices={choices} current={current} />
+        <ProgressBar
+          label={t(`live.phases.${current.phase}`)}
+          fraction={isTimed(current) ? current.fraction : 0}
+          color="track"
+        />
+      </View>
+      <View style={[styles.row, isLandscape && styles.landscapeFigures]}>
+        {isTimed(current) ? (
+          <GapFigure live={current} comparison={comparison} />
+        ) : (
+          <HeadlineFigure
+            label={t('live.toStart')}
+            quantity="shortDistance"
+            value={current.distanceToStartM}
+            variant="neutral"
+          />
+        )}
+        <PanelStatistics live={current} comparison={comparison} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {borderRadius: RADII.tile, gap: SPACING.s, padding: SPACING.xs},
+  title: {marginTop: -SPACING.xs, paddingHorizontal: SPACING.s},
+  row: {alignItems: 'center', flexDirection: 'row', gap: SPACING.s},
+  landscapeTitle: {flex: 2},
+  landscapeFigures: {flex: 3},
+});

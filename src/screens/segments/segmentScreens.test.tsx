@@ -1,0 +1,139 @@
+import {screen} from '@testing-library/react-native';
+import {openActivity} from '../../../__tests__/support/openActivity';
+import {
+  fillField,
+  mountApp,
+  moveRider,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../../../__tests__/support/renderApp';
+import {
+  cacheSegments,
+  createSegment,
+  createSegmentDraft,
+  createTrackSamples,
+  importTrack,
+  ROAD,
+  SPRINT,
+} from '../../../__tests__/support/segmentFixtures';
+import {setUpTestServer} from '../../../__tests__/support/setUpTestServer';
+import {launchPhone} from '../../../dev/simulators/simulatedPhone';
+
+const server = setUpTestServer();
+
+async function launchSignedIn(tier = 'tier1') {
+  const phone = await launchPhone({serverUrl: server.url});
+  phone.rider.setTrack(ROAD);
+  await phone.signIn({tier});
+  return phone;
+}
+
+async function launchWithEffort() {
+  const phone = await launchSignedIn();
+  await phone.runtime.segments.createSegment(createSegmentDraft());
+  await importTrack(phone, createTrackSamples(ROAD, 10, 5));
+  return phone;
+}
+
+async function openSegments(phone) {
+  await mountApp(phone);
+  await openTab('Routes');
+  await selectOption('Segments');
+  await moveRider(phone, 0, 1);
+}
+
+describe('the list', () => {
+  it('asks a signed-out user to sign in', async () => {
+    await openSegments(await launchPhone());
+
+    expect(await screen.findByText('Sign in for segments')).toBeVisible();
+  });
+
+  it('is locked for a free account', async () => {
+    await openSegments(await launchSignedIn('free'));
+
+    expect(await screen.findByText('Race your best times')).toBeVisible();
+  });
+
+  it('asks for the location permission', async () => {
+    const phone = await launchSignedIn();
+    phone.device.permissions.statuses.location = 'denied';
+    await phone.runtime.permissions.refreshStatuses();
+
+    await openSegments(phone);
+
+    expect(
+      await screen.findByRole('button', {name: 'Allow location'}),
+    ).toBeVisible();
+  });
+
+  it('says that no segment is nearby', async () => {
+    await openSegments(await launchSignedIn());
+
+    expect(await screen.findByText('No segments nearby')).toBeVisible();
+  });
+
+  it('shows cached times offline', async () => {
+    const phone = await launchWithEffort();
+    phone.device.connectivity.setOnline(false);
+
+    await openSegments(phone);
+
+    expect(await screen.findByText('Best 1:40 · Recent 1:40')).toBeVisible();
+  });
+
+  it('lists a starred segment under Starred', async () => {
+    await openSegments(await launchWithEffort());
+
+    await pressButton('Star Sprint');
+    await selectOption('Starred');
+
+    expect(screen.getByText('Sprint')).toBeVisible();
+  });
+});
+
+describe('creating a segment', () => {
+  async function submitSegment(phone) {
+    await importTrack(phone, createTrackSamples(ROAD, 10, 5));
+    await mountApp(phone);
+    await openTab('History');
+    await openActivity('Morning ride');
+    await pressButton('Activity options');
+    await pressButton('Create segment');
+    await pressButton('Continue');
+    await fillField('Name', 'Whole road');
+    await pressButton('Save segment');
+  }
+
+  it('opens it with the effort of its activity', async () => {
+    await submitSegment(await launchSignedIn());
+
+    expect(await screen.findByLabelText('Best: 5:50')).toBeVisible();
+  });
+
+  it('keeps the name after a failed save', async () => {
+    const phone = await launchSignedIn();
+    phone.device.connectivity.setOnline(false);
+
+    await submitSegment(phone);
+    await screen.findByText(/connection/);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Whole road');
+  });
+});
+
+it('switches the gap to the most recent effort with a tap', async () => {
+  const phone = await launchPhone({tier: 'tier1'});
+  await cacheSegments(phone, [createSegment(SPRINT, {pbS: 80, recentS: 160})]);
+  phone.rider.setTrack(ROAD);
+  phone.runtime.recorder.startRecording('ride');
+  await phone.moveRider(10, 100);
+  await mountApp(phone);
+
+  await pressButton(/Behind best/);
+
+  expect(
+    await screen.findByRole('button', {name: /Ahead of recent/}),
+  ).toHaveTextContent(/-0:30/);
+});
