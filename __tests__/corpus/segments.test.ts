@@ -62,7 +62,8 @@ afterAll(() => console.table(results));
 
 it.each(ACTIVITIES)(
   'times each segment cut from $replayCsv within 1 s',
-  async ({replayCsv, sport}) => {
+  async ({replayCsv, sport: fitSport}) => {
+    const sport = fitSport === 'running' ? 'run' : 'ride';
     const rows = parseReplayRows(readCorpusFile(replayCsv));
     const cuts = cutSegments(rows, sport);
     const {activity, phone} = await replayRecording(rows, {

@@ -8,10 +8,10 @@ import {
 } from '../../../../contract/segments';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
-import {TextField} from '../../../components/form/TextField';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {ToggleRow} from '../../../components/ToggleRow';
+import {TextField} from '../../../components/form/TextField';
 import {runTask} from '../../../device/runTask';
 import type {Sample} from '../../../domain/activity/activity';
 import {cutSegment} from '../../../domain/segments/cutSegment';

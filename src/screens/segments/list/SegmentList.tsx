@@ -15,13 +15,13 @@ import {useAppSelector} from '../../../hooks/useStore';
 import {SPACING} from '../../../theme/sizes';
 import {DownloadBanner} from './DownloadBanner';
 import {EmptySegmentList} from './EmptySegmentList';
+import {SegmentMap} from './SegmentMap';
+import {SegmentRow} from './SegmentRow';
 import {
   filterSegments,
   SEGMENT_FILTERS,
   type SegmentFilter,
 } from './filterSegments';
-import {SegmentMap} from './SegmentMap';
-import {SegmentRow} from './SegmentRow';
 import {useListPosition} from './useListPosition';
 
 interface Props {

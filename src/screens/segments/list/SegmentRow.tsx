@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ListRow} from '../../../components/ListRow';
-import {TrackThumbnail} from '../../../components/map/TrackThumbnail';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {TrackThumbnail} from '../../../components/map/TrackThumbnail';
 import {type GeoPoint, measureDistanceM} from '../../../domain/geo/point';
 import {
   type CachedSegment,
@@ -14,8 +14,8 @@ import {formatQuantity} from '../../../i18n/formatQuantity';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {useUnits} from '../../../i18n/unitsContext';
 import {SPACING} from '../../../theme/sizes';
-import {formatReferenceTimes, SEGMENT_COLORS} from '../segmentAppearance';
 import {StarButton} from '../StarButton';
+import {formatReferenceTimes, SEGMENT_COLORS} from '../segmentAppearance';
 
 interface Props {
   segment: CachedSegment;

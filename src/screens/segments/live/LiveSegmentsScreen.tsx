@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
-import {TrackThumbnail} from '../../../components/map/TrackThumbnail';
 import {OptionRow} from '../../../components/OptionRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
+import {TrackThumbnail} from '../../../components/map/TrackThumbnail';
 import {selectLiveSegments} from '../../../core/selectors/segments';
 import {
   LIVE_SCOPES,
