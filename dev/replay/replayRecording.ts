@@ -1,3 +1,4 @@
+import {setRouteMode} from '../../src/core/slices/guidance.slice';
 import type {Activity} from '../../src/domain/activity/activity';
 import {hasPosition} from '../../src/domain/geo/point';
 import type {RouteDraft} from '../../src/domain/routes/analyzeRoute';
@@ -56,10 +57,11 @@ export async function replayRecording(
   rows: ReplayRow[],
   {sport, weightKg, isAutoPauseEnabled, isPowerEstimated, route}: ReplayOptions,
 ): Promise<Replay> {
+  const isRouteMode = sport === 'indoorRide' && route !== undefined;
   const phone = await launchPhone({
     profile: {weightKg},
     settings: {isAutoPauseEnabled},
-    tier: isPowerEstimated ? 'tier1' : 'free',
+    tier: isPowerEstimated || isRouteMode ? 'tier2' : 'free',
   });
   phone.rider.hasSignal = false;
   const sendPackets = await pairReplaySensors(phone, {
@@ -69,6 +71,7 @@ export async function replayRecording(
   phone.runtime.recorder.startRecording(sport);
   phone.device.appState.setInForeground(false);
   if (route) {
+    phone.runtime.store.dispatch(setRouteMode(isRouteMode));
     await followRoute(phone.runtime, route);
   }
 

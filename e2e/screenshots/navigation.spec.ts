@@ -1,3 +1,4 @@
+import {expect} from '@playwright/test';
 import {createPassClimb} from '../../dev/region/demoTracks';
 import type {AppDriver} from '../support/appDriver';
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
@@ -48,13 +49,11 @@ test('the way back', async ({app, page}) => {
   await app.pressButton('Show the way by road');
   await captureScreen(app, 'navigation/consent');
   await page.getByRole('dialog').getByRole('button', {name: 'Allow'}).click();
-  await Promise.all([
-    page
-      .waitForResponse('**/routing/route')
-      .then(response => response.finished()),
-    app.advanceTime(1),
-  ]);
-  await app.advanceTime(2);
+  await app.runControl('Run');
+  await expect(async () => {
+    await app.advanceTime(1);
+    await expect(app.getText(/^Turn right onto/)).toBeVisible({timeout: 500});
+  }).toPass({timeout: 15_000});
   await captureScreen(app, 'navigation/detour');
 });
 

@@ -19,7 +19,9 @@ async function launchAwayFromRoute(consent = 'granted') {
     return request;
   });
   phone.runtime.store.dispatch(setRoutingConsent(consent));
-  phone.rider.setTrack(createPoints([-300, -405], [-300, 0], [0, 0], [0, 500]));
+  phone.rider.setTrack(
+    createPoints([-300, -405], [-300, 200], [0, 200], [0, 900]),
+  );
   const getNavigation = () => selectNavigation(phone.runtime.store.getState());
   return {phone, requests, getNavigation};
 }
@@ -37,7 +39,7 @@ async function launchDetour() {
 it('speaks the turns of the way back', async () => {
   const {phone} = await launchDetour();
 
-  await phone.advanceTime(80);
+  await phone.advanceTime(120);
 
   expect(phone.device.speech.listTexts()).toContain(
     'In 150 meters, turn right onto Mill Lane.',
@@ -47,7 +49,7 @@ it('speaks the turns of the way back', async () => {
 it('sends one request while the rider follows the way back', async () => {
   const {phone, requests} = await launchDetour();
 
-  await phone.advanceTime(150);
+  await phone.advanceTime(190);
 
   expect(requests).toMatchObject([{profile: 'gravel', headingDeg: 0}]);
 });
@@ -55,7 +57,7 @@ it('sends one request while the rider follows the way back', async () => {
 it('drops the way back on the route', async () => {
   const {phone, getNavigation} = await launchDetour();
 
-  await phone.advanceTime(150);
+  await phone.advanceTime(190);
 
   expect(getNavigation()).toMatchObject({status: 'onRoute', detour: undefined});
 });

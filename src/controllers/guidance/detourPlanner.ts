@@ -84,7 +84,7 @@ export class DetourPlanner {
       2 * this.requestIntervalS,
       MAX_REQUEST_INTERVAL_S,
     );
-    const waypoints = [wayBack.origin, wayBack.target];
+    const waypoints = [wayBack.origin, wayBack.detourTarget];
     this.requestDetour({profile: this.profile, waypoints, headingDeg}).catch(
       error => device.logger.logError('Planning a detour failed', error),
     );

@@ -7,23 +7,26 @@ import {getJoinableRange, getReachableRange} from './matching';
 
 /** A rider is led to the start unless another part of the route is nearer by this much. */
 const START_PREFERENCE_M = 500;
+const DETOUR_OVERLAP_M = 200;
 
 /** The straight line from the rider to where the route is best joined. */
 export interface WayBack {
   origin: GeoPoint;
   target: GeoPoint;
+  /** Farther along the route, so that a way by road turns onto it in the right direction. */
+  detourTarget: GeoPoint;
   distanceM: number;
   bearingDeg: number;
   /** Relative to the heading, positive to the right. Absent without a heading. */
   relativeBearingDeg?: number;
 }
 
-/** The nearest point that is neither ridden already nor far ahead on the route. */
-function findTarget(
+/** Returns the progress of the nearest point that is neither ridden already nor far ahead on the route. */
+function findTargetM(
   guidance: Guidance,
   course: IndexedCourse,
   position: GeoPoint,
-): GeoPoint {
+): number {
   const isApproaching = guidance.status === 'approaching';
   const startM = guidance.progressM;
   const endM = Math.min(
@@ -36,13 +39,10 @@ function findTarget(
     listNearestProjections(course, position, {startM, endM}),
     'offsetM',
   );
-  const start = interpolatePosition(course, startM);
   const maxOffsetM =
-    measureDistanceM(position, start) -
+    measureDistanceM(position, interpolatePosition(course, startM)) -
     (isApproaching ? START_PREFERENCE_M : 0);
-  return nearest && nearest.offsetM < maxOffsetM
-    ? interpolatePosition(course, nearest.progressM)
-    : start;
+  return nearest && nearest.offsetM < maxOffsetM ? nearest.progressM : startM;
 }
 
 export function findWayBack(
@@ -51,11 +51,13 @@ export function findWayBack(
   origin: GeoPoint,
 ): WayBack {
   const {headingDeg} = guidance;
-  const target = findTarget(guidance, course, origin);
+  const targetM = findTargetM(guidance, course, origin);
+  const target = interpolatePosition(course, targetM);
   const bearingDeg = measureBearingDeg(origin, target);
   return {
     origin,
     target,
+    detourTarget: interpolatePosition(course, targetM + DETOUR_OVERLAP_M),
     distanceM: measureDistanceM(origin, target),
     bearingDeg,
     relativeBearingDeg:

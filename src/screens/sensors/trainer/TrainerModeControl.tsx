@@ -1,12 +1,21 @@
+import chunk from 'lodash/chunk';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {selectIsRouteMode} from '../../../core/selectors/guidance';
 import {setRouteMode} from '../../../core/slices/guidance.slice';
-import type {TrainerMode, TrainerState} from '../../../domain/sensors/trainer';
+import {
+  TRAINER_MODES,
+  type TrainerMode,
+  type TrainerState,
+} from '../../../domain/sensors/trainer';
 import {useEntitlement} from '../../../hooks/useEntitlement';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+
+/** Below this width, at the user's text size, four labels need two rows. */
+const MIN_WIDTH_FOR_ALL_MODES = 400;
 
 /** `route` is the trainer's `grade` mode, with the grade set by a route. */
 type Mode = TrainerMode | 'route';
@@ -23,6 +32,7 @@ export function TrainerModeControl({
 }: Props): ReactElement {
   const {t} = useTranslation('sensors');
   const {trainer} = useRuntime();
+  const {width, fontScale} = useWindowDimensions();
   const dispatch = useAppDispatch();
   const isRouteMode = useAppSelector(selectIsRouteMode);
   const {isEntitled, openUpgrade} = useEntitlement('routeSimulation');
@@ -42,15 +52,24 @@ export function TrainerModeControl({
   const modes: readonly Mode[] = capabilities.modes.includes('grade')
     ? [...capabilities.modes, 'route']
     : capabilities.modes;
+  const options = modes.map(value => ({
+    value,
+    label: t(`trainer.modes.${value}`),
+  }));
+  const isCrowded =
+    options.length > TRAINER_MODES.length &&
+    width / fontScale < MIN_WIDTH_FOR_ALL_MODES;
   return (
-    <SegmentedControl<Mode | ''>
-      label={t('trainer.mode')}
-      options={modes.map(value => ({
-        value,
-        label: t(`trainer.modes.${value}`),
-      }))}
-      value={isRouteMode ? 'route' : (target?.mode ?? '')}
-      onChange={mode => mode && handleChange(mode)}
-    />
+    <>
+      {(isCrowded ? chunk(options, 2) : [options]).map((row, index) => (
+        <SegmentedControl<Mode | ''>
+          key={index}
+          label={t('trainer.mode')}
+          options={row}
+          value={isRouteMode ? 'route' : (target?.mode ?? '')}
+          onChange={mode => mode && handleChange(mode)}
+        />
+      ))}
+    </>
   );
 }
