@@ -1,4 +1,6 @@
 import Flatbush from 'flatbush';
+import clamp from 'lodash/clamp';
+import sortedIndex from 'lodash/sortedIndex';
 import {type GeoPoint, measureDistanceM} from '../geo/point';
 import {projectDistance, projectPoint} from '../geo/projection';
 import {type RoutePath, wrapAngleDeg} from '../routes/routePath';
@@ -47,24 +49,25 @@ export function indexCourse({points, distancesM, cues}: Course): IndexedCourse {
   return {points, distancesM, cues, sections};
 }
 
-function getPointIndexRange(
-  {points}: RoutePath,
-  sectionIndex: number,
-): [first: number, last: number] {
-  const first = sectionIndex * SEGMENTS_PER_SECTION;
-  return [first, Math.min(first + SEGMENTS_PER_SECTION, points.length - 1)];
+function findSectionIndex({distancesM}: RoutePath, progressM: number): number {
+  const endIndex = clamp(
+    sortedIndex(distancesM, progressM),
+    1,
+    distancesM.length - 1,
+  );
+  return Math.floor((endIndex - 1) / SEGMENTS_PER_SECTION);
 }
 
 /** Works in a plane of meters east (x) and north (y) of the position. */
 function projectOntoSection(
-  path: RoutePath,
+  {points, distancesM}: RoutePath,
   sectionIndex: number,
   {lat, lon}: GeoPoint,
 ): Projection[] {
-  const {points, distancesM} = path;
   const xScale = measureDistanceM({lat, lon: 0}, {lat, lon: 1});
   const yScale = measureDistanceM({lat: lat - 0.5, lon}, {lat: lat + 0.5, lon});
-  const [first, last] = getPointIndexRange(path, sectionIndex);
+  const first = sectionIndex * SEGMENTS_PER_SECTION;
+  const last = Math.min(first + SEGMENTS_PER_SECTION, points.length - 1);
   const projections: Projection[] = [];
   for (let index = first; index < last; index++) {
     const from = points[index];
@@ -116,14 +119,13 @@ export function listNearestProjections(
   position: GeoPoint,
   range: ProgressRange,
 ): Projection[] {
-  const {distancesM, sections} = course;
   const {x, y} = projectPoint(position);
-  const overlapsRange = (sectionIndex: number): boolean => {
-    const [first, last] = getPointIndexRange(course, sectionIndex);
-    return distancesM[first] <= range.endM && distancesM[last] >= range.startM;
-  };
-  const projections = sections
-    .neighbors(x, y, NEAREST_SECTION_COUNT, Infinity, overlapsRange)
+  const first = findSectionIndex(course, range.startM);
+  const last = findSectionIndex(course, range.endM);
+  // A search for more sections than the range has would visit the whole index.
+  const count = Math.min(NEAREST_SECTION_COUNT, last - first + 1);
+  const projections = course.sections
+    .neighbors(x, y, count, Infinity, index => index >= first && index <= last)
     .flatMap(sectionIndex =>
       projectOntoSection(course, sectionIndex, position),
     );
