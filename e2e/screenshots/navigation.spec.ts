@@ -41,7 +41,8 @@ test('the way back', async ({app, page}) => {
   await openDemoRoute(app, ROUTE_NAME);
   await startNavigation(app);
   await openMapPage(app);
-  await app.runControl('Move 130 m off the route');
+  // A parallel street runs at this distance.
+  await app.runControl('Move 180 m off the route');
   await app.advanceTime(12);
   await app.expectText('Off route');
   await waitForTiles(app);

@@ -16,6 +16,6 @@ export const GUIDANCE_CONTROLS: ControlGroup = {
   title: 'Navigation (while following a route)',
   actions: {
     'Move to the start of the route': moveRiderToRoute,
-    'Move 130 m off the route': ({rider}) => (rider.lateralOffsetM = 130),
+    'Move 180 m off the route': ({rider}) => (rider.lateralOffsetM = 180),
   },
 };
