@@ -47,7 +47,9 @@ export function announceGuidance(
     const units = selectUnits(store.getState());
     if (event.navigation.status !== event.previousStatus) {
       const text = formatStatusChange(event, units);
-      audio.cancelCues(TURN_KEY);
+      if (event.navigation.status !== 'onRoute') {
+        audio.cancelCues(TURN_KEY);
+      }
       audio.enqueueCue({priority: 'turn', key: STATUS_KEY, text});
     }
     if (event.announcement) {

@@ -41,9 +41,10 @@ it('speaks the turns of the way back', async () => {
 
   await phone.advanceTime(120);
 
-  expect(phone.device.speech.listTexts()).toContain(
+  expect(phone.device.speech.listTexts().slice(1, 3)).toEqual([
     'In 150 meters, turn right onto Mill Lane.',
-  );
+    'Turn right onto Mill Lane.',
+  ]);
 });
 
 it('sends one request while the rider follows the way back', async () => {

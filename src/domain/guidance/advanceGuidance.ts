@@ -13,7 +13,8 @@ interface Lead {
 }
 
 const ADVANCE_LEAD: Lead = {durationS: 30, minM: 100};
-const FINAL_LEAD: Lead = {durationS: 6, minM: 25};
+/** `minM` exceeds `REJOIN_DISTANCE_M`, so that the last turn of a detour is spoken. */
+const FINAL_LEAD: Lead = {durationS: 6, minM: 35};
 /** Within this there is no time for a separate advance announcement. */
 const CLOSE_LEAD: Lead = {durationS: 12, minM: 50};
 /** After a longer jump backward, the cues ahead are due again. */

@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
   },
   texts: {flex: 1},
   titleRow: {alignItems: 'baseline', flexDirection: 'row', gap: SPACING.s},
-  title: {flexShrink: 1},
+  title: {flex: 1},
 });
