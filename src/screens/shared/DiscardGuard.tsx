@@ -4,8 +4,7 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import {type ReactElement, type RefObject, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {DiscardSheet} from '../../components/DiscardSheet';
 
 interface Props {
   hasUnsavedChanges: boolean;
@@ -18,7 +17,6 @@ export function DiscardGuard({
   hasUnsavedChanges,
   bypassRef,
 }: Props): ReactElement {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasUnsavedChanges, ({data}) =>
@@ -28,12 +26,8 @@ export function DiscardGuard({
   );
 
   return (
-    <ConfirmSheet
+    <DiscardSheet
       isOpen={blockedAction !== undefined}
-      title={t('discardChanges.title')}
-      message={t('discardChanges.message')}
-      confirmLabel={t('discardChanges.confirm')}
-      cancelLabel={t('discardChanges.cancel')}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(undefined)}
     />

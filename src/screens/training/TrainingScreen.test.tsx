@@ -154,6 +154,32 @@ describe('the editor', () => {
     ).toBeOnTheScreen();
   });
 
+  describe('when an edited step is dismissed', () => {
+    let phone;
+
+    beforeEach(async () => {
+      phone = await openTraining();
+      await openEditor();
+      await pressButton(/Warm-up/);
+      await fillField('Duration', '7:00');
+      await pressButton('Close');
+    });
+
+    it('restores the typed text on Keep editing', async () => {
+      await pressButton('Keep editing');
+
+      expect(await screen.findByDisplayValue('7:00')).toBeOnTheScreen();
+    });
+
+    it('keeps the previous duration on Discard', async () => {
+      await pressButton(/^Discard/);
+
+      const {steps} = await saveWorkout(phone);
+
+      expect(steps[0].durS).toBe(600);
+    });
+  });
+
   it('saves an edited copy of a built-in workout', async () => {
     const phone = await openTraining();
     await openWorkout();

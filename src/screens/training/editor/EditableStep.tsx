@@ -1,15 +1,12 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Sheet} from '../../../components/Sheet';
 import type {Step, WorkoutSport} from '../../../domain/workouts/workout';
-import {useSheet} from '../../../hooks/useSheet';
 import {RADII, SPACING} from '../../../theme/sizes';
 import {useTheme} from '../../../theme/theme';
 import {StepRow} from '../StepRow';
 import type {ItemControls} from './ItemList';
-import {StepForm} from './StepForm';
 import type {EditorStep} from './editorItems';
+import {StepSheet} from './StepSheet';
 
 interface Props extends ItemControls<EditorStep> {
   step: EditorStep;
@@ -23,17 +20,16 @@ export function EditableStep({
   onChange,
   onRemove,
 }: Props): ReactElement {
-  const {t} = useTranslation('training');
   const {colors} = useTheme();
-  const {openSheet, sheetProps} = useSheet();
+  const [isEditing, setIsEditing] = useState(false);
 
   function handleSave(editedStep: Step): void {
-    sheetProps.onClose();
+    setIsEditing(false);
     onChange({...editedStep, key: step.key});
   }
 
   function handleRemove(): void {
-    sheetProps.onClose();
+    setIsEditing(false);
     onRemove();
   }
 
@@ -41,16 +37,17 @@ export function EditableStep({
     <View style={[styles.row, {backgroundColor: colors.surfaceMuted}]}>
       {dragHandle}
       <View style={styles.step}>
-        <StepRow step={step} onPress={openSheet} />
+        <StepRow step={step} onPress={() => setIsEditing(true)} />
       </View>
-      <Sheet {...sheetProps} title={t('editor.step.title')}>
-        <StepForm
+      {isEditing && (
+        <StepSheet
           step={step}
           sport={sport}
           onSave={handleSave}
           onRemove={handleRemove}
+          onClose={() => setIsEditing(false)}
         />
-      </Sheet>
+      )}
     </View>
   );
 }

@@ -1,34 +1,22 @@
-import {FormikProvider} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
 import {QuantityField} from '../../../components/form/QuantityField';
 import {SegmentedField} from '../../../components/form/SegmentedField';
-import {
-  type Step,
-  STEP_ROLES,
-  type WorkoutSport,
-} from '../../../domain/workouts/workout';
-import {SPACING} from '../../../theme/sizes';
+import {STEP_ROLES, type WorkoutSport} from '../../../domain/workouts/workout';
 import {ChipChoice} from './ChipChoice';
 import {TargetFields} from './TargetFields';
-import {STEP_ENDS, useStepForm} from './useStepForm';
+import {STEP_ENDS, type StepFormState} from './useStepForm';
 
-interface Props {
-  step: Step;
+interface Props extends StepFormState {
   sport: WorkoutSport;
-  onSave(step: Step): void;
-  onRemove(): void;
 }
 
-export function StepForm({step, sport, onSave, onRemove}: Props): ReactElement {
-  const {t} = useTranslation(['training', 'common']);
-  const state = useStepForm(step, onSave);
-  const {form, inputs} = state;
+export function StepFields(props: Props): ReactElement {
+  const {form, inputs} = props;
   const {role, end} = form.values;
+  const {t} = useTranslation('training');
   return (
-    <FormikProvider value={form}>
+    <>
       <ChipChoice
         label={t('editor.step.role')}
         options={STEP_ROLES.map(value => ({
@@ -56,24 +44,7 @@ export function StepForm({step, sport, onSave, onRemove}: Props): ReactElement {
           unit={inputs[end].unit || t('editor.step.durationUnit')}
         />
       )}
-      <TargetFields sport={sport} {...state} />
-      <View style={styles.buttons}>
-        <Button
-          label={t('editor.step.remove')}
-          variant="danger"
-          onPress={onRemove}
-        />
-        <Button
-          label={t('common:done')}
-          style={styles.done}
-          onPress={form.submitForm}
-        />
-      </View>
-    </FormikProvider>
+      <TargetFields {...props} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', gap: SPACING.s, marginTop: SPACING.xs},
-  done: {flex: 1},
-});
