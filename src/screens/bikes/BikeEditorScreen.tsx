@@ -1,9 +1,7 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import {Card} from '../../components/Card';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {QuantityField} from '../../components/form/QuantityField';
 import {SegmentedField} from '../../components/form/SegmentedField';
@@ -15,7 +13,6 @@ import {
   RIDING_POSITIONS,
   SURFACES,
 } from '../../domain/bike';
-import {useSheet} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {SettingsScreenProps} from '../../navigation/types';
 import {FormScreen} from '../shared/FormScreen';
@@ -27,14 +24,13 @@ export function BikeEditorScreen({
   route,
 }: SettingsScreenProps<'BikeEditor'>): ReactElement {
   const {bikeId} = route.params;
-  const {t} = useTranslation(['settings', 'common', 'units', 'sensors']);
+  const {t} = useTranslation(['settings', 'units', 'sensors']);
   const dispatch = useAppDispatch();
   const bikes = useAppSelector(selectBikes);
   const storedBike = bikes.find(({id}) => id === bikeId);
   const [bike] = useState(
     () => storedBike ?? {...DEFAULT_BIKE_SETUP, id: createUuid(), name: ''},
   );
-  const {openSheet, sheetProps} = useSheet();
   const {form, inputs, setPosition, setSurface} = useBikeForm(
     bike,
     editedBike => {
@@ -43,34 +39,17 @@ export function BikeEditorScreen({
     },
   );
 
-  const isDeleted = bikeId !== undefined && storedBike === undefined;
-  useEffect(() => {
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  }, [isDeleted, navigation]);
-
-  function handleDelete(): void {
-    // Without edits, the screen closes with no second question.
-    form.resetForm();
-    dispatch(deleteBike(bike.id));
-  }
-
+  const deletion = {
+    label: t('bikes.delete'),
+    title: t('bikes.deleteTitle', {name: bike.name}),
+    message: t('bikes.deleteMessage'),
+    onConfirm: () => dispatch(deleteBike(bike.id)),
+  };
   return (
     <FormScreen
       title={bikeId ? t('bikes.edit') : t('bikes.new')}
       form={form}
-      actions={
-        storedBike &&
-        bikes.length > 1 && (
-          <IconButton
-            icon="trash-can-outline"
-            label={t('bikes.delete')}
-            variant="header"
-            onPress={openSheet}
-          />
-        )
-      }>
+      deletion={storedBike && bikes.length > 1 ? deletion : undefined}>
       <Card>
         <TextField
           name="name"
@@ -117,13 +96,6 @@ export function BikeEditorScreen({
         />
         <QuantityField name="crr" label={t('bikes.crr')} input={inputs.crr} />
       </Card>
-      <ConfirmSheet
-        {...sheetProps}
-        title={t('bikes.deleteTitle', {name: bike.name})}
-        message={t('bikes.deleteMessage')}
-        confirmLabel={t('common:delete')}
-        onConfirm={handleDelete}
-      />
     </FormScreen>
   );
 }

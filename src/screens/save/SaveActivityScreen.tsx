@@ -27,7 +27,7 @@ export function SaveActivityScreen(): ReactElement | null {
 
 function SaveForm({activity, recording}: RecorderState): ReactElement {
   const {t} = useTranslation(['save', 'common']);
-  const {form, isClosing, discardActivity, resumeRecording} =
+  const {form, isClosing, isLeavingRef, discardActivity, resumeRecording} =
     useSaveForm(activity);
   const {openSheet, sheetProps} = useSheet();
 
@@ -85,7 +85,7 @@ function SaveForm({activity, recording}: RecorderState): ReactElement {
         confirmLabel={t('discard.confirm')}
         onConfirm={discardActivity}
       />
-      <DiscardGuard hasUnsavedChanges={form.dirty && !isClosing} />
+      <DiscardGuard hasUnsavedChanges={form.dirty} bypassRef={isLeavingRef} />
     </FormikProvider>
   );
 }

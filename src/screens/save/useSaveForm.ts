@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {type FormikContextType, useFormik} from 'formik';
-import {useEffect, useState} from 'react';
+import {useRef, useState, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/Toast';
 import type {
@@ -11,11 +11,13 @@ import {useRuntime} from '../../hooks/useRuntime';
 import {formatDefaultActivityName} from '../../i18n/formatDate';
 import type {RootScreenProps} from '../../navigation/types';
 
-type Status = 'editing' | 'writing' | 'saved' | 'discarded' | 'resumed';
+const DESTINATION_TABS = {saved: 'HistoryTab', discarded: 'HomeTab'} as const;
 
 interface SaveFormState {
   form: FormikContextType<ActivityDetails>;
   isClosing: boolean;
+  /** For `DiscardGuard`. */
+  isLeavingRef: RefObject<boolean>;
   discardActivity(): void;
   resumeRecording(): void;
 }
@@ -25,36 +27,27 @@ export function useSaveForm(activity: ActivityHeader): SaveFormState {
   const navigation =
     useNavigation<RootScreenProps<'SaveActivity'>['navigation']>();
   const {recorder, device} = useRuntime();
-  const [status, setStatus] = useState<Status>('editing');
+  const [isClosing, setIsClosing] = useState(false);
+  const isLeavingRef = useRef(false);
   const defaultName = formatDefaultActivityName(activity);
-
-  // Navigates in an effect, after the render that switched off the discard guard.
-  useEffect(() => {
-    if (status === 'saved') {
-      navigation.popTo('Tabs', {screen: 'HistoryTab'});
-    } else if (status === 'discarded') {
-      navigation.popTo('Tabs', {screen: 'HomeTab'});
-    } else if (status === 'resumed') {
-      navigation.replace('Recording');
-    }
-  }, [navigation, status]);
 
   async function closeActivity(
     outcome: 'saved' | 'discarded',
     write: Promise<unknown>,
   ): Promise<void> {
-    setStatus('writing');
+    setIsClosing(true);
     try {
       await write;
       showToast('success', t(`outcomes.${outcome}.success`));
-      setStatus(outcome);
+      isLeavingRef.current = true;
+      navigation.popTo('Tabs', {screen: DESTINATION_TABS[outcome]});
     } catch (error) {
       device.logger.logError(
         `Closing activity ${activity.id} as ${outcome} failed`,
         error,
       );
       showToast('error', t(`outcomes.${outcome}.failure`));
-      setStatus('editing');
+      setIsClosing(false);
     }
   }
 
@@ -73,12 +66,14 @@ export function useSaveForm(activity: ActivityHeader): SaveFormState {
 
   return {
     form,
-    isClosing: status !== 'editing',
+    isClosing,
+    isLeavingRef,
     discardActivity: () =>
       closeActivity('discarded', recorder.discardActivity()),
     resumeRecording() {
       recorder.resumeRecording();
-      setStatus('resumed');
+      isLeavingRef.current = true;
+      navigation.replace('Recording');
     },
   };
 }

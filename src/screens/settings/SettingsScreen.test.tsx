@@ -81,3 +81,20 @@ it("gives a new bike its surface's rolling resistance", async () => {
     crr: 0.01,
   });
 });
+
+it('deletes an edited bike without asking about the edit', async () => {
+  await renderSettings();
+  await pressButton('Bikes');
+  await pressButton('Add a bike');
+  await fillField('Name', 'Tandem');
+  await pressButton('Save');
+  await pressButton(/^Tandem/);
+  await fillField('Name', 'Old tandem');
+
+  await pressButton('Delete bike');
+  await pressButton('Delete');
+
+  expect(
+    await screen.findByRole('button', {name: 'Add a bike'}),
+  ).toBeOnTheScreen();
+});

@@ -8,14 +8,27 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {useSheet} from '../../hooks/useSheet';
 import {DiscardGuard} from './DiscardGuard';
+
+interface Deletion {
+  /** Names the button. */
+  label: string;
+  title: string;
+  message: string;
+  onConfirm(): void;
+}
 
 interface Props<Values> {
   title: string;
   form: FormikContextType<Values>;
   actions?: ReactNode;
+  /** Adds a delete button to the header. The screen closes after `onConfirm`. */
+  deletion?: Deletion;
   children: ComponentProps<typeof Screen>['children'];
 }
 
@@ -24,23 +37,43 @@ export function FormScreen<Values>({
   title,
   form,
   actions,
+  deletion,
   children,
 }: Props<Values>): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isSavingRef = useRef(false);
+  const deleteSheet = useSheet();
+  const isLeavingRef = useRef(false);
 
   async function handleSave(): Promise<void> {
-    isSavingRef.current = true;
+    isLeavingRef.current = true;
     await form.submitForm();
-    isSavingRef.current = false;
+    isLeavingRef.current = false;
+  }
+
+  function handleDelete(): void {
+    deletion?.onConfirm();
+    isLeavingRef.current = true;
+    navigation.goBack();
   }
 
   return (
     <FormikProvider value={form}>
       <Screen
         title={title}
-        actions={actions}
+        actions={
+          <>
+            {actions}
+            {deletion && (
+              <IconButton
+                icon="trash-can-outline"
+                label={deletion.label}
+                variant="header"
+                onPress={deleteSheet.openSheet}
+              />
+            )}
+          </>
+        }
         onBack={navigation.goBack}
         footer={
           <>
@@ -58,7 +91,16 @@ export function FormScreen<Values>({
         }>
         {children}
       </Screen>
-      <DiscardGuard hasUnsavedChanges={form.dirty} bypassRef={isSavingRef} />
+      {deletion && (
+        <ConfirmSheet
+          {...deleteSheet.sheetProps}
+          title={deletion.title}
+          message={deletion.message}
+          confirmLabel={t('delete')}
+          onConfirm={handleDelete}
+        />
+      )}
+      <DiscardGuard hasUnsavedChanges={form.dirty} bypassRef={isLeavingRef} />
     </FormikProvider>
   );
 }
