@@ -1,4 +1,4 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Circle} from 'react-native-svg';
@@ -24,6 +24,8 @@ function renderMap(props) {
     nativeEvent: {layout: {width: 300, height: 300}},
   });
 }
+
+afterEach(() => jest.useRealTimers());
 
 it('draws a circle to scale', () => {
   renderMap({circles: [{id: 'zone', center: CENTER, radiusM: 500}]});
@@ -55,4 +57,19 @@ it('credits OpenStreetMap', () => {
   renderMap();
 
   expect(screen.getByText('© OpenStreetMap')).toBeOnTheScreen();
+});
+
+it('requests a tile again after it failed to load', () => {
+  jest.useFakeTimers();
+  const uri = 'https://server.test/tile.png';
+  renderMap({source: {kind: 'tiles', locateTile: () => uri}});
+  const tiles = screen.getAllByTestId('map-tile');
+  tiles.forEach(tile => fireEvent(tile, 'error'));
+  const countAfterFailure = screen.queryAllByTestId('map-tile').length;
+
+  act(() => jest.advanceTimersByTime(2000));
+
+  expect([countAfterFailure, screen.getAllByTestId('map-tile').length]).toEqual(
+    [0, tiles.length],
+  );
 });

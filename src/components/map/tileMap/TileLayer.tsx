@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import {memo, type ReactElement} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {formatTileKey, type Tile} from '../../../domain/map/tile';
 import {convertToScreen, TILE_SIZE} from '../../../domain/map/viewport';
@@ -10,6 +10,7 @@ import {
   type TileLocator,
 } from '../../../domain/map/visibleTiles';
 import {useTheme} from '../../../theme/theme';
+import {TileImage} from './TileImage';
 import type {LayerProps, RenderedLayerProps} from './useViewport';
 
 const GRID_OFFSETS = range(0, TILE_SIZE, TILE_SIZE / 4);
@@ -59,16 +60,7 @@ const TileView = memo(
     });
     return (
       <Animated.View style={[styles.tile, positionStyle]}>
-        {uri === undefined ? (
-          <Grid />
-        ) : (
-          <Image
-            testID="map-tile"
-            source={{uri}}
-            fadeDuration={0}
-            style={styles.tile}
-          />
-        )}
+        {uri === undefined ? <Grid /> : <TileImage key={uri} uri={uri} />}
       </Animated.View>
     );
   },
