@@ -5,8 +5,8 @@ const SHARED_COLORS = {
   gradientControl: '#FFFFFF29',
   brand: '#27308A',
   brandAccent: '#5FE0FF',
-  /** Text and icons on a zone color. */
-  onZone: '#14181F',
+  /** Text and icons on a zone color. Only black has a contrast of 4.5:1 on all seven. */
+  onZone: '#000000',
   scrim: '#070A12A6',
   shadow: '#0B0E141F',
   transparent: '#00000000',
@@ -42,6 +42,7 @@ export const LIGHT_COLORS = {
   primaryTint: '#E3F1FD',
   primarySoft: '#BEDFF9',
   success: '#0B8563',
+  caution: '#BF5300',
   danger: '#C22431',
   dangerTint: '#FCE9EA',
   warningSurface: '#FFE9B8',
@@ -69,6 +70,7 @@ export const DARK_COLORS: Colors = {
   primaryTint: '#11304A',
   primarySoft: '#1B4E75',
   success: '#3DD598',
+  caution: '#F5862B',
   danger: '#FF6B72',
   dangerTint: '#3A1A20',
   warningSurface: '#3D2C05',

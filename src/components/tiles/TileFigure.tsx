@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Size} from '../../domain/geo/projection';
+import type {ColorName} from '../../theme/colors';
 import {Figure} from '../Figure';
 import {fitFigureSize} from './fitFigureSize';
 
@@ -13,6 +14,7 @@ interface Props extends Size {
   widestText: string;
   /** Kept clear at the bottom. The figure leaves the center only as far as that requires. */
   bottomInset?: number;
+  color?: ColorName;
 }
 
 /** The largest figure that fits, centered. */
@@ -22,6 +24,7 @@ export function TileFigure({
   width,
   height,
   bottomInset = 2,
+  color,
 }: Props): ReactElement {
   const size = fitFigureSize([widestText, text], {
     width,
@@ -31,7 +34,7 @@ export function TileFigure({
   return (
     <View style={[styles.frame, {width, height}]}>
       <View style={{top: -lift}}>
-        <Figure text={text} size={size} />
+        <Figure text={text} size={size} color={color} />
       </View>
     </View>
   );

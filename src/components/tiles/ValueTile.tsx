@@ -12,6 +12,9 @@ import {ZONE_BAR_HEIGHT, ZoneBar} from './ZoneBar';
 /** A lower tile needs all its height for the figure. */
 const MIN_HEIGHT_FOR_ZONE_BAR = 58;
 
+/** These metrics have a value only while something needs the rider's attention. */
+const CAUTION_METRIC_KEYS = ['timeToPass'];
+
 interface Props {
   metric: Metric;
   size: Size;
@@ -40,6 +43,9 @@ export function ValueTile({
         <>
           <TileFigure
             text={text}
+            color={
+              CAUTION_METRIC_KEYS.includes(metric.key) ? 'caution' : 'text'
+            }
             widestText={QUANTITY_FORMATS[metric.quantity].widestText}
             width={width - 2 * padding}
             height={height}
