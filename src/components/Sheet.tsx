@@ -7,7 +7,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {Animated, Easing, ScrollView, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
@@ -15,7 +14,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADII, SPACING} from '../theme/sizes';
 import {useTheme} from '../theme/theme';
-import {IconButton} from './IconButton';
+import {CloseButton} from './CloseButton';
 import {Text} from './Text';
 import {enqueueModal} from './modalQueue';
 
@@ -47,7 +46,6 @@ function OpenSheet({
   hasList,
   children,
 }: Omit<Props, 'isOpen'>): ReactElement {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -106,14 +104,7 @@ function OpenSheet({
             <Text role="heading" variant="heading" style={styles.fill}>
               {title}
             </Text>
-            {accessory ?? (
-              <IconButton
-                icon="close"
-                label={t('close')}
-                variant="muted"
-                onPress={onClose}
-              />
-            )}
+            {accessory ?? <CloseButton onPress={onClose} />}
           </View>
         )}
         {hasList ? (

@@ -3,16 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Divider} from '../../../components/Divider';
-import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {TextInput} from '../../../components/form/TextInput';
 import {selectTier} from '../../../core/slices/subscription.slice';
 import {openUpgradeSheet} from '../../../core/slices/upgrade.slice';
-import {
-  TILE_SIZES,
-  type TileSize,
-} from '../../../domain/dataScreens/dataScreen';
+import type {TileSize} from '../../../domain/dataScreens/dataScreen';
 import {getMetric, METRIC_CATALOG} from '../../../domain/metrics/catalog';
 import type {Metric} from '../../../domain/metrics/metric';
 import {
@@ -29,6 +25,7 @@ import {
   MetricGroupChips,
 } from './MetricGroupChips';
 import {MetricRow} from './MetricRow';
+import {TileSizeControl} from './TileSizeControl';
 
 const MAX_QUERY_LENGTH = 60;
 
@@ -75,9 +72,10 @@ export function MetricSheet({
     }
   }
 
+  const isLandscape = width > height;
   const isSearching = query.trim() !== '';
   // Beside the keyboard or in landscape, the list needs the room.
-  const showsActions = !isSearching && height > width;
+  const showsActions = !isSearching && !isLandscape;
   const metrics = METRIC_CATALOG.filter(
     metric =>
       (size !== undefined || metric.graphic === undefined) &&
@@ -91,14 +89,10 @@ export function MetricSheet({
       accessory={
         size &&
         onResize && (
-          <SegmentedControl
-            label={t('picker.size')}
-            options={TILE_SIZES.map(value => ({
-              value,
-              label: t(`picker.sizes.${value}`),
-            }))}
-            value={size}
-            onChange={onResize}
+          <TileSizeControl
+            size={size}
+            onResize={onResize}
+            onClose={isLandscape ? onClose : undefined}
           />
         )
       }
