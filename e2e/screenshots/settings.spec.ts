@@ -9,15 +9,18 @@ test.beforeEach(async ({app}) => {
 test('settings', async ({app}) => {
   await captureScreen(app, 'settings/overview', DENSE_VARIANTS);
   for (const name of ['Voice', 'Recording']) {
-    await app.pressButton(name);
-    await captureScreen(app, `settings/${name.toLowerCase()}`);
+    await app.pressButton(new RegExp(`^${name}`));
+    await captureScreen(app, `settings/${name.toLowerCase()}`, DENSE_VARIANTS);
     await app.pressButton('Back');
   }
   await app.pressButton('Profile');
-  await captureScreen(app, 'settings/profile');
+  await captureScreen(app, 'settings/profile', DENSE_VARIANTS);
   await app.fillField('Weight', '70');
   await app.pressButton('Back');
   await captureScreen(app, 'settings/discard-changes');
+  await app.pressButton('Discard changes');
+  await app.page.getByLabel('Appearance', {exact: true}).click();
+  await captureScreen(app, 'settings/dropdown');
 });
 
 test('zones', async ({app}) => {
@@ -42,6 +45,16 @@ test('bikes', async ({app}) => {
   await app.fillField('Name', 'Gravel bike');
   await app.selectOption('Gravel');
   await captureScreen(app, 'settings/bike-editor', DENSE_VARIANTS);
+  await app.pressButton('700 × 40');
+  await app.pressButton('12 × 11–34');
+  await captureScreen(app, 'settings/bike-drivetrain', DENSE_VARIANTS);
+  await app.fillField('Drag area (CdA)', '9');
+  await app.pressButton('Save');
+  await captureScreen(app, 'settings/bike-invalid');
+  await app.fillField('Drag area (CdA)', '0.35');
   await app.pressButton('Save');
   await captureScreen(app, 'settings/bikes');
+  await app.pressButton(/^Gravel bike/);
+  await app.pressButton('Delete bike');
+  await captureScreen(app, 'settings/bike-delete');
 });

@@ -1,18 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {listUnitOptions} from '../../components/commonOptions';
 import {DropdownRow} from '../../components/DropdownRow';
+import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {updateProfile} from '../../core/slices/profile.slice';
 import {APPEARANCES} from '../../domain/settings';
-import {UNIT_SYSTEMS} from '../../domain/units';
 import {useSettings} from '../../hooks/useSettings';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useUnits} from '../../i18n/unitsContext';
+import type {SettingsScreenProps} from '../../navigation/types';
 import {AutoPauseRow} from './AutoPauseRow';
 
 export function PreferencesCard(): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
+  const navigation =
+    useNavigation<SettingsScreenProps<'Settings'>['navigation']>();
   const dispatch = useAppDispatch();
   const units = useUnits();
   const [settings, updateSettings] = useSettings();
@@ -20,12 +25,14 @@ export function PreferencesCard(): ReactElement {
     <Card>
       <RowGroup>
         <AutoPauseRow />
+        <ListRow
+          title={t('recording.title')}
+          subtitle={t('recording.subtitle')}
+          onPress={() => navigation.navigate('RecordingSettings')}
+        />
         <DropdownRow
           label={t('common:units')}
-          options={UNIT_SYSTEMS.map(value => ({
-            value,
-            label: t(`common:unitSystems.${value}`),
-          }))}
+          options={listUnitOptions()}
           value={units}
           onChange={value => dispatch(updateProfile({units: value}))}
         />

@@ -51,12 +51,6 @@ export function SettingsGrid(): ReactElement {
         status={isVoiceEnabled ? t('common:on') : t('common:off')}
         onPress={() => navigation.navigate('Voice')}
       />
-      <SettingsTile
-        icon="timer-outline"
-        title={t('recording.title')}
-        status={t('recording.status')}
-        onPress={() => navigation.navigate('RecordingSettings')}
-      />
       <OfflineMapsTile />
       <PrivacyTile />
       <LiveTrackingTile />
