@@ -17,7 +17,8 @@ import {useAppSelector} from './hooks/useStore';
 import {i18n} from './i18n/i18n';
 import {UnitsContext} from './i18n/unitsContext';
 import {RootNavigator} from './navigation/RootNavigator';
-import {LaunchScreen, StartupErrorScreen} from './screens/launch/LaunchScreen';
+import {LaunchScreen} from './screens/launch/LaunchScreen';
+import {StartupErrorScreen} from './screens/launch/StartupErrorScreen';
 import {DARK_THEME, LIGHT_THEME, ThemeContext, useTheme} from './theme/theme';
 
 type Startup =

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from './Button';
+import {Heading} from './Heading';
 import {Sheet} from './Sheet';
-import {Text} from './Text';
 
 interface Props {
   isOpen: boolean;
@@ -35,12 +35,7 @@ export function ConfirmSheet({
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose}>
-      <Text role="heading" variant="heading" align="center">
-        {title}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {message}
-      </Text>
+      <Heading title={title} message={message} align="center" />
       <Button label={confirmLabel} variant={variant} onPress={handleConfirm} />
       <Button
         label={cancelLabel ?? t('cancel')}

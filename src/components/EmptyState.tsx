@@ -3,10 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../theme/colors';
 import {SPACING} from '../theme/sizes';
 import {Card} from './Card';
+import {Heading} from './Heading';
 import type {IconName} from './Icon';
 import {IconBadge} from './IconBadge';
 import {SummitIllustration} from './SummitIllustration';
-import {Text} from './Text';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -34,12 +34,7 @@ export function EmptyState({
         )}
       </View>
       <View style={styles.texts}>
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
+        <Heading title={title} message={message} align="center" />
       </View>
       {children}
     </Card>
@@ -49,5 +44,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   card: {padding: SPACING.xxl},
   picture: {alignItems: 'center', paddingVertical: SPACING.s},
-  texts: {gap: SPACING.xs, marginBottom: SPACING.s},
+  texts: {marginBottom: SPACING.s},
 });

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {applyOpacity} from '../theme/applyOpacity';
 import type {ColorName} from '../theme/colors';
 import {RADII} from '../theme/sizes';
 import {useTheme} from '../theme/theme';
 import {Icon, type IconName} from './Icon';
 
-/** 14% as the alpha channel of a hex color. */
-const TINT_ALPHA = '24';
+const TINT_OPACITY = 0.14;
 
 interface Props {
   icon: IconName;
@@ -20,7 +20,7 @@ export function IconBadge({
   size = 44,
 }: Props): ReactElement {
   const {colors} = useTheme();
-  const backgroundColor = colors[color] + TINT_ALPHA;
+  const backgroundColor = applyOpacity(colors[color], TINT_OPACITY);
   return (
     <View style={[styles.badge, {backgroundColor, height: size, width: size}]}>
       <Icon name={icon} color={color} size={size / 2} />

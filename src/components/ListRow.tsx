@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {SPACING} from '../theme/sizes';
+import {useTheme} from '../theme/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -12,20 +13,40 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** Defaults to a chevron if the row has `onPress`. */
   trailing?: ReactNode;
+  /** A control at the end of the row, with a touch target and an accessible name of its own. */
+  accessory?: ReactNode;
+  /** Replaces `trailing` with a spinner, and ignores presses. */
+  isLoading?: boolean;
   onPress?(): void;
 }
 
-export function ListRow({
+export function ListRow({accessory, ...rowProps}: ListRowProps): ReactElement {
+  if (accessory === undefined) {
+    return <RowBody {...rowProps} />;
+  }
+  return (
+    <View style={styles.splitRow}>
+      <View style={styles.fill}>
+        <RowBody {...rowProps} />
+      </View>
+      {accessory}
+    </View>
+  );
+}
+
+function RowBody({
   title,
   subtitle,
   leading,
   trailing,
+  isLoading,
   onPress,
 }: ListRowProps): ReactElement {
+  const {colors} = useTheme();
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <View style={styles.fill}>
         <Text variant="label" numberOfLines={2}>
           {title}
         </Text>
@@ -37,11 +58,11 @@ export function ListRow({
       </View>
     </>
   );
-  if (onPress === undefined) {
+  if (onPress === undefined || isLoading) {
     return (
       <View style={styles.row}>
         {content}
-        {trailing}
+        {isLoading ? <ActivityIndicator color={colors.primary} /> : trailing}
       </View>
     );
   }
@@ -61,5 +82,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 10,
   },
-  texts: {flex: 1},
+  splitRow: {alignItems: 'center', flexDirection: 'row', gap: SPACING.s},
+  fill: {flex: 1},
 });

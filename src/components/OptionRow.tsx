@@ -3,7 +3,7 @@ import {Icon} from './Icon';
 import {ListRow, type ListRowProps} from './ListRow';
 import {Touchable} from './Touchable';
 
-interface Props extends Omit<ListRowProps, 'trailing'> {
+interface Props extends Omit<ListRowProps, 'trailing' | 'accessory'> {
   isSelected: boolean;
   onPress(): void;
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from './Button';
+import {Heading} from './Heading';
 import {ProgressBar} from './ProgressBar';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
@@ -25,9 +26,7 @@ export function ProgressSheet({
   const {t} = useTranslation();
   return (
     <Sheet isOpen={isOpen} onClose={onCancel}>
-      <Text role="heading" variant="heading" align="center">
-        {title}
-      </Text>
+      <Heading title={title} align="center" />
       {message ? (
         <Text color="textSecondary" align="center" numberOfLines={2}>
           {message}

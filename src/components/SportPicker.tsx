@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type Sport, SPORTS} from '../domain/sport';
+import {listSportOptions} from './commonOptions';
 import {SegmentedControl} from './SegmentedControl';
-import {SPORT_ICONS} from './sportIcons';
 
 interface Props {
   value: Sport;
@@ -14,11 +14,7 @@ export function SportPicker({value, onChange}: Props): ReactElement {
   return (
     <SegmentedControl
       label={t('sport')}
-      options={SPORTS.map(sport => ({
-        value: sport,
-        label: t(`sports.${sport}`),
-        icon: SPORT_ICONS[sport],
-      }))}
+      options={listSportOptions(SPORTS)}
       value={value}
       onChange={onChange}
     />

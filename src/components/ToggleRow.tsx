@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ToggleSwitch from 'toggle-switch-react-native';
-import {SPACING} from '../theme/sizes';
 import {useTheme} from '../theme/theme';
 import {ListRow, type ListRowProps} from './ListRow';
 import {Touchable} from './Touchable';
 
-interface Props extends Omit<ListRowProps, 'trailing'> {
+interface Props extends Omit<ListRowProps, 'trailing' | 'accessory'> {
   isOn: boolean;
   isDisabled?: boolean;
   onChange(isOn: boolean): void;
@@ -50,21 +49,20 @@ export function ToggleRow({
     );
   }
   return (
-    <View style={styles.splitRow}>
-      <View style={styles.fill}>
-        <ListRow {...rowProps} trailing={false} />
-      </View>
-      <Touchable {...switchProps} style={styles.switch}>
-        {toggle}
-      </Touchable>
-    </View>
+    <ListRow
+      {...rowProps}
+      trailing={false}
+      accessory={
+        <Touchable {...switchProps} style={styles.switch}>
+          {toggle}
+        </Touchable>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  splitRow: {flexDirection: 'row'},
-  fill: {flex: 1},
-  switch: {justifyContent: 'center', paddingLeft: SPACING.m},
+  switch: {alignSelf: 'stretch', justifyContent: 'center'},
   toggle: {pointerEvents: 'none'},
   track: {height: 28, width: 49},
   thumb: {borderRadius: 11, height: 22, width: 22},

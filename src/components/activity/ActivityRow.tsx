@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import type {Activity} from '../../domain/activity/activity';
 import {convertSpeedToPace, type UnitSystem} from '../../domain/units';
+import {formatAscent} from '../../i18n/formatAscent';
 import {formatStartTime} from '../../i18n/formatDate';
 import {formatQuantity} from '../../i18n/formatQuantity';
-import {i18n} from '../../i18n/i18n';
 import {joinDetails} from '../../i18n/joinDetails';
 import {useUnits} from '../../i18n/unitsContext';
 import {ListRow} from '../ListRow';
@@ -24,9 +24,7 @@ function formatHighlight(
     return formatQuantity('pace', convertSpeedToPace(avgSpeedMs), units);
   }
   if (ascentM !== undefined) {
-    return i18n.t('ascentUp', {
-      ascent: formatQuantity('elevation', ascentM, units),
-    });
+    return formatAscent(ascentM, units);
   }
   return avgPowerW === undefined
     ? undefined

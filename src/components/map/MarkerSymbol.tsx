@@ -1,5 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {applyOpacity} from '../../theme/applyOpacity';
 import {RADII, TOUCH_TARGET_SIZE} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
 import {Icon, type IconName} from '../Icon';
@@ -16,8 +17,7 @@ const DIAMETERS = {
   waypoint: 28,
   icon: 32,
 };
-/** 25% as the alpha channel of a hex color. */
-const HALO_ALPHA = '40';
+const HALO_OPACITY = 0.25;
 
 interface Props {
   kind: MapMarker['kind'];
@@ -42,7 +42,9 @@ export const MarkerSymbol = memo(
         collapsable={false}
         style={[
           styles.frame,
-          kind === 'rider' && {backgroundColor: color + HALO_ALPHA},
+          kind === 'rider' && {
+            backgroundColor: applyOpacity(color, HALO_OPACITY),
+          },
         ]}>
         <View style={[styles.disc, discStyle]}>
           {hasHeading && (

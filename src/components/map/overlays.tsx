@@ -3,14 +3,14 @@ import type {
   LineOverlay,
   MarkerOverlay,
 } from '../../device/mapView';
+import {applyOpacity} from '../../theme/applyOpacity';
 import type {ColorName, Colors} from '../../theme/colors';
 import {MarkerSymbol} from './MarkerSymbol';
 import type {MapCircle, MapMarker, MapPolyline} from './mapContent';
 
 const DEFAULT_LINE_WIDTH = 4;
 const CASING_WIDTH = 1.5;
-/** 18% as the alpha channel of a hex color. */
-const CIRCLE_FILL_ALPHA = '2E';
+const CIRCLE_FILL_OPACITY = 0.18;
 const MARKER_COLORS: Partial<Record<MapMarker['kind'], ColorName>> = {
   start: 'success',
   end: 'text',
@@ -48,7 +48,7 @@ export function createCircleOverlay(
   return {
     ...circle,
     strokeColor: colors[color],
-    fillColor: colors[color] + CIRCLE_FILL_ALPHA,
+    fillColor: applyOpacity(colors[color], CIRCLE_FILL_OPACITY),
   };
 }
 

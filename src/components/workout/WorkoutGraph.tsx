@@ -6,13 +6,13 @@ import {
   getTimelineDurationS,
   type TimelineStep,
 } from '../../domain/workouts/timeline';
+import {applyOpacity} from '../../theme/applyOpacity';
 import {ZONE_COLORS} from '../../theme/colors';
 import {useTheme} from '../../theme/theme';
 import {useLayoutSize} from '../useLayoutSize';
 import {CORNER_RADIUS, createZonePaths} from './createZonePaths';
 
-/** 65% as the alpha channel of a hex color. */
-const DONE_OVERLAY_ALPHA = 'A6';
+const DONE_OVERLAY_OPACITY = 0.65;
 
 interface Props {
   steps: readonly TimelineStep[];
@@ -33,7 +33,10 @@ export function WorkoutGraph({steps, height, positionS}: Props): ReactElement {
           style={[
             styles.done,
             {
-              backgroundColor: colors.surface + DONE_OVERLAY_ALPHA,
+              backgroundColor: applyOpacity(
+                colors.surface,
+                DONE_OVERLAY_OPACITY,
+              ),
               borderColor: colors.text,
               width: `${(100 * positionS) / getTimelineDurationS(steps)}%`,
             },

@@ -1,13 +1,11 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
 import {showToast} from '../../components/Toast';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSheet} from '../../hooks/useSheet';
-import {useTheme} from '../../theme/theme';
 import {useErrorMessage} from './useErrorMessage';
 
 interface Props {
@@ -16,7 +14,6 @@ interface Props {
 
 export function DeleteAccountRow({onDeleted}: Props): ReactElement {
   const {t} = useTranslation('account');
-  const {colors} = useTheme();
   const {account} = useRuntime();
   const getErrorMessage = useErrorMessage();
   const {openSheet, sheetProps} = useSheet();
@@ -40,10 +37,8 @@ export function DeleteAccountRow({onDeleted}: Props): ReactElement {
         title={t('deletion.action')}
         subtitle={t('deletion.subtitle')}
         leading={<IconBadge icon="delete-outline" color="danger" />}
-        trailing={
-          isDeleting ? <ActivityIndicator color={colors.danger} /> : undefined
-        }
-        onPress={isDeleting ? undefined : openSheet}
+        isLoading={isDeleting}
+        onPress={openSheet}
       />
       <ConfirmSheet
         title={t('deletion.title')}

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconBadge} from '../../components/IconBadge';
@@ -16,8 +16,10 @@ export function SignOutRow({onSignedOut}: Props): ReactElement {
   const {account, liveTracking} = useRuntime();
   const hasQueuedItems = useQueuedItemCount() > 0;
   const {openSheet, sheetProps} = useSheet();
+  const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function handleConfirm(): Promise<void> {
+    setIsSigningOut(true);
     await liveTracking.revokeAllShares();
     await account.signOut();
     onSignedOut();
@@ -29,6 +31,7 @@ export function SignOutRow({onSignedOut}: Props): ReactElement {
         title={t('signOut.action')}
         subtitle={t('signOut.subtitle')}
         leading={<IconBadge icon="logout" color="textSecondary" />}
+        isLoading={isSigningOut}
         onPress={openSheet}
       />
       <ConfirmSheet

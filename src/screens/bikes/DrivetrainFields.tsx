@@ -2,8 +2,7 @@ import {useField} from 'formik';
 import mapValues from 'lodash/mapValues';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Chip} from '../../components/Chip';
+import {ChipGroup} from '../../components/ChipGroup';
 import {QuantityField} from '../../components/form/QuantityField';
 import {TextField} from '../../components/form/TextField';
 import {
@@ -11,7 +10,6 @@ import {
   type GearSetName,
   WHEEL_CIRCUMFERENCES_MM,
 } from '../../domain/drivetrain';
-import {SPACING} from '../../theme/sizes';
 import {
   createWheelInput,
   type DrivetrainValues,
@@ -70,21 +68,17 @@ interface PresetChipsProps {
 }
 
 function PresetChips({name, presets}: PresetChipsProps): ReactElement {
+  const {t} = useTranslation('sensors');
   const [{value}, , {setValue}] = useField<string>(name);
   return (
-    <View style={styles.chips}>
-      {Object.entries(presets).map(([label, text]) => (
-        <Chip
-          key={label}
-          label={label}
-          variant={text === value ? 'selected' : 'muted'}
-          onPress={() => setValue(text)}
-        />
-      ))}
-    </View>
+    <ChipGroup
+      label={t('drivetrain.presets')}
+      options={Object.entries(presets).map(([presetName, text]) => ({
+        value: text,
+        label: presetName,
+      }))}
+      value={value}
+      onChange={text => setValue(text)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s},
-});

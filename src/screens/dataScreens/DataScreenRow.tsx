@@ -2,10 +2,11 @@ import noop from 'lodash/noop';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip} from '../../components/Chip';
+import {REQUIRED_TIERS} from '../../../contract/entitlements';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
+import {TierChip} from '../../components/TierChip';
 import {Touchable} from '../../components/Touchable';
 import type {DataScreen} from '../../domain/dataScreens/dataScreen';
 import {SPORTS} from '../../domain/sport';
@@ -56,11 +57,7 @@ export function DataScreenRow({
           trailing={
             <>
               {isLocked && (
-                <Chip
-                  icon="lock"
-                  label={t('common:tiers.tier1')}
-                  variant="selected"
-                />
+                <TierChip tier={REQUIRED_TIERS.unlimitedDataScreens} />
               )}
               {!onOpenMenu && (
                 <Icon name="chevron-right" color="textSecondary" />

@@ -28,7 +28,7 @@ export function DataScreensScreen({
   const intervalScreen = useAppSelector(selectIntervalScreen);
   const maxScreenCount = useAppSelector(selectMaxScreenCount);
   const {isEntitled, openUpgrade} = useEntitlement('unlimitedDataScreens');
-  const menu = useSheet();
+  const menuSheet = useSheet();
   const [menuScreenId, setMenuScreenId] = useState<string>();
 
   function openEditor(screenId?: string): void {
@@ -37,7 +37,7 @@ export function DataScreensScreen({
 
   function openMenu(screenId: string): void {
     setMenuScreenId(screenId);
-    menu.openSheet();
+    menuSheet.openSheet();
   }
 
   const canAddScreen = screens.length < maxScreenCount;
@@ -87,7 +87,7 @@ export function DataScreensScreen({
         />
       </Card>
       {menuScreen && (
-        <DataScreenMenu {...menu.sheetProps} screen={menuScreen} />
+        <DataScreenMenu {...menuSheet.sheetProps} screen={menuScreen} />
       )}
     </Screen>
   );

@@ -1,8 +1,9 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Icon} from '../../components/Icon';
+import {REQUIRED_TIERS} from '../../../contract/entitlements';
 import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
+import {TierChip} from '../../components/TierChip';
 import {selectOfflineAreas} from '../../core/slices/offlineAreas.slice';
 import type {GeoPoint} from '../../domain/geo/point';
 import {encodePolyline} from '../../domain/geo/polyline';
@@ -57,7 +58,7 @@ export function OfflineAreaRow({route}: Props): ReactElement {
           leading={<IconBadge icon="download" />}
           trailing={
             status === 'locked' ? (
-              <Icon name="lock-outline" color="textSecondary" />
+              <TierChip tier={REQUIRED_TIERS.offlineMaps} />
             ) : undefined
           }
           onPress={() => runIfAllowed(openSheet)}

@@ -45,7 +45,7 @@ it('shows the estimated size before the download', async () => {
   expect(await screen.findByText(/^About 18 MB/)).toBeOnTheScreen();
 });
 
-it('refuses an area over 500 MB', async () => {
+it('rejects an area over 500 MB', async () => {
   await openOfflineMaps();
   server.handlers['/offline/manifest'] = response =>
     response.status(422).json({error: {code: 'areaTooLarge'}});

@@ -6,9 +6,8 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {CardListItem} from '../../components/CardListItem';
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
 import {IconButton} from '../../components/IconButton';
-import {ListSkeleton} from '../../components/ListSkeleton';
+import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {
@@ -39,24 +38,21 @@ export function OfflineMapsScreen({
   if (loadStatus !== 'loaded' || areas.length === 0) {
     return (
       <Screen title={t('offline.title')} onBack={navigation.goBack}>
-        {loadStatus === 'loading' && (
-          <Card>
-            <ListSkeleton />
-          </Card>
-        )}
-        {loadStatus === 'failed' && (
-          <ErrorState
-            title={t('offline.list.loadFailed')}
-            onRetry={() => offlineMaps.restoreAreas()}
-          />
-        )}
-        {loadStatus === 'loaded' && (
+        {loadStatus === 'loaded' ? (
           <EmptyState
             icon="map-outline"
             title={t('offline.list.empty.title')}
             message={t('offline.list.empty.message')}>
             <Button {...addAction} />
           </EmptyState>
+        ) : (
+          <QueryFallback
+            query={{
+              isError: loadStatus === 'failed',
+              refetch: () => offlineMaps.restoreAreas(),
+            }}
+            errorTitle={t('offline.list.loadFailed')}
+          />
         )}
       </Screen>
     );

@@ -1,7 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import {selectIsSignedIn} from '../../core/slices/account.slice';
 import {useEntitlement} from '../../hooks/useEntitlement';
-import {useAppSelector} from '../../hooks/useStore';
+import {useSignIn} from '../../hooks/useSignIn';
 
 interface DownloadAccess {
   status: 'locked' | 'signedOut' | 'allowed';
@@ -10,17 +8,13 @@ interface DownloadAccess {
 }
 
 export function useDownloadAccess(): DownloadAccess {
-  const navigation = useNavigation();
   const {isEntitled, openUpgrade} = useEntitlement('offlineMaps');
-  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const {isSignedIn, openSignIn} = useSignIn();
   if (!isEntitled) {
     return {status: 'locked', runIfAllowed: openUpgrade};
   }
   if (!isSignedIn) {
-    return {
-      status: 'signedOut',
-      runIfAllowed: () => navigation.navigate('SignIn'),
-    };
+    return {status: 'signedOut', runIfAllowed: openSignIn};
   }
   return {status: 'allowed', runIfAllowed: action => action()};
 }

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Gradient} from '../../components/Gradient';
+import {Heading} from '../../components/Heading';
 import {PageDots} from '../../components/PageDots';
-import {Text} from '../../components/Text';
 import {useSettings} from '../../hooks/useSettings';
 import {RADII, SPACING} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
@@ -41,12 +41,7 @@ export function OnboardingScreen(): ReactElement {
             },
           ]}>
           <PageDots pageCount={STEPS.length} pageIndex={STEPS.indexOf(step)} />
-          <View>
-            <Text role="heading" variant="heading">
-              {t(`${step}.title`)}
-            </Text>
-            <Text color="textSecondary">{t(`${step}.subtitle`)}</Text>
-          </View>
+          <Heading title={t(`${step}.title`)} message={t(`${step}.subtitle`)} />
           {step === 'profile' ? (
             <ProfileStep onDone={() => setStep('permissions')} />
           ) : (

@@ -23,8 +23,8 @@ interface Props {
 export function PermissionsStep({onDone}: Props): ReactElement {
   const {t} = useTranslation(['onboarding', 'common']);
   const {permissions, device} = useRuntime();
-  const [status, setStatus] = useState<'explaining' | 'requesting' | 'refused'>(
-    'explaining',
+  const [status, setStatus] = useState<'idle' | 'requesting' | 'denied'>(
+    'idle',
   );
 
   async function requestPermissions(): Promise<void> {
@@ -37,7 +37,7 @@ export function PermissionsStep({onDone}: Props): ReactElement {
     if (results.every(result => result === 'granted')) {
       onDone();
     } else {
-      setStatus('refused');
+      setStatus('denied');
     }
   }
 
@@ -48,11 +48,11 @@ export function PermissionsStep({onDone}: Props): ReactElement {
           <PermissionRow
             key={name}
             name={name}
-            isRequested={status === 'refused'}
+            isRequested={status === 'denied'}
           />
         ))}
       </RowGroup>
-      {status === 'refused' ? (
+      {status === 'denied' ? (
         <>
           <Button
             label={t('common:openSettings')}
@@ -80,24 +80,20 @@ interface PermissionRowProps {
 function PermissionRow({name, isRequested}: PermissionRowProps): ReactElement {
   const {t} = useTranslation('onboarding');
   const status = useAppSelector(selectPermissions)[name];
-  const isRefused = isRequested && status !== 'granted';
-  const consequence =
+  const isDenied = isRequested && status !== 'granted';
+  const deniedMessage =
     status === 'approximate'
       ? t('permissions.approximate')
       : t(`permissions.${name}.denied`);
   return (
     <ListRow
       title={t(`permissions.${name}.title`)}
-      subtitle={isRefused ? consequence : t(`permissions.${name}.reason`)}
+      subtitle={isDenied ? deniedMessage : t(`permissions.${name}.reason`)}
       leading={
-        <IconBadge
-          icon={ICONS[name]}
-          color={isRefused ? 'danger' : 'primary'}
-        />
+        <IconBadge icon={ICONS[name]} color={isDenied ? 'danger' : 'primary'} />
       }
       trailing={
-        isRequested &&
-        !isRefused && <Icon name="check-circle" color="success" />
+        isRequested && !isDenied && <Icon name="check-circle" color="success" />
       }
     />
   );

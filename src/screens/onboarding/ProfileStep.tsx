@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {lazy, object} from 'yup';
 import {Button} from '../../components/Button';
+import {listUnitOptions} from '../../components/commonOptions';
 import {SportPicker} from '../../components/SportPicker';
 import {LabeledField} from '../../components/form/LabeledField';
 import {QuantityField} from '../../components/form/QuantityField';
@@ -12,7 +13,7 @@ import {updateProfile} from '../../core/slices/profile.slice';
 import {updateSettings} from '../../core/slices/settings.slice';
 import {getDefaultWeeklyGoalM} from '../../domain/profile';
 import type {Sport} from '../../domain/sport';
-import {UNIT_SYSTEMS, type UnitSystem} from '../../domain/units';
+import type {UnitSystem} from '../../domain/units';
 import {useAppDispatch} from '../../hooks/useStore';
 import {SPACING} from '../../theme/sizes';
 import {createWeightInput} from '../shared/createWeightInput';
@@ -57,10 +58,7 @@ export function ProfileStep({onDone}: Props): ReactElement {
       </LabeledField>
       <SegmentedField
         label={t('common:units')}
-        options={UNIT_SYSTEMS.map(value => ({
-          value,
-          label: t(`common:unitSystems.${value}`),
-        }))}
+        options={listUnitOptions()}
         value={form.values.units}
         onChange={units => form.setFieldValue('units', units)}
       />

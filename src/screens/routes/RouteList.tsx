@@ -3,14 +3,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {CardListItem} from '../../components/CardListItem';
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
 import {ListRow} from '../../components/ListRow';
-import {ListSkeleton} from '../../components/ListSkeleton';
+import {QueryFallback} from '../../components/QueryFallback';
 import type {ScreenScrollProps} from '../../components/Screen';
-import {Touchable} from '../../components/Touchable';
 import {useListRoutesQuery} from '../../core/queries/routes.queries';
 import {SPACING} from '../../theme/sizes';
 import {RouteMenuButton} from './RouteMenuButton';
@@ -29,18 +26,12 @@ export function RouteList({
 }: Props): ReactElement {
   const {t} = useTranslation('routes');
   const navigation = useNavigation();
-  const {data: routes, isError, refetch} = useListRoutesQuery();
+  const query = useListRoutesQuery();
   const getRowProps = useRouteRowProps();
 
-  if (isError) {
-    return <ErrorState title={t('loadFailed')} onRetry={refetch} />;
-  }
-  if (routes === undefined) {
-    return (
-      <Card>
-        <ListSkeleton />
-      </Card>
-    );
+  const routes = query.data;
+  if (query.isError || routes === undefined) {
+    return <QueryFallback query={query} errorTitle={t('loadFailed')} />;
   }
   return (
     <FlatList
@@ -49,14 +40,14 @@ export function RouteList({
       renderItem={({item: route, index}) => (
         <CardListItem index={index} itemCount={routes.length}>
           <View style={styles.row}>
-            <Touchable
-              style={styles.link}
+            <ListRow
+              {...getRowProps(route)}
+              trailing={false}
+              accessory={<RouteMenuButton route={route} variant="plain" />}
               onPress={() =>
                 navigation.navigate('RouteDetail', {routeId: route.id})
-              }>
-              <ListRow {...getRowProps(route)} />
-            </Touchable>
-            <RouteMenuButton route={route} variant="plain" />
+              }
+            />
           </View>
         </CardListItem>
       )}
@@ -75,6 +66,5 @@ export function RouteList({
 }
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'center', flexDirection: 'row', marginRight: -SPACING.s},
-  link: {flex: 1},
+  row: {marginRight: -SPACING.s},
 });

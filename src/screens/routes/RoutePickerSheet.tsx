@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {Divider} from '../../components/Divider';
 import {OptionRow} from '../../components/OptionRow';
+import {QueryFallback} from '../../components/QueryFallback';
 import {Sheet} from '../../components/Sheet';
 import {TrackThumbnail} from '../../components/map/TrackThumbnail';
 import {useListRoutesQuery} from '../../core/queries/routes.queries';
@@ -25,7 +26,7 @@ export function RoutePickerSheet({footer, ...sheetProps}: Props): ReactElement {
   const {t} = useTranslation('routes');
   const dispatch = useAppDispatch();
   const selectedRouteId = useAppSelector(selectSelectedRouteId);
-  const {data: routes} = useListRoutesQuery();
+  const query = useListRoutesQuery();
   const getRowProps = useRouteRowProps();
 
   function handleSelect(routeId?: string): void {
@@ -36,7 +37,7 @@ export function RoutePickerSheet({footer, ...sheetProps}: Props): ReactElement {
   return (
     <Sheet {...sheetProps} hasList title={t('picker.title')}>
       <FlatList
-        data={routes}
+        data={query.data}
         ListHeaderComponent={
           <OptionRow
             title={t('picker.none')}
@@ -50,6 +51,11 @@ export function RoutePickerSheet({footer, ...sheetProps}: Props): ReactElement {
             isSelected={selectedRouteId === undefined}
             onPress={handleSelect}
           />
+        }
+        ListFooterComponent={
+          query.data ? null : (
+            <QueryFallback query={query} errorTitle={t('loadFailed')} />
+          )
         }
         renderItem={({item: route}) => (
           <>

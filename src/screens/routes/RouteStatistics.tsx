@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {createStatistic} from '../../components/activity/createStatistic';
 import {StatisticGrid} from '../../components/StatisticGrid';
 import {useListRecentActivitiesQuery} from '../../core/queries/activities.queries';
 import {estimateDurationS} from '../../domain/routes/estimateDuration';
@@ -15,7 +16,7 @@ interface Props {
 }
 
 export function RouteStatistics({route, sport}: Props): ReactElement {
-  const {t} = useTranslation(['routes', 'common']);
+  const {t} = useTranslation('routes');
   const {data: recentActivities = []} = useListRecentActivitiesQuery(
     RECENT_ACTIVITY_COUNT,
   );
@@ -26,16 +27,8 @@ export function RouteStatistics({route, sport}: Props): ReactElement {
   return (
     <StatisticGrid
       statistics={[
-        {
-          label: t('common:statistics.distance'),
-          quantity: 'distance',
-          value: route.distanceM,
-        },
-        {
-          label: t('common:statistics.ascent'),
-          quantity: 'elevation',
-          value: route.ascentM,
-        },
+        createStatistic('distance', 'distance', route.distanceM),
+        createStatistic('ascent', 'elevation', route.ascentM),
         {
           label: t(activities.length > 0 ? 'atYourPace' : 'typicalTime'),
           quantity: 'totalDuration',

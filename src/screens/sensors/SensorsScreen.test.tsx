@@ -30,7 +30,7 @@ it('shows the live value of a sensor that was just paired', async () => {
   ).toHaveTextContent(/Connected · Battery 82%140 bpm/);
 });
 
-it('says so when a scan finds nothing', async () => {
+it('shows the empty state when a scan finds no device', async () => {
   const phone = await renderSensors();
   Object.values(phone.sensors.devices).forEach(device =>
     device.setInRange(false),

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Card} from '../../components/Card';
-import {Text} from '../../components/Text';
+import {Heading} from '../../components/Heading';
 import {
   ActivityMap,
   type ActivityMapProps,
@@ -45,12 +45,7 @@ export function MapPickerScreen({
           styles.panel,
           {paddingBottom: Math.max(insets.bottom, SPACING.l)},
         ]}>
-        <View>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text color="textSecondary">{hint}</Text>
-        </View>
+        <Heading title={title} message={hint} />
         {children}
       </Card>
       <MapHeader {...headerProps} />

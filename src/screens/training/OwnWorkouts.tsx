@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {QueryFallback} from '../../components/QueryFallback';
 import type {ScreenScrollProps} from '../../components/Screen';
 import {useListOwnWorkoutsQuery} from '../../core/queries/workouts.queries';
 import type {Workout} from '../../domain/workouts/workout';
-import {PendingCard} from './PendingCard';
 import {WorkoutBrowser} from './browser/WorkoutBrowser';
 
 interface Props {
@@ -32,7 +32,7 @@ export function OwnWorkouts({onAdd, ...browserProps}: Props): ReactElement {
           <Button label={t('own.empty.action')} onPress={onAdd} />
         </EmptyState>
       ) : (
-        <PendingCard query={query} errorTitle={t('own.loadFailed')} />
+        <QueryFallback query={query} errorTitle={t('own.loadFailed')} />
       )}
     </ScrollView>
   );

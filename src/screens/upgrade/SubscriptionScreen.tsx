@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {TIERS} from '../../../contract/entitlements';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {Heading} from '../../components/Heading';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useListProductsQuery} from '../../core/queries/billing.queries';
@@ -30,14 +30,11 @@ export function SubscriptionScreen({
     <Screen title={t('subscription')} onBack={navigation.goBack}>
       <Card>
         <AppIcon />
-        <View>
-          <Text role="heading" variant="heading" align="center">
-            {t('planName', {tier: tierName})}
-          </Text>
-          <Text color="textSecondary" align="center">
-            {validity ?? t(tier === 'free' ? 'freeForGood' : 'noExpiry')}
-          </Text>
-        </View>
+        <Heading
+          title={t('planName', {tier: tierName})}
+          message={validity ?? t(tier === 'free' ? 'freeForGood' : 'noExpiry')}
+          align="center"
+        />
         <PurchaseBanner status={status} />
         {tier !== 'tier2' && (
           <Button

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {REQUIRED_TIERS} from '../../../contract/entitlements';
+import {Heading} from '../../components/Heading';
 import {Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
 import {
   chooseTier,
   closeUpgradeSheet,
@@ -21,14 +20,11 @@ export function UpgradeSheet(): ReactElement {
   return (
     <Sheet isOpen={isOpen} onClose={() => dispatch(closeUpgradeSheet())}>
       <AppIcon />
-      <View>
-        <Text role="heading" variant="heading" align="center">
-          {t(`features.${feature ?? 'general'}.title`)}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t(`features.${feature ?? 'general'}.message`)}
-        </Text>
-      </View>
+      <Heading
+        title={t(`features.${feature ?? 'general'}.title`)}
+        message={t(`features.${feature ?? 'general'}.message`)}
+        align="center"
+      />
       <BenefitList />
       <PurchaseOptions
         tier={chosenTier ?? (feature ? REQUIRED_TIERS[feature] : 'tier1')}

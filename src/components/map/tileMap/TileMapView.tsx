@@ -5,6 +5,7 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import type {MapViewProps} from '../../../device/mapView';
 import {createMapFrame} from '../../../domain/map/viewport';
 import type {TileLocator} from '../../../domain/map/visibleTiles';
+import {applyOpacity} from '../../../theme/applyOpacity';
 import {RADII, SPACING} from '../../../theme/sizes';
 import {useTheme} from '../../../theme/theme';
 import {Text} from '../../Text';
@@ -14,8 +15,7 @@ import {TileLayer} from './TileLayer';
 import {useMapGestures} from './useMapGestures';
 import {useViewport} from './useViewport';
 
-/** 75% as the alpha channel of a hex color. */
-const ATTRIBUTION_ALPHA = 'BF';
+const ATTRIBUTION_OPACITY = 0.75;
 
 interface Props extends MapViewProps {
   locateTile: TileLocator;
@@ -62,7 +62,11 @@ export function TileMapView(props: Props): ReactElement {
       <View
         style={[
           styles.attribution,
-          {backgroundColor: colors.surface + ATTRIBUTION_ALPHA, bottom, right},
+          {
+            backgroundColor: applyOpacity(colors.surface, ATTRIBUTION_OPACITY),
+            bottom,
+            right,
+          },
         ]}>
         <Text
           color="textSecondary"

@@ -11,6 +11,7 @@ import {
 import {Divider} from '../../../components/Divider';
 import {EmptyState} from '../../../components/EmptyState';
 import {ErrorState} from '../../../components/ErrorState';
+import {SearchInput} from '../../../components/form/SearchInput';
 import type {IconName} from '../../../components/Icon';
 import {IconBadge} from '../../../components/IconBadge';
 import {ListRow} from '../../../components/ListRow';
@@ -18,7 +19,6 @@ import {ListSkeleton} from '../../../components/ListSkeleton';
 import {QuantityFigure} from '../../../components/QuantityFigure';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
-import {TextInput} from '../../../components/form/TextInput';
 import type {GeoPoint} from '../../../domain/geo/point';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {useSearchPlacesQuery} from '../../../services/routing.api';
@@ -123,15 +123,12 @@ function PlaceSearch({
 
   return (
     <>
-      <TextInput
+      <SearchInput
         label={t('search.label')}
         placeholder={t('search.placeholder')}
-        icon="magnify"
         value={text}
         maxLength={MAX_PLACE_QUERY_LENGTH}
-        autoCorrect={false}
         autoFocus
-        returnKeyType="search"
         onChangeText={setText}
       />
       <FlatList

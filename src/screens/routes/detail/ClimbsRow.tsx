@@ -10,6 +10,7 @@ import {Sheet} from '../../../components/Sheet';
 import type {Climb} from '../../../domain/routes/climbs';
 import type {Route} from '../../../domain/routes/route';
 import {useSheet} from '../../../hooks/useSheet';
+import {formatAscent} from '../../../i18n/formatAscent';
 import {formatQuantity, formatValue} from '../../../i18n/formatQuantity';
 import {useUnits} from '../../../i18n/unitsContext';
 import {SPACING} from '../../../theme/sizes';
@@ -18,7 +19,7 @@ import {GradeLegend} from './GradeLegend';
 
 /** `route` has at least one climb. The row opens a sheet with the profile of each. */
 export function ClimbsRow({route}: {route: Route}): ReactElement {
-  const {t} = useTranslation(['routes', 'common']);
+  const {t} = useTranslation('routes');
   const units = useUnits();
   const {openSheet, sheetProps} = useSheet();
   const {climbs, profile} = route;
@@ -50,13 +51,7 @@ export function ClimbsRow({route}: {route: Route}): ReactElement {
       <View style={styles.climb}>
         <ListRow
           {...describeClimb(index)}
-          trailing={
-            <Chip
-              label={t('common:ascentUp', {
-                ascent: formatQuantity('elevation', climb.gainM, units),
-              })}
-            />
-          }
+          trailing={<Chip label={formatAscent(climb.gainM, units)} />}
         />
         <RouteProfileChart profile={profile} range={climb} height={96} />
       </View>

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
+import {Heading} from '../../../components/Heading';
 import {countTurns, type Route} from '../../../domain/routes/route';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {RouteProfileChart} from '../RouteProfileChart';
@@ -15,20 +14,16 @@ export function RouteSummaryCard({route}: {route: Route}): ReactElement {
   const hasProfile = route.profile.length > 0;
   return (
     <Card>
-      <View>
-        <Text role="heading" variant="heading">
-          {route.name}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails([
-            route.source === 'built'
-              ? t(`profiles.${route.routingProfile}`)
-              : t(`detail.sources.${route.source}`),
-            t('detail.turnCount', {count: countTurns(route.cues)}),
-            !hasProfile && t('detail.noElevation'),
-          ])}
-        </Text>
-      </View>
+      <Heading
+        title={route.name}
+        caption={joinDetails([
+          route.source === 'built'
+            ? t(`profiles.${route.routingProfile}`)
+            : t(`detail.sources.${route.source}`),
+          t('detail.turnCount', {count: countTurns(route.cues)}),
+          !hasProfile && t('detail.noElevation'),
+        ])}
+      />
       <RouteStatistics route={route} sport={sport} />
       {hasProfile && (
         <RouteProfileChart

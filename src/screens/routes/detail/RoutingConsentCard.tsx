@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
+import {Heading} from '../../../components/Heading';
 import {
   selectRoutingConsent,
   setRoutingConsent,
@@ -22,14 +22,11 @@ export function RoutingConsentCard(): ReactElement | null {
   }
   return (
     <Card>
-      <View>
-        <Text role="heading" variant="cardTitle">
-          {t('consent.title')}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {t('consent.message')}
-        </Text>
-      </View>
+      <Heading
+        title={t('consent.title')}
+        variant="cardTitle"
+        caption={t('consent.message')}
+      />
       <View style={styles.buttons}>
         <Button
           label={t('consent.deny')}

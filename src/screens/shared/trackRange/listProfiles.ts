@@ -20,7 +20,7 @@ interface Profile {
   values: ChartValues;
 }
 
-/** Returns the charts that help most to find a place in `samples`, spaced by sample index. */
+/** Returns the charts that help most to locate a position in `samples`, spaced by sample index. */
 export function listProfiles(samples: readonly Sample[]): Profile[] {
   const groups = chunk(samples, Math.ceil(samples.length / POINT_COUNT));
   return SOURCES.filter(({sampleField}) =>

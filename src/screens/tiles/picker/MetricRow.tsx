@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Chip} from '../../../components/Chip';
 import {Icon} from '../../../components/Icon';
 import {IconBadge} from '../../../components/IconBadge';
 import {ListRow} from '../../../components/ListRow';
+import {TierChip} from '../../../components/TierChip';
 import {Touchable} from '../../../components/Touchable';
 import {getMetricAppearance} from '../../../components/tiles/metricAppearance';
 import type {Metric} from '../../../domain/metrics/metric';
@@ -26,10 +25,9 @@ export function MetricRow({
   isLocked,
   onPress,
 }: Props): ReactElement {
-  const {t} = useTranslation();
   const label = getMetricLabel(metric.key);
   const description = getMetricDescription(metric.key);
-  const tier = t(`tiers.${metric.tier}`);
+
   return (
     <Touchable
       role="radio"
@@ -43,7 +41,7 @@ export function MetricRow({
         leading={<IconBadge {...getMetricAppearance(metric)} size={40} />}
         trailing={
           <>
-            {isLocked && <Chip icon="lock" label={tier} variant="selected" />}
+            {isLocked && <TierChip tier={metric.tier} />}
             {isSelected && <Icon name="check-circle" color="primary" />}
           </>
         }

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Divider} from '../../../components/Divider';
+import {SearchInput} from '../../../components/form/SearchInput';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
-import {TextInput} from '../../../components/form/TextInput';
 import {selectTier} from '../../../core/slices/subscription.slice';
 import {openUpgradeSheet} from '../../../core/slices/upgrade.slice';
 import type {TileSize} from '../../../domain/dataScreens/dataScreen';
@@ -97,14 +97,10 @@ export function MetricSheet({
         )
       }
       onClose={onClose}>
-      <TextInput
+      <SearchInput
         label={t('picker.search')}
-        icon="magnify"
         placeholder={t('picker.searchPlaceholder', {count: metrics.length})}
-        autoCapitalize="none"
-        autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}
-        returnKeyType="search"
         value={query}
         onChangeText={setQuery}
       />

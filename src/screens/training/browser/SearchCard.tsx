@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Chip} from '../../../components/Chip';
-import {TextInput} from '../../../components/form/TextInput';
-import {SPORT_ICONS} from '../../../components/sportIcons';
+import {listSportOptions} from '../../../components/commonOptions';
+import {SearchInput} from '../../../components/form/SearchInput';
 import {
   WORKOUT_LENGTHS,
   type WorkoutFilter,
@@ -44,14 +44,9 @@ export function SearchCard({
   const targets = uniq(sports.flatMap(sport => TARGET_TYPES[sport]));
   return (
     <Card style={styles.card}>
-      <TextInput
+      <SearchInput
         label={t('browser.search')}
-        icon="magnify"
         placeholder={t('browser.searchPlaceholder', {count: workoutCount})}
-        autoCapitalize="none"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        returnKeyType="search"
         value={filter.query ?? ''}
         onChangeText={query => updateFilter({query})}
       />
@@ -63,11 +58,7 @@ export function SearchCard({
         contentContainerStyle={styles.chips}>
         <FilterChip
           label={t('browser.sport')}
-          options={WORKOUT_SPORTS.map(value => ({
-            value,
-            label: t(`common:sports.${value}`),
-            icon: SPORT_ICONS[value],
-          }))}
+          options={listSportOptions(WORKOUT_SPORTS)}
           value={filter.sport}
           onChange={sport =>
             updateFilter({sport, goal: undefined, target: undefined})

@@ -79,19 +79,15 @@ function DayRow({
 
   return (
     <View style={styles.day}>
-      <View style={styles.row}>
-        <View style={styles.texts}>
-          <ListRow
-            title={day.workout.name}
-            subtitle={joinDetails([
-              t(`calendar.statuses.${getDayStatus(day, today)}`),
-              formatWorkoutSummary(entry),
-            ])}
-            onPress={handlePress}
-          />
-        </View>
-        <DayMenuButton day={day} />
-      </View>
+      <ListRow
+        title={day.workout.name}
+        subtitle={joinDetails([
+          t(`calendar.statuses.${getDayStatus(day, today)}`),
+          formatWorkoutSummary(entry),
+        ])}
+        accessory={<DayMenuButton day={day} />}
+        onPress={handlePress}
+      />
       <WorkoutGraph steps={entry.timeline} height={36} />
     </View>
   );
@@ -99,6 +95,4 @@ function DayRow({
 
 const styles = StyleSheet.create({
   day: {paddingBottom: SPACING.m},
-  row: {alignItems: 'center', flexDirection: 'row', gap: SPACING.s},
-  texts: {flex: 1},
 });

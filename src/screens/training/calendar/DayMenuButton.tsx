@@ -22,30 +22,30 @@ export function DayMenuButton({day}: {day: ScheduledWorkout}): ReactElement {
   const [movePlanDay] = useMovePlanDayMutation();
   const [shiftPlan] = useShiftPlanMutation();
   const [removePlanDay] = useRemovePlanDayMutation();
-  const menu = useSheet();
-  const move = useSheet();
-  const shift = useSheet();
-  const removal = useSheet();
+  const menuSheet = useSheet();
+  const moveSheet = useSheet();
+  const shiftSheet = useSheet();
+  const removeSheet = useSheet();
 
   const {name} = day.workout;
   const items = compact<MenuItem>([
     !day.done && {
       icon: 'calendar-arrow-right',
       label: t('calendar.move'),
-      onPress: () => runIfEntitled(move.openSheet),
+      onPress: () => runIfEntitled(moveSheet.openSheet),
     },
     !day.done &&
       day.planId !== undefined && {
         icon: 'calendar-expand-horizontal',
         label: t('calendar.shift'),
         description: t('calendar.shiftHint'),
-        onPress: () => runIfEntitled(shift.openSheet),
+        onPress: () => runIfEntitled(shiftSheet.openSheet),
       },
     {
       icon: 'calendar-remove',
       label: t('calendar.remove'),
       isDestructive: true,
-      onPress: removal.openSheet,
+      onPress: removeSheet.openSheet,
     },
   ]);
   return (
@@ -54,23 +54,23 @@ export function DayMenuButton({day}: {day: ScheduledWorkout}): ReactElement {
         icon="dots-horizontal"
         label={t('calendar.options', {name})}
         variant="muted"
-        onPress={menu.openSheet}
+        onPress={menuSheet.openSheet}
       />
-      <MenuSheet {...menu.sheetProps} title={name} items={items} />
+      <MenuSheet {...menuSheet.sheetProps} title={name} items={items} />
       <DateSheet
-        {...move.sheetProps}
+        {...moveSheet.sheetProps}
         title={t('calendar.move')}
         date={day.date}
         onSelect={date => awaitWrite(movePlanDay({day, date}))}
       />
       <DateSheet
-        {...shift.sheetProps}
+        {...shiftSheet.sheetProps}
         title={t('calendar.continueOn')}
         date={day.date}
         onSelect={date => awaitWrite(shiftPlan({day, date}))}
       />
       <ConfirmSheet
-        {...removal.sheetProps}
+        {...removeSheet.sheetProps}
         title={t('calendar.removeTitle')}
         message={t('calendar.removeMessage', {
           name,

@@ -4,11 +4,11 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {MonthCalendar} from '../../../components/calendar/MonthCalendar';
+import {QueryFallback} from '../../../components/QueryFallback';
 import {useListScheduledWorkoutsQuery} from '../../../core/queries/plans.queries';
 import {getMonthRange} from '../../../domain/plans/calendarDate';
 import {getDayStatus} from '../../../domain/plans/planDay';
 import {useToday} from '../../../hooks/useToday';
-import {PendingCard} from '../PendingCard';
 import {PlanProgressCard} from '../plans/PlanProgressCard';
 import {DayCard} from './DayCard';
 
@@ -40,7 +40,11 @@ export function PlanCalendar(): ReactElement {
           days={daysByDate[selectedDate] ?? []}
         />
       ) : (
-        <PendingCard query={query} errorTitle={t('calendar.loadFailed')} />
+        <QueryFallback
+          query={query}
+          errorTitle={t('calendar.loadFailed')}
+          rowCount={1}
+        />
       )}
     </>
   );

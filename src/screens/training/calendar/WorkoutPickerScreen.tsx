@@ -1,5 +1,6 @@
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {QueryFallback} from '../../../components/QueryFallback';
 import {Screen} from '../../../components/Screen';
 import {useAddPlanDayMutation} from '../../../core/queries/plans.queries';
 import {useListOwnWorkoutsQuery} from '../../../core/queries/workouts.queries';
@@ -7,7 +8,6 @@ import {listBuiltInWorkouts} from '../../../domain/workouts/library';
 import type {Workout} from '../../../domain/workouts/workout';
 import {formatCalendarDate} from '../../../i18n/formatCalendarDate';
 import type {TrainingScreenProps} from '../../../navigation/types';
-import {PendingCard} from '../PendingCard';
 import {awaitWrite} from '../awaitWrite';
 import {WorkoutBrowser} from '../browser/WorkoutBrowser';
 
@@ -45,7 +45,7 @@ export function WorkoutPickerScreen({
           />
         )
       ) : (
-        <PendingCard query={query} errorTitle={t('own.loadFailed')} />
+        <QueryFallback query={query} errorTitle={t('own.loadFailed')} />
       )}
     </Screen>
   );

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {QueryFallback} from '../../../components/QueryFallback';
 import {Screen} from '../../../components/Screen';
 import {useGetWorkoutQuery} from '../../../core/queries/workouts.queries';
 import type {RootScreenProps} from '../../../navigation/types';
-import {PendingCard} from '../PendingCard';
 import {ScheduleButton} from './ScheduleButton';
 import {StartWorkoutButton} from './StartWorkoutButton';
 import {StepsCard} from './StepsCard';
@@ -22,7 +22,7 @@ export function WorkoutDetailScreen({
   if (workout === undefined) {
     return (
       <Screen title={t('detail.title')} onBack={navigation.goBack}>
-        <PendingCard query={query} errorTitle={t('detail.loadFailed')} />
+        <QueryFallback query={query} errorTitle={t('detail.loadFailed')} />
       </Screen>
     );
   }

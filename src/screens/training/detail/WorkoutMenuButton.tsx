@@ -17,8 +17,8 @@ export function WorkoutMenuButton({workout}: {workout: Workout}): ReactElement {
   const navigation = useNavigation();
   const {runIfEntitled} = useEntitlement('workouts');
   const [deleteWorkout] = useDeleteWorkoutMutation();
-  const menu = useSheet();
-  const confirmation = useSheet();
+  const menuSheet = useSheet();
+  const deleteSheet = useSheet();
 
   function openEditor(draft: Workout): void {
     const isNew = draft.id !== workout.id;
@@ -56,7 +56,7 @@ export function WorkoutMenuButton({workout}: {workout: Workout}): ReactElement {
       icon: 'trash-can-outline',
       label: t('common:delete'),
       isDestructive: true,
-      onPress: confirmation.openSheet,
+      onPress: deleteSheet.openSheet,
     },
   ];
   return (
@@ -65,15 +65,15 @@ export function WorkoutMenuButton({workout}: {workout: Workout}): ReactElement {
         icon="dots-horizontal"
         label={t('detail.more')}
         variant="header"
-        onPress={menu.openSheet}
+        onPress={menuSheet.openSheet}
       />
       <MenuSheet
-        {...menu.sheetProps}
+        {...menuSheet.sheetProps}
         title={t('detail.more')}
         items={workout.builtIn ? [duplicateItem] : ownItems}
       />
       <ConfirmSheet
-        {...confirmation.sheetProps}
+        {...deleteSheet.sheetProps}
         title={t('detail.delete.title')}
         message={t('detail.delete.message')}
         confirmLabel={t('common:delete')}

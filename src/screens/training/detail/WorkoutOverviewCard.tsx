@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {Heading} from '../../../components/Heading';
 import {StatisticGrid} from '../../../components/StatisticGrid';
 import {Text} from '../../../components/Text';
 import {WorkoutGraph} from '../../../components/workout/WorkoutGraph';
@@ -23,16 +24,14 @@ export function WorkoutOverviewCard({
     <Card>
       <View style={styles.header}>
         <View style={styles.texts}>
-          <Text role="heading" variant="heading">
-            {workout.name}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails([
+          <Heading
+            title={workout.name}
+            caption={joinDetails([
               t(`common:sports.${workout.sport}`),
               workout.goal && t(`goals.${workout.goal}`),
               ...targets.map(target => t(`targets.${target}`)),
             ])}
-          </Text>
+          />
         </View>
         <FavoriteButton workout={workout} />
       </View>

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ChipGroup} from '../../../components/ChipGroup';
 import {QuantityField} from '../../../components/form/QuantityField';
 import {SegmentedField} from '../../../components/form/SegmentedField';
 import {STEP_ROLES, type WorkoutSport} from '../../../domain/workouts/workout';
-import {ChipChoice} from './ChipChoice';
 import {TargetFields} from './TargetFields';
 import {STEP_ENDS, type StepFormState} from './useStepForm';
 
@@ -17,7 +17,7 @@ export function StepFields(props: Props): ReactElement {
   const {t} = useTranslation('training');
   return (
     <>
-      <ChipChoice
+      <ChipGroup
         label={t('editor.step.role')}
         options={STEP_ROLES.map(value => ({
           value,

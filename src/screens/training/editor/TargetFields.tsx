@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
+import {ChipGroup} from '../../../components/ChipGroup';
 import {Text} from '../../../components/Text';
 import {QuantityField} from '../../../components/form/QuantityField';
 import {SegmentedField} from '../../../components/form/SegmentedField';
@@ -14,7 +15,6 @@ import {
 } from '../../../domain/workouts/workout';
 import {useAppSelector} from '../../../hooks/useStore';
 import {SPACING} from '../../../theme/sizes';
-import {ChipChoice} from './ChipChoice';
 import type {StepFormState} from './useStepForm';
 
 const LIMITS = ['low', 'high'] as const;
@@ -43,7 +43,7 @@ export function TargetFields({
         value={target}
         onChange={value => setTargetScale({target: value})}
       />
-      <ChipChoice
+      <ChipGroup
         label={t('editor.step.mode')}
         options={STEP_MODES.map(value => ({
           value,

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
+import {Heading} from '../../../components/Heading';
 import {IconBadge} from '../../../components/IconBadge';
-import {Text} from '../../../components/Text';
 import type {Compliance} from '../../../domain/workouts/progress';
 import {formatCompliance} from '../../../i18n/formatWorkout';
 import {joinDetails} from '../../../i18n/joinDetails';
@@ -18,15 +18,14 @@ export function CompletionPanel({
   return (
     <Card style={styles.panel}>
       <IconBadge icon="flag-checkered" color="success" size={64} />
-      <Text variant="heading" align="center">
-        {t('interval.complete')}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {joinDetails([
+      <Heading
+        title={t('interval.complete')}
+        message={joinDetails([
           formatCompliance(compliance),
           t('interval.completeHint'),
         ])}
-      </Text>
+        align="center"
+      />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {Heading} from '../../../components/Heading';
 import {Text} from '../../../components/Text';
 import {countWeeklySessions, type Plan} from '../../../domain/plans/plan';
 import {SECONDS_PER_HOUR} from '../../../domain/units';
@@ -18,21 +18,20 @@ export function PlanCard({plan}: {plan: Plan}): ReactElement {
   const [target] = listTargetTypes(weeks[0].workouts[0].steps);
   return (
     <Card>
-      <View>
-        <Text variant="cardTitle">{plan.name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails([
-            t('plans.weekCount', {weekCount: weeks.length}),
-            t(`plans.sessions.${plan.sport}`, {
-              sessionCount: countWeeklySessions(plan),
-            }),
-            t('plans.peakHours', {
-              hours: Math.round(peakDurationS / SECONDS_PER_HOUR),
-            }),
-            t(`targets.${target}`),
-          ])}
-        </Text>
-      </View>
+      <Heading
+        title={plan.name}
+        variant="cardTitle"
+        caption={joinDetails([
+          t('plans.weekCount', {weekCount: weeks.length}),
+          t(`plans.sessions.${plan.sport}`, {
+            sessionCount: countWeeklySessions(plan),
+          }),
+          t('plans.peakHours', {
+            hours: Math.round(peakDurationS / SECONDS_PER_HOUR),
+          }),
+          t(`targets.${target}`),
+        ])}
+      />
       <WeeklyLoadChart weeks={weeks} />
       <Text>{plan.description}</Text>
     </Card>

@@ -31,10 +31,14 @@ interface Props {
 }
 
 /** The plans on the calendar, or the way to choose one. */
-export function PlanProgressCard({today}: Props): ReactElement {
+export function PlanProgressCard({today}: Props): ReactElement | null {
   const {t} = useTranslation('training');
   const navigation = useNavigation<Navigation>();
-  const {data: plans = []} = useListPlanProgressQuery();
+  const {data: plans} = useListPlanProgressQuery();
+
+  if (plans === undefined) {
+    return null;
+  }
   return (
     <Card>
       <RowGroup>
@@ -62,8 +66,8 @@ function PlanRow({
   const {t} = useTranslation('training');
   const navigation = useNavigation<Navigation>();
   const [endPlan] = useEndPlanMutation();
-  const menu = useSheet();
-  const confirmation = useSheet();
+  const menuSheet = useSheet();
+  const endSheet = useSheet();
 
   const {name} = getPlan(planId);
   const date = formatCalendarDate(endDate);
@@ -80,13 +84,13 @@ function PlanRow({
             icon="dots-horizontal"
             label={t('calendar.options', {name})}
             variant="muted"
-            onPress={menu.openSheet}
+            onPress={menuSheet.openSheet}
           />
         }
       />
       <ProgressBar label={name} fraction={doneCount / dayCount} color="goal" />
       <MenuSheet
-        {...menu.sheetProps}
+        {...menuSheet.sheetProps}
         title={name}
         items={[
           {
@@ -103,12 +107,12 @@ function PlanRow({
             icon: 'calendar-remove',
             label: t('plans.end.action'),
             isDestructive: true,
-            onPress: confirmation.openSheet,
+            onPress: endSheet.openSheet,
           },
         ]}
       />
       <ConfirmSheet
-        {...confirmation.sheetProps}
+        {...endSheet.sheetProps}
         title={t('plans.end.title')}
         message={t('plans.end.message')}
         confirmLabel={t('plans.end.action')}

@@ -1,9 +1,9 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {listSportOptions} from '../../../components/commonOptions';
 import {Screen} from '../../../components/Screen';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Touchable} from '../../../components/Touchable';
-import {SPORT_ICONS} from '../../../components/sportIcons';
 import {PLAN_CATALOG} from '../../../domain/plans/planCatalog';
 import {
   getWorkoutSport,
@@ -24,11 +24,7 @@ export function PlansScreen({
       <SegmentedControl
         label={t('common:sport')}
         variant="header"
-        options={WORKOUT_SPORTS.map(value => ({
-          value,
-          label: t(`common:sports.${value}`),
-          icon: SPORT_ICONS[value],
-        }))}
+        options={listSportOptions(WORKOUT_SPORTS)}
         value={sport}
         onChange={value => setSport(value)}
       />

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Chip} from '../../../components/Chip';
-import type {SelectionProps} from '../../../components/selection';
-import {SPACING} from '../../../theme/sizes';
+import {SPACING} from '../theme/sizes';
+import {Chip} from './Chip';
+import type {SelectionProps} from './selection';
 
 /** For options whose labels are too long for one row of segments. */
-export function ChipChoice<Value extends string>({
+export function ChipGroup<Value extends string>({
   label,
   options,
   value,
