@@ -1,6 +1,7 @@
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {openDataScreens} from '../support/dataScreenSteps';
 import {test} from '../support/fixtures';
+import {openTilePicker} from '../support/tileActions';
 
 async function openHomeWithSensors(app, ...controls) {
   await app.openHome();
@@ -36,6 +37,8 @@ test('data screens on a ride with sensors', async ({app}) => {
   await captureScreen(app, 'data-screens/graphical', ['small', 'landscape']);
   await app.runControl('Show 24 tiles');
   await captureScreen(app, 'data-screens/24-tiles', ['small', 'landscape']);
+  await openTilePicker(app, /^Speed:/);
+  await captureScreen(app, 'data-screens/picker-recording', ['landscape']);
 });
 
 test('data screens on a run without sensors', async ({app}) => {

@@ -2,6 +2,7 @@ import {createLakeLoop, createPassClimb} from '../../dev/region/demoTracks';
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {importGpxFile} from '../support/routeActions';
+import {stallStorageReads} from '../support/stallStorageReads';
 
 function formatTrack({name, points}) {
   const elements = points.map(
@@ -45,6 +46,10 @@ test('route list and detail', async ({app}) => {
   await captureScreen(app, 'routes/picker');
   await app.selectOption('Corvo Pass');
   await captureScreen(app, 'routes/selected');
+  await app.openTab('Routes');
+  await stallStorageReads(app);
+  await app.pressButton(/^Lake Miral/);
+  await captureScreen(app, 'routes/detail-loading');
 });
 
 test('route import', async ({app, page}) => {

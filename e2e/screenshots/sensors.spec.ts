@@ -1,5 +1,6 @@
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {test} from '../support/fixtures';
+import {replaceTile} from '../support/tileActions';
 
 async function captureDetail(app, sensorName: string, screenName: string) {
   await app.pressButton(new RegExp(`^${sensorName} `));
@@ -78,6 +79,7 @@ test('accessories', async ({app}) => {
 test('radar strip', async ({app}) => {
   await app.openHome('Plus', 'Pair road sensors', 'Vary the effort');
   await app.recordActivity('Ride', 300);
+  await replaceTile(app, /^Distance:/, 'Time to pass');
   await captureScreen(app, 'sensors/strip-clear');
   await app.runControl('Send a car');
   await app.advanceTime(6);

@@ -1,5 +1,6 @@
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {test} from '../support/fixtures';
+import {replaceTile} from '../support/tileActions';
 
 async function openWorkout(app, name) {
   await app.fillField('Search workouts', name);
@@ -28,6 +29,12 @@ test('library', async ({app}) => {
   await captureScreen(app, 'training/own-empty');
 });
 
+test('locked workout', async ({app}) => {
+  await app.runControl('Free');
+  await openWorkout(app, 'Threshold 4 × 8');
+  await captureScreen(app, 'training/detail-locked');
+});
+
 test('editor', async ({app}) => {
   await app.pressButton('Add a workout');
   await captureScreen(app, 'training/add');
@@ -37,6 +44,9 @@ test('editor', async ({app}) => {
   await app.pressButton(/Warm-up/);
   await captureScreen(app, 'training/editor-step', DENSE_VARIANTS);
   await app.pressButton('Ramp up');
+  await app.pressButton('Close');
+  await captureScreen(app, 'training/editor-step-discard');
+  await app.pressButton('Keep editing');
   await app.pressButton('Done');
   await app.pressButton('Save');
   await app.expectText('Start workout');
@@ -133,6 +143,9 @@ test('outdoor workout', async ({app}) => {
   await app.pressButton(/^Outdoors/);
   await app.advanceTime(40);
   await captureScreen(app, 'training/interval-estimated', ['small']);
+  await app.pressButton('Next data screen');
+  await replaceTile(app, /^Speed:/, 'Workout graph');
+  await captureScreen(app, 'training/graph-tile', ['small', 'landscape']);
 });
 
 test('FTP test', async ({app}) => {

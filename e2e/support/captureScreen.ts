@@ -67,14 +67,14 @@ async function applyVariant(page: Page, name: VariantName) {
   await page.evaluate(scaleText, fontScale);
 }
 
-/** Writes `<name>.<variant>.png` for both themes and for each of `extraVariants`. */
-export async function captureScreen(
+/** Writes `<name>.<variant>.png` for each of `variants`. */
+export async function captureVariants(
   {page}: AppDriver,
   name: string,
-  extraVariants: VariantName[] = [],
+  variants: VariantName[],
 ) {
   await page.evaluate(() => window.hideToast());
-  for (const variant of [...extraVariants, 'dark', 'light']) {
+  for (const variant of variants) {
     await applyVariant(page, variant);
     await page.waitForTimeout(TRANSITION_DURATION_MS);
     await page.waitForFunction(() =>
@@ -82,6 +82,15 @@ export async function captureScreen(
     );
     await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png`});
   }
+}
+
+/** Captures both themes and each of `extraVariants`. */
+export function captureScreen(
+  app: AppDriver,
+  name: string,
+  extraVariants: VariantName[] = [],
+) {
+  return captureVariants(app, name, [...extraVariants, 'dark', 'light']);
 }
 
 export const DENSE_VARIANTS: VariantName[] = ['small', 'largeText'];

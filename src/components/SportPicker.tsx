@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type Sport, SPORTS} from '../domain/sport';
-import {listSportOptions} from './commonOptions';
 import {SegmentedControl} from './SegmentedControl';
+import {listSportOptions} from './commonOptions';
 
 interface Props {
   value: Sport;

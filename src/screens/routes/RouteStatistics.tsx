@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {createStatistic} from '../../components/activity/createStatistic';
 import {StatisticGrid} from '../../components/StatisticGrid';
+import {createStatistic} from '../../components/activity/createStatistic';
 import {useListRecentActivitiesQuery} from '../../core/queries/activities.queries';
 import {estimateDurationS} from '../../domain/routes/estimateDuration';
 import type {RouteSummary} from '../../domain/routes/route';

@@ -11,7 +11,6 @@ import {
 import {Divider} from '../../../components/Divider';
 import {EmptyState} from '../../../components/EmptyState';
 import {ErrorState} from '../../../components/ErrorState';
-import {SearchInput} from '../../../components/form/SearchInput';
 import type {IconName} from '../../../components/Icon';
 import {IconBadge} from '../../../components/IconBadge';
 import {ListRow} from '../../../components/ListRow';
@@ -19,6 +18,7 @@ import {ListSkeleton} from '../../../components/ListSkeleton';
 import {QuantityFigure} from '../../../components/QuantityFigure';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
+import {SearchInput} from '../../../components/form/SearchInput';
 import type {GeoPoint} from '../../../domain/geo/point';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {useSearchPlacesQuery} from '../../../services/routing.api';

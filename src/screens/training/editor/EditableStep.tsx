@@ -5,8 +5,8 @@ import {RADII, SPACING} from '../../../theme/sizes';
 import {useTheme} from '../../../theme/theme';
 import {StepRow} from '../StepRow';
 import type {ItemControls} from './ItemList';
-import type {EditorStep} from './editorItems';
 import {StepSheet} from './StepSheet';
+import type {EditorStep} from './editorItems';
 
 interface Props extends ItemControls<EditorStep> {
   step: EditorStep;

@@ -1,9 +1,9 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {listSportOptions} from '../../../components/commonOptions';
 import {Screen} from '../../../components/Screen';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Touchable} from '../../../components/Touchable';
+import {listSportOptions} from '../../../components/commonOptions';
 import {PLAN_CATALOG} from '../../../domain/plans/planCatalog';
 import {
   getWorkoutSport,
