@@ -20,6 +20,7 @@ test('a backup file restores History after a reinstall', async ({app}) => {
   await openBackup(app);
   await pickFiles(app, 'Restore from a file', [archive]);
   await app.pressButton('Done');
+  await app.pressButton('Back');
 
   await app.openTab('History');
   await app.expectLabel('Totals chart');

@@ -16,6 +16,7 @@ import {
   deleteDataScreen,
   selectDataScreens,
 } from '../../core/slices/dataScreens.slice';
+import {addShare} from '../../core/slices/liveTracking.slice';
 import {savePrivacyZone} from '../../core/slices/privacyZones.slice';
 import {toggleFavorite} from '../../core/slices/training.slice';
 import {listArchivedTables} from '../../storage/archive/listArchivedTables';
@@ -72,6 +73,11 @@ beforeAll(async () => {
     [{durationS: 1100, speedMs: 8.1, hr: 140}, {pauseS: 9}, {durationS: 5}],
     {notes: 'Größe\n🚴'},
   );
+  await repositories.outgoingItems.insertItem(
+    {accountId: 'account', kind: 'shares', activityId: 'activity'},
+    {},
+    false,
+  );
   await routes.addRoute(createRouteDraft());
   await repositories.workouts.saveWorkout(
     createWorkout([createPowerStep(60, 200)]),
@@ -92,6 +98,13 @@ beforeAll(async () => {
     deleteDataScreen(selectDataScreens(state)[0].id),
     savePrivacyZone({...zone, id: 'home', name: 'Home'}),
     toggleFavorite('workout'),
+    addShare({
+      token: 'live-link-token',
+      activityId: 'activity',
+      fields: [],
+      active: true,
+      expiresAt: '2030-01-01T00:00:00.000Z',
+    }),
   ].forEach(action => store.dispatch(action));
   archive = await createArchive(source);
 });
@@ -123,7 +136,7 @@ describe('on a new phone', () => {
 });
 
 describe('the archive', () => {
-  it.each(['rider@example.com', 'tier2', 'outgoingItems'])(
+  it.each(['rider@example.com', 'tier2', 'live-link-token', 'outgoingItems'])(
     'does not contain %s',
     text => {
       expect(gunzipSync(archive).includes(text)).toBe(false);
