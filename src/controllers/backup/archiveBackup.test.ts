@@ -4,6 +4,10 @@ import {
   importContent,
 } from '../../../__tests__/support/activityFiles';
 import {storeActivity} from '../../../__tests__/support/activityFixtures';
+import {
+  createArchive,
+  restoreContent,
+} from '../../../__tests__/support/archiveFiles';
 import {createRouteDraft} from '../../../__tests__/support/routeFixtures';
 import {
   createPowerStep,
@@ -20,7 +24,6 @@ import {addShare} from '../../core/slices/liveTracking.slice';
 import {savePrivacyZone} from '../../core/slices/privacyZones.slice';
 import {toggleFavorite} from '../../core/slices/training.slice';
 import {listArchivedTables} from '../../storage/archive/listArchivedTables';
-import {exportArchive, restoreArchiveFile} from './archiveBackup';
 
 const PLAN_DAY = {
   date: '2026-09-10',
@@ -32,21 +35,9 @@ const PLAN_DAY = {
 let source;
 let archive: Buffer;
 
-async function createArchive({device, runtime}) {
-  const {path} = await exportArchive(runtime);
-  return Buffer.from(await device.fileSystem.readFile(path));
-}
-
-function restoreContent({device, runtime}, content: Buffer | string = archive) {
-  return restoreArchiveFile(
-    runtime,
-    device.fileSystem.addExternalFile('backup', content),
-  );
-}
-
 async function restoreOnNewPhone(options?) {
   const phone = await launchPhone(options);
-  await restoreContent(phone);
+  await restoreContent(phone, archive);
   return phone;
 }
 
@@ -84,7 +75,8 @@ beforeAll(async () => {
   );
   await repositories.plans.startPlan('plan', [PLAN_DAY, PLAN_DAY]);
   await source.device.database.execute(
-    "INSERT INTO workoutResults VALUES (1, 'activity', 1, '{}')",
+    "INSERT INTO workoutResults VALUES (1, 'activity', 1, ?)",
+    [JSON.stringify({steps: []})],
   );
   const state = store.getState();
   const zone = {
@@ -171,7 +163,7 @@ describe('on a phone with data', () => {
   it('adds nothing the second time', async () => {
     const phone = await restoreOnNewPhone();
 
-    expect((await restoreContent(phone)).addedCounts).toEqual({});
+    expect((await restoreContent(phone, archive)).addedCounts).toEqual({});
   });
 
   it('keeps a trimmed activity trimmed', async () => {
@@ -181,7 +173,7 @@ describe('on a phone with data', () => {
       endIndex: 9,
     });
 
-    await restoreContent(phone);
+    await restoreContent(phone, archive);
 
     expect(
       await phone.runtime.repositories.activities.listSamples('activity'),
@@ -193,7 +185,7 @@ describe('on a phone with data', () => {
     await importContent(phone, await exportBytes(source, 'fit'));
 
     expect(
-      (await restoreContent(phone)).addedCounts.activities,
+      (await restoreContent(phone, archive)).addedCounts.activities,
     ).toBeUndefined();
   });
 
@@ -213,7 +205,7 @@ describe('on a phone with data', () => {
       workoutId: 'other',
     });
 
-    await restoreContent(phone);
+    await restoreContent(phone, archive);
 
     expect(
       await phone.device.database.execute(
@@ -228,7 +220,9 @@ describe('on a phone with data', () => {
       {...PLAN_DAY, date: '2026-10-01'},
     ]);
 
-    expect((await restoreContent(phone)).addedCounts.planDays).toBeUndefined();
+    expect(
+      (await restoreContent(phone, archive)).addedCounts.planDays,
+    ).toBeUndefined();
   });
 });
 

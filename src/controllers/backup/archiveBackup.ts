@@ -20,6 +20,7 @@ import {writeArchive} from '../../storage/archive/writeArchive';
 import type {SharableFile} from '../../storage/shareExportFile';
 import type {ActivityContext} from '../activities/activityContext';
 import type {ControllerContext} from '../controllerContext';
+import type {EffortFinder} from '../segments/effortFinder';
 
 const EXPORT_DIRECTORY = 'caches/backups';
 const RESTORE_PATH = 'caches/restore.jsonl.gz';
@@ -79,7 +80,7 @@ export async function restoreArchive(
 }
 
 export async function restoreArchiveFile(
-  context: ActivityContext,
+  context: ActivityContext & {effortFinder: EffortFinder},
   {uri}: ExternalFile,
   options?: TaskOptions,
 ): Promise<RestoreCounts> {
@@ -96,6 +97,8 @@ export async function restoreArchiveFile(
     return await restoreArchive(context, input, options);
   } finally {
     context.store.dispatch(localApi.util.resetApiState());
+    // Restored segments can have efforts in activities that were here already.
+    context.effortFinder.updateEfforts();
     await fileSystem.deletePath(RESTORE_PATH);
   }
 }
