@@ -26,7 +26,7 @@ CREATE TABLE live_points (
   PRIMARY KEY (token_hash, time_ms)
 );
 
--- A trigger also covers expiry and the deletion of an account.
+-- A trigger also covers expiry and the deletion of an account. PointNotifier announces points.
 CREATE FUNCTION notify_live_share_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM pg_notify('live_share_changes', encode(OLD.token_hash, 'hex'));
@@ -34,5 +34,5 @@ BEGIN
 END
 $$;
 
-CREATE TRIGGER notify_viewers AFTER UPDATE OR DELETE ON live_shares
+CREATE TRIGGER notify_viewers AFTER UPDATE OF settings OR DELETE ON live_shares
   FOR EACH ROW EXECUTE FUNCTION notify_live_share_change();

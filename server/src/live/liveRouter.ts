@@ -16,6 +16,7 @@ import type {ServerDependencies} from '../dependencies';
 import {ApiError} from '../http/apiError';
 import {parseInput} from '../http/parseInput';
 import type {RateLimit} from '../http/rateLimit';
+import {PointNotifier} from './pointNotifier';
 import {type ShareKey, ShareRepository} from './shareRepository';
 
 const SHARES_PER_ACCOUNT: RateLimit = {
@@ -49,6 +50,7 @@ function parseBatch({body}: Request): PointBatch {
 export function createLiveRouter(dependencies: ServerDependencies): Router {
   const router = Router();
   const shares = new ShareRepository(dependencies);
+  const notifier = new PointNotifier(dependencies);
   const authenticate = requireAccount(dependencies);
 
   router.post(
@@ -84,10 +86,9 @@ export function createLiveRouter(dependencies: ServerDependencies): Router {
     '/live/:token/points',
     authenticate,
     async (request, response) => {
-      await shares.insertPoints(
-        getShareKey(request, response),
-        parseBatch(request),
-      );
+      const key = getShareKey(request, response);
+      await shares.insertPoints(key, parseBatch(request));
+      notifier.notifyViewers(key.token);
       response.status(204).end();
     },
   );
