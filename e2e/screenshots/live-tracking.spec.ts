@@ -46,11 +46,10 @@ test('viewer page', async ({app}) => {
   await advancePageClock(viewer, 300);
   await viewer.expectText('Signal lost');
   await captureScreen(viewer, 'viewer/signal-lost-without-tiles');
-  await app.holdButton('Finish');
-  await app.pressButton('Save activity');
+  await app.saveActivity('Shared ride');
   await viewer.expectText('Finished');
   await captureScreen(viewer, 'viewer/finished');
-  await app.restartApp();
+  await app.openTab('Home');
   await app.pressButton(/Live tracking/);
   await captureScreen(app, 'live/earlier-link');
   await revokeLink(app);

@@ -73,7 +73,7 @@ export async function captureVariants(
   name: string,
   variants: VariantName[],
 ) {
-  await page.evaluate(() => window.hideToast());
+  await page.evaluate(() => window.hideToast?.());
   for (const variant of variants) {
     await applyVariant(page, variant);
     await page.waitForTimeout(TRANSITION_DURATION_MS);

@@ -4,6 +4,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {IconBadge} from '../../components/IconBadge';
+import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
 import {ToggleRow} from '../../components/ToggleRow';
 import {selectCurrentShare} from '../../core/selectors/liveTracking';
@@ -28,13 +29,15 @@ export function LiveTrackingScreen({
       <BacklogBanners />
       <Card>
         {share ? (
-          <ToggleRow
-            title={t('toggle')}
-            subtitle={statusText}
-            leading={<IconBadge icon="access-point" />}
-            isOn={isOn}
-            onChange={setSharing}
-          />
+          <RowGroup>
+            <ToggleRow
+              title={t('toggle')}
+              subtitle={statusText}
+              leading={<IconBadge icon="access-point" />}
+              isOn={isOn}
+              onChange={setSharing}
+            />
+          </RowGroup>
         ) : (
           <EmptyState
             icon="access-point"
@@ -51,7 +54,9 @@ export function LiveTrackingScreen({
       {share && <LinkCard share={share} />}
       <EarlierLinksCard />
       <Card>
-        <PrivacyZonesRow />
+        <RowGroup>
+          <PrivacyZonesRow />
+        </RowGroup>
       </Card>
       <FieldsCard />
     </Screen>
