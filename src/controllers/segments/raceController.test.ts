@@ -206,6 +206,15 @@ describe('choosing a segment', () => {
     expect(getShownName(phone)).toBe('Long');
   });
 
+  it('releases a nearby choice when another segment starts', async () => {
+    const phone = await startRide(10, [TIMED_SPRINT, LONG]);
+
+    phone.runtime.race.chooseSegment('Long');
+    await phone.advanceTime(45);
+
+    expect(getShownName(phone)).toBe('Sprint');
+  });
+
   it('releases the choice after its finish', async () => {
     const phone = await startRide(100, [TIMED_SPRINT, LONG]);
 

@@ -58,7 +58,7 @@ export class RaceController {
     return this.events.subscribe(listener);
   }
 
-  /** Shows `segmentId` until its attempt ends or it is out of range. */
+  /** Shows `segmentId` until its attempt ends, or another segment starts before it. */
   chooseSegment(segmentId: string): void {
     this.selectedId = segmentId;
     this.controllers.snapshots.publishSnapshot();
@@ -140,7 +140,10 @@ export class RaceController {
     for (const sample of this.pendingSamples.splice(0)) {
       const {race, events} = advanceRace(this.race, index, sample);
       this.saveProgress(race);
-      if (this.isSelectionActive(this.race) && !this.isSelectionActive(race)) {
+      const canRelease =
+        this.isSelectionActive(this.race) ||
+        events.some(({type}) => type === 'started');
+      if (canRelease && !this.isSelectionActive(race)) {
         this.selectedId = undefined;
       }
       this.race = race;
