@@ -1,13 +1,8 @@
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {dragAcross} from '../support/historyActions';
-import {waitForTiles} from '../support/mapDriver';
-
-async function openSegments(app) {
-  await app.openTab('Routes');
-  await app.selectOption('Segments');
-  await app.advanceTime(1);
-}
+import {openMapPage, waitForTiles} from '../support/mapDriver';
+import {openSegments} from '../support/segmentActions';
 
 async function openDemoSegments(app) {
   await app.openHome('Sign in with Plus');
@@ -108,6 +103,9 @@ test('racing a segment', async ({app}) => {
   await app.advanceTime(90);
   await app.expectText('Behind best');
   await captureScreen(app, 'segments/behind', ['small']);
+  await openMapPage(app);
+  await waitForTiles(app);
+  await captureScreen(app, 'segments/map');
   await app.pressButton('Options');
   await app.pressButton(/^Segments/);
   await captureScreen(app, 'segments/choices', DENSE_VARIANTS);

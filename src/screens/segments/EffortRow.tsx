@@ -34,7 +34,8 @@ export function EffortRow({
   const units = useUnits();
 
   const {best = effort, distanceM, sport} = segment;
-  const isBest = effort.elapsedS <= best.elapsedS;
+  const gapS = measureResultGapS(effort, best);
+  const isBest = gapS <= 0;
   const rate =
     sport === 'run'
       ? formatQuantity('pace', effort.elapsedS / distanceM, units)
@@ -61,11 +62,7 @@ export function EffortRow({
             />
             {!isBest && (
               <Text variant="caption" color="textSecondary">
-                {formatQuantity(
-                  'timeGap',
-                  measureResultGapS(effort, best),
-                  units,
-                )}
+                {formatQuantity('timeGap', gapS, units)}
               </Text>
             )}
           </View>

@@ -9,6 +9,7 @@ import type {MapCamera} from '../../../domain/map/camera';
 import {useMapSource} from '../../../hooks/useMapSource';
 import {useSettings} from '../../../hooks/useSettings';
 import {SPACING} from '../../../theme/sizes';
+import {useSegmentOverlays} from '../../segments/live/useSegmentOverlays';
 import {useSwipeLock} from '../swipeLock';
 import type {TileProps} from '../tileProps';
 import {MapTileControls} from './MapTileControls';
@@ -26,6 +27,7 @@ export function MapTile({size}: TileProps): ReactElement {
   const {t} = useTranslation('maps');
   const [{isMapHeadingUp}] = useSettings();
   const rider = useRiderOverlays();
+  const segment = useSegmentOverlays();
   const {polylines, markers} = useRouteOverlays(rider?.polylines ?? []);
   const source = useMapSource(rider?.position);
   const [fixedCenter, setFixedCenter] = useState<GeoPoint>();
@@ -63,8 +65,8 @@ export function MapTile({size}: TileProps): ReactElement {
         insets={{
           top: isMapHeadingUp ? size.height * HEADING_UP_INSET_FRACTION : 0,
         }}
-        polylines={polylines}
-        markers={[...markers, rider.marker]}
+        polylines={[...polylines, ...segment.polylines]}
+        markers={[...markers, ...segment.markers, rider.marker]}
       />
       {hasControls && (
         <MapTileControls
