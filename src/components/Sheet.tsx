@@ -29,6 +29,8 @@ interface Props extends PropsWithChildren {
   accessory?: ReactNode;
   /** For content with its own FlatList: a fixed height and no scroll view. */
   hasList?: boolean;
+  /** Stays visible below the content. */
+  footer?: ReactNode;
 }
 
 /**
@@ -44,6 +46,7 @@ function OpenSheet({
   title,
   accessory,
   hasList,
+  footer,
   children,
 }: Omit<Props, 'isOpen'>): ReactElement {
   const {colors} = useTheme();
@@ -72,9 +75,10 @@ function OpenSheet({
     };
   }, [offset]);
 
+  const bottomPadding = Math.max(insets.bottom, SPACING.l);
   const contentStyle = [
     styles.content,
-    {paddingBottom: Math.max(insets.bottom, SPACING.l)},
+    {paddingBottom: footer ? SPACING.xs : bottomPadding},
   ];
   return (
     <RawBottomSheet
@@ -98,10 +102,16 @@ function OpenSheet({
         ],
         draggableIcon: {backgroundColor: colors.border},
       }}>
-      <GestureHandlerRootView style={hasList ? styles.fill : styles.shrink}>
+      <GestureHandlerRootView
+        onAccessibilityEscape={() => onClose()}
+        style={hasList ? styles.fill : styles.shrink}>
         {title !== undefined && (
           <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.fill}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              style={styles.fill}>
               {title}
             </Text>
             {accessory ?? <CloseButton onPress={onClose} />}
@@ -117,6 +127,11 @@ function OpenSheet({
             {children}
           </ScrollView>
         )}
+        {footer ? (
+          <View style={[styles.content, {paddingBottom: bottomPadding}]}>
+            {footer}
+          </View>
+        ) : null}
       </GestureHandlerRootView>
     </RawBottomSheet>
   );

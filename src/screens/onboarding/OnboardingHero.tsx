@@ -6,18 +6,20 @@ import Svg, {Circle, Path} from 'react-native-svg';
 import {Text} from '../../components/Text';
 import {Wordmark} from '../../components/Wordmark';
 import {useLayoutSize} from '../../components/useLayoutSize';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {RADII, SPACING} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
 
 /** The mountains continue behind the card's rounded corners. */
 const OVERLAP = RADII.sheet;
 const DRAWING_HEIGHT = 190 + OVERLAP;
-const ROAD_HEIGHT = 110;
+const ROAD_HEIGHT = 130;
 
 export function OnboardingHero(): ReactElement {
   const {t} = useTranslation('onboarding');
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const [freeSize, handleLayout] = useLayoutSize();
   return (
     <View style={[styles.hero, {paddingTop: insets.top + SPACING.xl}]}>
@@ -52,9 +54,11 @@ export function OnboardingHero(): ReactElement {
       </Svg>
       <View style={styles.texts}>
         <Wordmark />
-        <Text variant="title" color="onGradient">
-          {t('tagline')}
-        </Text>
+        {!isShortWindow && (
+          <Text variant="title" color="onGradient">
+            {t('tagline')}
+          </Text>
+        )}
       </View>
       <View onLayout={handleLayout} style={styles.freeSpace} />
     </View>

@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** Selects or clears the route of the current or next recording. */
-export function RoutePickerSheet({footer, ...sheetProps}: Props): ReactElement {
+export function RoutePickerSheet(sheetProps: Props): ReactElement {
   const {t} = useTranslation('routes');
   const dispatch = useAppDispatch();
   const selectedRouteId = useAppSelector(selectSelectedRouteId);
@@ -68,7 +68,6 @@ export function RoutePickerSheet({footer, ...sheetProps}: Props): ReactElement {
           </>
         )}
       />
-      {footer}
     </Sheet>
   );
 }

@@ -37,20 +37,22 @@ export function StepSheet({
       <Sheet
         isOpen={!discardSheet.sheetProps.isOpen}
         title={t('editor.step.title')}
+        footer={
+          <View style={styles.buttons}>
+            <Button
+              label={t('editor.step.remove')}
+              variant="danger"
+              onPress={onRemove}
+            />
+            <Button
+              label={t('common:done')}
+              style={styles.doneButton}
+              onPress={form.submitForm}
+            />
+          </View>
+        }
         onClose={form.dirty ? discardSheet.openSheet : onClose}>
         <StepFields sport={sport} {...formState} />
-        <View style={styles.buttons}>
-          <Button
-            label={t('editor.step.remove')}
-            variant="danger"
-            onPress={onRemove}
-          />
-          <Button
-            label={t('common:done')}
-            style={styles.doneButton}
-            onPress={form.submitForm}
-          />
-        </View>
       </Sheet>
       <DiscardSheet {...discardSheet.sheetProps} onConfirm={onClose} />
     </FormikProvider>

@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Screen} from '../../../components/Screen';
-import {Sheet} from '../../../components/Sheet';
 import {useStartPlanMutation} from '../../../core/queries/plans.queries';
 import {getPlan} from '../../../domain/plans/planCatalog';
 import type {PlanSchedule} from '../../../domain/plans/planDay';
@@ -11,7 +10,7 @@ import {useSheet} from '../../../hooks/useSheet';
 import type {TrainingScreenProps} from '../../../navigation/types';
 import {awaitWrite} from '../awaitWrite';
 import {PlanCard} from './PlanCard';
-import {ScheduleForm} from './ScheduleForm';
+import {ScheduleSheet} from './ScheduleSheet';
 import {WeekCard} from './WeekCard';
 import {usePlanWeeks} from './usePlanWeeks';
 
@@ -48,9 +47,7 @@ export function PlanDetailScreen({
       {weeks.map((week, index) => (
         <WeekCard key={index} week={week} weekNumber={index + 1} />
       ))}
-      <Sheet {...sheetProps} title={t('plans.schedule.title')}>
-        <ScheduleForm plan={plan} onSubmit={handleSubmit} />
-      </Sheet>
+      <ScheduleSheet {...sheetProps} plan={plan} onSubmit={handleSubmit} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {array, object} from 'yup';
 import {Button} from '../../../components/Button';
+import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {MonthCalendar} from '../../../components/calendar/MonthCalendar';
 import {LabeledField} from '../../../components/form/LabeledField';
@@ -22,10 +23,16 @@ import {WeekdayPicker} from './WeekdayPicker';
 
 interface Props {
   plan: Plan;
+  isOpen: boolean;
   onSubmit(schedule: PlanSchedule): void;
+  onClose(): void;
 }
 
-export function ScheduleForm({plan, onSubmit}: Props): ReactElement {
+export function ScheduleSheet({
+  plan,
+  onSubmit,
+  ...sheetProps
+}: Props): ReactElement {
   const {t} = useTranslation('training', {keyPrefix: 'plans.schedule'});
   const today = useToday();
   const {data: scheduledPlans} = useListPlanProgressQuery();
@@ -46,7 +53,16 @@ export function ScheduleForm({plan, onSubmit}: Props): ReactElement {
       ? schedulePlan(plan, values).at(-1)
       : undefined;
   return (
-    <>
+    <Sheet
+      {...sheetProps}
+      title={t('title')}
+      footer={
+        <Button
+          label={t('confirm')}
+          isDisabled={lastDay === undefined}
+          onPress={submitForm}
+        />
+      }>
       <LabeledField
         label={t('weekdays')}
         error={errors.weekdays?.toString()}
@@ -75,11 +91,6 @@ export function ScheduleForm({plan, onSubmit}: Props): ReactElement {
           {t('replaces')}
         </Text>
       )}
-      <Button
-        label={t('confirm')}
-        isDisabled={lastDay === undefined}
-        onPress={submitForm}
-      />
-    </>
+    </Sheet>
   );
 }
