@@ -10,19 +10,22 @@ import {
   SPACING,
   TOUCH_TARGET_SIZE,
 } from '../../theme/sizes';
+import {
+  countIntervalRows,
+  INTERVAL_ROW_HEIGHT,
+} from '../training/interval/intervalGrid';
 
 const CONTROLS_HEIGHT = TOUCH_TARGET_SIZE + RECORDING_CONTROL_SIZE + SPACING.m;
-const INTERVAL_GRID_HEIGHT = 160;
 
 /** Returns the area that the tiles of `screen` have on this phone during a recording. */
-export function useGridSize({id}: DataScreen): Size {
+export function useGridSize(screen: DataScreen): Size {
   const {width, height} = useWindowDimensions();
   const {top, bottom} = useSafeAreaInsets();
   return {
     width: width - SPACING.m,
     height:
-      id === INTERVAL_SCREEN_ID
-        ? INTERVAL_GRID_HEIGHT
+      screen.id === INTERVAL_SCREEN_ID
+        ? countIntervalRows(screen) * INTERVAL_ROW_HEIGHT
         : height - top - bottom - CONTROLS_HEIGHT,
   };
 }

@@ -9,11 +9,10 @@ import {CountdownPanel} from './CountdownPanel';
 import {IntervalHeader} from './IntervalHeader';
 import {ProgressPanel} from './ProgressPanel';
 import {TargetPanel} from './TargetPanel';
+import {countIntervalRows} from './intervalGrid';
 
-const TILES_PER_ROW = 3;
 /** The countdown and the target together are as high as this many rows of tiles. */
 const PANEL_ROW_COUNT = 3.3;
-const MAX_TILE_ROW_COUNT = 4;
 /** Below this height, stacked panels would leave no room for their figures. */
 const MIN_STACKED_HEIGHT = 200;
 
@@ -22,9 +21,8 @@ export function IntervalPage(): ReactElement {
   const {width, height} = useWindowDimensions();
   const screen = useAppSelector(selectIntervalScreen);
 
-  const rowCount = Math.ceil(screen.tiles.length / TILES_PER_ROW);
   const tiles = (
-    <View style={{flex: Math.min(rowCount, MAX_TILE_ROW_COUNT)}}>
+    <View style={{flex: countIntervalRows(screen)}}>
       <TileGrid screen={screen} />
     </View>
   );
