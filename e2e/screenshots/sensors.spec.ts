@@ -89,6 +89,7 @@ test('radar strip', async ({app}) => {
   await app.advanceTime(3);
   await captureScreen(app, 'sensors/strip-threat');
   await app.runControl('Move the radar away');
+  await app.advanceTime(1);
   await captureScreen(app, 'sensors/strip-unavailable');
 });
 

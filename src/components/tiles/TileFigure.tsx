@@ -3,10 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Size} from '../../domain/geo/projection';
 import type {ColorName} from '../../theme/colors';
 import {Figure} from '../Figure';
-import {fitFigureSize} from './fitFigureSize';
-
-/** Digits have no descenders, so they sit below the middle of their line. */
-const LIFT_EM = 0.1;
+import {DIGIT_OFFSET_EM, fitFigureSize} from './fitFigureSize';
 
 interface Props extends Size {
   text: string;
@@ -30,10 +27,11 @@ export function TileFigure({
     width,
     height: height - bottomInset,
   });
-  const lift = LIFT_EM * size + Math.max(0, bottomInset - (height - size) / 2);
+  const offsetY =
+    DIGIT_OFFSET_EM * size + Math.max(0, bottomInset - (height - size) / 2);
   return (
     <View style={[styles.frame, {width, height}]}>
-      <View style={{top: -lift}}>
+      <View style={{top: -offsetY}}>
         <Figure text={text} size={size} color={color} />
       </View>
     </View>

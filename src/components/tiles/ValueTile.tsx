@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Size} from '../../domain/geo/projection';
 import type {Metric} from '../../domain/metrics/metric';
-import {getUnitLabel} from '../../i18n/formatQuantity';
+import {getUnitLabel, MISSING_VALUE_TEXT} from '../../i18n/formatQuantity';
 import {getMetricLabel} from '../../i18n/metricText';
 import {QUANTITY_FORMATS} from '../../i18n/quantityFormats';
 import {useUnits} from '../../i18n/unitsContext';
@@ -31,6 +31,8 @@ export function ValueTile({
   zoneIndex,
 }: Props): ReactElement {
   const unit = getUnitLabel(metric.quantity, useUnits());
+  const isCaution =
+    CAUTION_METRIC_KEYS.includes(metric.key) && text !== MISSING_VALUE_TEXT;
   const hasZoneBar =
     zoneCount !== undefined && size.height >= MIN_HEIGHT_FOR_ZONE_BAR;
   return (
@@ -43,9 +45,7 @@ export function ValueTile({
         <>
           <TileFigure
             text={text}
-            color={
-              CAUTION_METRIC_KEYS.includes(metric.key) ? 'caution' : 'text'
-            }
+            color={isCaution ? 'caution' : 'text'}
             widestText={QUANTITY_FORMATS[metric.quantity].widestText}
             width={width - 2 * padding}
             height={height}

@@ -2,13 +2,13 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Figure} from '../../../components/Figure';
 import {Text} from '../../../components/Text';
-import {fitFigureSize} from '../../../components/tiles/fitFigureSize';
+import {
+  DIGIT_OFFSET_EM,
+  fitFigureSize,
+} from '../../../components/tiles/fitFigureSize';
 import {useLayoutSize} from '../../../components/useLayoutSize';
 import type {ColorName} from '../../../theme/colors';
 import {RADII, SPACING} from '../../../theme/sizes';
-
-/** The part of the width that is left for the number beside its unit. */
-const NUMBER_WIDTH_FRACTION = 0.68;
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -33,7 +33,7 @@ export function FigurePanel({
   children,
 }: Props): ReactElement {
   const [size, handleLayout] = useLayoutSize();
-  const widthFraction = unit ? NUMBER_WIDTH_FRACTION : 1;
+  const fontSize = size && fitFigureSize([text], size, unit);
   return (
     <View
       accessible
@@ -53,17 +53,13 @@ export function FigurePanel({
         </Text>
       </View>
       <View onLayout={handleLayout} style={styles.body}>
-        {size && (
-          <View style={styles.figure}>
-            <Figure
-              text={text}
-              unit={unit}
-              color={color}
-              size={fitFigureSize([text], {
-                ...size,
-                width: size.width * widthFraction,
-              })}
-            />
+        {fontSize !== undefined && (
+          <View
+            style={[
+              styles.figure,
+              {paddingBottom: DIGIT_OFFSET_EM * fontSize},
+            ]}>
+            <Figure text={text} unit={unit} color={color} size={fontSize} />
           </View>
         )}
       </View>

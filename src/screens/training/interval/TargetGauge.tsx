@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     width: MARKER_WIDTH,
   },
   limits: {flexDirection: 'row', justifyContent: 'center'},
-  limit: {alignItems: 'center', width: `${BAND_WIDTH_PCT}%`},
+  limit: {alignItems: 'center', minWidth: 56, width: `${BAND_WIDTH_PCT}%`},
 });
