@@ -57,19 +57,20 @@ export function MapScreen({
           onScroll={event => handleScroll(event.nativeEvent.contentOffset.y)}
           scrollEventThrottle={32}
           showsVerticalScrollIndicator={false}>
-          <Touchable
-            aria-label={t('expand')}
-            disabled={map === undefined}
-            onPress={() => setIsExpanded(true)}
-            style={{backgroundColor: colors.border, height: mapHeight}}>
+          <View style={{backgroundColor: colors.border, height: mapHeight}}>
             {map && (
-              <ActivityMap
-                {...map}
-                insets={{top: mapTopInset, bottom: CARD_OVERLAP}}
-                isInteractive={false}
-              />
+              <Touchable
+                aria-label={t('expand')}
+                onPress={() => setIsExpanded(true)}
+                style={styles.fill}>
+                <ActivityMap
+                  {...map}
+                  insets={{top: mapTopInset, bottom: CARD_OVERLAP}}
+                  isInteractive={false}
+                />
+              </Touchable>
             )}
-          </Touchable>
+          </View>
           <View style={styles.cards}>{children}</View>
         </ScrollView>
         {footer ? (

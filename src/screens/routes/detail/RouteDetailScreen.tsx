@@ -2,9 +2,9 @@ import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {Card} from '../../../components/Card';
+import {DetailSkeleton} from '../../../components/DetailSkeleton';
 import {EmptyState} from '../../../components/EmptyState';
 import {ErrorState} from '../../../components/ErrorState';
-import {ListSkeleton} from '../../../components/ListSkeleton';
 import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import type {ActivityMapProps} from '../../../components/map/ActivityMap';
@@ -63,9 +63,7 @@ export function RouteDetailScreen({
   if (!route || !mapContent) {
     return (
       <MapScreen onBack={navigation.goBack}>
-        <Card>
-          <ListSkeleton />
-        </Card>
+        <DetailSkeleton />
       </MapScreen>
     );
   }
