@@ -41,6 +41,7 @@ export function MenuSheet({items, ...sheetProps}: Props): ReactElement {
                 size={40}
               />
             }
+            trailing={false}
             onPress={() => handlePress(item)}
           />
         ))}

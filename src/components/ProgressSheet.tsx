@@ -4,7 +4,6 @@ import {Button} from './Button';
 import {Heading} from './Heading';
 import {ProgressBar} from './ProgressBar';
 import {Sheet} from './Sheet';
-import {Text} from './Text';
 
 interface Props {
   isOpen: boolean;
@@ -26,12 +25,7 @@ export function ProgressSheet({
   const {t} = useTranslation();
   return (
     <Sheet isOpen={isOpen} onClose={onCancel}>
-      <Heading title={title} align="center" />
-      {message ? (
-        <Text color="textSecondary" align="center" numberOfLines={2}>
-          {message}
-        </Text>
-      ) : null}
+      <Heading title={title} message={message} align="center" />
       <ProgressBar label={title} fraction={fraction} />
       <Button label={t('cancel')} variant="muted" onPress={onCancel} />
     </Sheet>

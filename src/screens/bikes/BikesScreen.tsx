@@ -7,6 +7,7 @@ import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
 import {selectActiveBike, selectBikes} from '../../core/slices/bikes.slice';
 import {useAppSelector} from '../../hooks/useStore';
 import {useUnits} from '../../i18n/unitsContext';
@@ -50,6 +51,9 @@ export function BikesScreen({
             />
           ))}
         </RowGroup>
+        <Text variant="caption" color="textSecondary">
+          {t('bikes.hint')}
+        </Text>
       </Card>
     </Screen>
   );

@@ -46,13 +46,14 @@ export function TeethFields(): ReactElement {
 }
 
 function TeethField({name}: {name: GearSetName}): ReactElement {
-  const {t} = useTranslation('sensors');
+  const {t} = useTranslation(['sensors', 'settings']);
   const presets: Record<string, number[]> = GEAR_SETS[name].presets;
   return (
     <>
       <TextField
         name={name}
         label={t(`drivetrain.${name}.label`)}
+        placeholder={t('settings:optional')}
         keyboardType="numbers-and-punctuation"
         maxLength={MAX_TEETH_TEXT_LENGTH}
       />

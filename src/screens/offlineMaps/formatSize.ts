@@ -5,7 +5,7 @@ import {i18n} from '../../i18n/i18n';
 const FRACTION_LIMIT_MB = 10;
 
 export function formatMegabytes(sizeMb: number): string {
-  return formatDecimal(sizeMb, sizeMb < FRACTION_LIMIT_MB ? 1 : 0);
+  return formatDecimal(sizeMb, Math.round(sizeMb) < FRACTION_LIMIT_MB ? 1 : 0);
 }
 
 export function formatSize(sizeMb: number): string {

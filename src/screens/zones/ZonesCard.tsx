@@ -16,9 +16,10 @@ import {ZONE_KINDS, type ZoneKind} from './zoneKinds';
 interface Props {
   kind: ZoneKind;
   onEdit(): void;
+  onSetThreshold(): void;
 }
 
-export function ZonesCard({kind, onEdit}: Props): ReactElement {
+export function ZonesCard({kind, onEdit, onSetThreshold}: Props): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
   const profile = useAppSelector(selectProfile);
   const {field, quantity, getLowerBounds} = ZONE_KINDS[kind];
@@ -28,6 +29,11 @@ export function ZonesCard({kind, onEdit}: Props): ReactElement {
     return (
       <Card title={t(`zones.${kind}.title`)}>
         <Text color="textSecondary">{t(`zones.${kind}.missing`)}</Text>
+        <Button
+          label={t(`zones.${kind}.setThreshold`)}
+          variant="tinted"
+          onPress={onSetThreshold}
+        />
       </Card>
     );
   }

@@ -15,6 +15,11 @@ export function ZonesScreen({
 }: SettingsScreenProps<'Zones'>): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
   const {ftpW, maxHr, thresholdSpeedMs} = useAppSelector(selectProfile);
+
+  function openThresholds(): void {
+    navigation.navigate('Thresholds');
+  }
+
   return (
     <Screen title={t('zones.title')} onBack={navigation.goBack}>
       <Card
@@ -25,7 +30,7 @@ export function ZonesScreen({
             accessibilityLabel={t('thresholds.edit')}
             size="small"
             variant="tinted"
-            onPress={() => navigation.navigate('Thresholds')}
+            onPress={openThresholds}
           />
         }>
         <StatisticGrid
@@ -40,14 +45,14 @@ export function ZonesScreen({
           ]}
         />
       </Card>
-      <ZonesCard
-        kind="hr"
-        onEdit={() => navigation.navigate('ZoneEditor', {kind: 'hr'})}
-      />
-      <ZonesCard
-        kind="power"
-        onEdit={() => navigation.navigate('ZoneEditor', {kind: 'power'})}
-      />
+      {(['hr', 'power'] as const).map(kind => (
+        <ZonesCard
+          key={kind}
+          kind={kind}
+          onEdit={() => navigation.navigate('ZoneEditor', {kind})}
+          onSetThreshold={openThresholds}
+        />
+      ))}
     </Screen>
   );
 }

@@ -34,7 +34,7 @@ export function CalibrationCard({sensorId, status}: Props): ReactElement {
       )}
       <Button
         label={t('calibration.action')}
-        variant="tinted"
+
         isDisabled={status.connection !== 'connected'}
         isLoading={calibration === 'running'}
         onPress={handleCalibrate}

@@ -2,7 +2,6 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
 import {QuantityFigure} from '../../../components/QuantityFigure';
 import {RowGroup} from '../../../components/RowGroup';
@@ -81,7 +80,8 @@ export function GlassesCard(): ReactElement {
           sports={SPORTS}
           actions={
             editedIndex < metricKeys.length && (
-              <IconButton
+              <Button
+                size="small"
                 icon="trash-can-outline"
                 label={t('glasses.removeMetric')}
                 variant="danger"

@@ -36,7 +36,7 @@ interface Props {
   size?: TileSize;
   /** A metric is listed if it applies to any of these. */
   sports: readonly Sport[];
-  /** Buttons beside Close. */
+  /** Buttons below the list. */
   actions?: ReactNode;
   /** Called after `onClose`. */
   onSelect(metricKey: string): void;
@@ -136,13 +136,15 @@ export function MetricSheet({
       {showsActions && (
         <View style={styles.actions}>
           {actions}
-          <Button
-            label={t('common:close')}
-            size="small"
-            variant="muted"
-            style={styles.close}
-            onPress={onClose}
-          />
+          {size && (
+            <Button
+              label={t('common:close')}
+              size="small"
+              variant="muted"
+              style={styles.close}
+              onPress={onClose}
+            />
+          )}
         </View>
       )}
     </Sheet>

@@ -85,6 +85,7 @@ function DayRow({
           t(`calendar.statuses.${getDayStatus(day, today)}`),
           formatWorkoutSummary(entry),
         ])}
+        trailing={false}
         accessory={<DayMenuButton day={day} />}
         onPress={handlePress}
       />
