@@ -63,7 +63,7 @@ export type Turn = (typeof TURNS)[number];
 export interface Cue {
   /** The index of the route point at which the turn is made. */
   index: number;
-  /** An instruction without a distance: "Turn left onto Mill Lane". */
+  /** The wording of an imported file. If it is empty, the app formats the other fields. */
   text: string;
   turn: Turn;
   /** The street after the turn. */
@@ -80,9 +80,14 @@ export type BoundingBox = [
   north: number,
 ];
 
-const latitudeSchema = number().min(-90).max(90);
-const longitudeSchema = number().min(-180).max(180);
+export const latitudeSchema = number().min(-90).max(90);
+export const longitudeSchema = number().min(-180).max(180);
 const profileSchema = string().oneOf(ROUTING_PROFILES).required();
+
+export const positionSchema = object({
+  lat: latitudeSchema.required(),
+  lon: longitudeSchema.required(),
+});
 
 export const boundingBoxSchema = tuple([
   longitudeSchema.required(),
@@ -110,12 +115,7 @@ export interface RegionResponse {
 
 export const routeRequestSchema = object({
   profile: profileSchema,
-  waypoints: array(
-    object({
-      lat: latitudeSchema.required(),
-      lon: longitudeSchema.required(),
-    }).required(),
-  )
+  waypoints: array(positionSchema.required())
     .min(2)
     .max(MAX_WAYPOINT_COUNT)
     .required(),

@@ -1,9 +1,5 @@
 import {type InferType, number, object} from 'yup';
-
-export const weatherQuerySchema = object({
-  lat: number().min(-90).max(90).required(),
-  lon: number().min(-180).max(180).required(),
-});
+import type {positionSchema} from './geo';
 
 export const weatherResponseSchema = object({
   temperatureC: number().required(),
@@ -15,5 +11,5 @@ export const weatherResponseSchema = object({
   windDirectionDeg: number().required(),
 });
 
-export type WeatherQuery = InferType<typeof weatherQuerySchema>;
+export type WeatherQuery = InferType<typeof positionSchema>;
 export type WeatherResponse = InferType<typeof weatherResponseSchema>;

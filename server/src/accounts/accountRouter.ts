@@ -12,7 +12,6 @@ import {
   limitByIpAddress,
   type RateLimit,
 } from '../http/rateLimit';
-import {scheduleCleanup} from '../scheduleJob';
 import {AccountRepository} from './accountRepository';
 import {getAccount, getBearerToken, requireAccount} from './authentication';
 import {sendCodeMail} from './sendCodeMail';
@@ -38,8 +37,6 @@ export function createAccountRouter(dependencies: ServerDependencies): Router {
     dependencies,
     SIGN_IN_REQUESTS_PER_IP_ADDRESS,
   );
-  scheduleCleanup(dependencies, 'sign_in_codes');
-  scheduleCleanup(dependencies, 'sessions');
 
   router.post('/auth/request', limitRate, async (request, response) => {
     const {email} = parseInput(codeRequestSchema, request.body);

@@ -19,7 +19,6 @@ import {getFileContent, readFileBody} from '../files/fileBody';
 import {ApiError} from '../http/apiError';
 import {parseInput} from '../http/parseInput';
 import type {RateLimit} from '../http/rateLimit';
-import {scheduleCleanup} from '../scheduleJob';
 import {AuthorizationRepository} from './authorizationRepository';
 import {CALLBACK_PATH, OAuthClient} from './oauthClient';
 import {listConnectedServices, ServiceConnection} from './serviceConnection';
@@ -39,7 +38,6 @@ export function createServiceRouter(dependencies: ServerDependencies): Router {
   const authorizations = new AuthorizationRepository(dependencies);
   const authenticate = requireAccount(dependencies);
   const limitRate = limitByAccount(dependencies, SERVICE_REQUESTS_PER_ACCOUNT);
-  scheduleCleanup(dependencies, 'service_authorizations');
 
   function getConnection(
     response: Response,

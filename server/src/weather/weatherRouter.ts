@@ -1,14 +1,10 @@
 import {Router} from 'express';
-import {
-  type WeatherQuery,
-  weatherQuerySchema,
-  type WeatherResponse,
-} from '../../../contract/weather';
+import {positionSchema} from '../../../contract/geo';
+import type {WeatherQuery, WeatherResponse} from '../../../contract/weather';
 import type {ServerDependencies} from '../dependencies';
 import {ApiError} from '../http/apiError';
 import {parseInput} from '../http/parseInput';
 import {limitByIpAddress, type RateLimit} from '../http/rateLimit';
-import {scheduleCleanup} from '../scheduleJob';
 import {fetchOpenMeteoWeather} from './fetchOpenMeteoWeather';
 import {WeatherCache} from './weatherCache';
 
@@ -43,10 +39,9 @@ export function createWeatherRouter(dependencies: ServerDependencies): Router {
     dependencies,
     WEATHER_REQUESTS_PER_IP_ADDRESS,
   );
-  scheduleCleanup(dependencies, 'weather_cells');
 
   return Router().get('/weather', limitRate, async (request, response) => {
-    const position = parseInput(weatherQuerySchema, request.query);
+    const position = parseInput(positionSchema, request.query);
     response.json(await cache.getWeather(position));
   });
 }
