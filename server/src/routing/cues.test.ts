@@ -3,11 +3,11 @@ import {convertManeuvers} from './cues';
 const RIGHT_TURN = {type: 10, begin_shape_index: 4};
 
 it.each([
-  [['CG-2', 'Avinguda de França'], 'Turn right onto Avinguda de França'],
-  [['B 87'], 'Turn right onto B 87'],
-  [undefined, 'Turn right'],
-])('words a turn onto a way with the names %j', (names, expectedText) => {
+  [['CG-2', 'Avinguda de França'], 'Avinguda de França'],
+  [['B 87'], 'B 87'],
+  [undefined, undefined],
+])('selects the street name from %j', (names, expectedName) => {
   const [cue] = convertManeuvers([{...RIGHT_TURN, street_names: names}]);
 
-  expect(cue.text).toBe(expectedText);
+  expect(cue.streetName).toBe(expectedName);
 });

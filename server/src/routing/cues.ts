@@ -1,30 +1,22 @@
-import type {Cue, Turn} from '../../../contract/geo';
+import {type Cue, type Turn, TURNS} from '../../../contract/geo';
 import type {Maneuver} from './valhalla';
 
-/** `maneuverTypes` are Valhalla's. The others, such as departing or merging, need no cue. */
-const TURN_DEFINITIONS: Record<Turn, {text: string; maneuverTypes: number[]}> =
-  {
-    straight: {text: 'Continue straight', maneuverTypes: [8, 17, 22]},
-    slightLeft: {text: 'Bear left', maneuverTypes: [16]},
-    left: {text: 'Turn left', maneuverTypes: [15]},
-    sharpLeft: {text: 'Turn sharp left', maneuverTypes: [14]},
-    slightRight: {text: 'Bear right', maneuverTypes: [9]},
-    right: {text: 'Turn right', maneuverTypes: [10]},
-    sharpRight: {text: 'Turn sharp right', maneuverTypes: [11]},
-    keepLeft: {text: 'Keep left', maneuverTypes: [19, 21, 24]},
-    keepRight: {text: 'Keep right', maneuverTypes: [18, 20, 23]},
-    uTurn: {text: 'Make a U-turn', maneuverTypes: [12, 13]},
-    roundabout: {text: 'Follow the roundabout', maneuverTypes: [26]},
-    ferry: {text: 'Take the ferry', maneuverTypes: [28]},
-    arrive: {text: 'Arrive at your destination', maneuverTypes: []},
-  };
-
-const TURNS_BY_MANEUVER_TYPE = new Map(
-  Object.entries(TURN_DEFINITIONS).flatMap(([turn, {maneuverTypes}]) =>
-    maneuverTypes.map(type => [type, turn as Turn] as const),
-  ),
-);
-
+/** Valhalla's other types, such as departing or merging, need no cue. */
+const MANEUVER_TYPES: Record<Turn, number[]> = {
+  straight: [8, 17, 22],
+  slightLeft: [16],
+  left: [15],
+  sharpLeft: [14],
+  slightRight: [9],
+  right: [10],
+  sharpRight: [11],
+  keepLeft: [19, 21, 24],
+  keepRight: [18, 20, 23],
+  uTurn: [12, 13],
+  roundabout: [26],
+  ferry: [28],
+  arrive: [],
+};
 /** Matches "CG-2" and "B 87", which Valhalla lists before a road's name. */
 const ROAD_NUMBER_PATTERN = /^\p{Lu}{0,3}[ -]?\d+\w?$/u;
 
@@ -33,35 +25,34 @@ function findStreetName(maneuver?: Maneuver): string | undefined {
   return names.find(name => !ROAD_NUMBER_PATTERN.test(name)) ?? names[0];
 }
 
+/** The wording is left to the app's translations. */
 export function createCue(cue: Omit<Cue, 'text'>): Cue {
-  const action = cue.roundaboutExit
-    ? `At the roundabout, take exit ${cue.roundaboutExit}`
-    : TURN_DEFINITIONS[cue.turn].text;
-  return {
-    ...cue,
-    text: cue.streetName ? `${action} onto ${cue.streetName}` : action,
-  };
+  return {...cue, text: ''};
 }
 
 /** Returns the turns, indexed into the leg's shape, without the arrival. */
 export function convertManeuvers(maneuvers: Maneuver[]): Cue[] {
   return maneuvers.flatMap((maneuver, maneuverIndex) => {
-    const turn = TURNS_BY_MANEUVER_TYPE.get(maneuver.type);
+    const turn = TURNS.find(name =>
+      MANEUVER_TYPES[name].includes(maneuver.type),
+    );
     const index = maneuver.begin_shape_index;
-    if (turn === 'roundabout') {
-      // Leaving the roundabout is the next maneuver.
-      const streetName = findStreetName(maneuvers[maneuverIndex + 1]);
-      return createCue({
-        index,
-        turn,
-        streetName,
-        roundaboutExit: maneuver.roundabout_exit_count,
-      });
+    switch (turn) {
+      case undefined:
+        return [];
+      case 'roundabout':
+        return createCue({
+          index,
+          turn,
+          // Leaving the roundabout is the next maneuver.
+          streetName: findStreetName(maneuvers[maneuverIndex + 1]),
+          roundaboutExit: maneuver.roundabout_exit_count,
+        });
+      case 'ferry':
+      case 'uTurn':
+        return createCue({index, turn});
+      default:
+        return createCue({index, turn, streetName: findStreetName(maneuver)});
     }
-    const streetName =
-      turn === 'ferry' || turn === 'uTurn'
-        ? undefined
-        : findStreetName(maneuver);
-    return turn ? createCue({index, turn, streetName}) : [];
   });
 }

@@ -100,7 +100,10 @@ it('keeps the cues after a section that follows no way', async () => {
     ...shore,
   ]);
 
-  expect(cues.at(-2)?.text).toBe('Turn left onto South Shore Road');
+  expect(cues.at(-2)).toMatchObject({
+    turn: 'left',
+    streetName: 'South Shore Road',
+  });
 });
 
 it('reports no matched range for a track that follows no way', async () => {
