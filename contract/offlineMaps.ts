@@ -9,6 +9,8 @@ export const OFFLINE_MANIFEST_PATH = '/offline/manifest';
 export const MAX_OFFLINE_AREA_BYTES = 500 * 1024 * 1024;
 /** An area holds every zoom from `MIN_TILE_ZOOM` up to this one. */
 export const MAX_OFFLINE_ZOOM = 16;
+/** Tiles per side. */
+export const MAX_PART_SIZE = 8;
 
 export const offlineManifestRequestSchema = object({
   themes: array(string().oneOf(MAP_THEMES).required())
@@ -29,7 +31,7 @@ export type OfflineManifestRequest = InferType<
   typeof offlineManifestRequestSchema
 >;
 
-/** A rectangle of at most 8 × 8 tiles. The bounds are inclusive. */
+/** A rectangle of at most `MAX_PART_SIZE` tiles per side. The bounds are inclusive. */
 export interface OfflinePart {
   theme: MapTheme;
   zoom: number;

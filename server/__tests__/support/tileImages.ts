@@ -1,11 +1,3 @@
-import type {GeoPoint} from '../../../src/domain/geo/point';
-import {projectPoint} from '../../../src/domain/geo/projection';
-
-export function locateTile(point: GeoPoint, zoom: number) {
-  const {x, y} = projectPoint(point);
-  return {zoom, x: Math.floor(x * 2 ** zoom), y: Math.floor(y * 2 ** zoom)};
-}
-
 export function readPngSize(png: Buffer) {
   const offset = png.indexOf('IHDR') + 4;
   return [png.readUInt32BE(offset), png.readUInt32BE(offset + 4)];

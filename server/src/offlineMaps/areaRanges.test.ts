@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {listPartTiles} from '../../../contract/offlineMaps';
 import {getTileFileName} from '../../../contract/tiles';
-import {locateTile} from '../../__tests__/support/tileImages';
+import {getTileAt} from '../../../src/domain/map/tile';
 import type {Position} from '../region/geometry';
 import {listCorridorRanges} from './areaRanges';
 
@@ -32,7 +32,7 @@ it('covers two tiles beside every point at every zoom', () => {
         const fileNames = listCorridorTiles(line).map(getTileFileName);
 
         for (const {x, y} of line.map(([lon, lat]) =>
-          locateTile({lat, lon}, zoom),
+          getTileAt({lat, lon}, zoom),
         )) {
           expect(fileNames).toContain(
             `light/${zoom}/${x + offsetX}/${y + offsetY}.png`,
@@ -57,7 +57,7 @@ it('takes under 5% of the bounding box of a 200 km diagonal at zoom 16', () => {
   const [start, end] = [
     {lat: 46, lon: 9},
     {lat: 47.3, lon: 10.8},
-  ].map(point => locateTile(point, 16));
+  ].map(point => getTileAt(point, 16));
 
   const tiles = listCorridorTiles([
     [9, 46],

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
 import uniqBy from 'lodash/uniqBy';
 import type {BoundingBox} from '../../../contract/geo';
-import {MAX_OFFLINE_ZOOM} from '../../../contract/offlineMaps';
+import {MAX_OFFLINE_ZOOM, MAX_PART_SIZE} from '../../../contract/offlineMaps';
 import {MIN_TILE_ZOOM} from '../../../contract/tiles';
 import {
   type Position,
@@ -19,8 +19,6 @@ import {
   splitRange,
 } from '../tiles/tileGrid';
 
-/** Tiles per side. */
-export const PART_SIZE = 8;
 /** In tiles at each zoom: enough to fill a rotated screen that is centered on the route. */
 const CORRIDOR_RADIUS = 2;
 /** Less than one tile at the highest zoom, up to latitude 70. */
@@ -41,12 +39,12 @@ function joinRanges(first: TileRange, second: TileRange): TileRange {
   };
 }
 
-/** Returns disjoint ranges that cover the corridor along the part of `line` inside the region. */
-export function listCorridorRanges(
+/** Returns the tiles at `MAX_OFFLINE_ZOOM` that `line` crosses inside the region. */
+function listRouteTiles(
   line: Position[],
   regionBbox: BoundingBox,
 ): TileRange[] {
-  const highestZoomTiles = line
+  const tiles = line
     .flatMap((position, index) =>
       divideSegment(
         position,
@@ -58,7 +56,15 @@ export function listCorridorRanges(
     .map(position =>
       getTileRange([...position, ...position], MAX_OFFLINE_ZOOM),
     );
-  const routeTiles = uniqBy(highestZoomTiles, getRangeKey);
+  return uniqBy(tiles, getRangeKey);
+}
+
+/** Returns disjoint ranges that cover the corridor along the part of `line` inside the region. */
+export function listCorridorRanges(
+  line: Position[],
+  regionBbox: BoundingBox,
+): TileRange[] {
+  const routeTiles = listRouteTiles(line, regionBbox);
   return OFFLINE_ZOOMS.flatMap(zoom => {
     const getMinIndex = (index: number): number =>
       Math.floor(index / 2 ** (MAX_OFFLINE_ZOOM - zoom)) - CORRIDOR_RADIUS;
@@ -70,14 +76,14 @@ export function listCorridorRanges(
         2 * CORRIDOR_RADIUS + 1,
       ),
     );
-    const pieces = uniqBy(squares, getRangeKey).flatMap(square =>
-      splitRange(clipRange(square, regionBbox), PART_SIZE),
+    const subranges = uniqBy(squares, getRangeKey).flatMap(square =>
+      splitRange(clipRange(square, regionBbox), MAX_PART_SIZE),
     );
-    const piecesByBlock = groupBy(pieces, piece =>
-      getRangeKey(getBlock(piece, PART_SIZE)),
+    const rangesByBlock = groupBy(subranges, subrange =>
+      getRangeKey(getBlock(subrange, MAX_PART_SIZE)),
     );
-    return Object.values(piecesByBlock).map(blockPieces =>
-      blockPieces.reduce(joinRanges),
+    return Object.values(rangesByBlock).map(ranges =>
+      ranges.reduce(joinRanges),
     );
   });
 }

@@ -3,12 +3,13 @@ import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 import {
+  listPartTiles,
   MAX_OFFLINE_AREA_BYTES,
   MAX_OFFLINE_ZOOM,
+  MAX_PART_SIZE,
   type OfflineManifest,
   type OfflineManifestRequest,
   type OfflinePart,
-  listPartTiles,
 } from '../../../contract/offlineMaps';
 import {createGeoError} from '../region/geoError';
 import {
@@ -24,7 +25,7 @@ import {
 } from '../region/regionRepository';
 import {countTiles, getRangeExtent, splitRange} from '../tiles/tileGrid';
 import type {TileStore} from '../tiles/tileStore';
-import {PART_SIZE, listCorridorRanges, listRectangleRanges} from './areaRanges';
+import {listCorridorRanges, listRectangleRanges} from './areaRanges';
 
 const SAMPLE_TILE_COUNT = 32;
 /** Even a blank tile occupies a block of the phone's file system. */
@@ -74,7 +75,7 @@ export async function createManifest(
   assertSizeLimit(tileCount * MIN_TILE_BYTES);
 
   const parts = ranges
-    .flatMap(tileRange => splitRange(tileRange, PART_SIZE))
+    .flatMap(tileRange => splitRange(tileRange, MAX_PART_SIZE))
     .flatMap(tileRange => uniq(themes).map(theme => ({theme, ...tileRange})));
   const estimatedSizeBytes = await estimateSizeBytes(tileStore, region, parts);
   assertSizeLimit(estimatedSizeBytes);

@@ -12,6 +12,7 @@ import {createTownRun} from '../../../dev/region/demoTracks';
 import type {TestUser} from '../../../dev/server/testServer';
 import {encodePolyline} from '../../../src/domain/geo/polyline';
 import {PARIS} from '../../__tests__/support/demoPositions';
+import {exhaustRateLimits} from '../../__tests__/support/exhaustRateLimits';
 
 const server = setUpDemoRegionServer();
 const TOWN_PART: OfflinePart = {
@@ -152,4 +153,11 @@ describe('in a region as large as the Alps', () => {
 
     expect(body.error.code).toBe('areaTooLarge');
   });
+});
+
+it('refuses a manifest past the rate limit', async () => {
+  await postArea({});
+  await exhaustRateLimits(server);
+
+  expect((await postArea({})).status).toBe(429);
 });

@@ -4,16 +4,18 @@ import {Router} from 'express';
 import {pack as createArchive} from 'tar-stream';
 import {number} from 'yup';
 import {
-  MAX_OFFLINE_ZOOM,
-  OFFLINE_MANIFEST_PATH,
-  type OfflinePart,
   listPartTiles,
+  MAX_OFFLINE_ZOOM,
+  MAX_PART_SIZE,
+  OFFLINE_MANIFEST_PATH,
   offlineManifestRequestSchema,
+  type OfflinePart,
 } from '../../../contract/offlineMaps';
 import {MIN_TILE_ZOOM, getTileFileName} from '../../../contract/tiles';
-import {requireAccount} from '../accounts/authentication';
+import {limitByAccount, requireAccount} from '../accounts/authentication';
 import type {ServerDependencies} from '../dependencies';
 import {parseInput} from '../http/parseInput';
+import type {RateLimit} from '../http/rateLimit';
 import {
   type Region,
   createOutsideRegionError,
@@ -22,10 +24,15 @@ import {
 import {clipRange} from '../tiles/tileGrid';
 import {tileIndexSchema, tileSchema} from '../tiles/tileSchemas';
 import {TileStore} from '../tiles/tileStore';
-import {PART_SIZE} from './areaRanges';
 import {createManifest} from './createManifest';
 
 const PART_PATH = '/offline/parts/:theme/:zoom/:minX-:maxX/:minY-:maxY.tar';
+/** Each estimate renders its sample tiles on one shared worker. */
+const MANIFESTS_PER_ACCOUNT: RateLimit = {
+  name: 'manifestsPerAccount',
+  maxRequestCount: 120,
+  windowS: 600,
+};
 
 const partSchema = tileSchema
   .pick(['theme'])
@@ -42,9 +49,11 @@ const partSchema = tileSchema
   })
   .test(
     'size',
-    `A part must have 1 to ${PART_SIZE} tiles per side`,
+    `A part must have 1 to ${MAX_PART_SIZE} tiles per side`,
     ({minX, minY, maxX, maxY}) =>
-      [maxX - minX, maxY - minY].every(span => span >= 0 && span < PART_SIZE),
+      [maxX - minX, maxY - minY].every(
+        span => span >= 0 && span < MAX_PART_SIZE,
+      ),
   );
 
 async function packPart(
@@ -84,6 +93,7 @@ export function createOfflineMapRouter(
   router.post(
     OFFLINE_MANIFEST_PATH,
     authenticate,
+    limitByAccount(dependencies, MANIFESTS_PER_ACCOUNT),
     async (request, response) => {
       const area = parseInput(offlineManifestRequestSchema, request.body);
       response.json(

@@ -19,19 +19,15 @@ it('names a file of the wrong size', () => {
   );
 });
 
-it('fills voids from their row, or from the row above', () => {
-  const grid = createGrid([
-    [100, VOID, 300],
-    [VOID, VOID, VOID],
-    [VOID, 50, VOID],
-  ]);
+it.each([
+  ['between its neighbors', [100, VOID, 300], [100, 200, 300]],
+  ['at the edge from its only neighbor', [VOID, 50, VOID], [50, 50, 50]],
+  ['of a whole row from the row above', [VOID, VOID, VOID], [70, 70, 70]],
+])('fills a void %s', (_name, row, expectedRow) => {
+  const otherRow = [70, 70, 70];
 
-  expect(fillVoids(grid)).toEqual(
-    createGrid([
-      [100, 200, 300],
-      [100, 100, 100],
-      [50, 50, 50],
-    ]),
+  expect(fillVoids(createGrid([otherRow, row, otherRow]))).toEqual(
+    createGrid([otherRow, expectedRow, otherRow]),
   );
 });
 

@@ -7,7 +7,8 @@ import {getTilePath} from '../../../contract/tiles';
 import {encodeOsmPbf} from '../../../dev/region/encodeOsmPbf';
 import {createWay} from '../../../dev/region/osmFeature';
 import {type Position, toGeoPoint} from '../../../dev/region/plane';
-import {listPngColors, locateTile} from '../../__tests__/support/tileImages';
+import {getTileAt} from '../../../src/domain/map/tile';
+import {listPngColors} from '../../__tests__/support/tileImages';
 import {PALETTES} from '../tiles/style/palettes';
 import {importRegion} from './importRegion';
 import type {RegionSource} from './regionSource';
@@ -117,7 +118,7 @@ describe('a coastal region without elevation files', () => {
     const {body} = await server.client.get(
       getTilePath({
         theme: 'light',
-        ...locateTile({lat: 46.52, lon: 10.51}, 16),
+        ...getTileAt({lat: 46.52, lon: 10.51}, 16),
       }),
     );
 
@@ -169,7 +170,10 @@ describe('a failed import', () => {
       const {body} = await server.client.get(GEO_PATHS.region);
 
       expect(body.name).toBe('North Coast');
-      await postRoute(ROAD).expect(200);
+    });
+
+    it('leaves the previous routing graph', async () => {
+      expect((await postRoute(ROAD)).status).toBe(200);
     });
 
     it('leaves no files behind', () => {

@@ -77,5 +77,5 @@ export function splitRange(tileRange: TileRange, size: number): TileRange[] {
       ),
     )
     .map(block => intersectRanges(block, tileRange))
-    .filter(piece => countTiles(piece) > 0);
+    .filter(subrange => countTiles(subrange) > 0);
 }

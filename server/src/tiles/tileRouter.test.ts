@@ -1,19 +1,20 @@
+import {rm} from 'node:fs/promises';
 import {setUpDemoRegionServer} from '../../../__tests__/support/setUpDemoRegionServer';
 import {MAP_THEMES, type MapTheme, getTilePath} from '../../../contract/tiles';
 import type {GeoPoint} from '../../../src/domain/geo/point';
+import {getTileAt} from '../../../src/domain/map/tile';
 import {PARIS, getJunction} from '../../__tests__/support/demoPositions';
-import {
-  listPngColors,
-  locateTile,
-  readPngSize,
-} from '../../__tests__/support/tileImages';
+import {exhaustRateLimits} from '../../__tests__/support/exhaustRateLimits';
+import {listPngColors, readPngSize} from '../../__tests__/support/tileImages';
+import {getRegion} from '../region/regionRepository';
 import {PALETTES} from './style/palettes';
+import {getCachedTilePath} from './tileFiles';
 
 const server = setUpDemoRegionServer();
 const LAKE_CENTER = {lat: 46.491, lon: 10.448};
 
 function getTile(point: GeoPoint, zoom: number, theme: MapTheme = 'light') {
-  return server.client.get(getTilePath({theme, ...locateTile(point, zoom)}));
+  return server.client.get(getTilePath({theme, ...getTileAt(point, zoom)}));
 }
 
 it.each([6, 12, 17])('serves a PNG of 512 pixels at zoom %i', async zoom => {
@@ -55,4 +56,32 @@ it.each([
   const {body} = await server.client.get(`/tiles/${address}.png`).expect(400);
 
   expect(body.error.code).toBe('invalidRequest');
+});
+
+describe('past the rate limit', () => {
+  const point = getJunction('southEnd');
+
+  async function deleteCachedTile() {
+    const region = await getRegion(server.dependencies.database);
+    await rm(
+      getCachedTilePath(region, {theme: 'light', ...getTileAt(point, 17)}),
+      {force: true},
+    );
+  }
+
+  beforeAll(async () => {
+    await deleteCachedTile();
+    await getTile(point, 17).expect(200);
+    await exhaustRateLimits(server);
+  });
+
+  it('serves a cached tile', async () => {
+    expect((await getTile(LAKE_CENTER, 10)).status).toBe(200);
+  });
+
+  it('refuses to render a tile', async () => {
+    await deleteCachedTile();
+
+    expect((await getTile(point, 17)).status).toBe(429);
+  });
 });

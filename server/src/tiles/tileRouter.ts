@@ -2,6 +2,11 @@ import {Router} from 'express';
 import type {ServerDependencies} from '../dependencies';
 import {ApiError} from '../http/apiError';
 import {parseInput} from '../http/parseInput';
+import {
+  enforceRateLimit,
+  getNetworkPrefix,
+  type RateLimit,
+} from '../http/rateLimit';
 import {getRegion} from '../region/regionRepository';
 import {clipRange, countTiles, createSquareRange} from './tileGrid';
 import {tileSchema} from './tileSchemas';
@@ -9,11 +14,15 @@ import {TileStore} from './tileStore';
 
 const RENDER_WORKER_COUNT = 2;
 const CACHE_DURATION_S = 24 * 3600;
+/** A cached tile costs one file read, so only the others count. */
+const UNCACHED_TILES_PER_IP_ADDRESS: RateLimit = {
+  name: 'uncachedTilesPerIpAddress',
+  maxRequestCount: 1500,
+  windowS: 300,
+};
 
-export function createTileRouter({
-  database,
-  shutdownSignal,
-}: ServerDependencies): Router {
+export function createTileRouter(dependencies: ServerDependencies): Router {
+  const {database, shutdownSignal} = dependencies;
   const tileStore = new TileStore(RENDER_WORKER_COUNT, shutdownSignal);
 
   return Router().get(
@@ -27,6 +36,13 @@ export function createTileRouter({
           404,
           'outsideRegion',
           `The tile is outside the region ${region.name}`,
+        );
+      }
+      if (!tileStore.isCached(region, tile)) {
+        await enforceRateLimit(
+          dependencies,
+          UNCACHED_TILES_PER_IP_ADDRESS,
+          getNetworkPrefix(request.ip),
         );
       }
       const png = await tileStore.readTile(region, tile);

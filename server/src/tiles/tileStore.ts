@@ -1,9 +1,10 @@
+import {existsSync} from 'node:fs';
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
-import type {OfflinePart} from '../../../contract/offlineMaps';
 import type {TileAddress} from '../../../contract/tiles';
 import type {Region} from '../region/regionRepository';
 import {WorkerPool} from '../region/workerPool';
+import {SingleFlight} from '../singleFlight';
 import type {RenderTasks} from './renderWorker';
 import {getCachedTilePath} from './tileFiles';
 import {METATILE_SIZE, createSquareRange, getBlock} from './tileGrid';
@@ -11,7 +12,7 @@ import {METATILE_SIZE, createSquareRange, getBlock} from './tileGrid';
 /** Reads tiles from the region's disk cache, and renders those that are missing. */
 export class TileStore {
   private readonly workers: WorkerPool<RenderTasks>;
-  private readonly pendingRenders = new Map<string, Promise<void>>();
+  private readonly renders = new SingleFlight<void>();
 
   constructor(maxWorkerCount: number, shutdownSignal: AbortSignal) {
     this.workers = new WorkerPool({
@@ -21,19 +22,15 @@ export class TileStore {
     });
   }
 
-  readTile(region: Region, tile: TileAddress): Promise<Buffer> {
-    const filePath = getCachedTilePath(region, tile);
-    return readFile(filePath).catch(async error => {
-      if (error.code !== 'ENOENT') {
-        throw error;
-      }
-      const block = getBlock(
-        createSquareRange(tile.zoom, tile.x, tile.y, 1),
-        METATILE_SIZE,
-      );
-      await this.renderMetatile(region, {theme: tile.theme, ...block});
-      return readFile(filePath);
-    });
+  isCached(region: Region, tile: TileAddress): boolean {
+    return existsSync(getCachedTilePath(region, tile));
+  }
+
+  async readTile(region: Region, tile: TileAddress): Promise<Buffer> {
+    if (!this.isCached(region, tile)) {
+      await this.renderMetatile(region, tile);
+    }
+    return readFile(getCachedTilePath(region, tile));
   }
 
   /** Renders `tile` alone, which is quicker than its metatile, and does not cache it. */
@@ -41,14 +38,17 @@ export class TileStore {
     return this.workers.runTask('measureTileBytes', region, tile);
   }
 
-  private renderMetatile(region: Region, metatile: OfflinePart): Promise<void> {
-    const key = JSON.stringify([region.directory, metatile]);
-    const render =
-      this.pendingRenders.get(key) ??
-      this.workers
-        .runTask('renderMetatile', region, metatile)
-        .finally(() => this.pendingRenders.delete(key));
-    this.pendingRenders.set(key, render);
-    return render;
+  private renderMetatile(
+    region: Region,
+    {theme, zoom, x, y}: TileAddress,
+  ): Promise<void> {
+    const metatile = {
+      theme,
+      ...getBlock(createSquareRange(zoom, x, y, 1), METATILE_SIZE),
+    };
+    return this.renders.runOperation(
+      JSON.stringify([region.directory, metatile]),
+      () => this.workers.runTask('renderMetatile', region, metatile),
+    );
   }
 }

@@ -1,5 +1,6 @@
 import type {WeatherQuery, WeatherResponse} from '../../../contract/weather';
 import type {ServerDependencies} from '../dependencies';
+import {SingleFlight} from '../singleFlight';
 
 /** A cell spans 0.05°, which is 5.6 km from north to south. */
 const CELLS_PER_DEGREE = 20;
@@ -11,7 +12,7 @@ function snapToGrid(degrees: number): number {
 
 /** Caches the weather of each grid cell in PostgreSQL. Concurrent misses share one fetch. */
 export class WeatherCache {
-  private readonly pendingLoads = new Map<string, Promise<WeatherResponse>>();
+  private readonly loads = new SingleFlight<WeatherResponse>();
 
   constructor(
     private readonly dependencies: ServerDependencies,
@@ -23,13 +24,7 @@ export class WeatherCache {
   getWeather({lat, lon}: WeatherQuery): Promise<WeatherResponse> {
     const center = {lat: snapToGrid(lat), lon: snapToGrid(lon)};
     const cell = `${center.lat},${center.lon}`;
-    const pendingLoad =
-      this.pendingLoads.get(cell) ??
-      this.loadWeather(cell, center).finally(() =>
-        this.pendingLoads.delete(cell),
-      );
-    this.pendingLoads.set(cell, pendingLoad);
-    return pendingLoad;
+    return this.loads.runOperation(cell, () => this.loadWeather(cell, center));
   }
 
   private async loadWeather(

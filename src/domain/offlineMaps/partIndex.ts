@@ -1,8 +1,8 @@
-import type {OfflinePart} from '../../../contract/offlineMaps';
+import {MAX_PART_SIZE, type OfflinePart} from '../../../contract/offlineMaps';
 import type {TileAddress} from '../../../contract/tiles';
 
 /** No part is wider or higher, so its corners reach every cell that it touches. */
-const CELL_SIZE = 8;
+const CELL_SIZE = MAX_PART_SIZE;
 
 interface IndexEntry {
   areaId: string;
