@@ -3,7 +3,7 @@ import type {Position} from './plane';
 
 /** The terrain extends this far from the center in each direction. */
 export const REGION_RADIUS_M = 16_000;
-export const CELL_SIZE_M = 100;
+const CELL_SIZE_M = 100;
 
 const COLUMN_COUNT = (2 * REGION_RADIUS_M) / CELL_SIZE_M + 1;
 

@@ -34,7 +34,7 @@ function hashSources(): string {
 }
 
 /** Returns the directory of the demo region, which is built once per version of its sources. */
-export async function prepareDemoRegion(): Promise<string> {
+async function prepareDemoRegion(): Promise<string> {
   const directory = path.join(DEMO_CACHE_DIRECTORY, hashSources());
   if (!existsSync(directory)) {
     // The generator is several times slower inside Jest's sandbox.

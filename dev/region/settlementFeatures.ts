@@ -112,14 +112,14 @@ function splitStreet(
   gapProbability: number,
   getRandom: () => number,
 ): Position[][] {
-  const pieces: Position[][] = [[]];
+  const sections: Position[][] = [[]];
   for (const corner of line) {
-    pieces[pieces.length - 1].push(corner);
+    sections[sections.length - 1].push(corner);
     if (getRandom() < gapProbability) {
-      pieces.push([]);
+      sections.push([]);
     }
   }
-  return pieces.filter(piece => piece.length > 1);
+  return sections.filter(section => section.length > 1);
 }
 
 function createStreets(
@@ -129,9 +129,9 @@ function createStreets(
 ): OsmFeature[] {
   const getRandom = seedrandom(lines.join());
   return lines.flatMap((line, index) =>
-    splitStreet(line, gapProbability, getRandom).flatMap(piece => [
-      createWay(piece, {highway: 'residential', name: names[index]}),
-      ...createHouses(piece, getRandom),
+    splitStreet(line, gapProbability, getRandom).flatMap(section => [
+      createWay(section, {highway: 'residential', name: names[index]}),
+      ...createHouses(section, getRandom),
     ]),
   );
 }

@@ -1,3 +1,7 @@
+import {
+  COARSE_GRID_SIZE,
+  encodeHgt,
+} from '../../server/src/regionImport/elevationGrid';
 import {CELL_COUNT, getCellCenter, sampleGrid} from './grid';
 import {createFractalNoise} from './noise';
 import {REGION_CENTER, type Position, toPosition, traceCourse} from './plane';
@@ -9,7 +13,6 @@ const MAX_RELIEF_M = 1900;
 const RELIEF_DISTANCE_M = 2200;
 const VALLEY_FLOOR_RADIUS_M = 150;
 const VERTICES_PER_ANCHOR = 7;
-const HGT_SIZE = 1201;
 
 /** One value per grid cell. */
 export interface Terrain {
@@ -72,21 +75,21 @@ export function createTerrain(): Terrain {
 }
 
 /** Returns the SRTM file of the square degree around the region. */
-export function encodeHgt(terrain: Terrain): {
+export function createElevationFile(terrain: Terrain): {
   fileName: string;
   content: Buffer;
 } {
   const [south, west] = [REGION_CENTER.lat, REGION_CENTER.lon].map(Math.floor);
-  const content = Buffer.alloc(2 * HGT_SIZE ** 2);
-  for (let index = 0; index < HGT_SIZE ** 2; index++) {
+  const size = COARSE_GRID_SIZE;
+  const samples = new Int16Array(size ** 2).map((_, index) => {
     const position = toPosition({
-      lat: south + 1 - Math.floor(index / HGT_SIZE) / (HGT_SIZE - 1),
-      lon: west + (index % HGT_SIZE) / (HGT_SIZE - 1),
+      lat: south + 1 - Math.floor(index / size) / (size - 1),
+      lon: west + (index % size) / (size - 1),
     });
-    content.writeInt16BE(
-      Math.round(sampleGrid(terrain.elevationsM, position)),
-      2 * index,
-    );
-  }
-  return {fileName: `N${south}E0${west}.hgt`, content};
+    return Math.round(sampleGrid(terrain.elevationsM, position));
+  });
+  return {
+    fileName: `N${south}E0${west}.hgt`,
+    content: encodeHgt({size, samples}),
+  };
 }

@@ -11,7 +11,7 @@ import {dropElevation, traceCourse} from './plane';
 import {ROADS} from './roads';
 import {createSettlementFeatures} from './settlementFeatures';
 import {SETTLEMENTS} from './settlements';
-import {createTerrain, encodeHgt} from './terrain';
+import {createElevationFile, createTerrain} from './terrain';
 import {createWaterFeatures} from './waters';
 
 /** Writes the fictional region as an OpenStreetMap extract and an elevation file. */
@@ -31,7 +31,7 @@ export async function writeDemoExtract(
     ...createLandcover(terrain),
   ];
   const extractPath = path.join(outputDirectory, 'runa-valley.osm.pbf');
-  const {fileName, content} = encodeHgt(terrain);
+  const {fileName, content} = createElevationFile(terrain);
   await writeFile(extractPath, encodeOsmPbf(features));
   await writeFile(path.join(outputDirectory, fileName), content);
   return {extractPath, elevationDirectory: outputDirectory};

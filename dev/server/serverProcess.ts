@@ -1,4 +1,4 @@
-import {spawn} from 'node:child_process';
+import {type ChildProcess, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import path from 'node:path';
 import type {Environment} from '../../server/src/configuration';
@@ -8,11 +8,15 @@ import type {TestServer} from './testServer';
 
 const ENTRY_POINT_PATH = path.join(__dirname, '../../server/src/main.ts');
 
+export interface ServerProcess extends LocalServer {
+  child: ChildProcess;
+}
+
 /** Runs the production entry point in its own process, on the database and stand-ins of a test server. */
 export async function startServerProcess(
   {databaseUrl, standIns}: TestServer,
   environment: Environment = {},
-): Promise<LocalServer> {
+): Promise<ServerProcess> {
   const port = await findFreePort();
   const url = `http://${LOOPBACK_HOST}:${port}`;
   const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_POINT_PATH], {
@@ -31,6 +35,7 @@ export async function startServerProcess(
   await once(child.stdout, 'data');
   return {
     url,
+    child,
     async stopServer() {
       child.kill();
       await exit;

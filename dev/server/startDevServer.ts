@@ -4,7 +4,7 @@ import {
   type Environment,
   parseEnvironment,
 } from '../../server/src/configuration';
-import type {ServerOptions} from '../../server/src/dependencies';
+import {type ServerOptions, SYSTEM_CLOCK} from '../../server/src/dependencies';
 import {type RunningServer, startServer} from '../../server/src/startServer';
 import {createDevApp} from './devApp';
 import {fakeReceiptVerifier} from './fakeReceiptVerifier';
@@ -21,7 +21,7 @@ export interface DevServerOptions extends Partial<
 
 /** Starts the server as `npm run dev` and the tests use it. */
 export function startDevServer({
-  clock = {getTimeMs: Date.now},
+  clock = SYSTEM_CLOCK,
   environment,
   standIns,
   ...options

@@ -4,6 +4,7 @@ import {AccountRepository} from './accounts/accountRepository';
 import {configurationSchema, parseEnvironment} from './configuration';
 import {createLogger} from './createLogger';
 import {openDatabase} from './database/openDatabase';
+import {SYSTEM_CLOCK} from './dependencies';
 
 const USAGE = `Usage: npm run admin -- set-tier EMAIL ${TIERS.join('|')}`;
 
@@ -19,10 +20,7 @@ async function runAdminCommand(commandArguments: string[]): Promise<void> {
     process.env,
   );
   const database = await openDatabase(DATABASE_URL, createLogger('warn'));
-  const accounts = new AccountRepository({
-    clock: {getTimeMs: Date.now},
-    database,
-  });
+  const accounts = new AccountRepository({clock: SYSTEM_CLOCK, database});
   try {
     const account = await accounts.findAccountByEmail(email);
     if (account === undefined) {

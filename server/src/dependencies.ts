@@ -7,6 +7,8 @@ export interface Clock {
   getTimeMs(): number;
 }
 
+export const SYSTEM_CLOCK: Clock = {getTimeMs: Date.now};
+
 /** What an entry point chooses. */
 export interface ServerOptions {
   clock: Clock;

@@ -1,4 +1,4 @@
-import {type ChildProcess, execFile, spawn} from 'node:child_process';
+import {execFile} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
@@ -6,7 +6,10 @@ import path from 'node:path';
 import {promisify} from 'node:util';
 import supertest from 'supertest';
 import {setUpTestServer} from '../../__tests__/support/setUpTestServer';
-import {findFreePort} from '../../dev/server/loopback';
+import {
+  type ServerProcess,
+  startServerProcess,
+} from '../../dev/server/serverProcess';
 import {
   createAppStoreSigner,
   createTransaction,
@@ -15,21 +18,9 @@ import {
 // It provides the database, the inbox and sessions for the production process.
 const testServer = setUpTestServer();
 
-function getNodeArguments(fileName: string) {
-  return ['--import', 'tsx', path.join(__dirname, fileName)];
-}
-
-function runScript(fileName: string, scriptArguments: string[], env: object) {
-  return promisify(execFile)(
-    process.execPath,
-    [...getNodeArguments(fileName), ...scriptArguments],
-    {env},
-  );
-}
-
 describe('the production entry point', () => {
   let directory: string;
-  let serverProcess: ChildProcess;
+  let serverProcess: ServerProcess;
   let client: supertest.Agent;
   let signer;
 
@@ -38,25 +29,15 @@ describe('the production entry point', () => {
     directory = await mkdtemp(path.join(tmpdir(), 'switchback-'));
     const certificatePath = path.join(directory, 'root.cer');
     await writeFile(certificatePath, signer.rootCertificate);
-    const port = await findFreePort();
-    serverProcess = spawn(process.execPath, getNodeArguments('main.ts'), {
-      env: {
-        APP_STORE_APP_ID: '1234',
-        APP_STORE_ROOT_CERTIFICATE_FILE: certificatePath,
-        DATABASE_URL: testServer.databaseUrl,
-        MAIL_FROM: 'sign-in@example.com',
-        PORT: String(port),
-        PUBLIC_URL: `http://127.0.0.1:${port}`,
-        SECRET_KEY: 'x'.repeat(32),
-        SMTP_URL: testServer.standIns.inbox.url,
-      },
+    serverProcess = await startServerProcess(testServer, {
+      APP_STORE_APP_ID: '1234',
+      APP_STORE_ROOT_CERTIFICATE_FILE: certificatePath,
     });
-    await once(serverProcess.stdout, 'data');
-    client = supertest.agent(`http://127.0.0.1:${port}`);
+    client = supertest.agent(serverProcess.url);
   });
 
   afterAll(async () => {
-    serverProcess.kill('SIGKILL');
+    await serverProcess.stopServer();
     await rm(directory, {recursive: true});
   });
 
@@ -80,6 +61,7 @@ describe('the production entry point', () => {
 
   it.each([
     ['post', '/dev/sessions'],
+    ['post', '/dev/consents'],
     ['get', '/dev/inbox'],
   ])('has no route %s %s', async (method, route) => {
     expect((await client[method](route)).status).toBe(404);
@@ -107,17 +89,20 @@ describe('the production entry point', () => {
   });
 
   it('exits with code 0 on SIGTERM', async () => {
-    serverProcess.kill('SIGTERM');
+    serverProcess.child.kill('SIGTERM');
 
-    expect(await once(serverProcess, 'exit')).toEqual([0, null]);
+    expect(await once(serverProcess.child, 'exit')).toEqual([0, null]);
   });
 });
 
 describe('set-tier', () => {
   function setTier(email: string, tier: string) {
-    return runScript('admin.ts', ['set-tier', email, tier], {
-      DATABASE_URL: testServer.databaseUrl,
-    });
+    const scriptPath = path.join(__dirname, 'admin.ts');
+    return promisify(execFile)(
+      process.execPath,
+      ['--import', 'tsx', scriptPath, 'set-tier', email, tier],
+      {env: {DATABASE_URL: testServer.databaseUrl}},
+    );
   }
 
   it('changes the tier of an account', async () => {

@@ -1,6 +1,7 @@
 import {createReceiptVerifiers} from './billing/createReceiptVerifiers';
 import {configurationSchema, parseEnvironment} from './configuration';
 import {createLogger} from './createLogger';
+import {SYSTEM_CLOCK} from './dependencies';
 import {startServer, waitForTerminationSignal} from './startServer';
 
 const logger = createLogger('info');
@@ -8,7 +9,7 @@ const logger = createLogger('info');
 async function runServer(): Promise<void> {
   const configuration = parseEnvironment(configurationSchema, process.env);
   const server = await startServer({
-    clock: {getTimeMs: Date.now},
+    clock: SYSTEM_CLOCK,
     configuration,
     logger,
     receiptVerifiers: createReceiptVerifiers(process.env),

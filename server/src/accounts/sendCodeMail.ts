@@ -34,6 +34,10 @@ export async function sendCodeMail(
     // An SMTP error's message can quote the recipient's address.
     const errorCode = (error as NodeJS.ErrnoException).code;
     logger.error({errorCode}, 'Sending a sign-in code failed');
-    throw new ApiError(502, 'mailFailed', 'The SMTP server took no message');
+    throw new ApiError(
+      502,
+      'mailFailed',
+      'The SMTP server did not accept the message',
+    );
   }
 }

@@ -19,7 +19,7 @@ export interface SubscriptionState {
   acknowledgePurchase?(): Promise<unknown>;
 }
 
-/** Each method rejects with an `ApiError` unless the store vouches for its argument. */
+/** Each method rejects with an `ApiError` unless the store confirms its argument. */
 export interface ReceiptVerifier {
   verifyReceipt(receipt: string): Promise<SubscriptionState>;
   /** Resolves without a state if the notification concerns no transaction. */

@@ -29,7 +29,7 @@ export class SubscriptionRepository {
     );
   }
 
-  /** Ends a subscription for good: no later statement is newer than infinity. */
+  /** Ends a subscription permanently: no later statement is newer than infinity. */
   async retireSubscription(sourceId: string): Promise<void> {
     await this.dependencies.database.query(
       `INSERT INTO subscriptions (source, source_id, tier, expires_at, purchased_at)

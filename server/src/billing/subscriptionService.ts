@@ -8,7 +8,7 @@ import {
 } from './receiptVerifier';
 import {SubscriptionRepository} from './subscriptionRepository';
 
-/** Keeps the subscriptions of one store in step with it. */
+/** Synchronizes the subscriptions of one store. */
 export class SubscriptionService {
   private readonly subscriptions: SubscriptionRepository;
 
@@ -46,7 +46,7 @@ export class SubscriptionService {
     }
   }
 
-  /** Learns of renewals and refunds from a store whose receipts are also their subscriptions' ids. */
+  /** Polls for renewals and refunds, in a store whose receipts are also their subscriptions' ids. */
   async refreshDueSubscriptions(): Promise<void> {
     const {logger, shutdownSignal} = this.dependencies;
     while (!shutdownSignal.aborted) {

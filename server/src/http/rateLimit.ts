@@ -46,7 +46,7 @@ export async function enforceRateLimit(
   }
 }
 
-function getNetworkPrefix(address = ''): string {
+export function getNetworkPrefix(address = ''): string {
   return ipaddr.isValid(address)
     ? ipaddr
         .process(address)
