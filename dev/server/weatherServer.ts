@@ -1,8 +1,7 @@
 import express from 'express';
 import pick from 'lodash/pick';
+import {KMH_PER_MS} from '../../src/domain/units';
 import {type LocalServer, startLocalServer} from './loopback';
-
-const KMH_PER_MS = 3.6;
 
 interface WeatherState {
   temperatureC: number;

@@ -2,7 +2,7 @@ import type {Sport} from './sport';
 import {getDistanceUnitM, type UnitSystem} from './units';
 import {deriveHrZones, derivePowerZones} from './zones';
 
-export type Sex = 'female' | 'male';
+type Sex = 'female' | 'male';
 
 export interface Profile {
   weightKg: number;

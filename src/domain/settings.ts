@@ -3,7 +3,7 @@ import {getDistanceUnitM, type UnitSystem} from './units';
 
 export const APPEARANCES = ['automatic', 'light', 'dark'] as const;
 
-export type Appearance = (typeof APPEARANCES)[number];
+type Appearance = (typeof APPEARANCES)[number];
 
 /** Kilometers or miles, whichever the user's units are. 0 is off. */
 export interface DistanceInterval {

@@ -46,6 +46,9 @@ export const KILOGRAMS_PER_POUND = 0.45359237;
 export const PASCALS_PER_BAR = 100_000;
 export const PASCALS_PER_PSI = 6894.757;
 export const SECONDS_PER_HOUR = 3600;
+export const KMH_PER_MS = 3.6;
+export const HALF_MARATHON_M = 21_097.5;
+export const MARATHON_M = 42_195;
 
 /** Slower than 33 min/km counts as standing, which has no pace. */
 const MIN_PACE_SPEED_MS = 0.5;

@@ -1,3 +1,5 @@
+export type ZoneKind = 'hr' | 'power';
+
 const HR_ZONE_FRACTIONS = [0.5, 0.6, 0.7, 0.8, 0.9];
 /** Coggan's seven levels, as fractions of FTP. */
 const POWER_ZONE_FRACTIONS = [0, 0.56, 0.76, 0.91, 1.06, 1.21, 1.51];

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import useAppState from 'react-native-appstate-hook';
-import {type CalendarDate, getLocalDate} from '../domain/plans/calendarDate';
+import {type CalendarDate, getLocalDate} from '../domain/calendarDate';
 import {useRuntime} from './useRuntime';
 
 export function useToday(): CalendarDate {

@@ -1,8 +1,5 @@
 import moment from 'moment';
-import {
-  type CalendarDate,
-  countDaysBetween,
-} from '../domain/plans/calendarDate';
+import {type CalendarDate, countDaysBetween} from '../domain/calendarDate';
 import type {en} from './en';
 import {i18n} from './i18n';
 

@@ -8,16 +8,28 @@ export function formatDecimal(value: number, fractionDigits: number): string {
   return value < 0 && /[1-9]/.test(text) ? `-${text}` : text;
 }
 
-function padTwoDigits(value: number): string {
+export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
+}
+
+/** Rounds to whole seconds. */
+export function splitDuration(durationS: number): {
+  hours: number;
+  minutes: number;
+  seconds: number;
+} {
+  const totalS = Math.round(durationS);
+  return {
+    hours: Math.floor(totalS / 3600),
+    minutes: Math.floor(totalS / 60) % 60,
+    seconds: totalS % 60,
+  };
 }
 
 /** Returns "m:ss", or "h:mm:ss" from one hour. */
 export function formatDuration(durationS: number): string {
-  const totalS = Math.round(durationS);
-  const hours = Math.floor(totalS / 3600);
-  const minutes = Math.floor(totalS / 60) % 60;
-  const secondsText = padTwoDigits(totalS % 60);
+  const {hours, minutes, seconds} = splitDuration(durationS);
+  const secondsText = padTwoDigits(seconds);
   return hours > 0
     ? `${hours}:${padTwoDigits(minutes)}:${secondsText}`
     : `${minutes}:${secondsText}`;

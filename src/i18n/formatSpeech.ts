@@ -3,20 +3,19 @@ import type {Lap} from '../domain/activity/activity';
 import type {Split} from '../domain/recording/splits';
 import type {Sport} from '../domain/sport';
 import {getDistanceUnitM, type UnitSystem} from '../domain/units';
+import {splitDuration} from './formatNumber';
 import {getUnitSize} from './formatQuantity';
 import {i18n} from './i18n';
 
 // Speech engines misread "5:12" and "km/h", so spoken text spells out its units.
 
 export function formatSpokenDuration(durationS: number): string {
-  const totalS = Math.round(durationS);
-  const hours = Math.floor(totalS / 3600);
-  const minutes = Math.floor(totalS / 60) % 60;
-  const seconds = totalS % 60;
+  const {hours, minutes, seconds} = splitDuration(durationS);
   return [
     hours > 0 && i18n.t('speech:hours', {count: hours}),
     minutes > 0 && i18n.t('speech:minutes', {count: minutes}),
-    (seconds > 0 || totalS === 0) && i18n.t('speech:seconds', {count: seconds}),
+    (seconds > 0 || hours + minutes === 0) &&
+      i18n.t('speech:seconds', {count: seconds}),
   ]
     .filter(Boolean)
     .join(' ');

@@ -11,7 +11,7 @@ import {
 } from '../domain/units';
 import type {en} from './en';
 import {formatCompassPoint} from './formatCompassPoint';
-import {formatDecimal, formatDuration} from './formatNumber';
+import {formatDecimal, formatDuration, padTwoDigits} from './formatNumber';
 
 export interface DisplayUnit {
   key: keyof typeof en.units;
@@ -47,9 +47,10 @@ function formatHundredths(value: number): string {
   return formatDecimal(value, 2);
 }
 
-function formatHoursAndMinutes(hours: number): string {
+/** Returns "h:mm". */
+function formatHours(hours: number): string {
   const minuteCount = Math.round(hours * 60);
-  return `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`;
+  return `${Math.floor(minuteCount / 60)}:${padTwoDigits(minuteCount % 60)}`;
 }
 
 function formatTimeGap(gapS: number): string {
@@ -151,7 +152,7 @@ export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
     ...DISTANCE_UNITS,
   },
   totalDuration: {
-    formatNumber: formatHoursAndMinutes,
+    formatNumber: formatHours,
     widestText: '88:88',
     unit: {key: 'hour', size: SECONDS_PER_HOUR},
   },

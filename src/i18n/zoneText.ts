@@ -1,6 +1,7 @@
+import type {ZoneKind} from '../domain/zones';
 import {i18n} from './i18n';
 
-export function getZoneName(kind: 'hr' | 'power', zoneIndex: number): string {
+export function getZoneName(kind: ZoneKind, zoneIndex: number): string {
   return i18n.t(`zoneNames.${kind}`, {returnObjects: true})[zoneIndex];
 }
 

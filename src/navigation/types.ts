@@ -5,7 +5,7 @@ import type {
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Segment} from '../../contract/segments';
-import type {CalendarDate} from '../domain/plans/calendarDate';
+import type {CalendarDate} from '../domain/calendarDate';
 import type {EditableRoute} from '../domain/routes/routePlan';
 import type {Workout} from '../domain/workouts/workout';
 

@@ -6,7 +6,8 @@ import type {
   Pause,
   Sample,
 } from '../domain/activity/activity';
-import type {Period, PeriodTotals} from '../domain/analysis/periods';
+import type {PeriodTotals} from '../domain/analysis/periods';
+import type {Period} from '../domain/calendarDate';
 import type {Athlete} from '../domain/profile';
 import {listSearchTerms} from '../domain/searchText';
 import type {Sport} from '../domain/sport';

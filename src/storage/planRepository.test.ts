@@ -12,7 +12,7 @@ let phone;
 let plans;
 
 function listDays() {
-  return plans.listDays({from: '2026-01-01', to: '2026-12-31'});
+  return plans.listDays({firstDate: '2026-01-01', lastDate: '2026-12-31'});
 }
 
 async function listField(field) {

@@ -2,8 +2,8 @@ import type {Database, SqlStatement} from '../device/database';
 import {
   type CalendarDate,
   countDaysBetween,
-  type DateRange,
-} from '../domain/plans/calendarDate';
+  type Period,
+} from '../domain/calendarDate';
 import type {Assignment, PlanDay, PlanProgress} from '../domain/plans/planDay';
 import {convertRow, createInsert} from './sql';
 
@@ -26,12 +26,12 @@ function createDayInsert(assignment: Assignment): SqlStatement {
 export class PlanRepository {
   constructor(private readonly database: Database) {}
 
-  async listDays({from, to}: DateRange): Promise<PlanDay[]> {
+  async listDays({firstDate, lastDate}: Period): Promise<PlanDay[]> {
     const rows = await this.database.execute(
       `SELECT planDays.*, activityId
        FROM planDays LEFT JOIN completedPlanDays ON planDayId = id
        WHERE date BETWEEN ? AND ? ORDER BY date, id`,
-      [from, to],
+      [firstDate, lastDate],
     );
     return rows.map(row => ({
       ...convertRow<PlanDay>(row),

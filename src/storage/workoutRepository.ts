@@ -1,6 +1,6 @@
 import type {Database, SqlRow, SqlStatement} from '../device/database';
 import type {ActivityHeader} from '../domain/activity/activity';
-import {getLocalDate} from '../domain/plans/calendarDate';
+import {getLocalDate} from '../domain/calendarDate';
 import {findBuiltInWorkout} from '../domain/workouts/library';
 import type {WorkoutResult} from '../domain/workouts/result';
 import type {Workout} from '../domain/workouts/workout';

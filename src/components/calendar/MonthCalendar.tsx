@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Calendar} from 'react-native-calendars';
-import {type CalendarDate, MONDAY} from '../../domain/plans/calendarDate';
+import {type CalendarDate, MONDAY} from '../../domain/calendarDate';
 import {DayCell} from './DayCell';
 import {MonthHeader} from './MonthHeader';
 import {CalendarContext, type CalendarState} from './calendarContext';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {WEEKDAYS} from '../../domain/plans/calendarDate';
+import {WEEKDAYS} from '../../domain/calendarDate';
 import {formatCalendarDate, formatWeekday} from '../../i18n/formatCalendarDate';
 import {SPACING} from '../../theme/sizes';
 import {IconButton} from '../IconButton';

@@ -1,5 +1,5 @@
 import {createContext} from 'react';
-import type {CalendarDate} from '../../domain/plans/calendarDate';
+import type {CalendarDate} from '../../domain/calendarDate';
 import type {DayStatus} from '../../domain/plans/planDay';
 
 export interface CalendarState {

@@ -10,12 +10,8 @@ import {
   isKeyEffort,
   type RankedEffort,
 } from '../../domain/analysis/bestEfforts';
-import {
-  getMonthKey,
-  getPeriod,
-  type Period,
-  type PeriodTotals,
-} from '../../domain/analysis/periods';
+import type {PeriodTotals} from '../../domain/analysis/periods';
+import {getMonthKey, getPeriod, type Period} from '../../domain/calendarDate';
 import type {Sport} from '../../domain/sport';
 import type {WeatherRecord} from '../../domain/weather';
 import {

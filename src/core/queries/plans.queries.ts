@@ -1,4 +1,4 @@
-import type {CalendarDate, DateRange} from '../../domain/plans/calendarDate';
+import type {CalendarDate, Period} from '../../domain/calendarDate';
 import {getPlan} from '../../domain/plans/planCatalog';
 import {
   type Assignment,
@@ -26,7 +26,7 @@ const plansApi = localApi
   .enhanceEndpoints({addTagTypes: CALENDAR_TAGS})
   .injectEndpoints({
     endpoints: build => ({
-      listScheduledWorkouts: build.query<ScheduledWorkout[], DateRange>({
+      listScheduledWorkouts: build.query<ScheduledWorkout[], Period>({
         queryFn: createLocalQuery(async (range, {repositories}) => {
           const days = await repositories.plans.listDays(range);
           return Promise.all(

@@ -4,7 +4,7 @@ import {
   listTrendDays,
   type TrendDay,
 } from '../../domain/analysis/fitnessTrend';
-import type {CalendarDate} from '../../domain/plans/calendarDate';
+import type {CalendarDate} from '../../domain/calendarDate';
 import type {Profile} from '../../domain/profile';
 import {activitiesApi} from './activities.queries';
 import {createLocalQuery} from './localApi';

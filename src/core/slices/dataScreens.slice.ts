@@ -8,7 +8,7 @@ import {
   DEFAULT_INTERVAL_SCREEN,
   type DefaultDataScreen,
 } from '../../domain/dataScreens/defaultDataScreens';
-import {moveItem} from '../../domain/dataScreens/editTiles';
+import {moveItem} from '../../domain/moveItem';
 import {SPORTS} from '../../domain/sport';
 import {i18n} from '../../i18n/i18n';
 

@@ -20,7 +20,7 @@ const MAX_TERRAIN_SLOPE = 0.5;
 const JUMP_SIGMA_COUNT = 6;
 const JUMP_TOLERANCE_M = 1;
 
-export interface ElevationReading {
+interface ElevationReading {
   eleM: number;
   accuracyM?: number;
   /** Cumulative horizontal distance. */

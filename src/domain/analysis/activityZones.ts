@@ -1,20 +1,20 @@
 import type {Activity} from '../activity/activity';
 import type {Profile} from '../profile';
-import {deriveHrZones, derivePowerZones} from '../zones';
+import {deriveHrZones, derivePowerZones, type ZoneKind} from '../zones';
 import {resolveAthlete} from './activityLoad';
 
 // Typical of a recreational rider.
 const ASSUMED_FTP_W_PER_KG = 2.5;
 const ASSUMED_MAX_HR = 185;
 
-export interface ActivityZones {
+interface ActivityZones {
   lowerBounds: number[];
-  /** The FTP or maximum heart rate that stands in until the user sets one. */
+  /** The FTP or maximum heart rate that is assumed until the user sets one. */
   assumedThreshold?: number;
 }
 
 export function getActivityZones(
-  kind: 'hr' | 'power',
+  kind: ZoneKind,
   activity: Activity,
   profile: Profile,
 ): ActivityZones {

@@ -1,10 +1,7 @@
 import type {Interval} from '../activity/statistics';
 import type {Sport} from '../sport';
 import {scaleProgress, type Task, visitItems} from '../task';
-import {METERS_PER_MILE} from '../units';
-
-export const HALF_MARATHON_M = 21_097.5;
-export const MARATHON_M = 42_195;
+import {HALF_MARATHON_M, MARATHON_M, METERS_PER_MILE} from '../units';
 
 /** Durations in seconds for power; distances in meters for speed. */
 const EFFORT_SPANS = {

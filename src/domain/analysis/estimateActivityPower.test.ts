@@ -27,7 +27,7 @@ it('takes the grade from the elevation', () => {
   expect(estimateLastPowerW({speedMs: 4, gradePct: 5})).toBe(201);
 });
 
-it('meets the latest north wind head-on while riding north', () => {
+it('takes the headwind from the latest weather record', () => {
   const records = [
     createWeatherRecord(),
     createWeatherRecord({t: 60, windSpeedMs: 5}),
@@ -37,7 +37,7 @@ it('meets the latest north wind head-on while riding north', () => {
   expect(estimateLastPowerW({speedMs: 10}, records)).toBe(495);
 });
 
-it('leaves a second with measured power alone', () => {
+it('adds no estimate to a sample with measured power', () => {
   expect(estimateLastPowerW({speedMs: 10, powerW: 200})).toBeUndefined();
 });
 

@@ -1,10 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import type {Activity} from '../activity/activity';
-import {addDays, type CalendarDate} from '../plans/calendarDate';
+import {addDays, type CalendarDate, type Period} from '../calendarDate';
 import type {Profile} from '../profile';
 import {getActivityLoad} from './activityLoad';
-import type {Period} from './periods';
 
 // The time constants of the impulse-response model, as Coggan simplified it.
 const FITNESS_DAY_COUNT = 42;

@@ -1,6 +1,6 @@
 import type {Sport} from '../sport';
 
-export const MAX_TILE_COUNT = 24;
+const MAX_TILE_COUNT = 24;
 /** The step and its target leave room for two rows. */
 const MAX_INTERVAL_TILE_COUNT = 6;
 export const MAX_SCREEN_NAME_LENGTH = 30;

@@ -1,3 +1,4 @@
+import {moveItem} from '../moveItem';
 import {
   type DataScreen,
   type DataScreenLayout,
@@ -11,16 +12,6 @@ const UNIFORM_SIZES: Partial<Record<DataScreenLayout, TileSize>> = {
   twoColumns: 'm',
   threeColumns: 's',
 };
-
-export function moveItem<T>(
-  items: readonly T[],
-  fromIndex: number,
-  toIndex: number,
-): T[] {
-  const movedItems = items.filter((_, index) => index !== fromIndex);
-  movedItems.splice(toIndex, 0, items[fromIndex]);
-  return movedItems;
-}
 
 export function getDefaultTileSize(layout: DataScreenLayout): TileSize {
   return UNIFORM_SIZES[layout] ?? 'm';

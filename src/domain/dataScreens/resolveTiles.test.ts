@@ -29,7 +29,7 @@ it('keeps a chosen metric without its sensor', () => {
   ]);
 });
 
-it('remembers the stored index after a tile is left out', () => {
+it('keeps the stored index after a tile is left out', () => {
   const tiles = ['power', 'speed'].map(metricKey => ({metricKey, size: 'm'}));
 
   expect(resolveTiles(tiles, {sport: 'run', sources: []})).toEqual([

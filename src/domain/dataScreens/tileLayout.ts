@@ -15,7 +15,7 @@ export interface TileFrame extends Size {
   top: number;
 }
 
-export interface TileRow {
+interface TileRow {
   /** The relative widths of the row's tiles. */
   spans: number[];
   /** The relative height of the row. */

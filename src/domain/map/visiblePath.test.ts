@@ -1,4 +1,5 @@
-import {findPressedLine, listVisibleSubpaths} from './visiblePath';
+import {findPressedLine} from './findPressedLine';
+import {listVisibleSubpaths} from './visiblePath';
 
 const frame = {width: 400, height: 400, focus: {x: 200, y: 200}};
 // One degree at the equator is 728 screen points.

@@ -1,5 +1,3 @@
-import clamp from 'lodash/clamp';
-import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 import simplify from 'simplify-js';
 import {downsampleEvenly} from '../downsample';
@@ -17,7 +15,6 @@ import {
 export const OVERSCAN = 96;
 export const MAX_DRAWN_POINT_COUNT = 3000;
 const SIMPLIFY_TOLERANCE = 0.5;
-const PRESS_RADIUS = 22;
 
 function isChunkVisible(
   chunk: PathChunk,
@@ -70,41 +67,4 @@ function limitPointCount(subpaths: PlanePoint[][]): (readonly PlanePoint[])[] {
       Math.max(2, Math.floor(subpath.length * fraction)),
     ),
   );
-}
-
-function measureDistanceToSegment(
-  point: PlanePoint,
-  from: PlanePoint,
-  to: PlanePoint,
-): number {
-  const [segmentX, segmentY] = [to.x - from.x, to.y - from.y];
-  const [offsetX, offsetY] = [point.x - from.x, point.y - from.y];
-  const fraction = clamp(
-    (offsetX * segmentX + offsetY * segmentY) /
-      (segmentX ** 2 + segmentY ** 2 || 1),
-    0,
-    1,
-  );
-  return Math.hypot(
-    offsetX - fraction * segmentX,
-    offsetY - fraction * segmentY,
-  );
-}
-
-/** Returns the line nearest to `screenPoint`, if one is within half a touch target. */
-export function findPressedLine<Line extends {points: readonly GeoPoint[]}>(
-  lines: readonly Line[],
-  screenPoint: PlanePoint,
-  {viewport, frame}: {viewport: Viewport; frame: MapFrame},
-): Line | undefined {
-  const candidates = lines.flatMap(line =>
-    listVisibleSubpaths(line.points, viewport, frame).flatMap(subpath =>
-      subpath.slice(1).map((point, index) => ({
-        line,
-        distance: measureDistanceToSegment(screenPoint, subpath[index], point),
-      })),
-    ),
-  );
-  const nearest = minBy(candidates, 'distance');
-  return nearest && nearest.distance <= PRESS_RADIUS ? nearest.line : undefined;
 }

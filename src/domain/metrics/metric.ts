@@ -2,6 +2,7 @@ import type {Tier} from '../../../contract/entitlements';
 import type {Statistics} from '../activity/statistics';
 import {type Sport, SPORTS} from '../sport';
 import type {Quantity} from '../units';
+import type {ZoneKind} from '../zones';
 import type {MetricContext} from './metricContext';
 
 export const METRIC_FAMILIES = [
@@ -33,8 +34,6 @@ export type MetricFamily = (typeof METRIC_FAMILIES)[number];
 /** The shape of a graphical tile. It sets the tile's height and its picture in the editor. */
 export type GraphicKind =
   'map' | 'profile' | 'chart' | 'bars' | 'dial' | 'gears';
-
-export type ZoneKind = 'hr' | 'power';
 
 export interface Metric {
   /** Stored in data screens, and the key of its text in the `metrics` namespace. */

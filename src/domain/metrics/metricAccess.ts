@@ -9,7 +9,6 @@ const PAID_FEATURES: Partial<Record<MetricFamily, PaidFeature>> = {
   power: 'wPrimeBalance',
   estimatedPower: 'estimatedPower',
   workout: 'workouts',
-  trainer: 'routeSimulation',
   segment: 'liveSegments',
   radar: 'radar',
 };

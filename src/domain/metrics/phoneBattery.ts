@@ -3,7 +3,7 @@ import {SECONDS_PER_HOUR} from '../units';
 /** The level changes in steps of up to 5%, so a shorter span gives no usable rate. */
 const MIN_DRAIN_DURATION_S = 15 * 60;
 
-export interface BatteryReading {
+interface BatteryReading {
   /** Seconds since the start of the activity. */
   t: number;
   levelPct: number;

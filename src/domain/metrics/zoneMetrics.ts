@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import type {ZoneDurations} from '../activity/statistics';
-import {findZoneIndex} from '../zones';
-import type {MetricDefinition, ZoneKind} from './metric';
+import {findZoneIndex, type ZoneKind} from '../zones';
+import type {MetricDefinition} from './metric';
 import type {MetricContext} from './metricContext';
 
 /** A reading that has zones. */

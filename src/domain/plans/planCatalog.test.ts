@@ -41,7 +41,7 @@ describe.each(PLAN_CATALOG)('$name', plan => {
     ).toEqual([]);
   });
 
-  it('cuts the load by a fifth in every other week', () => {
+  it('cuts the load by a fifth in each recovery or taper week', () => {
     expect(
       listRelativeLoads(weeks).filter(
         ({phase, ratio}) => phase !== 'build' && ratio > 0.8,

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import {getLocalDate} from './calendarDate';
 import {getPlan} from './planCatalog';
 import {schedulePlan} from './planDay';
 
@@ -54,15 +53,5 @@ it('puts one session on every chosen weekday of six weeks', () => {
         );
       },
     ),
-  );
-});
-
-it.each([
-  [-600, '2026-09-11'],
-  [0, '2026-09-12'],
-  [840, '2026-09-12'],
-])('reads the date at a UTC offset of %d min', (utcOffsetMin, expectedDate) => {
-  expect(getLocalDate(Date.parse('2026-09-12T08:00Z'), utcOffsetMin)).toBe(
-    expectedDate,
   );
 });

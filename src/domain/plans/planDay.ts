@@ -5,7 +5,7 @@ import {
   DAYS_PER_WEEK,
   findNextWeekday,
   MONDAY,
-} from './calendarDate';
+} from '../calendarDate';
 import {countWeeklySessions, listPlanWeeks, type Plan} from './plan';
 
 /** Tuesday, Thursday and Sunday, then Saturday for a fourth session. */

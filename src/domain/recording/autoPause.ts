@@ -1,10 +1,11 @@
 import type {Sport} from '../sport';
+import {KMH_PER_MS} from '../units';
 import type {Motion} from './motion';
 
 export const AUTO_PAUSE_DELAY_S = 3;
 
-const CYCLING_THRESHOLD_MS = 1 / 3.6;
-const RUNNING_THRESHOLD_MS = 2 / 3.6;
+const CYCLING_THRESHOLD_MS = 1 / KMH_PER_MS;
+const RUNNING_THRESHOLD_MS = 2 / KMH_PER_MS;
 
 function getThresholdMs(sport: Sport): number {
   return sport === 'run' ? RUNNING_THRESHOLD_MS : CYCLING_THRESHOLD_MS;

@@ -34,7 +34,7 @@ export interface GpsOdometer {
   isMoving: boolean;
 }
 
-export interface OdometerUpdate {
+interface OdometerUpdate {
   odometer: GpsOdometer;
   addedDistanceM: number;
 }

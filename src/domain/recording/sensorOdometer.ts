@@ -5,8 +5,8 @@ const MIN_TOLERANCE_MS = 1.5;
 const RELATIVE_TOLERANCE = 0.3;
 /** GPS speed lags by a few seconds, so a shorter disagreement is normal. */
 const TRUST_CHANGE_DELAY_S = 5;
-/** The total catches up on lost packets for as long as a reading stays current. */
-const MAX_CATCH_UP_S = 5;
+/** The total includes the revolutions of packets that were lost for up to this long. */
+const MAX_PACKET_GAP_S = 5;
 /** The first revolutions after a stop come with a speed near 0. */
 const MAX_START_M = 10;
 
@@ -76,6 +76,7 @@ export function measureSensorStepM(
   }
   const stepM = totalDistanceM - previous.totalDistanceM;
   const isContinuous =
-    stepM >= 0 && stepM <= speedMs * (durationS + MAX_CATCH_UP_S) + MAX_START_M;
+    stepM >= 0 &&
+    stepM <= speedMs * (durationS + MAX_PACKET_GAP_S) + MAX_START_M;
   return isContinuous ? stepM : speedMs * durationS;
 }

@@ -10,7 +10,7 @@ import {movePoint} from '../geo/point';
 
 const SEEDS = ['a', 'b', 'c', 'd', 'e'];
 
-/** Ten minutes at one spot with 5 m of position noise. */
+/** Ten minutes at one position with 5 m of position noise. */
 function createRestStop(seed, northM, {hasSpeed = true} = {}) {
   const generateNoise = createNoise(seed, 1);
   return repeatValue(0, 600).map(() => ({

@@ -13,7 +13,7 @@ import type {RoutePath} from './routePath';
 const TRACK_TOLERANCE_M = 2;
 
 /** The simplified line that the backend matches to roads. */
-export interface MatchingTrack {
+interface MatchingTrack {
   polyline: string;
   /** The index in the route of each point of `polyline`. */
   pointIndexes: readonly number[];

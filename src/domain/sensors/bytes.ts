@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 const INTEGER_TYPES = {
   uint8: {size: 1, isSigned: false},
   int8: {size: 1, isSigned: true},
@@ -85,7 +87,7 @@ export function encodeInteger(value: number, type: IntegerType): number[] {
   const {size, isSigned} = INTEGER_TYPES[type];
   const modulus = 256 ** size;
   const min = isSigned ? -modulus / 2 : 0;
-  const count = Math.min(Math.max(Math.round(value), min), min + modulus - 1);
+  const count = clamp(Math.round(value), min, min + modulus - 1);
   return Array.from({length: size}, (_, index) =>
     readBits(count + modulus, 8 * index, 8),
   );

@@ -11,7 +11,7 @@ export interface Packet {
 }
 
 /** One part of a target list that spans several packets. */
-export interface RadarFrame {
+interface RadarFrame {
   header: number;
   timeMs: number;
   targets: RadarTarget[];

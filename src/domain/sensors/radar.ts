@@ -1,7 +1,8 @@
 import min from 'lodash/min';
+import {KMH_PER_MS} from '../units';
 
 const IMMINENT_PASS_S = 5;
-const FAST_CLOSING_SPEED_MS = 60 / 3.6;
+const FAST_CLOSING_SPEED_MS = 60 / KMH_PER_MS;
 
 export interface RadarCar {
   /** Constant for as long as the car is tracked. */

@@ -23,7 +23,7 @@ export interface SensorTotals {
   gears?: GearPosition;
 }
 
-export interface SensorInterval {
+interface SensorInterval {
   sample: Sample;
   durationS: number;
   leftBalancePct?: number;

@@ -45,7 +45,7 @@ export function appliesToSport(type: SensorType, sport: Sport): boolean {
 
 /**
  * Orders the sensors that have `role`: the rider's choice, then a dedicated sensor.
- * For speed a trainer comes second, because the wheel may be off the bike.
+ * For speed a trainer precedes a wheel sensor, because the wheel may be off the bike.
  */
 export function rankSources<T extends Sensor>(
   sensors: readonly T[],

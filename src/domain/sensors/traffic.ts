@@ -24,7 +24,7 @@ interface TrackedCar extends RadarCar {
   wasImminent: boolean;
 }
 
-export interface Traffic {
+interface Traffic {
   /** Nearest first. */
   cars: readonly TrackedCar[];
   /** The number of cars that have been tracked so far. */

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
-import {SECONDS_PER_HOUR} from '../units';
+import {KMH_PER_MS, SECONDS_PER_HOUR} from '../units';
 import {THRESHOLD_HR_PCT} from '../zones';
 import {getMidpoint} from './targets';
 import {
@@ -14,7 +14,7 @@ import {
 
 /** 5:00 min/km, for estimates while the profile has no threshold pace. */
 const TYPICAL_THRESHOLD_SPEED_MS = 1000 / 300;
-const TYPICAL_RIDE_SPEED_MS = 27 / 3.6;
+const TYPICAL_RIDE_SPEED_MS = 27 / KMH_PER_MS;
 const OPEN_STEP_ESTIMATE_S = 300;
 /** Percent of threshold power or speed per percent of maximum heart rate. */
 const INTENSITY_PER_HR = {ride: 1.7, run: 1.05};
@@ -55,7 +55,7 @@ function getIntensity(step: Step, sport: WorkoutSport): number {
     : targetPct / 100;
 }
 
-function estimateDurationS(
+function estimateStepDurationS(
   step: Step,
   sport: WorkoutSport,
   thresholdSpeedMs: number,
@@ -78,7 +78,7 @@ export function createTimeline(
   let endS = 0;
   return steps.flatMap(expandItem).map(step => {
     const startS = endS;
-    const plannedS = estimateDurationS(step, sport, thresholdSpeedMs);
+    const plannedS = estimateStepDurationS(step, sport, thresholdSpeedMs);
     endS += plannedS;
     return {...step, startS, plannedS};
   });

@@ -1,9 +1,7 @@
+import type {BestEffort} from '../../domain/analysis/bestEfforts';
 import {
-  type BestEffort,
   HALF_MARATHON_M,
   MARATHON_M,
-} from '../../domain/analysis/bestEfforts';
-import {
   METERS_PER_KILOMETER,
   METERS_PER_MILE,
   SECONDS_PER_HOUR,

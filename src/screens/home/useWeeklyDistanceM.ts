@@ -1,5 +1,5 @@
 import {useListTotalsQuery} from '../../core/queries/activities.queries';
-import {getPeriod} from '../../domain/analysis/periods';
+import {getPeriod} from '../../domain/calendarDate';
 import {useToday} from '../../hooks/useToday';
 
 /** Returns the distance since Monday, absent while it loads. */

@@ -9,12 +9,12 @@ import {Easing} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {CAMERA_ANIMATION, type MapViewProps} from '../../../device/mapView';
 import {type PlanePoint, unprojectPoint} from '../../../domain/geo/projection';
+import {findPressedLine} from '../../../domain/map/findPressedLine';
 import {
   convertFromScreen,
   panViewport,
   zoomViewport,
 } from '../../../domain/map/viewport';
-import {findPressedLine} from '../../../domain/map/visiblePath';
 import type {ViewportControl} from './useViewport';
 
 /** A fling continues for the distance that it would cover in this time. */

@@ -2,13 +2,13 @@ import mapValues from 'lodash/mapValues';
 import type {StreamOptions} from '../../activity/sampleStream';
 import type {Interval} from '../../activity/statistics';
 import {METERS_PER_KILOMETER} from '../../units';
-import {ChartSeries} from './chartSeries';
 import {DecouplingTracker} from './decouplingTracker';
 import {DistanceWindow} from './distanceWindow';
 import {
   type EstimatedPowerAnalysis,
   EstimatedPowerAnalyzer,
 } from './estimatedPowerAnalyzer';
+import {LiveChartSeries} from './liveChartSeries';
 import {type PowerAnalysis, PowerAnalyzer} from './powerAnalyzer';
 import {type TerrainAnalysis, TerrainAnalyzer} from './terrainAnalyzer';
 
@@ -24,7 +24,7 @@ export type ChartField = (typeof CHART_FIELDS)[number];
 
 /** The results that need more history than the per-second checkpoint holds. */
 export interface LiveAnalysis {
-  charts: Record<ChartField, ChartSeries['values']>;
+  charts: Record<ChartField, LiveChartSeries['values']>;
   power?: PowerAnalysis;
   estimatedPower?: EstimatedPowerAnalysis;
   terrain?: TerrainAnalysis;
@@ -37,12 +37,12 @@ export interface LiveAnalysis {
 
 /** Mutable, so that an interval costs the same at any point of an activity. */
 export class LiveAnalyzer {
-  private readonly charts: Record<ChartField, ChartSeries> = {
-    speedMs: new ChartSeries(),
-    hr: new ChartSeries(),
-    powerW: new ChartSeries(),
-    estPowerW: new ChartSeries(),
-    cadence: new ChartSeries(),
+  private readonly charts: Record<ChartField, LiveChartSeries> = {
+    speedMs: new LiveChartSeries(),
+    hr: new LiveChartSeries(),
+    powerW: new LiveChartSeries(),
+    estPowerW: new LiveChartSeries(),
+    cadence: new LiveChartSeries(),
   };
   private readonly power: PowerAnalyzer;
   private readonly estimatedPower: EstimatedPowerAnalyzer;

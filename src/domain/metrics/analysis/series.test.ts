@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import mean from 'lodash/mean';
-import {ChartSeries} from './chartSeries';
+import {LiveChartSeries} from './liveChartSeries';
 import {ProfileSeries} from './profileSeries';
 import {RollingSeries} from './rollingSeries';
 
@@ -27,7 +27,7 @@ it('averages any window of a rolling series like a direct calculation', () => {
 });
 
 it('keeps 120 chart points after 12 hours', () => {
-  const series = new ChartSeries();
+  const series = new LiveChartSeries();
 
   series.appendValue(200, TWELVE_HOURS_S);
 
@@ -35,7 +35,7 @@ it('keeps 120 chart points after 12 hours', () => {
 });
 
 it('charts a dropout as a gap', () => {
-  const series = new ChartSeries();
+  const series = new LiveChartSeries();
 
   [100, undefined, 300].forEach(value => series.appendValue(value, 5));
 

@@ -1,7 +1,11 @@
 import {getRunningCostFactor} from '../../activity/gradeAdjustment';
 import {getAverageSpeedMs} from '../../activity/statistics';
-import {HALF_MARATHON_M, MARATHON_M} from '../../analysis/bestEfforts';
-import {convertSpeedToPace, METERS_PER_KILOMETER} from '../../units';
+import {
+  convertSpeedToPace,
+  HALF_MARATHON_M,
+  MARATHON_M,
+  METERS_PER_KILOMETER,
+} from '../../units';
 import {divideValues, getPercentage} from '../arithmetic';
 import {getCurrentGradePct, getSmoothedSpeedMs} from '../currentValues';
 import {

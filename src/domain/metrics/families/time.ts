@@ -1,4 +1,4 @@
-import {getPercentage} from '../arithmetic';
+import {divideValues, getPercentage} from '../arithmetic';
 import {defineFamily, definePerScope} from '../metric';
 
 export const TIME_METRICS = defineFamily({family: 'time'}, [
@@ -33,9 +33,10 @@ export const TIME_METRICS = defineFamily({family: 'time'}, [
     key: 'avgLapTime',
     quantity: 'duration',
     getValue: ({recording: {activityStatistics, lapStatistics, lapCount}}) =>
-      lapCount === 0
-        ? undefined
-        : (activityStatistics.movingS - lapStatistics.movingS) / lapCount,
+      divideValues(
+        activityStatistics.movingS - lapStatistics.movingS,
+        lapCount,
+      ),
   },
   {
     key: 'lapNumber',

@@ -49,7 +49,7 @@ interface CyclingPowerData extends FieldValues<typeof FIELDS> {
   needsCalibration: boolean;
 }
 
-export interface ZeroOffsetResponse extends CommandResponse {
+interface ZeroOffsetResponse extends CommandResponse {
   /** In newtons or 1/32 Nm, depending on the meter. Makers quote it without a unit. */
   offset?: number;
 }

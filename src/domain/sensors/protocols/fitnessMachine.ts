@@ -1,4 +1,4 @@
-import {METERS_PER_KILOMETER, SECONDS_PER_HOUR} from '../../units';
+import {KMH_PER_MS} from '../../units';
 import {
   type FieldValues,
   hasBit,
@@ -62,9 +62,7 @@ export const FITNESS_MACHINE: Protocol = {
     return (
       data && {
         values: {
-          trainerSpeedMs:
-            data.speedKmh &&
-            (data.speedKmh * METERS_PER_KILOMETER) / SECONDS_PER_HOUR,
+          trainerSpeedMs: data.speedKmh && data.speedKmh / KMH_PER_MS,
           cadence: data.cadence,
           powerW: data.powerW && Math.max(0, data.powerW),
           hr: omitSentinel(data.hr, 0),

@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import uniqBy from 'lodash/uniqBy';
+import {KMH_PER_MS} from '../../units';
 import {hasBit, readBits} from '../bytes';
 import {advertisesService, defineCharacteristic} from '../gatt';
 import type {Measurement, Packet, Protocol} from '../protocol';
@@ -13,7 +14,7 @@ const RECORD_SIZE = 3;
 const VALID_TARGET_BIT = 7;
 const UNKNOWN_DISTANCE = 0xff;
 /** 1 km/h. Captures suggest about 14% less, so this errs toward earlier alerts. */
-const SPEED_RESOLUTION_MS = 1 / 3.6;
+const SPEED_RESOLUTION_MS = 1 / KMH_PER_MS;
 /** The RearVue 820 sends 0 or 1 in place of a speed. */
 const MIN_SPEED_COUNT = 2;
 const CONTINUATION_HEADER_STEP = 2;

@@ -9,11 +9,8 @@ import {AxisLabels} from '../../../components/charts/AxisLabels';
 import {BarChart} from '../../../components/charts/BarChart';
 import {Scrubber} from '../../../components/charts/Scrubber';
 import {useListTotalsQuery} from '../../../core/queries/activities.queries';
-import {
-  listRecentPeriods,
-  PERIOD_UNITS,
-  type PeriodUnit,
-} from '../../../domain/analysis/periods';
+import {listRecentPeriods} from '../../../domain/analysis/periods';
+import {PERIOD_UNITS, type PeriodUnit} from '../../../domain/calendarDate';
 import type {Sport} from '../../../domain/sport';
 import {useToday} from '../../../hooks/useToday';
 import {SPACING} from '../../../theme/sizes';

@@ -1,5 +1,8 @@
-import type {Period, PeriodUnit} from '../../../domain/analysis/periods';
-import type {CalendarDate} from '../../../domain/plans/calendarDate';
+import type {
+  CalendarDate,
+  Period,
+  PeriodUnit,
+} from '../../../domain/calendarDate';
 import {formatCalendarDate} from '../../../i18n/formatCalendarDate';
 import {i18n} from '../../../i18n/i18n';
 

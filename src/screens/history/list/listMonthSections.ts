@@ -2,7 +2,8 @@ import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
 import type {ActivityPage} from '../../../core/queries/activities.queries';
 import type {Activity} from '../../../domain/activity/activity';
-import {getMonthKey, type PeriodTotals} from '../../../domain/analysis/periods';
+import type {PeriodTotals} from '../../../domain/analysis/periods';
+import {getMonthKey} from '../../../domain/calendarDate';
 
 interface MonthSection {
   key: string;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Sheet} from '../../../components/Sheet';
 import {MonthCalendar} from '../../../components/calendar/MonthCalendar';
-import type {CalendarDate} from '../../../domain/plans/calendarDate';
+import type {CalendarDate} from '../../../domain/calendarDate';
 import {useToday} from '../../../hooks/useToday';
 
 interface Props {

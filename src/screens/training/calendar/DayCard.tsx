@@ -9,7 +9,7 @@ import {RowGroup} from '../../../components/RowGroup';
 import {Text} from '../../../components/Text';
 import {WorkoutGraph} from '../../../components/workout/WorkoutGraph';
 import type {ScheduledWorkout} from '../../../core/queries/plans.queries';
-import type {CalendarDate} from '../../../domain/plans/calendarDate';
+import type {CalendarDate} from '../../../domain/calendarDate';
 import {getDayStatus} from '../../../domain/plans/planDay';
 import {useEntitlement} from '../../../hooks/useEntitlement';
 import {formatRelativeDate} from '../../../i18n/formatCalendarDate';

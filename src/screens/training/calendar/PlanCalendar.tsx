@@ -6,7 +6,7 @@ import {Card} from '../../../components/Card';
 import {QueryFallback} from '../../../components/QueryFallback';
 import {MonthCalendar} from '../../../components/calendar/MonthCalendar';
 import {useListScheduledWorkoutsQuery} from '../../../core/queries/plans.queries';
-import {getMonthRange} from '../../../domain/plans/calendarDate';
+import {getPeriod} from '../../../domain/calendarDate';
 import {getDayStatus} from '../../../domain/plans/planDay';
 import {useToday} from '../../../hooks/useToday';
 import {PlanProgressCard} from '../plans/PlanProgressCard';
@@ -16,7 +16,7 @@ export function PlanCalendar(): ReactElement {
   const {t} = useTranslation('training');
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState(today);
-  const query = useListScheduledWorkoutsQuery(getMonthRange(selectedDate));
+  const query = useListScheduledWorkoutsQuery(getPeriod(selectedDate, 'month'));
 
   const daysByDate = groupBy(query.currentData, day => day.date);
   return (

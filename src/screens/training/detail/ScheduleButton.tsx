@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/IconButton';
 import {showToast} from '../../../components/Toast';
 import {useAddPlanDayMutation} from '../../../core/queries/plans.queries';
-import type {CalendarDate} from '../../../domain/plans/calendarDate';
+import type {CalendarDate} from '../../../domain/calendarDate';
 import {useEntitlement} from '../../../hooks/useEntitlement';
 import {useSheet} from '../../../hooks/useSheet';
 import {formatCalendarDate} from '../../../i18n/formatCalendarDate';

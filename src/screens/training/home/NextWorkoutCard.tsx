@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useListScheduledWorkoutsQuery} from '../../../core/queries/plans.queries';
 import {selectStartableSelection} from '../../../core/selectors/workouts';
-import {addDays, DAYS_PER_WEEK} from '../../../domain/plans/calendarDate';
+import {addDays, DAYS_PER_WEEK} from '../../../domain/calendarDate';
 import {getPlan} from '../../../domain/plans/planCatalog';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useToday} from '../../../hooks/useToday';
@@ -16,8 +16,8 @@ export function NextWorkoutCard(): ReactElement | null {
   const today = useToday();
   const selection = useAppSelector(selectStartableSelection);
   const {data: days} = useListScheduledWorkoutsQuery({
-    from: today,
-    to: addDays(today, DAYS_PER_WEEK),
+    firstDate: today,
+    lastDate: addDays(today, DAYS_PER_WEEK),
   });
 
   const day = days?.find(({id, done}) =>

@@ -14,7 +14,7 @@ import {
   useEndPlanMutation,
   useListPlanProgressQuery,
 } from '../../../core/queries/plans.queries';
-import type {CalendarDate} from '../../../domain/plans/calendarDate';
+import type {CalendarDate} from '../../../domain/calendarDate';
 import {getPlan, PLAN_CATALOG} from '../../../domain/plans/planCatalog';
 import type {PlanProgress} from '../../../domain/plans/planDay';
 import {useSheet} from '../../../hooks/useSheet';

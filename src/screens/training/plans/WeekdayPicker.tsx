@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
-import {WEEKDAYS} from '../../../domain/plans/calendarDate';
+import {WEEKDAYS} from '../../../domain/calendarDate';
 import {formatWeekday} from '../../../i18n/formatCalendarDate';
 import {RADII, SPACING, TOUCH_TARGET_SIZE} from '../../../theme/sizes';
 import {useTheme} from '../../../theme/theme';

@@ -10,10 +10,14 @@ export const MONDAY = 1;
 /** As ISO 8601 numbers them, from Monday to Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
+export const PERIOD_UNITS = ['week', 'month', 'year'] as const;
+
+export type PeriodUnit = (typeof PERIOD_UNITS)[number];
+
 /** Both dates are included. */
-export interface DateRange {
-  from: CalendarDate;
-  to: CalendarDate;
+export interface Period {
+  firstDate: CalendarDate;
+  lastDate: CalendarDate;
 }
 
 export function getLocalDate(
@@ -27,10 +31,22 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
 }
 
-export function getMonthRange(date: CalendarDate): DateRange {
+/** Returns "YYYY-MM". */
+export function getMonthKey(date: CalendarDate): string {
+  return date.slice(0, 7);
+}
+
+/** Returns the period `offset` units after the one that contains `date`. A week starts on Monday. */
+export function getPeriod(
+  date: CalendarDate,
+  unit: PeriodUnit,
+  offset = 0,
+): Period {
+  const calendarUnit = unit === 'week' ? 'isoWeek' : unit;
+  const day = moment.utc(date).add(offset, unit);
   return {
-    from: moment.utc(date).startOf('month').format(DATE_FORMAT),
-    to: moment.utc(date).endOf('month').format(DATE_FORMAT),
+    firstDate: day.clone().startOf(calendarUnit).format(DATE_FORMAT),
+    lastDate: day.clone().endOf(calendarUnit).format(DATE_FORMAT),
   };
 }
 

@@ -9,7 +9,7 @@ const BUCKET_DURATION_S = 5;
 const BUCKET_COUNT = CHART_DURATION_S / BUCKET_DURATION_S;
 
 /** The last 10 minutes of moving time, as averages over 5 s. */
-export class ChartSeries {
+export class LiveChartSeries {
   /** Replaced once per bucket, so that a chart is redrawn only then. `null` is a gap. */
   values: readonly (number | null)[] = [];
   private bucket?: Aggregate;
