@@ -5,9 +5,6 @@ import type {SharableFile} from '../storage/shareExportFile';
 import {useProgress} from './useProgress';
 import {useRuntime} from './useRuntime';
 
-/** iOS cannot present the share sheet while the progress sheet is still being dismissed. */
-const DISMISSAL_DELAY_MS = 200;
-
 interface FileExport {
   exportFile(
     writeFile: (options: TaskOptions) => Promise<SharableFile>,
@@ -27,9 +24,6 @@ export function useFileExport(): FileExport {
       try {
         const file = await runWithProgress(writeFile);
         if (file) {
-          await new Promise<void>(resolve =>
-            setTimeout(resolve, DISMISSAL_DELAY_MS),
-          );
           await shareSheet.shareFile(file.path, file.mimeType);
         }
       } catch (error) {
