@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
 import {type Colors, DARK_COLORS, LIGHT_COLORS} from './colors';
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
 }

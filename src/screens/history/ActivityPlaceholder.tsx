@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
+import {DetailSkeleton} from '../../components/DetailSkeleton';
 import {ErrorState} from '../../components/ErrorState';
-import {ListSkeleton} from '../../components/ListSkeleton';
 import {Screen} from '../../components/Screen';
 import {MapScreen} from '../../components/map/MapScreen';
 
@@ -26,9 +25,7 @@ export function ActivityPlaceholder({isError, onRetry}: Props): ReactElement {
   }
   return (
     <MapScreen onBack={navigation.goBack}>
-      <Card>
-        <ListSkeleton />
-      </Card>
+      <DetailSkeleton />
     </MapScreen>
   );
 }

@@ -2,10 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
-import {ListSkeleton} from '../../components/ListSkeleton';
+import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {useGetTrendsQuery} from '../../core/queries/trends.queries';
 import {selectProfile} from '../../core/slices/profile.slice';
@@ -42,14 +40,12 @@ function TrendCards(): ReactElement {
   const curves = useEntitlement('seasonCurves');
   const {data, isError, refetch} = useGetTrendsQuery({today, profile});
 
-  if (isError) {
-    return <ErrorState title={t('trends.loadFailed')} onRetry={refetch} />;
-  }
-  if (data === undefined) {
+  if (isError || data === undefined) {
     return (
-      <Card>
-        <ListSkeleton />
-      </Card>
+      <QueryFallback
+        query={{isError, refetch}}
+        errorTitle={t('trends.loadFailed')}
+      />
     );
   }
   return (

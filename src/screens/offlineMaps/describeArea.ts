@@ -10,7 +10,7 @@ import type {ColorName} from '../../theme/colors';
 import {formatMegabytes, formatSize} from './formatSize';
 
 /** `locked` is a ready area after the subscription has ended. */
-export type AreaStatus = OfflineArea['state'] | 'locked';
+type AreaStatus = OfflineArea['state'] | 'locked';
 
 export const STATUS_BADGES: Record<
   AreaStatus,

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Chip} from '../../../components/Chip';
 import {Divider} from '../../../components/Divider';
+import {Heading} from '../../../components/Heading';
 import {StatisticGrid} from '../../../components/StatisticGrid';
 import {Text} from '../../../components/Text';
 import {listSummaryStatistics} from '../../../components/activity/listSummaryStatistics';
@@ -24,12 +25,13 @@ export function SummaryCard({activity, bestEfforts}: Props): ReactElement {
     <Card>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text role="heading" variant="heading">
-            {activity.name}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails([formatStartTime(activity, 'dayAndTime'), bike?.name])}
-          </Text>
+          <Heading
+            title={activity.name}
+            caption={joinDetails([
+              formatStartTime(activity, 'dayAndTime'),
+              bike?.name,
+            ])}
+          />
         </View>
         {recordCount > 0 && (
           <Chip

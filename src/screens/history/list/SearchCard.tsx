@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
-import {TextInput} from '../../../components/form/TextInput';
+import {SearchInput} from '../../../components/form/SearchInput';
 import {MAX_ACTIVITY_NAME_LENGTH} from '../../../domain/activity/activity';
 
 interface Props {
@@ -14,15 +14,12 @@ export function SearchCard({query, accessory, onChange}: Props): ReactElement {
   const {t} = useTranslation('history');
   return (
     <Card title={t('search.title')} accessory={accessory}>
-      <TextInput
-        icon="magnify"
+      <SearchInput
         label={t('search.field')}
         placeholder={t('search.field')}
         value={query}
         maxLength={MAX_ACTIVITY_NAME_LENGTH}
-        autoCorrect={false}
         autoFocus
-        returnKeyType="search"
         onChangeText={onChange}
       />
     </Card>

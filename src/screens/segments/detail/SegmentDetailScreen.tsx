@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
+import {DetailSkeleton} from '../../../components/DetailSkeleton';
 import {EmptyState} from '../../../components/EmptyState';
 import {ErrorState} from '../../../components/ErrorState';
-import {ListSkeleton} from '../../../components/ListSkeleton';
 import {Screen} from '../../../components/Screen';
 import {MapScreen} from '../../../components/map/MapScreen';
 import {listEndpointMarkers} from '../../../components/map/mapContent';
@@ -49,9 +48,7 @@ export function SegmentDetailScreen({
   if (review === undefined) {
     return (
       <MapScreen {...frameProps}>
-        <Card>
-          <ListSkeleton />
-        </Card>
+        <DetailSkeleton />
       </MapScreen>
     );
   }

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Segment} from '../../../../contract/segments';
 import {Card} from '../../../components/Card';
+import {Heading} from '../../../components/Heading';
 import {StatisticGrid} from '../../../components/StatisticGrid';
-import {Text} from '../../../components/Text';
 import {
   getAverageGradePct,
   getElevationChangeM,
@@ -28,16 +28,14 @@ export function SegmentSummaryCard({
     <Card>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text role="heading" variant="heading">
-            {name}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails([
+          <Heading
+            title={name}
+            caption={joinDetails([
               t(`common:sports.${sport}`),
               t(`detail.${source === 'own' ? visibility : source}`),
               profile.length === 0 && t('detail.noElevation'),
             ])}
-          </Text>
+          />
         </View>
         <StarButton segment={segment} />
       </View>
