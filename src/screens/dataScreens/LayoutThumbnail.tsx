@@ -10,6 +10,7 @@ import {useTheme} from '../../theme/theme';
 import {useGridSize} from './useGridSize';
 
 const WIDTH = 40;
+const MIN_HEIGHT = 18;
 const GAP = 2;
 
 interface Props {
@@ -22,7 +23,7 @@ export function LayoutThumbnail({screen}: Props): ReactElement {
   const rows = arrangeRows(screen, gridSize);
   const size = {
     width: WIDTH,
-    height: (WIDTH * gridSize.height) / gridSize.width,
+    height: Math.max(MIN_HEIGHT, (WIDTH * gridSize.height) / gridSize.width),
   };
   return (
     <Svg {...size}>

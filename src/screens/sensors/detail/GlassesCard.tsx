@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
@@ -82,6 +83,7 @@ export function GlassesCard(): ReactElement {
             editedIndex < metricKeys.length && (
               <Button
                 size="small"
+                style={styles.removeButton}
                 icon="trash-can-outline"
                 label={t('glasses.removeMetric')}
                 variant="danger"
@@ -96,3 +98,7 @@ export function GlassesCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  removeButton: {flex: 1},
+});

@@ -15,7 +15,7 @@ import {useRuntime} from '../../../hooks/useRuntime';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 
 /** Below this width, at the user's text size, four labels need two rows. */
-const MIN_WIDTH_FOR_ALL_MODES = 400;
+const MIN_WIDTH_FOR_ALL_MODES = 384;
 
 /** `route` is the trainer's `grade` mode, with the grade set by a route. */
 type Mode = TrainerMode | 'route';
