@@ -89,3 +89,12 @@ test('editing data screens', async ({app}) => {
   await app.pressButton('Add screen');
   await captureScreen(app, 'data-screens/editor-empty', ['small']);
 });
+
+test('a data screen locked by a downgrade', async ({app}) => {
+  await app.openHome('Plus');
+  await openDataScreens(app);
+  await app.pressButton('Options for Map and charts');
+  await app.pressButton('Duplicate');
+  await app.runControl('Free');
+  await captureScreen(app, 'data-screens/list-locked', DENSE_VARIANTS);
+});

@@ -59,6 +59,8 @@ test('offline maps in Settings', async ({app, page}) => {
   await app.openTab('Settings');
   await app.pressButton('Offline maps');
   await captureScreen(app, 'maps/list-locked');
+  await app.runControl('Plus');
+  await captureScreen(app, 'maps/list-signed-out');
   await app.runControl('Sign in with Plus');
   await app.pressButton('Choose an area');
   await waitForTiles(app);

@@ -11,7 +11,7 @@ test('onboarding', async ({app}) => {
   await app.pressButton('Continue');
   await captureScreen(app, 'onboarding/permissions', DENSE_VARIANTS);
   await app.pressButton('Continue');
-  await captureScreen(app, 'onboarding/permissions-refused');
+  await captureScreen(app, 'onboarding/permissions-denied');
 });
 
 test('start-up error', async ({app}) => {

@@ -15,10 +15,19 @@ for (const [state, injectFault] of [
     await app.selectOption('Plan');
     await captureScreen(app, `training/calendar-${state}`);
     await app.page.evaluate(async () => {
-      const {store} = await window.simulation.loadRuntime();
+      const {store, offlineMaps} = await window.simulation.loadRuntime();
+      // Routes and offline areas were already loaded at start-up.
       store.dispatch({type: 'localApi/resetApiState'});
+      store.dispatch({
+        type: 'offlineAreas/setAreaLoadStatus',
+        payload: 'loading',
+      });
+      offlineMaps.restoreAreas();
     });
     await app.openTab('Routes');
     await captureScreen(app, `routes/list-${state}`, ['small']);
+    await app.openTab('Settings');
+    await app.pressButton('Offline maps');
+    await captureScreen(app, `maps/list-${state}`);
   });
 }

@@ -43,3 +43,24 @@ test('no store', async ({app}) => {
   await app.pressButton('See plans');
   await captureScreen(app, 'upgrade/unavailable');
 });
+
+test('a store that is slow, then fails', async ({app, page}) => {
+  await app.openHome();
+  await page.evaluate(() => {
+    const {billing, clock, logger} = window.simulation.device;
+    logger.areErrorsExpected = true;
+    billing.getProducts = () =>
+      new Promise((_resolve, reject) =>
+        clock.setTimeout(
+          () => reject(new Error('getProducts timed out')),
+          1000,
+        ),
+      );
+  });
+  await app.openTab('Training');
+  await app.pressButton('Add a workout');
+  await captureScreen(app, 'upgrade/loading');
+  await app.advanceTime(2);
+  await app.expectText('Retry');
+  await captureScreen(app, 'upgrade/error', ['small']);
+});
