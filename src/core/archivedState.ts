@@ -6,7 +6,7 @@ import {getDefaultWeeklyGoalM} from '../domain/profile';
 import {PERSISTED_SLICES, rootReducer, type RootState} from './rootReducer';
 import {updateProfile} from './slices/profile.slice';
 
-/** These belong to one session or one recording. All other persisted state is archived. */
+/** These belong to one phone, session or recording. All other persisted state is archived. */
 const EXCLUDED_PATHS = [
   'account',
   'liveTracking.reservedActivityId',
@@ -14,6 +14,7 @@ const EXCLUDED_PATHS = [
   'recording',
   'routes.selectedRouteId',
   'services',
+  'settings.isOnboarded',
   'subscription',
   'training.selection',
 ];

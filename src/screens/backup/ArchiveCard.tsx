@@ -4,35 +4,16 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ProgressSheet} from '../../components/ProgressSheet';
 import {Text} from '../../components/Text';
-import {showToast} from '../../components/Toast';
-import {
-  exportArchive,
-  restoreArchiveFile,
-} from '../../controllers/backup/archiveBackup';
+import {exportArchive} from '../../controllers/backup/archiveBackup';
 import {useFileExport} from '../../hooks/useFileExport';
 import {useRuntime} from '../../hooks/useRuntime';
-import {describeImportError} from '../fileImport/describeImportError';
-import {useRestore} from './useRestore';
+import {useArchiveRestore} from './useArchiveRestore';
 
 export function ArchiveCard(): ReactElement {
   const {t} = useTranslation('backup');
   const runtime = useRuntime();
   const {exportFile, progressProps} = useFileExport();
-  const {runRestore, restoreSheet} = useRestore();
-  const {documentPicker, logger} = runtime.device;
-
-  async function handleRestore(): Promise<void> {
-    try {
-      const [file] = await documentPicker.pickFiles({allowsMultiple: false});
-      if (file) {
-        runRestore(file.name || t('archive.title'), options =>
-          restoreArchiveFile(runtime, file, options),
-        );
-      }
-    } catch (error) {
-      showToast('error', describeImportError(error, logger));
-    }
-  }
+  const {pickArchive, restoreSheet} = useArchiveRestore();
 
   return (
     <>
@@ -47,7 +28,7 @@ export function ArchiveCard(): ReactElement {
           label={t('archive.restore')}
           icon="tray-arrow-down"
           variant="tinted"
-          onPress={handleRestore}
+          onPress={pickArchive}
         />
         <Text variant="caption" color="textSecondary" align="center">
           {t('restore.hint')}

@@ -58,7 +58,7 @@ function createReport({
   };
 }
 
-export function useRestore(): Restore {
+export function useRestore(onRestored?: () => void): Restore {
   const {t} = useTranslation(['backup', 'sharing']);
   const {logger} = useRuntime().device;
   const {runWithProgress, progressProps} = useProgress();
@@ -69,7 +69,10 @@ export function useRestore(): Restore {
     setSourceName(name);
     try {
       const result = await runWithProgress(restore);
-      setReport(result && createReport(result));
+      if (result) {
+        setReport(createReport(result));
+        onRestored?.();
+      }
     } catch (error) {
       const reason =
         error instanceof BackendError

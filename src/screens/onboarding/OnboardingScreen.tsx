@@ -8,6 +8,7 @@ import {PageDots} from '../../components/PageDots';
 import {useSettings} from '../../hooks/useSettings';
 import {RADII, SPACING} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
+import {useArchiveRestore} from '../backup/useArchiveRestore';
 import {OnboardingHero} from './OnboardingHero';
 import {PermissionsStep} from './PermissionsStep';
 import {ProfileStep} from './ProfileStep';
@@ -21,6 +22,11 @@ export function OnboardingScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const [, updateSettings] = useSettings();
   const [step, setStep] = useState<(typeof STEPS)[number]>('profile');
+  const {pickArchive, restoreSheet} = useArchiveRestore(showPermissions);
+
+  function showPermissions(): void {
+    setStep('permissions');
+  }
 
   return (
     <KeyboardAvoidingView
@@ -43,7 +49,7 @@ export function OnboardingScreen(): ReactElement {
           <PageDots pageCount={STEPS.length} pageIndex={STEPS.indexOf(step)} />
           <Heading title={t(`${step}.title`)} message={t(`${step}.subtitle`)} />
           {step === 'profile' ? (
-            <ProfileStep onDone={() => setStep('permissions')} />
+            <ProfileStep onDone={showPermissions} onRestore={pickArchive} />
           ) : (
             <PermissionsStep
               onDone={() => updateSettings({isOnboarded: true})}
@@ -51,6 +57,7 @@ export function OnboardingScreen(): ReactElement {
           )}
         </View>
       </ScrollView>
+      {restoreSheet}
     </KeyboardAvoidingView>
   );
 }

@@ -1,7 +1,7 @@
 import {FormikProvider, useFormik} from 'formik';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {lazy, object} from 'yup';
 import {Button} from '../../components/Button';
 import {SportPicker} from '../../components/SportPicker';
@@ -29,9 +29,10 @@ const SCHEMA = lazy(({units}: Values) =>
 
 interface Props {
   onDone(): void;
+  onRestore(): void;
 }
 
-export function ProfileStep({onDone}: Props): ReactElement {
+export function ProfileStep({onDone, onRestore}: Props): ReactElement {
   const {t} = useTranslation(['onboarding', 'common']);
   const dispatch = useAppDispatch();
   const [sport, setSport] = useState<Sport>('ride');
@@ -67,15 +68,19 @@ export function ProfileStep({onDone}: Props): ReactElement {
         label={t('profile.weight')}
         input={createWeightInput(form.values.units)}
       />
-      <Button
-        label={t('continue')}
-        onPress={form.submitForm}
-        style={styles.button}
-      />
+      <View style={styles.buttons}>
+        <Button label={t('continue')} onPress={form.submitForm} />
+        <Button
+          label={t('profile.restore')}
+          size="small"
+          variant="link"
+          onPress={onRestore}
+        />
+      </View>
     </FormikProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {marginTop: SPACING.m},
+  buttons: {gap: SPACING.xs, marginTop: SPACING.xs},
 });
