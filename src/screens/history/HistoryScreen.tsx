@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
@@ -11,6 +10,7 @@ import {Screen} from '../../components/Screen';
 import {useListActivitiesInfiniteQuery} from '../../core/queries/activities.queries';
 import type {Sport} from '../../domain/sport';
 import {ImportSheets} from '../fileImport/ImportSheets';
+import {StartActivityButton} from '../recording/StartActivityButton';
 import {useActivityImport} from './import/useActivityImport';
 import {ActivityList} from './list/ActivityList';
 import {SearchCard} from './list/SearchCard';
@@ -29,7 +29,6 @@ export function HistoryScreen(): ReactElement {
 
 function HistoryContent({onImport}: {onImport(): void}): ReactElement {
   const {t} = useTranslation(['history', 'sharing']);
-  const navigation = useNavigation();
   const [sport, setSport] = useState<Sport>();
   // Absent while the search is closed.
   const [query, setQuery] = useState<string>();
@@ -69,10 +68,7 @@ function HistoryContent({onImport}: {onImport(): void}): ReactElement {
     return (
       <Screen title={t('title')} actions={importButton}>
         <EmptyState title={t('empty.title')} message={t('empty.message')}>
-          <Button
-            label={t('empty.action')}
-            onPress={() => navigation.navigate('Tabs', {screen: 'HomeTab'})}
-          />
+          <StartActivityButton />
           <Button
             label={t('sharing:import.emptyAction')}
             variant="tinted"

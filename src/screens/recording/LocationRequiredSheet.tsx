@@ -41,7 +41,7 @@ export function LocationRequiredSheet({
       <Text color="textSecondary">{t(`location.${cause}.explanation`)}</Text>
       <Button label={t('common:openSettings')} onPress={handleOpenSettings} />
       <Button
-        label={t('location.startIndoor')}
+        label={t('start.indoorRide')}
         variant="tinted"
         onPress={handleStartIndoor}
       />
