@@ -1,5 +1,8 @@
 import {observeStore} from '../../core/observeStore';
-import {selectIsRouteMode} from '../../core/selectors/guidance';
+import {
+  selectIsRouteMode,
+  selectRouteIdForSport,
+} from '../../core/selectors/guidance';
 import {setRouteMode} from '../../core/slices/guidance.slice';
 import {
   clearSelectedRoute,
@@ -107,9 +110,7 @@ export class GuidanceController {
   private getRequestedRouteId(): string | undefined {
     const state = this.context.store.getState();
     const sport = this.controllers.recorder.getState()?.activity.sport;
-    return sport && (isOutdoorSport(sport) || selectIsRouteMode(state))
-      ? selectSelectedRouteId(state)
-      : undefined;
+    return sport && selectRouteIdForSport(state, sport);
   }
 
   private syncRoute(): void {

@@ -19,7 +19,7 @@ async function renderNavigation() {
   await mountApp(phone);
   await pressButton('Start');
   await pressButton('Options');
-  await pressButton(/Choose a route to follow/);
+  await pressButton(/^Route/);
   await selectOption(/^Corner/);
   return phone;
 }

@@ -5,18 +5,26 @@ import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {TrackThumbnail} from '../../components/map/TrackThumbnail';
 import {useListRoutesQuery} from '../../core/queries/routes.queries';
-import {selectSelectedRouteId} from '../../core/slices/routes.slice';
+import {selectRouteIdForSport} from '../../core/selectors/guidance';
+import type {Sport} from '../../domain/sport';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
+import {useRouteChoice} from '../guidance/useRouteChoice';
 import {RoutePickerSheet} from '../routes/RoutePickerSheet';
 import {useRouteRowProps} from '../routes/useRouteRowProps';
 
-export function RouteRow(): ReactElement {
+interface Props {
+  sport: Sport;
+}
+
+/** The route that the next recording of `sport` follows. */
+export function RouteRow({sport}: Props): ReactElement {
   const {t} = useTranslation(['home', 'routes']);
   const navigation = useNavigation();
-  const selectedRouteId = useAppSelector(selectSelectedRouteId);
-  const {data: routes = []} = useListRoutesQuery();
+  const routeId = useAppSelector(state => selectRouteIdForSport(state, sport));
+  const {data: routes = [], isError, refetch} = useListRoutesQuery();
   const getRowProps = useRouteRowProps();
+  const {hint, chooseRoute} = useRouteChoice(sport);
   const {openSheet, sheetProps} = useSheet();
 
   function openRoutesTab(): void {
@@ -24,19 +32,33 @@ export function RouteRow(): ReactElement {
     navigation.navigate('Tabs', {screen: 'RoutesTab'});
   }
 
-  const selectedRoute = routes.find(({id}) => id === selectedRouteId);
+  function handlePress(): void {
+    chooseRoute(routes.length > 0 ? openSheet : openRoutesTab);
+  }
+
+  if (isError && routeId !== undefined) {
+    return (
+      <ListRow
+        title={t('route.loadFailed')}
+        subtitle={t('route.retryHint')}
+        leading={<TrackThumbnail icon="map-marker-alert" color="danger" />}
+        onPress={refetch}
+      />
+    );
+  }
+  const route = routes.find(({id}) => id === routeId);
   return (
     <>
-      {selectedRoute ? (
-        <ListRow {...getRowProps(selectedRoute)} onPress={openSheet} />
+      {route ? (
+        <ListRow {...getRowProps(route)} onPress={handlePress} />
       ) : (
         <ListRow
-          title={t('noRoute.title')}
-          subtitle={t('noRoute.subtitle')}
+          title={t('route.none')}
+          subtitle={hint}
           leading={
             <TrackThumbnail icon="map-marker-path" color="textSecondary" />
           }
-          onPress={routes.length > 0 ? openSheet : openRoutesTab}
+          onPress={handlePress}
         />
       )}
       <RoutePickerSheet

@@ -32,7 +32,7 @@ export function SetupCard(): ReactElement {
       />
       <SensorChips />
       <RowGroup>
-        <RouteRow />
+        <RouteRow sport={sport} />
         <LiveTrackingRow />
       </RowGroup>
     </Card>
