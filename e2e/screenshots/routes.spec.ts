@@ -1,16 +1,9 @@
 import {createLakeLoop, createPassClimb} from '../../dev/region/demoTracks';
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
+import {formatTrack} from '../support/gpxFiles';
 import {importGpxFile} from '../support/routeActions';
 import {stallStorageReads} from '../support/stallStorageReads';
-
-function formatTrack({name, points}) {
-  const elements = points.map(
-    ({lat, lon, ele}) =>
-      `<trkpt lat="${lat}" lon="${lon}"><ele>${ele}</ele></trkpt>`,
-  );
-  return `<trk><name>${name}</name><trkseg>${elements.join('')}</trkseg></trk>`;
-}
 
 test.beforeEach(async ({app}) => {
   await app.openHome();

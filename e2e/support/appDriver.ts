@@ -1,4 +1,6 @@
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
+
+const SIMULATION_TIMEOUT_MS = 90_000;
 
 /** Operates the preview as a user would, and the simulator as its panel does. */
 export class AppDriver {
@@ -15,11 +17,16 @@ export class AppDriver {
   /** Opens the app and completes onboarding. */
   async openHome(...controls: string[]) {
     await this.openApp(...controls);
-    await this.fillField('Weight', '72.5');
+    await this.submitOnboarding('72.5');
+    await expect(this.getButton('Start')).toBeVisible();
+  }
+
+  /** Enters `weight` and requests the permissions. */
+  async submitOnboarding(weight: string) {
+    await this.fillField('Weight', weight);
     await this.pressButton('Continue');
     await this.expectText('Before you set off');
     await this.pressButton('Continue');
-    await expect(this.getButton('Start')).toBeVisible();
   }
 
   async runControl(label: string) {
@@ -36,6 +43,18 @@ export class AppDriver {
       seconds => window.simulation.advanceTime(seconds),
       durationS,
     );
+  }
+
+  /** Advances simulated time in steps of `stepS` until `locator` is visible. */
+  async advanceUntilVisible(locator: Locator, stepS = 1) {
+    await expect(async () => {
+      await this.advanceTime(stepS);
+      await expect(locator).toBeVisible({timeout: 1000});
+    }).toPass({intervals: [0], timeout: SIMULATION_TIMEOUT_MS});
+  }
+
+  getField(name: string) {
+    return this.page.getByRole('textbox', {name, exact: true});
   }
 
   getButton(name: string | RegExp) {
@@ -60,12 +79,34 @@ export class AppDriver {
     ).toBeVisible();
   }
 
+  async expectSpeech(pattern: RegExp) {
+    await expect
+      .poll(() =>
+        this.page.evaluate(() => window.simulation.device.speech.listTexts()),
+      )
+      .toContainEqual(expect.stringMatching(pattern));
+  }
+
+  async expectNoSheet() {
+    await expect(this.page.getByRole('dialog')).toBeHidden();
+  }
+
   async pressButton(name: string | RegExp) {
     await this.getButton(name).click();
   }
 
+  /** Keeps `element` pressed until `waitForEffect` resolves. */
+  async holdElement(element: Locator, waitForEffect: () => Promise<void>) {
+    await element.hover();
+    await this.page.mouse.down();
+    await waitForEffect();
+    await this.page.mouse.up();
+  }
+
+  /** Holds a button that disappears once its action runs. */
   async holdButton(name: string) {
-    await this.getButton(name).click({delay: 1500});
+    const button = this.getButton(name);
+    await this.holdElement(button, () => expect(button).toBeHidden());
   }
 
   async selectOption(name: string | RegExp) {
@@ -77,12 +118,12 @@ export class AppDriver {
   }
 
   async fillField(name: string, text: string) {
-    await this.page.getByRole('textbox', {name, exact: true}).fill(text);
+    await this.getField(name).fill(text);
   }
 
   async closeSheet() {
     await this.page.mouse.click(5, 70);
-    await expect(this.page.getByRole('dialog')).toBeHidden();
+    await this.expectNoSheet();
   }
 
   async swipeLeft() {

@@ -1,10 +1,14 @@
 import {expect} from '@playwright/test';
 import {AppDriver} from './appDriver';
 
+export function readLink(app: AppDriver) {
+  return app.getText(/^http.*\/l\//).innerText();
+}
+
 /** Switches sharing on from Home, which opens the Live tracking screen. Returns the link. */
 export async function startSharing(app: AppDriver) {
   await app.page.getByRole('switch', {name: 'Live tracking'}).click();
-  return app.getText(/^http.*\/l\//).innerText();
+  return readLink(app);
 }
 
 /** Opens `url` in a second tab. */

@@ -1,4 +1,5 @@
 import type {AppDriver} from './appDriver';
+import {pickFiles} from './fileActions';
 
 /** Imports `content` from the Routes tab. */
 export async function importGpxFile(
@@ -6,15 +7,7 @@ export async function importGpxFile(
   name: string,
   content: string | Buffer,
 ) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('Import GPX');
-  await (
-    await fileChooser
-  ).setFiles({
-    name,
-    mimeType: 'application/gpx+xml',
-    buffer: Buffer.from(content),
-  });
+  await pickFiles(app, 'Import GPX', [{name, buffer: Buffer.from(content)}]);
 }
 
 /** Adds the best match for `query` in the route builder. */

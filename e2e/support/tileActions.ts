@@ -1,9 +1,9 @@
 import type {AppDriver} from './appDriver';
 
-const LONG_PRESS_MS = 800;
-
-export async function openTilePicker({page}: AppDriver, tileLabel: RegExp) {
-  await page.getByLabel(tileLabel).first().click({delay: LONG_PRESS_MS});
+export async function openTilePicker(app: AppDriver, tileLabel: RegExp) {
+  await app.holdElement(app.page.getByLabel(tileLabel).first(), () =>
+    app.getField('Search metrics').waitFor(),
+  );
 }
 
 /** Changes the metric of a tile during a recording. */
