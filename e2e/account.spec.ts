@@ -18,6 +18,10 @@ test('a purchase continues after the sign-in that it needs', async ({app}) => {
 test('the session survives a restart', async ({app}) => {
   await app.openHome();
   await app.runControl('Sign in with Plus');
+  // redux-persist writes on a timer, and flushes when the app leaves the foreground.
+  await app.page.evaluate(() =>
+    window.simulation.device.appState.setInForeground(false),
+  );
 
   await app.restartApp();
   await app.openTab('Settings');

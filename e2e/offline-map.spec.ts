@@ -22,10 +22,10 @@ test('a ride in airplane mode is recorded on downloaded tiles', async ({
   await app.runControl('Ride');
   await app.pressButton('Navigate');
   await app.advanceTime(300);
+  await app.expectLabel(/^Distance: 2\.\d+ km/);
   await openMapPage(app);
 
   await expect
     .poll(async () => new Set(await listLoadedTiles(app)).size)
     .toBeGreaterThanOrEqual(6);
-  await app.expectLabel(/^Distance: 2\.\d+ km/);
 });
