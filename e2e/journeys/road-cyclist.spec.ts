@@ -39,12 +39,21 @@ test('a road cyclist races a segment on an imported route while sharing live', a
     await app.openTab('History');
     const file = createRideFile(TRACK, {speedMs: 8, durationS: 260});
     await pickFiles(app, 'Import FIT or GPX files', [file]);
-    await app.expectLabel('Distance: 2.08 km');
-    await app.pressButton('Back');
+    await app.expectText('1 activity imported');
+    await app.pressButton('Done');
+  });
+
+  await test.step('look up the time to beat', async () => {
+    await app.openTab('Routes');
+    await app.selectOption('Segments');
+    // About 1 km at 8 m/s.
+    await app.advanceUntilVisible(
+      app.getButton(/^Lido sprint.*Best (1:5|2:0)/),
+    );
   });
 
   await test.step('import the route with its map', async () => {
-    await app.openTab('Routes');
+    await app.selectOption('Routes');
     await importGpxFile(app, 'lake.gpx', `<gpx>${formatTrack(TRACK)}</gpx>`);
     await app.pressButton('Allow');
     await app.expectText(/Turns with street names/);
