@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {QuantityFigure} from '../../../components/QuantityFigure';
 import type {Statistic} from '../../../components/StatisticGrid';
 import {Text} from '../../../components/Text';
+import {useIsShortWindow} from '../../../hooks/useIsShortWindow';
 import {RADII, scaleSize, SPACING} from '../../../theme/sizes';
 import {useTheme} from '../../../theme/theme';
 
@@ -24,15 +25,21 @@ export function HeadlineFigure({
   ...figureProps
 }: Props): ReactElement {
   const {colors} = useTheme();
+  const isCompact = useIsShortWindow();
   const {background, foreground} = PALETTES[variant];
   return (
-    <View style={[styles.box, {backgroundColor: colors[background]}]}>
+    <View
+      style={[
+        styles.box,
+        isCompact && styles.compact,
+        {backgroundColor: colors[background]},
+      ]}>
       <Text variant="captionStrong" color={foreground} allowFontScaling={false}>
         {label}
       </Text>
       <QuantityFigure
         {...figureProps}
-        size={scaleSize(40)}
+        size={isCompact ? 26 : scaleSize(40)}
         color={foreground}
       />
     </View>
@@ -47,4 +54,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.s,
     paddingTop: 6,
   },
+  compact: {minWidth: 88, paddingTop: 2},
 });

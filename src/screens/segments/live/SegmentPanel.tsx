@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {selectLiveSegments} from '../../../core/selectors/segments';
 import {isTimed} from '../../../domain/segments/liveSegments';
+import {useIsShortWindow} from '../../../hooks/useIsShortWindow';
 import {useAppSelector} from '../../../hooks/useStore';
 import {RADII, SPACING} from '../../../theme/sizes';
 import {useTheme} from '../../../theme/theme';
@@ -17,6 +18,7 @@ export function SegmentPanel(): ReactElement | null {
   const {t} = useTranslation('segments');
   const {colors} = useTheme();
   const {width, height} = useWindowDimensions();
+  const isSingleRow = useIsShortWindow();
   const segments = useAppSelector(selectLiveSegments);
 
   if (segments?.current === undefined) {
@@ -28,10 +30,10 @@ export function SegmentPanel(): ReactElement | null {
     <View
       style={[
         styles.panel,
-        isLandscape && styles.row,
+        isSingleRow && styles.row,
         {backgroundColor: colors.surface},
       ]}>
-      <View style={[styles.title, isLandscape && styles.landscapeTitle]}>
+      <View style={[styles.title, isSingleRow && styles.inlineTitle]}>
         <PanelTitle choices={choices} current={current} />
         <ProgressBar
           label={t(`live.phases.${current.phase}`)}
@@ -50,7 +52,9 @@ export function SegmentPanel(): ReactElement | null {
             variant="neutral"
           />
         )}
-        <PanelStatistics live={current} comparison={comparison} />
+        {(isLandscape || !isSingleRow) && (
+          <PanelStatistics live={current} comparison={comparison} />
+        )}
       </View>
     </View>
   );
@@ -60,6 +64,6 @@ const styles = StyleSheet.create({
   panel: {borderRadius: RADII.tile, gap: SPACING.s, padding: SPACING.xs},
   title: {marginTop: -SPACING.xs, paddingHorizontal: SPACING.s},
   row: {alignItems: 'center', flexDirection: 'row', gap: SPACING.s},
-  landscapeTitle: {flex: 2},
+  inlineTitle: {flex: 3},
   landscapeFigures: {flex: 3},
 });

@@ -28,11 +28,20 @@ function selectIsTrainerControlled(state: RootState): boolean | undefined {
     : undefined;
 }
 
-export function IntervalHeader(): ReactElement {
+interface Props {
+  /** Hides the header unless it holds the trainer's switch. */
+  isCompact: boolean;
+}
+
+export function IntervalHeader({isCompact}: Props): ReactElement | null {
   const {t} = useTranslation('training');
   const {workouts} = useRuntime();
   const name = useAppSelector(selectActiveWorkoutName);
   const isControlled = useAppSelector(selectIsTrainerControlled);
+
+  if (isCompact && isControlled === undefined) {
+    return null;
+  }
   return (
     <View style={styles.header}>
       <Text

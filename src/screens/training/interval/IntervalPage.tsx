@@ -15,37 +15,45 @@ import {countIntervalRows} from './intervalGrid';
 const PANEL_ROW_COUNT = 3.3;
 /** Below this height, stacked panels would leave no room for their figures. */
 const MIN_STACKED_HEIGHT = 200;
+/** A lower page omits the workout's name and graph in favor of the figures. */
+const MIN_FULL_HEIGHTS = {portrait: 376, landscape: 228};
+const MIN_TILES_HEIGHT = 52;
 
 /** The recording page of a workout: fixed panels around the user's own tiles. */
 export function IntervalPage(): ReactElement {
   const {width, height} = useWindowDimensions();
   const screen = useAppSelector(selectIntervalScreen);
+  const [size, handleLayout] = useLayoutSize();
 
+  const orientation = width > height ? 'landscape' : 'portrait';
+  const isCompact =
+    size !== undefined && size.height < MIN_FULL_HEIGHTS[orientation];
   const tiles = (
-    <View style={{flex: countIntervalRows(screen)}}>
+    <View
+      style={{flex: countIntervalRows(screen), minHeight: MIN_TILES_HEIGHT}}>
       <TileGrid screen={screen} />
     </View>
   );
-  if (width > height) {
+  if (orientation === 'landscape') {
     return (
-      <View style={[styles.column, styles.row]}>
+      <View onLayout={handleLayout} style={[styles.column, styles.row]}>
         <View style={styles.column}>
           <StepPanels />
         </View>
         <View style={styles.column}>
-          <IntervalHeader />
+          <IntervalHeader isCompact={isCompact} />
           {tiles}
-          <ProgressPanel />
+          <ProgressPanel isCompact={isCompact} />
         </View>
       </View>
     );
   }
   return (
-    <View style={styles.column}>
-      <IntervalHeader />
+    <View onLayout={handleLayout} style={styles.column}>
+      <IntervalHeader isCompact={isCompact} />
       <StepPanels />
       {tiles}
-      <ProgressPanel />
+      <ProgressPanel isCompact={isCompact} />
     </View>
   );
 }

@@ -20,7 +20,12 @@ import {WorkoutControls} from './WorkoutControls';
 
 const GRAPH_HEIGHT_FRACTION = 0.06;
 
-export function ProgressPanel(): ReactElement | null {
+interface Props {
+  /** Shows only the controls. */
+  isCompact: boolean;
+}
+
+export function ProgressPanel({isCompact}: Props): ReactElement | null {
   const {t} = useTranslation('training');
   const {height} = useWindowDimensions();
   const units = useUnits();
@@ -40,7 +45,7 @@ export function ProgressPanel(): ReactElement | null {
     : t('interval.lastStep');
   return (
     <Card style={styles.panel}>
-      {!isComplete && (
+      {!isCompact && !isComplete && (
         <View style={styles.texts}>
           <Text
             variant="chip"
@@ -57,11 +62,13 @@ export function ProgressPanel(): ReactElement | null {
           </Text>
         </View>
       )}
-      <WorkoutGraph
-        steps={session.steps}
-        height={height * GRAPH_HEIGHT_FRACTION}
-        positionS={getPositionS(workout)}
-      />
+      {!isCompact && (
+        <WorkoutGraph
+          steps={session.steps}
+          height={height * GRAPH_HEIGHT_FRACTION}
+          positionS={getPositionS(workout)}
+        />
+      )}
       <WorkoutControls
         intensityPct={progress.intensityPct}
         isComplete={isComplete}
