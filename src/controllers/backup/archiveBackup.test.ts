@@ -23,6 +23,7 @@ import {
 import {addShare} from '../../core/slices/liveTracking.slice';
 import {savePrivacyZone} from '../../core/slices/privacyZones.slice';
 import {toggleFavorite} from '../../core/slices/training.slice';
+import {LineChecksum} from '../../storage/archive/lineChecksum';
 import {listArchivedTables} from '../../storage/archive/listArchivedTables';
 
 const PLAN_DAY = {
@@ -48,8 +49,15 @@ async function dumpTables({device: {database}}) {
   );
 }
 
+/** Gives the edited lines valid checksums. */
 function editArchive(pattern, replacement) {
-  return gzipSync(String(gunzipSync(archive)).replace(pattern, replacement));
+  const text = String(gunzipSync(archive)).replace(pattern, replacement);
+  const checksum = new LineChecksum();
+  return gzipSync(
+    text.replace(/^\[-?\d+,(.*)]$/gm, (_line, json) =>
+      checksum.addChecksum(json),
+    ),
+  );
 }
 
 beforeAll(async () => {
@@ -244,6 +252,11 @@ describe('an invalid archive', () => {
       'a later schema',
       'newerBackup',
       () => editArchive(/"schemaVersion":\d+/, '"schemaVersion":999'),
+    ],
+    [
+      'a changed value',
+      'damaged',
+      () => gzipSync(String(gunzipSync(archive)).replace(',140,', ',141,')),
     ],
     [
       'an unknown column',

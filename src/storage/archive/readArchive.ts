@@ -6,6 +6,7 @@ import {ImportError} from '../../domain/formats/importError';
 import type {Task} from '../../domain/task';
 import {MIGRATIONS} from '../migrations';
 import {ARCHIVE_FORMAT, type ArchiveLine} from './archiveLine';
+import {LineChecksum} from './lineChecksum';
 
 const READ_BYTES = 64 * 1024;
 /** Decompressing and parsing this many bytes blocks for about one frame. */
@@ -22,6 +23,7 @@ class LineDecoder {
   private hasEnd = false;
   private partialLine = '';
   private readonly completeLines: string[] = [];
+  private readonly checksum = new LineChecksum();
   private readonly textDecoder = new TextDecoder();
   private readonly gunzip = new Gunzip(bytes => {
     const lines = this.textDecoder.decode(bytes, {stream: true}).split('\n');
@@ -64,7 +66,9 @@ class LineDecoder {
   }
 
   private parseLine(text: string): ArchiveLine {
-    const line: ArchiveLine = JSON.parse(text);
+    const line: ArchiveLine = JSON.parse(
+      this.hasHeader ? this.checksum.verifyChecksum(text) : text,
+    );
     if (!this.hasHeader) {
       if (line.type !== 'header' || line.format !== ARCHIVE_FORMAT) {
         throw new ImportError('notBackup');

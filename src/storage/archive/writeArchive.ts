@@ -4,9 +4,16 @@ import {runTask} from '../../device/runTask';
 import type {Task} from '../../domain/task';
 import {MIGRATIONS} from '../migrations';
 import {ARCHIVE_FORMAT, type ArchiveLine} from './archiveLine';
+import {LineChecksum} from './lineChecksum';
 
 /** Compressing this many bytes blocks for about one frame. */
 const STEP_BYTES = 16 * 1024;
+
+const HEADER: ArchiveLine = {
+  type: 'header',
+  format: ARCHIVE_FORMAT,
+  schemaVersion: MIGRATIONS.length,
+};
 
 export type LineWriter = (line: ArchiveLine) => Promise<void>;
 
@@ -31,11 +38,12 @@ export async function writeArchive(
 ): Promise<void> {
   const chunks: Uint8Array[] = [];
   const gzip = new Gzip({level: 1, mtime: 0}, chunk => chunks.push(chunk));
-  let bufferedText = '';
+  const checksum = new LineChecksum();
+  let bufferedText = `${JSON.stringify(HEADER)}\n`;
 
   const writeLine: LineWriter = async line => {
     const isLast = line.type === 'end';
-    bufferedText += `${JSON.stringify(line)}\n`;
+    bufferedText += `${checksum.addChecksum(JSON.stringify(line))}\n`;
     if (isLast || bufferedText.length >= STEP_BYTES) {
       await runTask(compressText(gzip, bufferedText), clock, {signal});
       bufferedText = '';
@@ -48,8 +56,6 @@ export async function writeArchive(
     }
   };
 
-  const schemaVersion = MIGRATIONS.length;
-  await writeLine({type: 'header', format: ARCHIVE_FORMAT, schemaVersion});
   await writeContent(writeLine);
   await writeLine({type: 'end'});
 }
