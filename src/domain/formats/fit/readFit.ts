@@ -18,6 +18,7 @@ const TRUNCATION_ERRORS = [
 ];
 const INDOOR_SUB_SPORTS = ['indoor_cycling', 'spin', 'virtual_activity'];
 const AUTO_TIMER_TRIGGER = 1;
+const MAX_LATITUDE_DEG = 90;
 const MAX_UTC_OFFSET_MIN = 14 * 60;
 
 /** `generic` is supported, but names no sport. */
@@ -61,10 +62,13 @@ function parseMessages(bytes: Uint8Array): ParsedFit {
 
 function convertRecord(record: FitRecord, timestamp: Date): FileRecord {
   const {cadence, fractional_cadence: cadenceFraction = 0} = record;
+  // FIT stores a latitude with the range of a longitude.
+  const isLatitudeValid =
+    Math.abs(record.position_lat ?? 0) <= MAX_LATITUDE_DEG;
   return {
     t: convertToUnixS(timestamp),
     distanceM: record.distance,
-    lat: record.position_lat,
+    lat: isLatitudeValid ? record.position_lat : undefined,
     lon: record.position_long,
     ele: record.enhanced_altitude ?? record.altitude,
     eleAccuracyM: record[DEVELOPER_FIELDS.eleAccuracyM.name],
