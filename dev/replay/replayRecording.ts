@@ -92,9 +92,9 @@ export async function replayRecording(
     unsubscribe();
     previousT = row.t;
   }
-  return {
-    activity: await phone.saveActivity(),
-    phone,
-    navigation: route && createReport(),
-  };
+  const activity = await phone.saveActivity();
+  // Save starts both on real timers, which would keep the process alive after the replay.
+  await phone.runtime.activities.completeAnalyses();
+  await phone.runtime.effortFinder.updateEfforts();
+  return {activity, phone, navigation: route && createReport()};
 }
