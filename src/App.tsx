@@ -7,13 +7,17 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {ToastHost} from './components/Toast';
+import {showToast, ToastHost} from './components/Toast';
 import type {Runtime} from './controllers/createRuntime';
 import type {RuntimeLoader} from './controllers/createRuntimeLoader';
+import {
+  selectIsStateLost,
+  updateDeviceStatus,
+} from './core/slices/deviceStatus.slice';
 import {selectUnits} from './core/slices/profile.slice';
 import {RuntimeContext} from './hooks/useRuntime';
 import {useSettings} from './hooks/useSettings';
-import {useAppSelector} from './hooks/useStore';
+import {useAppDispatch, useAppSelector} from './hooks/useStore';
 import {i18n} from './i18n/i18n';
 import {UnitsContext} from './i18n/unitsContext';
 import {RootNavigator} from './navigation/RootNavigator';
@@ -65,7 +69,20 @@ export function App({loadRuntime}: Props): ReactElement {
   );
 }
 
+/** Tells the user once that damaged settings were replaced by the defaults. */
+function useStateLossNotice(): void {
+  const dispatch = useAppDispatch();
+  const isStateLost = useAppSelector(selectIsStateLost);
+  useEffect(() => {
+    if (isStateLost) {
+      showToast('error', i18n.t('warnings:stateLost'));
+      dispatch(updateDeviceStatus({isStateLost: false}));
+    }
+  }, [dispatch, isStateLost]);
+}
+
 function RunningApp(): ReactElement {
+  useStateLossNotice();
   const systemTheme = useTheme();
   const units = useAppSelector(selectUnits);
   const [{appearance}] = useSettings();

@@ -47,10 +47,9 @@ export class FakeBluetooth extends ObservableFlag implements Bluetooth {
     return this.scanEvents.hasListeners();
   }
 
-  /** A connected device does not advertise. */
   emitAdvertisements(peripherals = this.peripherals): void {
     for (const peripheral of peripherals) {
-      if (this.value && peripheral.isInRange && !peripheral.isConnected()) {
+      if (this.value && peripheral.isAdvertising()) {
         const {advertisement} = peripheral;
         this.scanEvents.emit({type: 'advertisement', advertisement});
       }

@@ -13,11 +13,13 @@ interface Timer {
 export class FakeClock implements Clock {
   /** Android stalls timers in the background; they fire late when it stops. */
   areTimersStalled = false;
+  /** Replaces the time zone of the computer. */
+  utcOffsetMin?: number;
   private monotonicMs = 0;
   private readonly timers = new Set<Timer>();
 
   constructor(
-    process: FakeProcess,
+    private readonly process: FakeProcess,
     private wallClockOffsetMs: number,
   ) {
     process.onTermination(() => this.timers.clear());
@@ -32,7 +34,7 @@ export class FakeClock implements Clock {
   }
 
   getUtcOffsetMin(timeMs = this.getTimeMs()): number {
-    return -new Date(timeMs).getTimezoneOffset();
+    return this.utcOffsetMin ?? -new Date(timeMs).getTimezoneOffset();
   }
 
   setTimeout(callback: () => void, delayMs: number): CancelTimer {
@@ -49,7 +51,7 @@ export class FakeClock implements Clock {
 
   /** Computation takes real time, however simulated time moves. */
   requestTimeSlice(): Promise<TimeSlice> {
-    return nativeClock.requestTimeSlice();
+    return this.process.bindPromise(nativeClock.requestTimeSlice());
   }
 
   /** Changes the time of day, as the user or the network can. */

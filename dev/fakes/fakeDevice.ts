@@ -72,6 +72,6 @@ export class FakeDevice implements DeviceServices {
     this.http = this.network.http;
     this.clock = new FakeClock(this.process, timeMs);
     this.database = new FakeDatabase(connection, this.clock);
-    this.speech = new FakeSpeech(this.clock);
+    this.speech = new FakeSpeech(this.process, this.clock);
   }
 }

@@ -5,6 +5,7 @@ const ANDROID_ROW_LIMIT = 2 * 1024 * 1024;
 export class FakeKeyValueStorage implements KeyValueStorage {
   values = new Map<string, string>();
   hasReadFailure = false;
+  isDiskFull = false;
 
   async getItem(key: string): Promise<string | null> {
     const value = this.values.get(key) ?? null;
@@ -15,6 +16,9 @@ export class FakeKeyValueStorage implements KeyValueStorage {
   }
 
   async setItem(key: string, value: string): Promise<void> {
+    if (this.isDiskFull) {
+      throw new Error(`ENOSPC: no space left for key ${key}`);
+    }
     this.values.set(key, value);
   }
 

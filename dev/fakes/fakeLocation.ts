@@ -3,8 +3,11 @@ import type {LocationEvent, LocationReceiver} from '../../src/device/location';
 import type {Fix} from '../../src/domain/recording/fix';
 import type {FakeProcess} from './fakeProcess';
 
+type LocationFailure = 'disabled' | 'permissionDenied';
+
 export class FakeLocation implements LocationReceiver {
   private readonly events: Emitter<LocationEvent>;
+  private failure?: LocationFailure;
 
   constructor(process: FakeProcess) {
     this.events = process.createEmitter();
@@ -14,6 +17,7 @@ export class FakeLocation implements LocationReceiver {
     if (this.isWatching()) {
       throw new Error('watchLocation was called while a watch is active');
     }
+    Promise.resolve().then(() => this.emitFailure());
     return this.events.subscribe(listener);
   }
 
@@ -22,10 +26,20 @@ export class FakeLocation implements LocationReceiver {
   }
 
   emitFix(fix: Fix): void {
-    this.events.emit({type: 'fix', fix});
+    if (this.failure === undefined) {
+      this.events.emit({type: 'fix', fix});
+    }
   }
 
-  emitDisabled(): void {
-    this.events.emit({type: 'error', cause: 'disabled'});
+  /** While there is a failure, each watch receives one error and no fixes. */
+  setFailure(failure: LocationFailure | undefined): void {
+    this.failure = failure;
+    this.emitFailure();
+  }
+
+  private emitFailure(): void {
+    if (this.failure) {
+      this.events.emit({type: 'error', cause: this.failure});
+    }
   }
 }

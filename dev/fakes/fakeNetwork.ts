@@ -15,42 +15,28 @@ export class FakeNetwork {
   readonly requests: InternalAxiosRequestConfig[] = [];
   /** The server handles each request, but the app sees a network error. */
   areResponsesLost = false;
-  private terminationCount = 0;
 
   constructor(
-    process: FakeProcess,
+    private readonly process: FakeProcess,
     private readonly connectivity: Connectivity,
     buildConfiguration: BuildConfiguration,
   ) {
     this.http = createHttpClient(buildConfiguration);
     this.http.defaults.adapter = request => this.sendRequest(request);
-    process.onTermination(() => this.terminationCount++);
   }
 
   private async sendRequest(
     request: InternalAxiosRequestConfig,
   ): Promise<AxiosResponse> {
     if (request.baseURL && this.connectivity.isOnline()) {
-      const response = await this.forwardRequest(request);
+      this.requests.push(request);
+      const response = await this.process.bindPromise(
+        axios.getAdapter(['xhr', 'fetch'])(request),
+      );
       if (this.connectivity.isOnline() && !this.areResponsesLost) {
         return response;
       }
     }
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
-  }
-
-  /** Never settles if the process ends first, so that none of its code runs afterwards. */
-  private forwardRequest(
-    request: InternalAxiosRequestConfig,
-  ): Promise<AxiosResponse> {
-    const {terminationCount} = this;
-    this.requests.push(request);
-    return axios
-      .getAdapter(['xhr', 'fetch'])(request)
-      .finally(() =>
-        terminationCount === this.terminationCount
-          ? undefined
-          : new Promise(() => {}),
-      );
   }
 }

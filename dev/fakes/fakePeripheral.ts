@@ -37,6 +37,10 @@ export class FakePeripheral {
     return this.client !== undefined;
   }
 
+  isAdvertising(): boolean {
+    return this.isInRange && !this.isSilent && !this.isConnected();
+  }
+
   /** `characteristics` is keyed by UUID. */
   addService(
     serviceUuid: string,

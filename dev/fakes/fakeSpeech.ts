@@ -1,5 +1,6 @@
 import type {Clock} from '../../src/device/clock';
 import type {Speech} from '../../src/device/speech';
+import type {FakeProcess} from './fakeProcess';
 
 const UTTERANCE_DURATION_MS = 2000;
 
@@ -12,9 +13,16 @@ export interface Utterance {
 export class FakeSpeech implements Speech {
   readonly utterances: Utterance[] = [];
   hasEngine = true;
+  /** The engine reports neither the end nor the stop of an utterance, as after a phone call. */
+  isUnresponsive = false;
   private endUtterance?: () => void;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    process: FakeProcess,
+    private readonly clock: Clock,
+  ) {
+    process.onTermination(() => (this.endUtterance = undefined));
+  }
 
   isMusicDucked(): boolean {
     return this.endUtterance !== undefined;
@@ -37,7 +45,9 @@ export class FakeSpeech implements Speech {
       this.endUtterance = () => {
         cancelTimer();
         this.endUtterance = undefined;
-        resolve();
+        if (!this.isUnresponsive) {
+          resolve();
+        }
       };
     });
   }

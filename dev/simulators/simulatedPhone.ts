@@ -47,11 +47,22 @@ export class SimulatedPhone extends Simulation {
     await this.runtime.persistor.flush();
     await flushMicrotasks();
     this.device.process.terminateProcess();
-    for (let second = 0; second < downtimeS; second++) {
-      this.device.clock.advanceTime(1000);
-      this.ticks.emit();
-    }
+    this.advanceWithoutApp(downtimeS);
     this.runtime = await createRuntime(this.device);
+  }
+
+  /** Keeps the process alive, but delivers no timer and no event to it for `durationS`. */
+  suspendApp(durationS: number): void {
+    const {bluetooth, clock} = this.device;
+    const {areTimersStalled} = clock;
+    const {hasSignal} = this.rider;
+    clock.areTimersStalled = true;
+    this.rider.hasSignal = false;
+    bluetooth.peripherals.forEach(peripheral => (peripheral.isSilent = true));
+    this.advanceWithoutApp(durationS);
+    bluetooth.peripherals.forEach(peripheral => (peripheral.isSilent = false));
+    this.rider.hasSignal = hasSignal;
+    clock.areTimersStalled = areTimersStalled;
   }
 
   /** Needs the option `serverUrl`. The account's tier replaces the option `tier`. */
@@ -70,6 +81,12 @@ export class SimulatedPhone extends Simulation {
     const bikeId = recorder.getState()?.activity.bikeId;
     const activityId = await recorder.saveActivity({name, notes: '', bikeId});
     return repositories.activities.getActivity(activityId);
+  }
+
+  private advanceWithoutApp(durationS: number): void {
+    for (let second = 0; second < durationS; second++) {
+      this.advanceSecond();
+    }
   }
 }
 

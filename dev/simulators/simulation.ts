@@ -29,10 +29,14 @@ export class Simulation {
 
   async advanceTime(durationS: number): Promise<void> {
     for (let second = 0; second < durationS; second++) {
-      this.device.clock.advanceTime(500);
-      this.ticks.emit();
-      this.device.clock.advanceTime(500);
+      this.advanceSecond();
       await flushMicrotasks();
     }
+  }
+
+  protected advanceSecond(): void {
+    this.device.clock.advanceTime(500);
+    this.ticks.emit();
+    this.device.clock.advanceTime(500);
   }
 }

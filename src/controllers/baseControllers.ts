@@ -4,6 +4,7 @@ import {LocationController} from './location/locationController';
 import {PermissionController} from './permissions/permissionController';
 import {announceRecording} from './recording/announceRecording';
 import {announceSplits} from './recording/announceSplits';
+import {announceWarnings} from './recording/announceWarnings';
 import {RecordingController} from './recording/recordingController';
 import {SnapshotPublisher} from './recording/snapshotPublisher';
 import {syncActiveRecording} from './recording/syncActiveRecording';
@@ -23,19 +24,22 @@ export function createBaseControllers(
   context: ControllerContext,
 ): BaseControllers {
   const audio = new AudioQueue(context);
-  const location = new LocationController(context);
+  const permissions = new PermissionController(context);
+  const location = new LocationController(context, permissions);
   const recorder = new RecordingController(context, location);
 
+  // First, because later listeners read the recorder's status from the store.
   syncActiveRecording(context, recorder);
   syncForegroundService(context, recorder);
   syncKeepAwake(context, recorder);
   announceRecording(context, recorder, audio);
   announceSplits(context, recorder, audio);
+  announceWarnings(context, recorder, audio);
 
   return {
     audio,
     location,
-    permissions: new PermissionController(context),
+    permissions,
     recorder,
     snapshots: new SnapshotPublisher(context, recorder),
   };

@@ -2,8 +2,9 @@ import type {CancelTimer} from '../device/clock';
 import type {DeviceServices} from '../device/deviceServices';
 import {BackendError} from '../services/backendError';
 
-const INITIAL_DELAY_MS = 2000;
-const MAX_DELAY_MS = 60_000;
+const DEFAULT_BACKOFF = {initialDelayMs: 2000, maxDelayMs: 60_000};
+/** Bounds `Retry-After`, so that a wrong header cannot stop a channel for days. */
+const MAX_REQUESTED_DELAY_MS = 60 * 60_000;
 /** Spreads the retries of phones that lost the server at the same moment. */
 const JITTER_FRACTION = 0.25;
 
@@ -16,6 +17,7 @@ export class RetryTimer {
   constructor(
     private readonly device: Pick<DeviceServices, 'clock' | 'logger'>,
     private readonly onRetry?: () => void,
+    private readonly backoff = DEFAULT_BACKOFF,
   ) {}
 
   /** Reads the clock, because Android can stall the timer. */
@@ -39,12 +41,14 @@ export class RetryTimer {
     this.dueMs = 0;
   }
 
-  private scheduleRetry(minDelayS = 0): void {
+  scheduleRetry(minDelayS = 0): void {
     const {clock} = this.device;
+    const {initialDelayMs, maxDelayMs} = this.backoff;
     const backoffMs =
-      Math.min(INITIAL_DELAY_MS * 2 ** this.failureCount, MAX_DELAY_MS) *
+      Math.min(initialDelayMs * 2 ** this.failureCount, maxDelayMs) *
       (1 - JITTER_FRACTION * Math.random());
-    const delayMs = Math.max(Math.round(backoffMs), minDelayS * 1000);
+    const requestedDelayMs = Math.min(minDelayS * 1000, MAX_REQUESTED_DELAY_MS);
+    const delayMs = Math.max(Math.round(backoffMs), requestedDelayMs);
     this.failureCount++;
     this.dueMs = clock.getMonotonicMs() + delayMs;
     this.cancelTimer?.();

@@ -6,7 +6,7 @@ import {
   type PersistedState,
 } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
-import type {DeviceServices} from '../device/deviceServices';
+import type {KeyValueStorage} from '../device/keyValueStorage';
 import {PERSISTED_SLICES, type RootState} from './rootReducer';
 
 export const STATE_VERSION = 1;
@@ -26,19 +26,16 @@ export function migrateState(state: PersistedState): Promise<PersistedState> {
  * that fails. Left to itself, redux-persist answers a read error or a slow read
  * by overwriting the stored state with the defaults.
  */
-export async function loadPersistConfig({
-  keyValueStorage,
-  logger,
-}: DeviceServices): Promise<PersistConfig<RootState>> {
+export async function loadPersistConfig(
+  storage: KeyValueStorage,
+): Promise<PersistConfig<RootState>> {
   const config: PersistConfig<RootState> = {
     key: 'root',
     version: STATE_VERSION,
-    storage: keyValueStorage,
+    storage,
     whitelist: PERSISTED_SLICES.map(slice => slice.name),
     stateReconciler: autoMergeLevel2,
     timeout: 0,
-    writeFailHandler: error =>
-      logger.logError('Persisting state failed', error),
   };
   const storedState = (await getStoredState(config)) as PersistedState;
   const state = await migrateState(storedState);

@@ -7,7 +7,8 @@ export type SoundName =
   | 'radarClear'
   | 'radarClose'
   | 'resume'
-  | 'stepStart';
+  | 'stepStart'
+  | 'warning';
 
 export interface SoundPlayer {
   /** Resolves when the sound has finished. */

@@ -45,7 +45,7 @@ import type {RootStackParams} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-/** Opens on the activity in progress, if there is one. */
+/** Opens on the activity in progress, if there is one, even before onboarding. */
 function createInitialState(state: RootState): InitialState | undefined {
   const recording = selectActiveRecording(state);
   return (
@@ -70,7 +70,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={theme} initialState={initialState}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        {isOnboarded ? (
+        {isOnboarded || initialState ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen

@@ -1,5 +1,6 @@
 import type {Database, SqlStatement} from '../device/database';
 import type {ActivityHeader, Sample} from '../domain/activity/activity';
+import {createOutline, OUTLINE_POINT_COUNT} from '../domain/activity/outline';
 import type {Gap, RecordingEvent} from '../domain/recording/recording';
 import {
   type ActivityResult,
@@ -25,6 +26,8 @@ export interface RecordingChanges {
 
 export interface UnfinishedActivity {
   header: ActivityHeader;
+  isPaused: boolean;
+  /** Without the values that cannot be parsed; their features start afresh. */
   progress: Progress;
 }
 
@@ -82,18 +85,20 @@ export class RecordingRepository {
 
   async findUnfinishedActivity(): Promise<UnfinishedActivity | undefined> {
     const [row] = await this.database.execute(
-      `SELECT ${HEADER_COLUMNS} FROM activities
+      `SELECT ${HEADER_COLUMNS}, state FROM activities
        WHERE state IN ('recording', 'paused') ORDER BY startedAt DESC LIMIT 1`,
     );
     if (row === undefined) {
       return undefined;
     }
+    const {state, ...headerRow} = row;
     const entries = await this.database.execute<{key: string; value: string}>(
-      'SELECT key, value FROM progress WHERE activityId = ?',
+      'SELECT key, value FROM progress WHERE activityId = ? AND json_valid(value)',
       [row.id],
     );
     return {
-      header: parseHeaderRow(row),
+      header: parseHeaderRow(headerRow),
+      isPaused: state === 'paused',
       progress: Object.fromEntries(
         entries.map(({key, value}) => [key, JSON.parse(value)]),
       ),
@@ -127,6 +132,12 @@ export class RecordingRepository {
          FROM samples WHERE activityId = ?1 AND lat IS NOT NULL
        ) WHERE rowIndex % (rowCount / ?2 + 1) = 0 OR rowIndex = rowCount - 1`,
       [activityId, maxCount],
+    );
+  }
+
+  async getOutline(activityId: string): Promise<string> {
+    return createOutline(
+      await this.listTrackSamples(activityId, OUTLINE_POINT_COUNT),
     );
   }
 

@@ -127,6 +127,10 @@ export class AccountController {
     const {backend, device, store} = this.context;
     try {
       const json = await device.secureStorage.getSecret(SESSION_KEY);
+      // The user can sign out while the keychain is read.
+      if (!selectIsSignedIn(store.getState())) {
+        return undefined;
+      }
       const session: Session | undefined = json && JSON.parse(json);
       if (session?.accountId === selectAccount(store.getState())?.id) {
         backend.session = session;

@@ -1,3 +1,4 @@
+import {guardListener} from '../../core/guardListener';
 import {activitiesApi} from '../../core/queries/activities.queries';
 import {workoutsApi} from '../../core/queries/workouts.queries';
 import {Emitter, type Listener, type Unsubscribe} from '../../device/emitter';
@@ -45,18 +46,11 @@ export class ActivityController {
         this.events.emit({type: 'saved', activityId: activity.id});
       }
     });
-    // An earlier process may have ended between Save and the analysis.
-    this.completeAnalyses();
   }
 
   subscribe(listener: Listener<ActivityEvent>): Unsubscribe {
-    return this.events.subscribe(event => {
-      try {
-        listener(event);
-      } catch (error) {
-        this.logError(`A listener failed on event ${event.type}`, error);
-      }
-    });
+    const {logger} = this.context.device;
+    return this.events.subscribe(guardListener(logger, 'activities', listener));
   }
 
   /** Stores an activity that was not recorded here, replacing one with the same id. */
@@ -135,7 +129,10 @@ export class ActivityController {
       });
       return true;
     } catch (error) {
-      this.logError('Analyzing saved activities failed', error);
+      this.context.device.logger.logError(
+        'Analyzing saved activities failed',
+        error,
+      );
       return false;
     }
   }
@@ -186,9 +183,5 @@ export class ActivityController {
 
   private invalidateTag(tag: 'Activity' | 'ActivityList'): void {
     this.context.store.dispatch(activitiesApi.util.invalidateTags([tag]));
-  }
-
-  private logError(message: string, error: unknown): void {
-    this.context.device.logger.logError(message, error);
   }
 }

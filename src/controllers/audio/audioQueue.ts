@@ -1,16 +1,30 @@
 import sortBy from 'lodash/sortBy';
+import {
+  selectHasSpeechFailure,
+  updateDeviceStatus,
+} from '../../core/slices/deviceStatus.slice';
 import {selectSettings} from '../../core/slices/settings.slice';
+import type {CancelTimer} from '../../device/clock';
 import {Emitter} from '../../device/emitter';
 import type {SoundName} from '../../device/soundPlayer';
 import type {ControllerContext} from '../controllerContext';
 
 /** From the most urgent to the least. */
-const PRIORITIES = ['radar', 'turn', 'workout', 'segment', 'split'] as const;
+const PRIORITIES = [
+  'radar',
+  'turn',
+  'warning',
+  'workout',
+  'segment',
+  'split',
+] as const;
 
 /** A cue that waited longer than this describes a moment that has passed. */
 const MAX_WAIT_MS = 20_000;
 /** Frees the queue if the engine never reports the end, as after a phone call. */
 const PLAYBACK_TIMEOUT_MS = 20_000;
+/** How long an urgent cue waits for an engine that does not confirm a stop. */
+const STOP_TIMEOUT_MS = 700;
 
 export interface AudioCue {
   priority: (typeof PRIORITIES)[number];
@@ -37,6 +51,7 @@ export class AudioQueue {
   readonly cues = new Emitter<AudioCue>();
   private waitingEntries: QueueEntry[] = [];
   private currentEntry?: QueueEntry;
+  private cancelTimeout?: CancelTimer;
 
   constructor(private readonly context: ControllerContext) {}
 
@@ -82,49 +97,79 @@ export class AudioQueue {
 
   private cancelEntry(entry: QueueEntry): void {
     const {speech, logger} = this.context.device;
+    if (entry.isCancelled) {
+      return;
+    }
     entry.isCancelled = true;
+    this.setPlaybackTimeout(() => this.playNextEntry(), STOP_TIMEOUT_MS);
     speech
       .stopSpeaking()
       .catch(error => logger.logError('Stopping speech failed', error));
   }
 
+  private setPlaybackTimeout(callback: () => void, delayMs: number): void {
+    this.cancelTimeout?.();
+    this.cancelTimeout = this.context.device.clock.setTimeout(
+      callback,
+      delayMs,
+    );
+  }
+
   private playNextEntry(): void {
-    const {clock, logger} = this.context.device;
+    const timeMs = this.context.device.clock.getMonotonicMs();
+    this.cancelTimeout?.();
     this.waitingEntries = this.waitingEntries.filter(
-      ({expiresAtMs}) => expiresAtMs >= clock.getMonotonicMs(),
+      ({expiresAtMs}) => expiresAtMs >= timeMs,
     );
     const entry = this.waitingEntries.shift();
     this.currentEntry = entry;
     if (entry === undefined) {
       return;
     }
-    const cancelTimeout = clock.setTimeout(() => {
-      this.cancelEntry(entry);
-      this.playNextEntry();
-    }, PLAYBACK_TIMEOUT_MS);
-    this.playEntry(entry)
-      .catch(error => logger.logError('Speaking a cue failed', error))
-      .finally(() => {
-        cancelTimeout();
-        if (this.currentEntry === entry) {
-          this.playNextEntry();
-        }
-      });
+    this.setPlaybackTimeout(() => this.cancelEntry(entry), PLAYBACK_TIMEOUT_MS);
+    this.playEntry(entry).finally(() => {
+      if (this.currentEntry === entry) {
+        this.playNextEntry();
+      }
+    });
   }
 
   private async playEntry(entry: QueueEntry): Promise<void> {
-    const {device, store} = this.context;
-    const {sound, text} = entry.cue;
+    const {priority, sound, text} = entry.cue;
     if (sound) {
-      await device.soundPlayer
-        .playSound(sound)
-        .catch(error =>
-          device.logger.logError(`Playing sound ${sound} failed`, error),
-        );
+      await this.playSound(sound);
     }
-    const {isVoiceEnabled} = selectSettings(store.getState());
-    if (text && isVoiceEnabled && !entry.isCancelled) {
+    const {isVoiceEnabled} = selectSettings(this.context.store.getState());
+    if (!text || !isVoiceEnabled || entry.isCancelled) {
+      return;
+    }
+    const wasSpoken = await this.speakText(text);
+    // The sound makes the rider look at the screen for what could not be said.
+    if (!wasSpoken && (priority === 'radar' || priority === 'turn')) {
+      await this.playSound('warning');
+    }
+  }
+
+  private playSound(sound: SoundName): Promise<void> {
+    const {logger, soundPlayer} = this.context.device;
+    return soundPlayer
+      .playSound(sound)
+      .catch(error => logger.logError(`Playing sound ${sound} failed`, error));
+  }
+
+  /** Resolves to false if the engine is missing or has failed. */
+  private async speakText(text: string): Promise<boolean> {
+    const {device, store} = this.context;
+    let hasSpeechFailure = false;
+    try {
       await device.speech.speakText(text);
+    } catch (error) {
+      device.logger.logError('Speaking a cue failed', error);
+      hasSpeechFailure = true;
     }
+    if (hasSpeechFailure !== selectHasSpeechFailure(store.getState())) {
+      store.dispatch(updateDeviceStatus({hasSpeechFailure}));
+    }
+    return !hasSpeechFailure;
   }
 }

@@ -101,6 +101,19 @@ async function loadSettings(
   };
 }
 
+/** Sends the current settings of the activity's share, if it has one. */
+export async function sendSettings(
+  context: ControllerContext,
+  activityId: string,
+  sendRequest: (request: BackendRequest) => Promise<unknown>,
+): Promise<void> {
+  const share = selectShare(context.store.getState(), activityId);
+  if (share) {
+    const data = await loadSettings(context, share);
+    await sendRequest({method: 'PATCH', url: `/live/${share.token}`, data});
+  }
+}
+
 /** An item only marks the share as changed; the request carries its current settings. */
 export function createSettingsHandler(
   context: ControllerContext,
@@ -109,13 +122,8 @@ export function createSettingsHandler(
     kind: LIVE_ITEM_KINDS.settings,
     isUrgent: true,
     maxBatchSize: MAX_SETTINGS_BATCH_SIZE,
-    async sendBatch({activityId, sendRequest}) {
-      const share = selectShare(context.store.getState(), activityId);
-      if (share) {
-        const data = await loadSettings(context, share);
-        await sendRequest({method: 'PATCH', url: `/live/${share.token}`, data});
-      }
-    },
+    sendBatch: ({activityId, sendRequest}) =>
+      sendSettings(context, activityId, sendRequest),
     onRejected: ({activityId}, error) =>
       handleRejection(context, activityId, error),
   };

@@ -21,7 +21,13 @@ import {
 import type {LiveShare} from '../../domain/liveTracking/liveShare';
 import type {ControllerContext} from '../controllerContext';
 import type {OutgoingChannel} from '../outgoing/outgoingChannel';
-import {createRevocationRequest, type QueuedPoint} from './liveHandlers';
+import {
+  createRevocationRequest,
+  type QueuedPoint,
+  sendSettings,
+} from './liveHandlers';
+
+const RETRY_DELAY_MS = 5000;
 
 interface LiveChannels {
   points: OutgoingChannel<QueuedPoint>;
@@ -56,7 +62,7 @@ export class LiveTrackingController {
     if (share) {
       await Promise.all([
         this.changeShare(share, {isActive: false}),
-        this.channels.points.cancelItems(share.activityId),
+        this.cancelItems('points', share.activityId),
       ]);
     }
   }
@@ -67,17 +73,19 @@ export class LiveTrackingController {
     changes: Partial<LiveShare>,
   ): Promise<void> {
     this.context.store.dispatch(updateShare({...changes, token}));
-    return this.channels.settings.enqueueItem(activityId, null);
+    return this.queueSettings(activityId);
   }
 
-  /** If the revocation cannot be queued, it rejects and the share stays listed. */
+  /** If the revocation can be neither queued nor sent, it rejects and the share stays listed. */
   async revokeShare({activityId, token}: LiveShare): Promise<void> {
-    const {points, settings, revocations} = this.channels;
-    await revocations.enqueueItem(activityId, token);
-    this.context.store.dispatch(removeShare(token));
+    const {backend, store} = this.context;
+    await this.channels.revocations
+      .enqueueItem(activityId, token)
+      .catch(() => backend.sendRequest(createRevocationRequest(token)));
+    store.dispatch(removeShare(token));
     await Promise.all([
-      points.cancelItems(activityId),
-      settings.cancelItems(activityId),
+      this.cancelItems('points', activityId),
+      this.cancelItems('settings', activityId),
     ]);
   }
 
@@ -121,6 +129,42 @@ export class LiveTrackingController {
         expiresAtMs: device.clock.getTimeMs() + SHARE_LIFETIME_MS,
       }),
     );
-    await this.channels.settings.enqueueItem(activityId, null);
+    await this.queueSettings(activityId);
+  }
+
+  /**
+   * Viewers must not keep seeing what the user has hidden. On a full disk this sends
+   * directly; if that fails too, it rejects and keeps retrying.
+   */
+  private async queueSettings(activityId: string): Promise<void> {
+    const {backend, device} = this.context;
+    try {
+      await this.channels.settings
+        .enqueueItem(activityId, null)
+        .catch(() =>
+          sendSettings(this.context, activityId, request =>
+            backend.sendRequest(request),
+          ),
+        );
+    } catch (error) {
+      device.clock.setTimeout(
+        () => this.queueSettings(activityId).catch(noop),
+        RETRY_DELAY_MS,
+      );
+      throw error;
+    }
+  }
+
+  /** Never rejects: the handlers also drop the items of a stopped or revoked share. */
+  private cancelItems(
+    channelName: keyof LiveChannels,
+    activityId: string,
+  ): Promise<void> {
+    const {logger} = this.context.device;
+    return this.channels[channelName]
+      .cancelItems(activityId)
+      .catch(error =>
+        logger.logError(`Cancelling live ${channelName} failed`, error),
+      );
   }
 }

@@ -30,6 +30,12 @@ export class PointSampler {
       : timeMs;
   }
 
+  /** Treats the current second as sent, because the previous process may have sent it. */
+  skipPoint(token: string, state: RecorderState): void {
+    const point = createLivePoint(state.recording, this.getNextTimeMs(state));
+    this.previous = {activityId: state.activity.id, token, point};
+  }
+
   queuePointIfDue(state: RecorderState): void {
     const {device, store} = this.context;
     const share = selectShare(store.getState(), state.activity.id);

@@ -9,13 +9,8 @@ import {
   selectShare,
   selectShareSetup,
 } from '../../core/selectors/liveTracking';
-import {
-  removeShare,
-  selectAllShares,
-  updateShare,
-} from '../../core/slices/liveTracking.slice';
+import {updateShare} from '../../core/slices/liveTracking.slice';
 import {selectPrivacyZones} from '../../core/slices/privacyZones.slice';
-import {selectActiveRecording} from '../../core/slices/recording.slice';
 import type {LiveShare} from '../../domain/liveTracking/liveShare';
 import {getHiddenCircle} from '../../domain/privacyZones';
 import type {ControllerContext} from '../controllerContext';
@@ -43,7 +38,9 @@ function syncRecording(context: LiveContext): void {
     if (share === undefined) {
       return;
     }
-    if (event.type === 'updated') {
+    if (event.type === 'opened' && event.isRecovered) {
+      sampler.skipPoint(share.token, state);
+    } else if (event.type === 'updated') {
       sampler.queuePointIfDue(state);
     } else if (event.type === 'closed') {
       if (event.outcome === 'saved' && share.isActive) {
@@ -95,22 +92,12 @@ function syncPrivacyZones(context: LiveContext): void {
   });
 }
 
-function removeExpiredShares({device, store}: ControllerContext): void {
-  const state = store.getState();
-  for (const {activityId, expiresAtMs, token} of selectAllShares(state)) {
-    const isOpen = activityId === selectActiveRecording(state)?.activityId;
-    if (!isOpen && expiresAtMs <= device.clock.getTimeMs()) {
-      store.dispatch(removeShare(token));
-    }
-  }
-}
-
 export function startLiveTracking(
   context: ControllerContext,
   recorder: RecordingController,
   outgoing: OutgoingQueue,
 ): LiveTrackingController {
-  const {appState, logger} = context.device;
+  const {logger} = context.device;
   const channels = {
     revocations: outgoing.openChannel(REVOCATION_HANDLER),
     settings: outgoing.openChannel(createSettingsHandler(context)),
@@ -127,7 +114,5 @@ export function startLiveTracking(
   syncRecording(liveContext);
   syncSetup(liveContext);
   syncPrivacyZones(liveContext);
-  removeExpiredShares(context);
-  appState.subscribe(() => removeExpiredShares(context));
   return liveContext.controller;
 }

@@ -10,6 +10,7 @@ import {Emitter, type Listener, type Unsubscribe} from '../../device/emitter';
 import type {LocationEvent} from '../../device/location';
 import type {Fix} from '../../domain/recording/fix';
 import type {ControllerContext} from '../controllerContext';
+import type {PermissionController} from '../permissions/permissionController';
 
 const READY_ACCURACY_M = 25;
 const SIGNAL_TIMEOUT_MS = 10_000;
@@ -21,7 +22,10 @@ export class LocationController {
   private clearWatch?: Unsubscribe;
   private cancelSignalTimeout?: CancelTimer;
 
-  constructor(private readonly context: ControllerContext) {
+  constructor(
+    private readonly context: ControllerContext,
+    private readonly permissions: PermissionController,
+  ) {
     observeStore(
       context.store,
       state => selectPermissions(state).location,
@@ -79,6 +83,9 @@ export class LocationController {
         this.stopWatch();
         this.updateWatch();
       });
+    } else if (event.cause === 'permissionDenied') {
+      // In the background, this is the only sign of a revoked permission.
+      this.permissions.refreshStatuses();
     }
   }
 

@@ -3,6 +3,7 @@ import {selectAccount} from '../../core/slices/account.slice';
 import type {Session} from '../../services/backendClient';
 import {BackendError} from '../../services/backendError';
 import type {
+  ItemFilter,
   OutgoingItem,
   OutgoingItemRepository,
 } from '../../storage/outgoingItemRepository';
@@ -18,6 +19,8 @@ export class OutgoingChannel<Payload> {
   private isSendRequested = false;
   private lastCancellation = Promise.resolve();
   private activeBatch?: {activityId: string; controller: AbortController};
+  /** Delivered items that are still stored, as on a full disk. They must not be sent again. */
+  private deliveredItems?: {key: ItemFilter; maxId: number};
 
   constructor(
     private readonly context: ControllerContext,
@@ -88,6 +91,7 @@ export class OutgoingChannel<Payload> {
     const {session} = backend;
     const {lastCancellation} = this;
     await lastCancellation;
+    await this.deleteDeliveredItems();
     if (
       !session ||
       this.handler.isPaused?.() ||
@@ -132,13 +136,23 @@ export class OutgoingChannel<Payload> {
       }
       // An outage says nothing about this activity's items.
       if (this.context.device.connectivity.isOnline()) {
-        await this.items.recordFailure(key);
+        // A failed write must not hide `error`, which may carry the server's delay.
+        await this.items.recordFailure(key).catch(noop);
       }
       throw error;
     }
-    await this.items.deleteItems(key, maxId);
-    this.retryTimer.resetBackoff();
-    this.onChange();
+    this.deliveredItems = {key, maxId};
+    await this.deleteDeliveredItems();
+  }
+
+  private async deleteDeliveredItems(): Promise<void> {
+    if (this.deliveredItems) {
+      const {key, maxId} = this.deliveredItems;
+      await this.items.deleteItems(key, maxId);
+      this.deliveredItems = undefined;
+      this.retryTimer.resetBackoff();
+      this.onChange();
+    }
   }
 
   /** Resolves if the batch needs no further attempt. */

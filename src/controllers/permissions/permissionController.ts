@@ -1,4 +1,7 @@
-import {setPermissionStatus} from '../../core/slices/deviceStatus.slice';
+import {
+  selectPermissions,
+  setPermissionStatus,
+} from '../../core/slices/deviceStatus.slice';
 import {
   PERMISSION_NAMES,
   type PermissionName,
@@ -41,12 +44,13 @@ export class PermissionController {
 
   private async refreshStatus(name: PermissionName): Promise<PermissionStatus> {
     const {device, store} = this.context;
-    const pendingStatus = device.permissions.checkPermission(name);
-    const status = await pendingStatus.catch((error): PermissionStatus => {
+    try {
+      const status = await device.permissions.checkPermission(name);
+      store.dispatch(setPermissionStatus({name, status}));
+    } catch (error) {
+      // The last status stays, because `denied` would stop the location watch of a recording.
       device.logger.logError(`Reading permission ${name} failed`, error);
-      return 'denied';
-    });
-    store.dispatch(setPermissionStatus({name, status}));
-    return status;
+    }
+    return selectPermissions(store.getState())[name];
   }
 }

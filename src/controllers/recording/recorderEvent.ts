@@ -13,6 +13,8 @@ export type RecorderEvent =
   | {type: 'opened'; isRecovered: boolean; progress: Progress}
   /** Follows the other events of each second and each command, in pauses too. */
   | {type: 'updated'}
+  /** The recording was paused because the process did not run for minutes. */
+  | {type: 'interrupted'}
   | {type: 'closed'; outcome: 'saved' | 'discarded'};
 
 export type RecorderListener = (

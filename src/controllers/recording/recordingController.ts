@@ -1,15 +1,10 @@
+import {guardListener} from '../../core/guardListener';
 import {Emitter, type Unsubscribe} from '../../device/emitter';
 import type {ActivityDetails, LapTrigger} from '../../domain/activity/activity';
-import {
-  createOutline,
-  OUTLINE_POINT_COUNT,
-} from '../../domain/activity/outline';
-import {summarizeStatistics} from '../../domain/activity/statistics';
 import {completeLap} from '../../domain/recording/laps';
 import type {SensorReadings} from '../../domain/recording/readings';
-import {getEndT, INITIAL_RECORDING} from '../../domain/recording/recording';
+import {INITIAL_RECORDING} from '../../domain/recording/recording';
 import {
-  type Checkpoint,
   getRecoveredElapsedS,
   isRecordingAbandoned,
 } from '../../domain/recording/recovery';
@@ -19,20 +14,17 @@ import {
   resumeRecording,
 } from '../../domain/recording/transitions';
 import type {Sport} from '../../domain/sport';
-import type {UnfinishedActivity} from '../../storage/recordingRepository';
 import type {ControllerContext} from '../controllerContext';
 import type {LocationController} from '../location/locationController';
 import {createActivityHeader} from './createActivityHeader';
+import type {StoredRecording} from './loadStoredRecording';
 import type {
   RecorderEvent,
   RecorderListener,
   RecorderState,
 } from './recorderEvent';
-import {
-  CHECKPOINT_KEY,
-  RecordingSession,
-  type SessionState,
-} from './recordingSession';
+import {RecordingSession, type SessionState} from './recordingSession';
+import {saveRecording} from './saveRecording';
 
 /** Receives the state of the previous second and the readings of earlier sources. */
 export type ReadingSource = (
@@ -46,6 +38,8 @@ export type ReadingSource = (
  */
 export class RecordingController {
   private session?: RecordingSession;
+  /** True while Save or Discard is being written. */
+  private isClosing = false;
   private readonly events = new Emitter<[RecorderEvent, RecorderState]>();
   private readonly readingSources: ReadingSource[] = [];
 
@@ -64,16 +58,11 @@ export class RecordingController {
   }
 
   subscribe(listener: RecorderListener): Unsubscribe {
-    return this.events.subscribe(([event, state]) => {
-      try {
-        listener(event, state);
-      } catch (error) {
-        this.context.device.logger.logError(
-          `A listener failed on event ${event.type}`,
-          error,
-        );
-      }
-    });
+    return this.events.subscribe(
+      guardListener(this.context.device.logger, 'recorder', ([event, state]) =>
+        listener(event, state),
+      ),
+    );
   }
 
   addReadingSource(source: ReadingSource): void {
@@ -82,7 +71,7 @@ export class RecordingController {
 
   /** Stores `value` with the current sample; the `opened` event returns it after a restart. */
   saveProgress(key: string, value: object | null): void {
-    this.session?.writer.queueProgress(key, value);
+    this.getWritableSession()?.writer.queueProgress(key, value);
   }
 
   /** Call on each native event, because Android can stall timers. */
@@ -106,9 +95,8 @@ export class RecordingController {
   }
 
   /** Continues the activity that an earlier process left unfinished. */
-  recoverRecording({header: activity, progress}: UnfinishedActivity): void {
+  recoverRecording({activity, checkpoint, progress}: StoredRecording): void {
     const {device} = this.context;
-    const checkpoint = progress[CHECKPOINT_KEY] as Checkpoint;
     const elapsedS = getRecoveredElapsedS(checkpoint, device.clock.getTimeMs());
     const recording = isRecordingAbandoned(checkpoint.recording, elapsedS)
       ? finishRecording(checkpoint.recording).recording
@@ -120,17 +108,19 @@ export class RecordingController {
   }
 
   pauseRecording(): void {
-    this.session?.applyTransition(recording =>
+    this.getWritableSession()?.applyTransition(recording =>
       pauseRecording(recording, 'manual'),
     );
   }
 
   resumeRecording(): void {
-    this.session?.applyTransition(resumeRecording);
+    this.getWritableSession()?.applyTransition(resumeRecording);
   }
 
   completeLap(trigger: LapTrigger): void {
-    this.session?.applyTransition(recording => completeLap(recording, trigger));
+    this.getWritableSession()?.applyTransition(recording =>
+      completeLap(recording, trigger),
+    );
   }
 
   /** For a feature that completes laps itself. It applies to the open activity only. */
@@ -141,37 +131,27 @@ export class RecordingController {
   }
 
   finishRecording(): void {
-    this.session?.applyTransition(finishRecording);
+    this.getWritableSession()?.applyTransition(finishRecording);
   }
 
   /** Returns the activity's id. If it rejects, the activity stays open. */
-  async saveActivity(details: ActivityDetails): Promise<string> {
+  saveActivity(details: ActivityDetails): Promise<string> {
     const {recordings} = this.context.repositories;
-    const {activity, recording, writer} = this.finishSession();
-    await writer.flushChanges();
-    const samples = await recordings.listTrackSamples(
-      activity.id,
-      OUTLINE_POINT_COUNT,
+    return this.closeSession('saved', session =>
+      saveRecording(recordings, session, details),
     );
-    await recordings.completeActivity(
-      activity.id,
-      completeLap(recording, 'finish').events,
-      {
-        ...details,
-        elapsedS: getEndT(recording),
-        summary: summarizeStatistics(recording.activityStatistics),
-        outline: createOutline(samples),
-      },
-    );
-    this.closeSession('saved');
-    return activity.id;
   }
 
   async discardActivity(): Promise<void> {
-    const {activity, writer} = this.finishSession();
-    await writer.waitUntilIdle();
-    await this.context.repositories.activities.deleteActivity(activity.id);
-    this.closeSession('discarded');
+    await this.closeSession('discarded', async ({activity, writer}) => {
+      await writer.waitUntilIdle();
+      await this.context.repositories.activities.deleteActivity(activity.id);
+    });
+  }
+
+  /** A change during Save would reopen the saved activity and restart its location watch. */
+  private getWritableSession(): RecordingSession | undefined {
+    return this.isClosing ? undefined : this.session;
   }
 
   private openSession(state: SessionState): RecordingSession {
@@ -184,24 +164,32 @@ export class RecordingController {
           events.forEach(event => this.emitEvent(event));
           this.emitEvent({type: 'updated'});
         },
+        onInterruption: () => this.emitEvent({type: 'interrupted'}),
       },
       state,
     );
     return this.session;
   }
 
-  private finishSession(): RecordingSession {
-    if (this.session === undefined) {
-      throw new Error('No recording session is open');
+  private async closeSession(
+    outcome: 'saved' | 'discarded',
+    writeOutcome: (session: RecordingSession) => Promise<void>,
+  ): Promise<string> {
+    const session = this.getWritableSession();
+    if (session === undefined) {
+      throw new Error(`Outcome ${outcome} requires an open recording session`);
     }
     this.finishRecording();
-    return this.session;
-  }
-
-  private closeSession(outcome: 'saved' | 'discarded'): void {
+    this.isClosing = true;
+    try {
+      await writeOutcome(session);
+    } finally {
+      this.isClosing = false;
+    }
     const state = this.getState();
     this.session = undefined;
     this.emitEvent({type: 'closed', outcome}, state);
+    return session.activity.id;
   }
 
   private readSensors(): SensorReadings {

@@ -31,6 +31,11 @@ interface SessionDependencies {
   location: LocationController;
   readSensors(): SensorReadings;
   onUpdate(events: RecordingEvent[]): void;
+  onInterruption(): void;
+}
+
+function isManualPause(event: RecordingEvent): boolean {
+  return event.type === 'paused' && event.trigger === 'manual';
 }
 
 /** Drives one recording from the clock and the location watch, and stores each step. */
@@ -69,9 +74,15 @@ export class RecordingSession {
       sensors: this.dependencies.readSensors(),
     };
     this.pendingFix = undefined;
-    this.commitUpdate(
-      advanceRecording(this.recording, readings, this.getOptions()),
+    const update = advanceRecording(
+      this.recording,
+      readings,
+      this.getOptions(),
     );
+    this.commitUpdate(update);
+    if (update.events.some(isManualPause)) {
+      this.dependencies.onInterruption();
+    }
   }
 
   applyTransition(transition: (recording: Recording) => RecordingUpdate): void {
@@ -119,7 +130,8 @@ export class RecordingSession {
         this.scheduleNextSecond();
         this.advanceTime();
       },
-      1000 - (this.getElapsedMs() % 1000),
+      // A native timer truncates its delay to whole milliseconds.
+      Math.ceil(1000 - (this.getElapsedMs() % 1000)),
     );
   }
 

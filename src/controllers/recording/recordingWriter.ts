@@ -6,13 +6,14 @@ import type {ActivityHeader} from '../../domain/activity/activity';
 import type {RecordingEvent} from '../../domain/recording/recording';
 import type {RecordingChanges} from '../../storage/recordingRepository';
 import type {ControllerContext} from '../controllerContext';
+import {OperationQueue} from '../operationQueue';
 
 const RETRY_DELAY_MS = 5000;
 
 /** Writes one activity's changes in order, and keeps them in memory until they are stored. */
 export class RecordingWriter {
   private pendingChanges?: RecordingChanges;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly queue = new OperationQueue();
   private retryAtMs = 0;
 
   constructor(
@@ -41,14 +42,12 @@ export class RecordingWriter {
 
   /** Resolves when everything queued so far is stored. */
   flushChanges(): Promise<void> {
-    const write = this.lastWrite.then(() => this.writePendingChanges());
-    this.lastWrite = Promise.allSettled([write]);
-    return write;
+    return this.queue.enqueueOperation(() => this.writePendingChanges());
   }
 
   /** Resolves when no write is in progress. */
-  async waitUntilIdle(): Promise<void> {
-    await this.lastWrite;
+  waitUntilIdle(): Promise<void> {
+    return this.queue.enqueueOperation(() => Promise.resolve());
   }
 
   private getPendingChanges(): RecordingChanges {
@@ -65,7 +64,6 @@ export class RecordingWriter {
     this.pendingChanges = undefined;
     try {
       await repositories.recordings.writeChanges(this.activityId, changes);
-      this.setWriteFailure(false);
     } catch (error) {
       const newerChanges = this.getPendingChanges();
       this.pendingChanges = {
@@ -77,6 +75,7 @@ export class RecordingWriter {
       this.setWriteFailure(true);
       throw error;
     }
+    this.setWriteFailure(false);
   }
 
   private setWriteFailure(hasWriteFailure: boolean): void {

@@ -1,7 +1,6 @@
 import {observeStore} from '../../core/observeStore';
 import {selectIsOnline} from '../../core/slices/deviceStatus.slice';
 import {selectRoutingConsent} from '../../core/slices/routes.slice';
-import type {CancelTimer} from '../../device/clock';
 import {runTask} from '../../device/runTask';
 import type {RouteCues} from '../../domain/routes/analyzeRoute';
 import {createMatchingTrack, mergeRoadCues} from '../../domain/routes/roadCues';
@@ -9,21 +8,27 @@ import type {Route} from '../../domain/routes/route';
 import {BackendError} from '../../services/backendError';
 import {routingApi} from '../../services/routing.api';
 import type {ControllerContext} from '../controllerContext';
+import {OperationQueue} from '../operationQueue';
+import {RetryTimer} from '../retryTimer';
 import type {RouteController} from './routeController';
 
-const MIN_RETRY_DELAY_MS = 60_000;
-const MAX_RETRY_DELAY_MS = 30 * 60_000;
+const BACKOFF = {initialDelayMs: 60_000, maxDelayMs: 30 * 60_000};
 
 /** With the user's consent, replaces geometric cues with the backend's once it is reachable. */
 export class RoadCueUpdater {
-  private lastUpdate = Promise.resolve();
-  private retryDelayMs = MIN_RETRY_DELAY_MS;
-  private cancelRetry?: CancelTimer;
+  private readonly queue = new OperationQueue();
+  private readonly retryTimer: RetryTimer;
 
   constructor(
     private readonly context: ControllerContext,
     private readonly routes: RouteController,
-  ) {}
+  ) {
+    this.retryTimer = new RetryTimer(
+      context.device,
+      () => this.enqueueUpdate(),
+      BACKOFF,
+    );
+  }
 
   startUpdating(): void {
     const {store} = this.context;
@@ -44,8 +49,8 @@ export class RoadCueUpdater {
   /** Updates run one at a time, so that no track is sent twice. */
   private enqueueUpdate(): void {
     if (this.hasConsent()) {
-      this.lastUpdate = this.lastUpdate
-        .then(() => this.updateRoutes())
+      this.queue
+        .enqueueOperation(() => this.updateRoutes())
         .catch(error =>
           this.context.device.logger.logError('Updating cues failed', error),
         );
@@ -54,7 +59,6 @@ export class RoadCueUpdater {
 
   private async updateRoutes(): Promise<void> {
     const repository = this.context.repositories.routes;
-    this.cancelRetry?.();
     let needsRetry = false;
     for (const routeId of await repository.listRouteIdsAwaitingCues()) {
       const route = await repository.findRoute(routeId);
@@ -66,18 +70,10 @@ export class RoadCueUpdater {
       }
     }
     if (needsRetry) {
-      this.scheduleRetry();
+      this.retryTimer.scheduleRetry();
     } else {
-      this.retryDelayMs = MIN_RETRY_DELAY_MS;
+      this.retryTimer.resetBackoff();
     }
-  }
-
-  private scheduleRetry(): void {
-    this.cancelRetry = this.context.device.clock.setTimeout(
-      () => this.enqueueUpdate(),
-      this.retryDelayMs,
-    );
-    this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
   }
 
   /** Absent if a later request can succeed. */

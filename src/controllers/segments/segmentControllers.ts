@@ -30,7 +30,10 @@ interface Dependencies extends BaseControllers {
 
 /** Returns one string, so that equal lists are identical. */
 function selectConnectedServiceIds(state: RootState): string {
-  return selectServices(state).filter(({isConnected}) => isConnected).map(({id}) => id).join();
+  return selectServices(state)
+    .filter(({isConnected}) => isConnected)
+    .map(({id}) => id)
+    .join();
 }
 
 function scheduleDownloads(
@@ -38,7 +41,9 @@ function scheduleDownloads(
   {account, location, recorder}: Dependencies,
   downloader: SegmentDownloader,
 ): void {
-  observeStore(store, selectConnectedServiceIds, () => downloader.refreshSegments());
+  observeStore(store, selectConnectedServiceIds, () =>
+    downloader.refreshSegments(),
+  );
   observeStore(store, selectSelectedRouteId, () =>
     downloader.downloadMissingSegments(),
   );
@@ -97,8 +102,6 @@ export function createSegmentControllers(
       text: formatSpokenRaceEvent(event),
     }),
   );
-  // An earlier process may have ended during a search.
-  effortFinder.updateEfforts();
 
   return {effortFinder, race, segmentDownloader, segments};
 }

@@ -7,7 +7,8 @@ import {
   supportsZeroOffset,
   ZERO_OFFSET_COMMAND,
 } from '../../domain/sensors/protocols/cyclingPower';
-import {ControlPoint, readOptionalValue} from './gattRequests';
+import {ControlPoint} from './controlPoint';
+import {readOptionalValue} from './readOptionalValue';
 
 const CALIBRATION_TIMEOUT_MS = 30_000;
 

@@ -9,7 +9,7 @@ import type {
   SensorIdentity,
 } from '../../domain/sensors/sensor';
 import type {ControllerContext} from '../controllerContext';
-import {readOptionalValue} from './gattRequests';
+import {readOptionalValue} from './readOptionalValue';
 import {SensorFeed} from './sensorFeed';
 import type {SensorEvent, SensorLink} from './sensorLink';
 

@@ -1,10 +1,10 @@
+import {guardListener} from '../../core/guardListener';
 import {observeStore} from '../../core/observeStore';
-import type {RootState} from '../../core/rootReducer';
+import {selectIsRecording} from '../../core/selectors/recording';
 import {
   selectBluetoothStatus,
   selectRequestedDevices,
 } from '../../core/selectors/sensors';
-import {selectActiveRecording} from '../../core/slices/recording.slice';
 import {
   type SensorStatus,
   updateSensorStatus,
@@ -21,11 +21,6 @@ import type {SensorEvent, SensorLink} from './sensorLink';
 import type {SharedScan} from './sharedScan';
 
 const STATUS_INTERVAL_MS = 1000;
-
-function selectIsRecording(state: RootState): boolean {
-  const recording = selectActiveRecording(state);
-  return recording !== undefined && recording.status !== 'finished';
-}
 
 /**
  * Keeps a link to each paired sensor while the app is visible or recording.
@@ -47,7 +42,9 @@ export class SensorController {
   }
 
   subscribe(listener: Listener<SensorEvent>): Unsubscribe {
-    return this.events.subscribe(listener);
+    return this.events.subscribe(
+      guardListener(this.context.device.logger, 'sensors', listener),
+    );
   }
 
   listLiveSensors(): LiveSensor[] {

@@ -7,7 +7,6 @@ import {RadarController} from './radarController';
 import {SensorController} from './sensorController';
 import {SensorRecorder} from './sensorRecorder';
 import {SharedScan} from './sharedScan';
-import {syncBluetoothPower} from './syncBluetoothPower';
 import {TrainerController} from './trainerController';
 
 export interface SensorControllers {
@@ -33,6 +32,5 @@ export function createSensorControllers(
   new SensorRecorder(context, {...base, ...controllers}).attachToRecorder();
   new GlassesController(context, {...base, ...controllers}).startUpdating();
   announceLowBatteries(context, base, sensors);
-  syncBluetoothPower(context);
   return controllers;
 }

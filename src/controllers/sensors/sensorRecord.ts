@@ -15,7 +15,7 @@ import {
   sortRoles,
 } from '../../domain/sensors/sensor';
 import type {ControllerContext} from '../controllerContext';
-import {readOptionalValue} from './gattRequests';
+import {readOptionalValue} from './readOptionalValue';
 
 /** Stores what a device reveals about itself. Its first role completes the pairing. */
 export class SensorRecord {

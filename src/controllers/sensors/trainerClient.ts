@@ -13,7 +13,8 @@ import type {
   TrainerProtocol,
   TrainerRequest,
 } from '../../domain/sensors/trainerProtocol';
-import {ControlPoint, readOptionalValue} from './gattRequests';
+import {ControlPoint} from './controlPoint';
+import {readOptionalValue} from './readOptionalValue';
 
 const RESPONSE_TIMEOUT_MS = 3000;
 

@@ -42,6 +42,11 @@ export class ShareController {
     const bytes = await runTask(writeFit(data), device.clock);
     const url = `/services/${target.serviceId}/activities/${activityId}`;
     await sendRequest(createFitUpload(url, bytes, data.activity));
-    await repositories.uploads.saveShareResult(activityId, target);
+    // A rejection would make the queue upload the file again.
+    await repositories.uploads
+      .saveShareResult(activityId, target)
+      .catch(error =>
+        device.logger.logError('Saving a share result failed', error),
+      );
   }
 }

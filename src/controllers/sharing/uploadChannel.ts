@@ -14,7 +14,7 @@ export interface UploadContext extends ActivityContext {
   outgoing: OutgoingQueue;
 }
 
-function selectIsRecording(state: RootState): boolean {
+function selectHasOpenActivity(state: RootState): boolean {
   return selectActiveRecording(state) !== undefined;
 }
 
@@ -44,7 +44,8 @@ export function openUploadChannel<Payload>(
   const channel = outgoing.openChannel<Payload>({
     ...handler,
     isPaused: () =>
-      selectIsRecording(store.getState()) || !device.connectivity.isOnline(),
+      selectHasOpenActivity(store.getState()) ||
+      !device.connectivity.isOnline(),
     async sendBatch(batch) {
       // The process can end between a deletion and the cancellation below.
       if (await repositories.uploads.hasActivity(batch.activityId)) {
@@ -52,7 +53,7 @@ export function openUploadChannel<Payload>(
       }
     },
   });
-  observeStore(store, selectIsRecording, () => channel.retryNow());
+  observeStore(store, selectHasOpenActivity, () => channel.retryNow());
   activities.subscribe(({type, activityId}) => {
     if (type === 'deleted') {
       channel

@@ -54,7 +54,14 @@ export class SubscriptionController {
     device.appState.subscribe(refreshSubscription);
     device.connectivity.subscribe(refreshSubscription);
     account.subscribe(refreshSubscription);
-    this.dropLapsedSubscription();
+  }
+
+  dropLapsedSubscription(): void {
+    const {device, store} = this.context;
+    const subscription = selectSubscription(store.getState());
+    if (isSubscriptionLapsed(subscription, device.clock.getTimeMs())) {
+      store.dispatch(setSubscription({tier: 'free'}));
+    }
   }
 
   async purchaseProduct(productId: string): Promise<PurchaseOutcome> {
@@ -152,14 +159,6 @@ export class SubscriptionController {
     ) {
       const sessionExpiredAt = new Date(device.clock.getTimeMs()).toISOString();
       store.dispatch(setSubscription({...subscription, sessionExpiredAt}));
-    }
-  }
-
-  private dropLapsedSubscription(): void {
-    const {device, store} = this.context;
-    const subscription = selectSubscription(store.getState());
-    if (isSubscriptionLapsed(subscription, device.clock.getTimeMs())) {
-      store.dispatch(setSubscription({tier: 'free'}));
     }
   }
 }

@@ -1,9 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
 import type {Activity, Lap} from '../../domain/activity/activity';
-import {
-  createOutline,
-  OUTLINE_POINT_COUNT,
-} from '../../domain/activity/outline';
 import type {Track} from '../../domain/activity/trimActivity';
 import type {Analysis} from '../../domain/analysis/analysis';
 import {
@@ -121,13 +117,8 @@ export const activitiesApi = localApi
         keepUnusedDataFor: 0,
       }),
       getRecordedOutline: build.query<string, string>({
-        queryFn: createLocalQuery(async (activityId, {repositories}) =>
-          createOutline(
-            await repositories.recordings.listTrackSamples(
-              activityId,
-              OUTLINE_POINT_COUNT,
-            ),
-          ),
+        queryFn: createLocalQuery((activityId, {repositories}) =>
+          repositories.recordings.getOutline(activityId),
         ),
         // The track grows if the user resumes.
         keepUnusedDataFor: 0,

@@ -12,15 +12,13 @@ import {
 } from '../../domain/dataScreens/resolveTiles';
 import {listTileSources} from '../../domain/dataScreens/tileSources';
 import {hasProfile} from '../../domain/guidance/routeTerrain';
-import type {Sport} from '../../domain/sport';
 import type {RootState} from '../rootReducer';
 import {selectDataScreens} from '../slices/dataScreens.slice';
 import {selectSnapshot} from '../slices/live.slice';
-import {selectActiveRecording} from '../slices/recording.slice';
 import {selectSensors} from '../slices/sensors.slice';
-import {selectSettings} from '../slices/settings.slice';
 import {selectTier} from '../slices/subscription.slice';
 import {selectFollowedRoute} from './guidance';
+import {selectCurrentSport} from './recording';
 
 /** Shown when none of the user's screens applies to the sport. It is not stored. */
 const FALLBACK_SCREEN: DataScreen = {
@@ -36,10 +34,6 @@ export function selectMaxScreenCount(state: RootState): number {
   return hasEntitlement(selectTier(state), 'unlimitedDataScreens')
     ? Infinity
     : FREE_DATA_SCREEN_COUNT;
-}
-
-function selectCurrentSport(state: RootState): Sport {
-  return selectActiveRecording(state)?.sport ?? selectSettings(state).sport;
 }
 
 /** The statistics change every second, but the result keeps its identity while it is equal. */

@@ -1,6 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {LiveShare, ShareSetup} from '../../domain/liveTracking/liveShare';
-import type {Sport} from '../../domain/sport';
 import type {RootState} from '../rootReducer';
 import {selectAccount} from '../slices/account.slice';
 import {
@@ -11,7 +10,7 @@ import {
 import {selectUnits} from '../slices/profile.slice';
 import {selectActiveRecording} from '../slices/recording.slice';
 import {selectSelectedRouteId} from '../slices/routes.slice';
-import {selectSettings} from '../slices/settings.slice';
+import {selectCurrentSport} from './recording';
 
 /** The open activity's id, or the one reserved for the next. */
 export function selectCurrentActivityId(state: RootState): string | undefined {
@@ -43,10 +42,6 @@ export const selectEarlierShares = createSelector(
   (shares, activityId) =>
     shares.filter(share => share.activityId !== activityId),
 );
-
-function selectCurrentSport(state: RootState): Sport {
-  return (selectActiveRecording(state) ?? selectSettings(state)).sport;
-}
 
 export const selectShareSetup = createSelector(
   [selectLiveFields, selectCurrentSport, selectUnits, selectSelectedRouteId],

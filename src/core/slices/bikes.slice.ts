@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {type Bike, DEFAULT_BIKE_SETUP} from '../../domain/bike';
 import {i18n} from '../../i18n/i18n';
+import {upsertItem} from '../upsertItem';
 
 interface BikesState {
   /** Never empty. */
@@ -26,12 +27,7 @@ export const bikesSlice = createSlice({
   initialState: createInitialState,
   reducers: {
     saveBike(state, {payload}: PayloadAction<Bike>) {
-      const index = state.bikes.findIndex(bike => bike.id === payload.id);
-      if (index === -1) {
-        state.bikes.push(payload);
-      } else {
-        state.bikes[index] = payload;
-      }
+      upsertItem(state.bikes, payload);
     },
     deleteBike(state, {payload: bikeId}: PayloadAction<string>) {
       if (state.bikes.length > 1) {

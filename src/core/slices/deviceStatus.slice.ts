@@ -10,6 +10,10 @@ interface DeviceStatus {
   isOnline: boolean;
   /** True while recorded data waits in memory because a write failed. */
   hasWriteFailure: boolean;
+  /** Whether the last attempt to speak failed. */
+  hasSpeechFailure: boolean;
+  /** True from a launch whose stored state was damaged until the user has been told. */
+  isStateLost: boolean;
 }
 
 const initialState: DeviceStatus = {
@@ -21,6 +25,8 @@ const initialState: DeviceStatus = {
   gpsStatus: 'searching',
   isOnline: true,
   hasWriteFailure: false,
+  hasSpeechFailure: false,
+  isStateLost: false,
 };
 
 export const deviceStatusSlice = createSlice({
@@ -47,6 +53,8 @@ export const deviceStatusSlice = createSlice({
       permissions.location === 'granted' ? gpsStatus : permissions.location,
     selectIsOnline: state => state.isOnline,
     selectHasWriteFailure: state => state.hasWriteFailure,
+    selectHasSpeechFailure: state => state.hasSpeechFailure,
+    selectIsStateLost: state => state.isStateLost,
   },
 });
 
@@ -58,4 +66,6 @@ export const {
   selectLocationStatus,
   selectIsOnline,
   selectHasWriteFailure,
+  selectHasSpeechFailure,
+  selectIsStateLost,
 } = deviceStatusSlice.selectors;

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {SensorIdentity} from '../../domain/sensors/sensor';
+import {upsertItem} from '../upsertItem';
 import {addSensor} from './sensors.slice';
 
 export type ScanStatus = 'idle' | 'scanning' | 'failed';
@@ -28,8 +29,7 @@ export const pairingSlice = createSlice({
       state.scanStatus = payload;
     },
     saveFoundDevice({foundDevices}, {payload}: PayloadAction<FoundDevice>) {
-      const index = foundDevices.findIndex(({id}) => id === payload.id);
-      foundDevices[index === -1 ? foundDevices.length : index] = payload;
+      upsertItem(foundDevices, payload);
     },
   },
   extraReducers: builder =>

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {PrivacyZone} from '../../domain/privacyZones';
+import {upsertItem} from '../upsertItem';
 
 interface PrivacyZonesState {
   zones: PrivacyZone[];
@@ -12,8 +13,7 @@ export const privacyZonesSlice = createSlice({
   initialState,
   reducers: {
     savePrivacyZone(state, {payload}: PayloadAction<PrivacyZone>) {
-      const index = state.zones.findIndex(zone => zone.id === payload.id);
-      state.zones[index === -1 ? state.zones.length : index] = payload;
+      upsertItem(state.zones, payload);
     },
     deletePrivacyZone(state, {payload: zoneId}: PayloadAction<string>) {
       state.zones = state.zones.filter(zone => zone.id !== zoneId);

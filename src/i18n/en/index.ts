@@ -22,6 +22,7 @@ import speech from './speech.json';
 import training from './training.json';
 import units from './units.json';
 import upgrade from './upgrade.json';
+import warnings from './warnings.json';
 import weather from './weather.json';
 
 export const en = {
@@ -49,5 +50,6 @@ export const en = {
   training,
   units,
   upgrade,
+  warnings,
   weather,
 };

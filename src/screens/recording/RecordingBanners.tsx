@@ -10,6 +10,7 @@ import {isOutdoorSport} from '../../domain/sport';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
 import {CueBanner} from '../guidance/CueBanner';
+import {WarningBanner} from '../shared/WarningBanner';
 
 interface Props {
   recording: ActiveRecording;
@@ -38,6 +39,10 @@ export function RecordingBanners({recording}: Props): ReactElement {
         />
       )}
       {isOutdoorSport(sport) && <LocationBanner />}
+      <WarningBanner warning="bluetoothDenied" />
+      <WarningBanner warning="bluetoothOff" />
+      <WarningBanner warning="sessionExpired" />
+      <WarningBanner warning="speechFailure" />
     </>
   );
 }

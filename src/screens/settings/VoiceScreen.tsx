@@ -8,6 +8,7 @@ import {ToggleRow} from '../../components/ToggleRow';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSettings} from '../../hooks/useSettings';
 import type {SettingsScreenProps} from '../../navigation/types';
+import {WarningBanner} from '../shared/WarningBanner';
 import {DistanceIntervalCard} from './DistanceIntervalCard';
 import {VoiceRow} from './VoiceRow';
 
@@ -28,6 +29,7 @@ export function VoiceScreen({
 
   return (
     <Screen title={t('voice.title')} onBack={navigation.goBack}>
+      <WarningBanner warning="speechFailure" />
       <Card>
         <RowGroup>
           <VoiceRow />

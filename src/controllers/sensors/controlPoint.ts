@@ -4,18 +4,6 @@ import {Emitter, type Unsubscribe} from '../../device/emitter';
 import type {CommandResponse} from '../../domain/sensors/commandResponse';
 import type {Characteristic} from '../../domain/sensors/gatt';
 
-/** Returns nothing if the device lacks `characteristic`, refuses the read or drops out. */
-export async function readOptionalValue(
-  gatt: GattClient,
-  characteristic: Characteristic,
-): Promise<Uint8Array | undefined> {
-  try {
-    return await gatt.readValue(characteristic);
-  } catch {
-    return undefined;
-  }
-}
-
 interface ControlPointOptions<Response> {
   characteristic: Characteristic;
   timeoutMs: number;
