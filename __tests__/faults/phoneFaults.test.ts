@@ -97,6 +97,15 @@ describe('a suspension', () => {
     expect((await phone.saveActivity()).movingS).toBe(120);
   });
 
+  it('of a minute keeps its distance with a speed sensor', async () => {
+    const phone = await launchBackgroundRide(['speed']);
+
+    phone.suspendApp(60);
+    await phone.advanceTime(30);
+
+    expect((await phone.saveActivity()).distanceM).toBeCloseTo(1200, -2);
+  });
+
   it('of ten minutes adds no moving time', async () => {
     const phone = await launchBackgroundRide();
 

@@ -14,6 +14,9 @@ import {
   updateSensorTrust,
 } from './sensorOdometer';
 
+/** A smaller lead of GPS over the sensor can be position error. */
+const MIN_MISSED_DISTANCE_M = 50;
+
 interface Odometers {
   odometer: GpsOdometer;
   sensorOdometer: SensorOdometer;
@@ -108,15 +111,19 @@ export function measureMotion(
   const stepM = measureSensorStepM(sensorOdometer, reading, durationS);
   const isDisputed = comparison === 'disagrees';
   const isSynchronized = gps.isMeasured && stepM > 0 && !isDisputed;
-  const gpsLeadM = isSynchronized
-    ? 0
-    : sensorOdometer.gpsLeadM + gps.addedDistanceM - stepM;
+  const leadM = sensorOdometer.gpsLeadM + gps.addedDistanceM - stepM;
+  const gpsLeadM = isSynchronized ? 0 : leadM;
+  // After a suspension or a restart, only GPS knows the distance in between.
+  const hasMissedDistance =
+    isSynchronized &&
+    leadM > MIN_MISSED_DISTANCE_M &&
+    getCurrentFix(previous.odometer, readings.t) === undefined;
   // A slipped magnet must not auto-pause the ride before GPS has taken over.
   const isStopDisputed = isDisputed && reading.speedMs === 0;
   return {
     ...gps,
     sensorOdometer: {trust, gpsLeadM, totalDistanceM: reading.totalDistanceM},
-    addedDistanceM: stepM,
+    addedDistanceM: hasMissedDistance ? stepM + leadM : stepM,
     speedMs: isStopDisputed ? gps.speedMs : reading.speedMs,
     isMeasured: !isStopDisputed,
   };
