@@ -16,6 +16,7 @@ import {createRegionRouter} from './region/regionRouter';
 import {createRoutingRouter} from './routing/routingRouter';
 import {scheduleJob} from './scheduleJob';
 import {createSegmentRouter} from './segments/segmentRouter';
+import {createAuthorizationRouter} from './services/authorizationRouter';
 import {createServiceRouter} from './services/serviceRouter';
 import {createTileRouter} from './tiles/tileRouter';
 import {createWeatherRouter} from './weather/weatherRouter';
@@ -47,6 +48,7 @@ export function createApp(dependencies: ServerDependencies): Express {
   app.use(createBillingRouter(dependencies));
   app.use(createFileRouter(dependencies));
   app.use(createServiceRouter(dependencies));
+  app.use(createAuthorizationRouter(dependencies));
   app.use(createWeatherRouter(dependencies));
   app.use(createLiveRouter(dependencies));
   app.use(createViewerRouter(dependencies));

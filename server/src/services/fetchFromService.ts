@@ -1,7 +1,7 @@
 import {ApiError} from '../http/apiError';
 import type {ServiceConfiguration} from './serviceConfiguration';
 
-/** Shorter than the 10 s after which the app gives up on its own request. */
+/** Shorter than the app's request timeout of 10 s. */
 const DEFAULT_TIMEOUT_MS = 8000;
 const DEFAULT_RETRY_AFTER_S = 60;
 

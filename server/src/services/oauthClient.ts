@@ -1,3 +1,4 @@
+import get from 'lodash/get';
 import {number, object, string} from 'yup';
 import type {ServerDependencies} from '../dependencies';
 import {hashToken} from '../secrets';
@@ -16,6 +17,14 @@ export interface Tokens {
   accessToken: string;
   refreshToken?: string;
   expiresAtMs?: number;
+}
+
+/** `invalid_client` means that the operator's credentials are wrong, and the user's grant is still valid. */
+function isGrantRejected({status}: Response, body: unknown): boolean {
+  return (
+    (status === 400 || status === 401) &&
+    get(body, 'error') !== 'invalid_client'
+  );
 }
 
 /** The authorization code grant of RFC 6749, with PKCE (RFC 7636) and revocation (RFC 7009). */
@@ -79,16 +88,14 @@ export class OAuthClient {
     grant: Record<string, string>,
   ): Promise<Tokens | undefined> {
     const response = await this.postForm(this.service.tokenUrl, grant);
-    if (response.status === 400 || response.status === 401) {
+    const json = await response.json().catch(() => undefined);
+    if (isGrantRejected(response, json)) {
       return undefined;
     }
-    const body = await response
-      .json()
-      .then(json => tokenResponseSchema.validate(json))
-      .catch(() => {
-        const reason = `sent no access_token with status ${response.status}`;
-        throw new ServiceUnavailableError(this.service, reason);
-      });
+    const body = await tokenResponseSchema.validate(json).catch(() => {
+      const reason = `sent no access_token with status ${response.status}`;
+      throw new ServiceUnavailableError(this.service, reason);
+    });
     const timeMs = this.dependencies.clock.getTimeMs();
     return {
       accessToken: body.access_token,

@@ -169,6 +169,17 @@ describe('with a connection', () => {
     expect(await fetchIsConnected()).toBe(false);
   });
 
+  it("keeps a connection while the operator's client secret is wrong", async () => {
+    const [configuration] = server.dependencies.configuration.FITNESS_SERVICES;
+    const secret = jest.replaceProperty(configuration, 'clientSecret', 'wrong');
+    service.authorizationServer.accessTokens.clear();
+
+    await uploadActivity();
+    secret.restore();
+
+    expect(await fetchIsConnected()).toBe(true);
+  });
+
   it.each([
     [400, 422],
     [409, 204],
