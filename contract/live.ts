@@ -1,8 +1,9 @@
 import {array, boolean, type InferType, number, object, string} from 'yup';
 import {activityIdSchema} from './files';
+import {latitudeSchema, longitudeSchema, polylineSchema} from './geo';
 
 export const POINT_INTERVAL_MS = 5000;
-export const MAX_BATCH_POINT_COUNT = 500;
+export const MAX_BATCH_POINT_COUNT = 600;
 /** Counted from the newest point. */
 export const SHARE_LIFETIME_MS = 24 * 60 * 60 * 1000;
 const MAX_ROUTE_SECTION_COUNT = 1000;
@@ -31,8 +32,8 @@ const pointSchema = object({
   /** Identifies and orders the points of a share. It is never compared with the server's clock. */
   timeMs: timeSchema.required(),
   status: string().oneOf(['recording', 'paused', 'finished']).required(),
-  lat: number().min(-90).max(90),
-  lon: number().min(-180).max(180),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
   distanceM: number(),
   movingS: number(),
   speedMs: number(),
@@ -57,11 +58,7 @@ export const shareSettingsSchema = object({
   /** Viewers receive no position whose `timeMs` is lower. */
   trackStartMs: timeSchema,
   /** The sections of the planned route, as encoded polylines with 5 decimals. */
-  route: array(
-    string()
-      .matches(/^[?-~]+$/)
-      .required(),
-  )
+  route: array(polylineSchema.required())
     .max(MAX_ROUTE_SECTION_COUNT)
     .test(
       'encodedLength',

@@ -1,4 +1,5 @@
 import {array, type InferType, number, object, string} from 'yup';
+import {polylineSchema, type positionSchema} from './geo';
 
 export const SEGMENT_SPORTS = ['ride', 'run'] as const;
 export const MAX_SEGMENT_NAME_LENGTH = 100;
@@ -19,11 +20,8 @@ export const segmentDraftSchema = object({
   name: nameSchema.required(),
   sport: string().oneOf(SEGMENT_SPORTS).required(),
   visibility: visibilitySchema.default('private'),
-  /** Google's polyline format with 5 decimals, from the start to the finish. */
-  polyline: string()
-    .max(MAX_POLYLINE_LENGTH)
-    .matches(/^[?-~]+$/)
-    .required(),
+  /** From the start to the finish. */
+  polyline: polylineSchema.max(MAX_POLYLINE_LENGTH).required(),
   /** Evenly spaced from the start to the finish; empty if unknown. */
   elevationsM: array(number().min(-1000).max(10_000).required())
     .max(MAX_SEGMENT_ELEVATION_COUNT)
@@ -35,14 +33,9 @@ export const segmentChangesSchema = object({
   visibility: visibilitySchema,
 });
 
-export const nearbyQuerySchema = object({
-  lat: number().min(-90).max(90).required(),
-  lon: number().min(-180).max(180).required(),
-});
-
 export type SegmentDraft = InferType<typeof segmentDraftSchema>;
 export type SegmentChanges = InferType<typeof segmentChangesSchema>;
-export type NearbyQuery = InferType<typeof nearbyQuerySchema>;
+export type NearbyQuery = InferType<typeof positionSchema>;
 
 export interface Segment extends SegmentDraft {
   /** The line and the sport of an id never change. */

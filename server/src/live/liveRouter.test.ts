@@ -106,7 +106,7 @@ describe('posting points', () => {
     [createBatch([1000], {lat: 91}), 'points[0].lat'],
     [createBatch([1.5]), 'points[0].timeMs'],
     [createBatch([]), 'at least 1'],
-    [createBatch(range(501)), 'at most 500'],
+    [createBatch(range(601)), 'at most 600'],
     [{points: 'none'}, 'points'],
   ])('refuses invalid batch %# with its cause', async (batch, expectedText) => {
     const {body} = await share.postBatch(batch).expect(400);

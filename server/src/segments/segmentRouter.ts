@@ -1,7 +1,7 @@
 import {type Response, Router} from 'express';
 import {object, string} from 'yup';
+import {positionSchema} from '../../../contract/geo';
 import {
-  nearbyQuerySchema,
   type Segment,
   segmentChangesSchema,
   segmentDraftSchema,
@@ -81,7 +81,7 @@ export function createSegmentRouter(dependencies: ServerDependencies): Router {
     requireTier,
     limitReads,
     async ({query}, response) => {
-      const position = parseInput(nearbyQuerySchema, query);
+      const position = parseInput(positionSchema, query);
       response.json(await getRepository(response).findNearbySegments(position));
     },
   );
