@@ -1,4 +1,10 @@
-/** @import {ViewerUpdate} from '../../../contract/live' */
+/** @import {LivePoint, ViewerUpdate} from '../../../contract/live' */
+
+/**
+ * @typedef {typeof UNIT_SYSTEMS.metric} Units
+ * @typedef {{label: string, unit?: string, formatValue?(value: number): string}} FigureFormat
+ * @typedef {FigureFormat & {key: Exclude<keyof LivePoint, 'status'>}} Figure
+ */
 
 const MISSING_VALUE_TEXT = '--';
 const MIN_PACE_SPEED_MS = 0.5;
@@ -20,10 +26,12 @@ const UNIT_SYSTEMS = {
   },
 };
 
+/** @param {number} value */
 function formatInteger(value) {
   return Math.round(value).toLocaleString('en');
 }
 
+/** @param {number} durationS */
 function formatDuration(durationS) {
   const totalS = Math.round(durationS);
   const hours = Math.floor(totalS / 3600);
@@ -34,6 +42,7 @@ function formatDuration(durationS) {
     : `${minutes}:${seconds}`;
 }
 
+/** @type {(units: Units, isRun: boolean) => FigureFormat} */
 function defineSpeedFigure(units, isRun) {
   return isRun
     ? {
@@ -51,7 +60,11 @@ function defineSpeedFigure(units, isRun) {
       };
 }
 
-/** Keyed by shared field. `key` names the value in a point. */
+/**
+ * Keyed by shared field. `key` names the value in a point.
+ *
+ * @type {(units: Units, isRun: boolean) => Record<string, Figure>}
+ */
 function defineFigures(units, isRun) {
   return {
     distance: {
@@ -79,12 +92,13 @@ function defineFigures(units, isRun) {
 }
 
 /**
- * @param {ViewerUpdate} update
+ * @param {Pick<ViewerUpdate, 'fields' | 'latestPoint' | 'sport' | 'units'>} update
  * @returns {{label: string, value: string, unit: string}[]} In the rider's units.
  */
-export function listFigures({fields, latestPoint, sport, units = 'metric'}) {
-  return Object.entries(defineFigures(UNIT_SYSTEMS[units], sport === 'run'))
-    .filter(([field]) => fields.includes(field))
+export function listFigures({fields, latestPoint, sport, units}) {
+  const unitSystem = UNIT_SYSTEMS[units ?? 'metric'];
+  return Object.entries(defineFigures(unitSystem, sport === 'run'))
+    .filter(([field]) => fields.some(sharedField => sharedField === field))
     .map(([, {key, label, unit = '', formatValue = formatInteger}]) => {
       const value = latestPoint?.[key];
       return {

@@ -1,37 +1,43 @@
 import {listFigures} from './figures.js';
+import {getElement} from './getElement.js';
 import {ShareMap} from './shareMap.js';
 import {describeStatus} from './status.js';
 import {subscribeToShare} from './subscribeToShare.js';
 
-/** @import {ViewerUpdate} from '../../../contract/live' */
+/** @import {Connection} from './status.js' */
 
 const STATUS_INTERVAL_MS = 1000;
 
-/** Assigning unchanged text would make a screen reader repeat it. */
-function setText(selector, text, parent = document) {
-  const element = parent.querySelector(selector);
+/**
+ * Assigning unchanged text would make a screen reader repeat it.
+ *
+ * @type {(selector: string, text: string, parent?: ParentNode) => void}
+ */
+function setText(selector, text, parent) {
+  const element = getElement(selector, parent);
   if (element.textContent !== text) {
     element.textContent = text;
   }
 }
 
-/** @param {ViewerUpdate} update */
-function renderFigures(update) {
-  const template = document.querySelector('#figure');
-  const elements = listFigures(update).map(({label, value, unit}) => {
-    const element = template.content.cloneNode(true);
+/** @param {ReturnType<typeof listFigures>} figures */
+function renderFigures(figures) {
+  const template = /** @type {HTMLTemplateElement} */ (getElement('#figure'));
+  const elements = figures.map(({label, value, unit}) => {
+    const element = document.importNode(template.content, true);
     setText('dt', label, element);
     setText('span', value, element);
     setText('small', unit, element);
     return element;
   });
-  document.querySelector('#figures').replaceChildren(...elements);
+  getElement('#figures').replaceChildren(...elements);
 }
 
 function followShare() {
-  const map = new ShareMap(document.querySelector('#map-card'));
+  const map = new ShareMap(getElement('#map-card'));
   const statusTimer = setInterval(renderStatus, STATUS_INTERVAL_MS);
-  const connection = {update: undefined, receivedAtMs: 0, isLost: false};
+  /** @type {Connection} */
+  const connection = {receivedAtMs: 0, isLost: false};
 
   function renderStatus() {
     const {state, title, message, age} = describeStatus(connection, Date.now());
@@ -49,7 +55,7 @@ function followShare() {
         isLost: false,
       });
       renderStatus();
-      renderFigures(update);
+      renderFigures(listFigures(update));
       map.applyUpdate(update);
     },
     onDisconnect() {
@@ -58,7 +64,7 @@ function followShare() {
     onEnd() {
       clearInterval(statusTimer);
       map.applyUpdate({isSnapshot: true, track: [], route: []});
-      renderFigures({fields: []});
+      renderFigures([]);
       document.body.dataset.state = 'ended';
     },
   });

@@ -1,15 +1,25 @@
+import {getElement} from './getElement.js';
+
 /** @import {TrackPosition, ViewerUpdate} from '../../../contract/live' */
 
 const FOLLOW_ZOOM = 14;
 /** A longer interval, as in a privacy zone, is drawn as a gap. */
 const MAX_LINE_INTERVAL_MS = 20_000;
 
-/** Shifts `lon` by whole turns, so that a line continues across the antimeridian. */
+/**
+ * Shifts `lon` by whole turns, so that a line continues across the antimeridian.
+ *
+ * @param {number} lon
+ */
 function unwrapLongitude(lon, referenceLon = lon) {
   return lon - 360 * Math.round((lon - referenceLon) / 360);
 }
 
-/** The grid stays visible wherever the server has no tile. */
+/**
+ * The grid stays visible wherever the server has no tile.
+ *
+ * @param {L.Map} map
+ */
 function addBaseLayers(map) {
   const {minTileZoom, maxTileZoom} = map.getContainer().dataset;
   const darkScheme = matchMedia('(prefers-color-scheme: dark)');
@@ -31,14 +41,15 @@ export class ShareMap {
   /** @type {[lat: number, lon: number][][]} */
   #sections = [];
   #lastTimeMs = -Infinity;
+  /** @type {number | undefined} */
   #lastLon;
   #hasCenteredPosition = false;
 
   /** @param {HTMLElement} card Hidden while there is nothing to draw. */
   constructor(card) {
     this.card = card;
-    this.recenterButton = card.querySelector('#recenter');
-    this.map = L.map(card.querySelector('#map'), {trackResize: false});
+    this.recenterButton = getElement('#recenter', card);
+    this.map = L.map(getElement('#map', card), {trackResize: false});
     addBaseLayers(this.map);
     this.routeLine = this.#addLine('route');
     this.trackLine = this.#addLine('track');
@@ -80,12 +91,14 @@ export class ShareMap {
     }
   }
 
+  /** @param {string} className */
   #addLine(className) {
     return L.polyline([], {className, interactive: false, weight: 5}).addTo(
       this.map,
     );
   }
 
+  /** @type {(lat: number, lon: number) => [lat: number, lon: number]} */
   #unwrapPosition(lat, lon) {
     this.#lastLon = unwrapLongitude(lon, this.#lastLon);
     return [lat, this.#lastLon];
@@ -96,7 +109,7 @@ export class ShareMap {
     if (timeMs - this.#lastTimeMs > MAX_LINE_INTERVAL_MS) {
       this.#sections.push([]);
     }
-    this.#sections.at(-1).push(this.#unwrapPosition(lat, lon));
+    this.#sections.at(-1)?.push(this.#unwrapPosition(lat, lon));
     this.#lastTimeMs = timeMs;
   }
 
@@ -104,6 +117,7 @@ export class ShareMap {
     return this.#sections.at(-1)?.at(-1);
   }
 
+  /** @param {boolean} canFitRoute */
   #moveCamera(canFitRoute) {
     const position = this.#getPosition();
     this.map.invalidateSize();

@@ -1,5 +1,7 @@
 /** @import {ViewerUpdate} from '../../../contract/live' */
 
+/** @typedef {{update?: ViewerUpdate, receivedAtMs: number, isLost: boolean}} Connection */
+
 const SIGNAL_TIMEOUT_S = 30;
 
 const STATE_TEXTS = {
@@ -28,6 +30,7 @@ const STATE_TEXTS = {
   finished: {title: 'Finished', message: ''},
 };
 
+/** @param {number} ageS */
 function formatAge(ageS) {
   const minutes = Math.floor(ageS / 60);
   if (minutes === 0) {
@@ -38,6 +41,7 @@ function formatAge(ageS) {
     : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
 
+/** @type {(update: ViewerUpdate | undefined, ageS: number) => keyof typeof STATE_TEXTS} */
 function getShareState(update, ageS) {
   if (update === undefined) {
     return 'loading';
@@ -56,7 +60,7 @@ function getShareState(update, ageS) {
 }
 
 /**
- * @param {{update?: ViewerUpdate, receivedAtMs: number, isLost: boolean}} connection
+ * @param {Connection} connection
  * @param {number} timeMs Only its difference from `receivedAtMs` is used, so a wrong clock has no effect.
  * @returns {{state: keyof typeof STATE_TEXTS, title: string, message: string, age: string}}
  */
@@ -67,9 +71,9 @@ export function describeStatus({update, receivedAtMs, isLost}, timeMs) {
   const state = isLost ? 'disconnected' : getShareState(update, ageS);
   const isPositionMissing =
     state === 'live' &&
+    update?.fields.includes('position') &&
     update.sport !== 'indoorRide' &&
-    update.fields.includes('position') &&
-    point.lat === undefined;
+    point?.lat === undefined;
   return {
     state,
     ...STATE_TEXTS[state],
