@@ -1,3 +1,5 @@
+import {convertToRadians} from './geo/angle';
+
 export interface Wind {
   windSpeedMs: number;
   /** Where the wind comes from, in degrees clockwise from north. */
@@ -19,7 +21,7 @@ export interface WeatherRecord extends Weather {
 }
 
 function getRelativeAngleRad(wind: Wind, headingDeg: number): number {
-  return ((wind.windDirectionDeg - headingDeg) * Math.PI) / 180;
+  return convertToRadians(wind.windDirectionDeg - headingDeg);
 }
 
 /** Negative for a tailwind. */

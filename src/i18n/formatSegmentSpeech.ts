@@ -3,7 +3,7 @@ import type {RaceEvent, RaceResult} from '../domain/segments/race';
 import {formatSpokenDuration} from './formatSpeech';
 import {i18n} from './i18n';
 
-function formatVerdict({effort, references: {best}}: RaceResult): string {
+function formatComparison({effort, references: {best}}: RaceResult): string {
   if (best === undefined) {
     return i18n.t('segments:speech.first');
   }
@@ -33,7 +33,7 @@ export function formatSpokenRaceEvent(event: RaceEvent): string {
       return i18n.t('segments:speech.finished', {
         name,
         time: formatSpokenDuration(event.effort.elapsedS),
-        verdict: formatVerdict(event),
+        comparison: formatComparison(event),
       });
   }
 }

@@ -32,7 +32,7 @@ export const TARGET_QUANTITIES: Record<TargetType, Quantity> = {
 };
 
 /** Returns "50 min" or "1 h 10 min". */
-export function formatHoursAndMinutes(durationS: number): string {
+function formatHoursAndMinutes(durationS: number): string {
   const totalMin = Math.max(1, Math.round(durationS / 60));
   const hours = Math.floor(totalMin / 60);
   const minutes = totalMin % 60;

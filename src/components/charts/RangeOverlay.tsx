@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {SampleRange} from '../../domain/activity/trimActivity';
+import type {SampleRange} from '../../domain/activity/sampleRange';
 import {RADII} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
 import {Icon} from '../Icon';

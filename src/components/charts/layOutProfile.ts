@@ -1,12 +1,9 @@
 import {scaleLinear} from 'd3-scale';
 import clamp from 'lodash/clamp';
 import times from 'lodash/times';
-import type {ProfilePoint} from '../../domain/activity/grade';
+import {measureGradePct, type ProfilePoint} from '../../domain/activity/grade';
 import type {PlanePoint, Size} from '../../domain/geo/projection';
-import {
-  interpolateElevationM,
-  measureGradePct,
-} from '../../domain/routes/elevationProfile';
+import {interpolateElevationM} from '../../domain/routes/elevationProfile';
 import {getGradeColor} from '../../theme/gradeColors';
 
 export const MARKER_RADIUS = 6;

@@ -8,10 +8,8 @@ import type {
   ActivityData,
   SavedActivityData,
 } from '../../domain/activity/activityData';
-import {
-  type SampleRange,
-  trimActivity,
-} from '../../domain/activity/trimActivity';
+import type {SampleRange} from '../../domain/activity/sampleRange';
+import {trimActivity} from '../../domain/activity/trimActivity';
 import {pickThresholds} from '../../domain/analysis/activityLoad';
 import {analyzeActivity} from '../../domain/analysis/analysis';
 import {replaceEstimatedPower} from '../../domain/analysis/estimateActivityPower';

@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 import type {Activity, Lap} from '../../domain/activity/activity';
-import type {Track} from '../../domain/activity/trimActivity';
+import type {Track} from '../../domain/activity/sampleRange';
 import type {Analysis} from '../../domain/analysis/analysis';
 import {
   isKeyEffort,

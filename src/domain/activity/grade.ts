@@ -9,6 +9,10 @@ export interface ProfilePoint {
 /** The fewest points that span the last 30 m. */
 export type GradeWindow = readonly ProfilePoint[];
 
+export function measureGradePct(from: ProfilePoint, to: ProfilePoint): number {
+  return (100 * (to.eleM - from.eleM)) / (to.distanceM - from.distanceM);
+}
+
 export function appendToGradeWindow(
   points: GradeWindow,
   point: ProfilePoint,
@@ -36,5 +40,5 @@ export function getGradePct(points: GradeWindow): number | undefined {
   const runM = lastPoint.distanceM - firstPoint.distanceM;
   return runM < GRADE_DISTANCE_M
     ? undefined
-    : (100 * (lastPoint.eleM - firstPoint.eleM)) / runM;
+    : measureGradePct(firstPoint, lastPoint);
 }

@@ -26,19 +26,25 @@ function sumDurationsS(ranges: Range[]): number {
   return sumBy(ranges, ({startS, endS}) => endS - startS);
 }
 
-function measureOverlapS(a: Range, b: Range): number {
-  return Math.max(0, Math.min(a.endS, b.endS) - Math.max(a.startS, b.startS));
+function measureOverlapS(first: Range, second: Range): number {
+  const startS = Math.max(first.startS, second.startS);
+  return Math.max(0, Math.min(first.endS, second.endS) - startS);
 }
 
 /**
  * Compares moving time, so that a trimmed copy, another file format or a second
  * device's recording matches, and a run during a ride's long pause does not.
  */
-export function isSameActivity(a: TimeSpan, b: TimeSpan): boolean {
-  const [rangesA, rangesB] = [a, b].map(listMovingRanges);
-  const overlapS = sumBy(rangesA, rangeA =>
-    sumBy(rangesB, rangeB => measureOverlapS(rangeA, rangeB)),
+export function isSameActivity(first: TimeSpan, second: TimeSpan): boolean {
+  const [firstRanges, secondRanges] = [first, second].map(listMovingRanges);
+  const overlapS = sumBy(firstRanges, firstRange =>
+    sumBy(secondRanges, secondRange =>
+      measureOverlapS(firstRange, secondRange),
+    ),
   );
-  const shorterS = Math.min(sumDurationsS(rangesA), sumDurationsS(rangesB));
+  const shorterS = Math.min(
+    sumDurationsS(firstRanges),
+    sumDurationsS(secondRanges),
+  );
   return overlapS > MIN_OVERLAP_FRACTION * shorterS;
 }

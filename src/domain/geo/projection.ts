@@ -1,9 +1,11 @@
 import clamp from 'lodash/clamp';
+import {convertToDegrees, convertToRadians} from './angle';
 import type {GeoPoint} from './point';
 
 /** The latitude at which the Web Mercator square ends. */
 const MAX_LAT = 85.0511;
 const EQUATOR_LENGTH_M = 40_075_017;
+export const METERS_PER_DEGREE = EQUATOR_LENGTH_M / 360;
 
 export interface PlanePoint {
   x: number;
@@ -24,7 +26,7 @@ export interface Size {
 
 /** Projects with Web Mercator onto the unit square; y increases southward. */
 export function projectPoint({lat, lon}: GeoPoint): PlanePoint {
-  const latRad = (clamp(lat, -MAX_LAT, MAX_LAT) * Math.PI) / 180;
+  const latRad = convertToRadians(clamp(lat, -MAX_LAT, MAX_LAT));
   return {
     x: lon / 360 + 0.5,
     y: 0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI),
@@ -33,7 +35,7 @@ export function projectPoint({lat, lon}: GeoPoint): PlanePoint {
 
 export function unprojectPoint({x, y}: PlanePoint): GeoPoint {
   return {
-    lat: (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI,
+    lat: convertToDegrees(Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI))),
     lon: (x - Math.floor(x) - 0.5) * 360,
   };
 }
@@ -47,9 +49,14 @@ export function projectPath(points: readonly GeoPoint[]): PlanePoint[] {
   return path;
 }
 
+/** Returns the length of a degree of longitude at `lat`, relative to one of latitude. */
+export function getLongitudeScale(lat: number): number {
+  return Math.cos(convertToRadians(lat));
+}
+
 /** Converts a ground distance at latitude `lat` to a length on the unit square. */
 export function projectDistance(distanceM: number, lat: number): number {
-  return distanceM / (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180));
+  return distanceM / (EQUATOR_LENGTH_M * getLongitudeScale(lat));
 }
 
 export function measurePlaneBounds(points: readonly PlanePoint[]): PlaneBounds {

@@ -18,7 +18,7 @@ const FINAL_LEAD: Lead = {durationS: 6, minM: 35};
 /** Within this there is no time for a separate advance announcement. */
 const CLOSE_LEAD: Lead = {durationS: 12, minM: 50};
 /** After a longer jump backward, the cues ahead are due again. */
-const MAX_SETBACK_M = 300;
+const MAX_BACKWARD_JUMP_M = 300;
 
 export interface Announcement {
   cue: Cue;
@@ -28,7 +28,7 @@ export interface Announcement {
   followingCue?: Cue;
 }
 
-export interface GuidanceUpdate {
+interface GuidanceUpdate {
   guidance: Guidance;
   announcement?: Announcement;
 }
@@ -45,7 +45,7 @@ function resetAnnouncements(previous: Guidance, guidance: Guidance): Guidance {
   }
   const isContinuous =
     previous.status === 'onRoute' &&
-    previous.progressM - guidance.progressM <= MAX_SETBACK_M;
+    previous.progressM - guidance.progressM <= MAX_BACKWARD_JUMP_M;
   return isContinuous
     ? guidance
     : {...guidance, preparedUntilM: undefined, announcedUntilM: undefined};

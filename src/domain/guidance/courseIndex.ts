@@ -1,9 +1,15 @@
 import Flatbush from 'flatbush';
 import clamp from 'lodash/clamp';
 import sortedIndex from 'lodash/sortedIndex';
+import {convertToDegrees, wrapAngleDeg} from '../geo/angle';
 import {type GeoPoint, measureDistanceM} from '../geo/point';
-import {projectDistance, projectPoint} from '../geo/projection';
-import {type RoutePath, wrapAngleDeg} from '../routes/routePath';
+import {projectOntoSegment} from '../geo/projectOntoSegment';
+import {
+  type PlanePoint,
+  projectDistance,
+  projectPoint,
+} from '../geo/projection';
+import type {RoutePath} from '../routes/routePath';
 import type {Course, ProgressRange} from './course';
 
 const SEGMENTS_PER_SECTION = 32;
@@ -11,6 +17,7 @@ const SEGMENTS_PER_SECTION = 32;
 const NEAREST_SECTION_COUNT = 6;
 /** Covers the difference between the projection's sphere and the ellipsoid. */
 const SEARCH_RADIUS_FACTOR = 1.02;
+const ORIGIN = {x: 0, y: 0};
 
 export interface IndexedCourse extends Course {
   /** The Web Mercator bounds of each run of `SEGMENTS_PER_SECTION` segments. */
@@ -66,24 +73,23 @@ function projectOntoSection(
 ): Projection[] {
   const xScale = measureDistanceM({lat, lon: 0}, {lat, lon: 1});
   const yScale = measureDistanceM({lat: lat - 0.5, lon}, {lat: lat + 0.5, lon});
+  const convertToPlane = (point: GeoPoint): PlanePoint => ({
+    x: wrapAngleDeg(point.lon - lon) * xScale,
+    y: (point.lat - lat) * yScale,
+  });
   const first = sectionIndex * SEGMENTS_PER_SECTION;
   const last = Math.min(first + SEGMENTS_PER_SECTION, points.length - 1);
   const projections: Projection[] = [];
   for (let index = first; index < last; index++) {
-    const from = points[index];
-    const to = points[index + 1];
     const lengthM = distancesM[index + 1] - distancesM[index];
     if (lengthM > 0) {
-      const x = wrapAngleDeg(from.lon - lon) * xScale;
-      const y = (from.lat - lat) * yScale;
-      const dx = wrapAngleDeg(to.lon - from.lon) * xScale;
-      const dy = (to.lat - from.lat) * yScale;
-      const lineFraction = -(x * dx + y * dy) / (dx * dx + dy * dy);
-      const fraction = Math.max(0, Math.min(1, lineFraction));
+      const from = convertToPlane(points[index]);
+      const to = convertToPlane(points[index + 1]);
+      const {fraction, distance} = projectOntoSegment(ORIGIN, from, to);
       projections.push({
-        progressM: distancesM[index] + fraction * lengthM,
-        offsetM: Math.hypot(x + fraction * dx, y + fraction * dy),
-        bearingDeg: (Math.atan2(dx, dy) * 180) / Math.PI,
+        progressM: distancesM[index] + clamp(fraction, 0, 1) * lengthM,
+        offsetM: distance,
+        bearingDeg: convertToDegrees(Math.atan2(to.x - from.x, to.y - from.y)),
       });
     }
   }

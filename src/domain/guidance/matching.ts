@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy';
+import {wrapAngleDeg} from '../geo/angle';
 import {type GeoPoint, measureDistanceM} from '../geo/point';
-import {getPathLengthM, wrapAngleDeg} from '../routes/routePath';
+import {getPathLengthM} from '../routes/routePath';
 import {type Course, findExitM, isLoop, type ProgressRange} from './course';
 import type {Projection} from './courseIndex';
 import type {Guidance} from './guidance';

@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy';
+import {wrapAngleDeg} from '../geo/angle';
 import {type GeoPoint, measureBearingDeg, measureDistanceM} from '../geo/point';
-import {interpolatePosition, wrapAngleDeg} from '../routes/routePath';
+import {interpolatePosition} from '../routes/routePath';
 import {type IndexedCourse, listNearestProjections} from './courseIndex';
 import type {Guidance} from './guidance';
 import {getJoinableRange, getReachableRange} from './matching';

@@ -1,13 +1,14 @@
 import range from 'lodash/range';
 import {downsampleEvenly} from '../downsample';
 import type {GeoPoint} from '../geo/point';
+import {getLongitudeScale} from '../geo/projection';
 
 /** A longer input is first sampled evenly, which bounds the work. */
 const MAX_INPUT_FACTOR = 4;
 
 /** Of every second point, removes the half that shortens the line least. */
-function thinPath(points: readonly GeoPoint[]): GeoPoint[] {
-  const lonScale = Math.cos((points[0].lat * Math.PI) / 180);
+function decimatePath(points: readonly GeoPoint[]): GeoPoint[] {
+  const lonScale = getLongitudeScale(points[0].lat);
   const measureLength = (from: GeoPoint, to: GeoPoint): number =>
     Math.hypot(to.lat - from.lat, (to.lon - from.lon) * lonScale);
   const detours = range(1, points.length - 1, 2).map(
@@ -37,7 +38,7 @@ export function simplifyPath(
 ): readonly GeoPoint[] {
   let path = downsampleEvenly(points, MAX_INPUT_FACTOR * maxCount);
   while (path.length > maxCount) {
-    path = thinPath(path);
+    path = decimatePath(path);
   }
   return path;
 }

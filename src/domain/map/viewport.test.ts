@@ -3,7 +3,6 @@ import {
   convertFromScreen,
   convertToScreen,
   panViewport,
-  unwrapAngleDeg,
   zoomViewport,
 } from './viewport';
 
@@ -59,8 +58,4 @@ it('shows east at the top when heading east', () => {
   );
 
   expectNear(result, {x: 200, y: 250});
-});
-
-it('turns the short way through north', () => {
-  expect(unwrapAngleDeg(10, 350)).toBe(370);
 });

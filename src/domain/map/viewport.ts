@@ -49,11 +49,6 @@ export function clampZoom(zoom: number): number {
   return Math.min(Math.max(zoom, MIN_ZOOM), MAX_ZOOM);
 }
 
-/** Returns the angle equivalent to `angleDeg` that is nearest to `referenceDeg`. */
-export function unwrapAngleDeg(angleDeg: number, referenceDeg: number): number {
-  return angleDeg - 360 * Math.round((angleDeg - referenceDeg) / 360);
-}
-
 function rotateVector(x: number, y: number, angleDeg: number): PlanePoint {
   'worklet';
   const cos = Math.cos((angleDeg * Math.PI) / 180);

@@ -1,5 +1,4 @@
-import type {ProfilePoint} from '../activity/grade';
-import {measureGradePct} from './elevationProfile';
+import {measureGradePct, type ProfilePoint} from '../activity/grade';
 
 const MIN_LENGTH_M = 500;
 const MIN_GAIN_M = 30;

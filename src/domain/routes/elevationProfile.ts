@@ -117,7 +117,3 @@ export function interpolateElevationM(
     clamp(distanceM, from.distanceM, to.distanceM),
   );
 }
-
-export function measureGradePct(from: ProfilePoint, to: ProfilePoint): number {
-  return (100 * (to.eleM - from.eleM)) / (to.distanceM - from.distanceM);
-}

@@ -1,8 +1,9 @@
 import type {Cue, Turn} from '../../../contract/geo';
+import {wrapAngleDeg} from '../geo/angle';
 import {measureBearingDeg, measureDistanceM} from '../geo/point';
 import {scaleProgress, type Task} from '../task';
 import {listShapeIndexes} from './listShapeIndexes';
-import {interpolatePosition, type RoutePath, wrapAngleDeg} from './routePath';
+import {interpolatePosition, type RoutePath} from './routePath';
 
 const SHAPE_TOLERANCE_M = 8;
 /** Directions are measured over this distance before and after a point. */

@@ -1,8 +1,8 @@
 import simplify from 'simplify-js';
 import type {GeoPoint} from '../geo/point';
+import {getLongitudeScale, METERS_PER_DEGREE} from '../geo/projection';
 import type {Task} from '../task';
 
-const METERS_PER_DEGREE = 111_320;
 /** Douglas-Peucker is quadratic at worst, so it runs on sections of this many points. */
 const SECTION_SIZE = 250;
 
@@ -13,7 +13,7 @@ export function* listShapeIndexes(
 ): Task<number[]> {
   const indexes = [0];
   for (let start = 0; start < points.length - 1; start += SECTION_SIZE) {
-    const lonScale = Math.cos((points[start].lat * Math.PI) / 180);
+    const lonScale = getLongitudeScale(points[start].lat);
     const section = points
       .slice(start, start + SECTION_SIZE + 1)
       .map(({lat, lon}, offset) => ({

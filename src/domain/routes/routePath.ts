@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import sortedIndex from 'lodash/sortedIndex';
+import {wrapAngleDeg} from '../geo/angle';
 import {type GeoPoint, measureDistanceM} from '../geo/point';
 import type {Task} from '../task';
 
@@ -32,11 +33,6 @@ export function* measurePath(points: RoutePoint[]): Task<RoutePath> {
 
 export function getPathLengthM({distancesM}: RoutePath): number {
   return distancesM[distancesM.length - 1];
-}
-
-/** Maps an angle above -540 to the range from -180 up to 180. */
-export function wrapAngleDeg(angleDeg: number): number {
-  return ((angleDeg + 540) % 360) - 180;
 }
 
 /** Returns the position at `distanceM` from the start, or the nearer end. */

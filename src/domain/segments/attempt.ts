@@ -53,7 +53,7 @@ export interface Attempt {
   missCount: number;
 }
 
-export type AttemptUpdate =
+type AttemptUpdate =
   | {status: 'active'; attempt: Attempt}
   | {status: 'finished'; effort: Effort}
   | {status: 'abandoned'};

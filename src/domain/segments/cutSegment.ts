@@ -5,7 +5,7 @@ import {
   type SegmentDraft,
 } from '../../../contract/segments';
 import type {Sample} from '../activity/activity';
-import {listTrackPoints} from '../activity/convertActivityToRoute';
+import {listTrackPoints} from '../activity/listTrackPoints';
 import {encodePolyline} from '../geo/polyline';
 import {isInPrivacyZone, type PrivacyZone} from '../privacyZones';
 import {createProfile, interpolateElevationM} from '../routes/elevationProfile';

@@ -26,7 +26,7 @@ interface LiveSegmentBase {
   references: References;
 }
 
-export interface UpcomingSegment extends LiveSegmentBase {
+interface UpcomingSegment extends LiveSegmentBase {
   phase: 'approaching' | 'nearby';
   /** In a straight line. */
   distanceToStartM: number;

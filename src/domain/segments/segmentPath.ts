@@ -1,18 +1,19 @@
 import clamp from 'lodash/clamp';
 import sortedIndex from 'lodash/sortedIndex';
 import type {Segment} from '../../../contract/segments';
+import {wrapAngleDeg} from '../geo/angle';
 import {type GeoPoint, measureBearingDeg} from '../geo/point';
 import {decodePolyline} from '../geo/polyline';
+import {projectOntoSegment} from '../geo/projectOntoSegment';
+import {getLongitudeScale, METERS_PER_DEGREE} from '../geo/projection';
 import {
   getPathLengthM,
   interpolatePosition,
   measurePath,
   type RoutePath,
-  wrapAngleDeg,
 } from '../routes/routePath';
 import {completeTask} from '../task';
 
-const METERS_PER_DEGREE = 111_320;
 const BEARING_BASELINE_M = 10;
 /** Meters of offset per meter from the expected distance. It decides between two legs on one road. */
 const PROGRESS_WEIGHT = 0.1;
@@ -23,7 +24,7 @@ export interface SegmentPath extends RoutePath {
   startBearingDeg: number;
 }
 
-export interface Projection {
+interface Projection {
   /** 0 at the start of the line and 1 at its end; outside that range beyond them. */
   fraction: number;
   /** The distance to the nearest point between the two ends. */
@@ -78,19 +79,13 @@ export function projectOntoLine(
   from: GeoPoint,
   to: GeoPoint,
 ): Projection {
-  const lonScale = Math.cos((point.lat * Math.PI) / 180);
-  const lineX = wrapAngleDeg(to.lon - from.lon) * lonScale;
-  const lineY = to.lat - from.lat;
-  const pointX = wrapAngleDeg(point.lon - from.lon) * lonScale;
-  const pointY = point.lat - from.lat;
-  const fraction =
-    (pointX * lineX + pointY * lineY) / (lineX ** 2 + lineY ** 2 || 1);
-  const nearest = clamp(fraction, 0, 1);
-  const offsetDeg = Math.hypot(
-    pointX - nearest * lineX,
-    pointY - nearest * lineY,
+  const lonScale = getLongitudeScale(point.lat);
+  const {fraction, distance} = projectOntoSegment(
+    {x: wrapAngleDeg(point.lon - from.lon) * lonScale, y: point.lat},
+    {x: 0, y: from.lat},
+    {x: wrapAngleDeg(to.lon - from.lon) * lonScale, y: to.lat},
   );
-  return {fraction, offsetM: offsetDeg * METERS_PER_DEGREE};
+  return {fraction, offsetM: distance * METERS_PER_DEGREE};
 }
 
 /** Finds `point` on the part of `path` within the window, and ignores all other parts. */

@@ -5,7 +5,7 @@ import {
   measureRange,
   type SampleRange,
   type Track,
-} from '../activity/trimActivity';
+} from '../activity/sampleRange';
 import {type StepResult, summarizeReadings, type WorkoutResult} from './result';
 import {addReadings, type StepReadings} from './stepReadings';
 

@@ -14,7 +14,7 @@ import {
   measureRange,
   type RangeTotals,
   type Track,
-} from '../../domain/activity/trimActivity';
+} from '../../domain/activity/sampleRange';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSheet} from '../../hooks/useSheet';
 import {formatQuantity} from '../../i18n/formatQuantity';

@@ -14,16 +14,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {CAMERA_ANIMATION, type MarkerOverlay} from '../../../device/mapView';
+import {unwrapAngleDeg} from '../../../domain/geo/angle';
 import {
   type PlanePoint,
   projectPoint,
   unprojectPoint,
 } from '../../../domain/geo/projection';
-import {
-  convertFromScreen,
-  convertToScreen,
-  unwrapAngleDeg,
-} from '../../../domain/map/viewport';
+import {convertFromScreen, convertToScreen} from '../../../domain/map/viewport';
 import {MARKER_SIZE} from '../MarkerSymbol';
 import type {LayerProps} from './useViewport';
 

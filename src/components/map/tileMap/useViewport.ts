@@ -8,11 +8,11 @@ import {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {CAMERA_ANIMATION, type MapViewProps} from '../../../device/mapView';
+import {unwrapAngleDeg} from '../../../domain/geo/angle';
 import {projectPoint, unprojectPoint} from '../../../domain/geo/projection';
 import {
   type MapFrame,
   measureDisplacement,
-  unwrapAngleDeg,
   type Viewport,
 } from '../../../domain/map/viewport';
 import {OVERSCAN} from '../../../domain/map/visiblePath';

@@ -12,7 +12,7 @@ import type {Sample} from '../../../domain/activity/activity';
 import type {
   RangeTotals,
   SampleRange,
-} from '../../../domain/activity/trimActivity';
+} from '../../../domain/activity/sampleRange';
 import {hasPosition} from '../../../domain/geo/point';
 import {useSheet} from '../../../hooks/useSheet';
 import {formatQuantity} from '../../../i18n/formatQuantity';

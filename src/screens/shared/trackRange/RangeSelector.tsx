@@ -12,7 +12,7 @@ import {
   moveNearestBound,
   type SampleRange,
   type Track,
-} from '../../../domain/activity/trimActivity';
+} from '../../../domain/activity/sampleRange';
 import {formatQuantity} from '../../../i18n/formatQuantity';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {useUnits} from '../../../i18n/unitsContext';

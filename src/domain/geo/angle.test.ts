@@ -1,0 +1,14 @@
+import {unwrapAngleDeg, wrapAngleDeg} from './angle';
+
+it('turns the short way through north', () => {
+  expect(unwrapAngleDeg(10, 350)).toBe(370);
+});
+
+it.each([
+  [90, 90],
+  [180, -180],
+  [270, -90],
+  [-630, 90],
+])('wraps %d° to %d°', (angleDeg, expected) => {
+  expect(wrapAngleDeg(angleDeg)).toBe(expected);
+});
