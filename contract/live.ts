@@ -53,8 +53,8 @@ export const shareSettingsSchema = object({
   fields: fieldsSchema,
   /** While false, viewers receive no data. */
   isActive: boolean(),
-  sport: string().oneOf(['ride', 'run', 'indoorRide']),
-  units: string().oneOf(['metric', 'imperial']),
+  sport: string().oneOf(['ride', 'run', 'indoorRide'] as const),
+  units: string().oneOf(['metric', 'imperial'] as const),
   /** Viewers receive no position whose `timeMs` is lower. */
   trackStartMs: timeSchema,
   /** The sections of the planned route, as encoded polylines with 5 decimals. */
