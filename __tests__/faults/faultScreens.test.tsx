@@ -13,15 +13,16 @@ async function renderRideWithoutBluetooth() {
 it('shows that Bluetooth is off during a ride', async () => {
   await renderRideWithoutBluetooth();
 
-  expect(screen.getByText('Turn it on to connect your sensors.')).toBeVisible();
+  expect(screen.getByText('Bluetooth is off')).toBeVisible();
 });
 
 it('removes a dismissed warning', async () => {
   await renderRideWithoutBluetooth();
 
+  await pressButton('Bluetooth is off');
   await pressButton('Dismiss');
 
-  expect(screen.queryByText('Turn it on to connect your sensors.')).toBeNull();
+  expect(screen.queryByText('Bluetooth is off')).toBeNull();
 });
 
 it('explains a silent voice sample', async () => {

@@ -6,7 +6,7 @@ import {type Action, Button} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
-const PALETTES = {
+export const BANNER_COLORS = {
   info: {background: 'primaryTint', content: 'primary'},
   warning: {background: 'warningSurface', content: 'onWarning'},
   danger: {background: 'dangerTint', content: 'danger'},
@@ -17,7 +17,7 @@ interface Props {
   title: string;
   /** Shares the title's line if it fits. */
   message?: string;
-  variant?: keyof typeof PALETTES;
+  variant?: keyof typeof BANNER_COLORS;
   action?: Action;
 }
 
@@ -29,7 +29,7 @@ export function Banner({
   action,
 }: Props): ReactElement {
   const {colors} = useTheme();
-  const {background, content} = PALETTES[variant];
+  const {background, content} = BANNER_COLORS[variant];
   return (
     <View
       role="alert"

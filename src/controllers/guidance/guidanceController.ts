@@ -3,7 +3,7 @@ import {
   selectIsRouteMode,
   selectRouteIdForSport,
 } from '../../core/selectors/guidance';
-import {setRouteMode} from '../../core/slices/guidance.slice';
+import {setRouteFailure, setRouteMode} from '../../core/slices/guidance.slice';
 import {
   clearSelectedRoute,
   selectSelectedRouteId,
@@ -64,7 +64,7 @@ export class GuidanceController {
     observeStore(context.store, selectIsRouteMode, () => this.syncRoute());
     routes.subscribe(routeId => {
       if (routeId === this.routeId) {
-        this.loadRoute(routeId);
+        this.reloadRoute();
       }
     });
   }
@@ -72,6 +72,13 @@ export class GuidanceController {
   /** Absent while no route is followed. */
   getNavigation(): Navigation | undefined {
     return this.session?.getNavigation();
+  }
+
+  reloadRoute(): void {
+    this.context.store.dispatch(setRouteFailure(false));
+    if (this.routeId !== undefined) {
+      this.loadRoute(this.routeId);
+    }
   }
 
   private handleRecorderEvent(
@@ -125,13 +132,11 @@ export class GuidanceController {
       this.stops.emit();
       this.controllers.snapshots.publishSnapshot();
     }
-    if (routeId !== undefined) {
-      this.loadRoute(routeId);
-    }
+    this.reloadRoute();
   }
 
   private async loadRoute(routeId: string): Promise<void> {
-    const {device, repositories} = this.context;
+    const {device, repositories, store} = this.context;
     try {
       const route = await repositories.routes.findRoute(routeId);
       if (route && routeId === this.routeId) {
@@ -140,6 +145,9 @@ export class GuidanceController {
       }
     } catch (error) {
       device.logger.logError(`Loading route ${routeId} failed`, error);
+      if (routeId === this.routeId && this.session === undefined) {
+        store.dispatch(setRouteFailure(true));
+      }
     }
   }
 

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Figure} from '../../components/Figure';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {selectNavigation} from '../../core/selectors/guidance';
 import {clearSelectedRoute} from '../../core/slices/routes.slice';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useUnits} from '../../i18n/unitsContext';
 import {RADII, SPACING} from '../../theme/sizes';
@@ -14,16 +15,18 @@ import {useTheme} from '../../theme/theme';
 import {DetourConsentButton} from './DetourConsentButton';
 import {describeNavigation} from './describeNavigation';
 
-/** In a lower window the banner shrinks, to leave room for the tiles. */
-const MIN_REGULAR_WINDOW_HEIGHT = 600;
 const REGULAR_SIZES = {icon: 48, title: 36};
-const COMPACT_SIZES = {icon: 36, title: 26};
+const COMPACT_SIZES = {icon: 32, title: 22};
+
+interface Props {
+  style: StyleProp<ViewStyle>;
+}
 
 /** Shows the next turn, or the way back to the route. */
-export function CueBanner(): ReactElement | null {
+export function CueBanner({style}: Props): ReactElement | null {
   const {t} = useTranslation('guidance');
   const {colors} = useTheme();
-  const {height} = useWindowDimensions();
+  const isCompact = useIsShortWindow();
   const units = useUnits();
   const dispatch = useAppDispatch();
   const navigation = useAppSelector(selectNavigation);
@@ -40,10 +43,15 @@ export function CueBanner(): ReactElement | null {
   } = describeNavigation(navigation, units);
   const isWarning = status === 'offRoute' || status === 'wrongWay';
   const backgroundColor = isWarning ? colors.cueWarning : colors.cue;
-  const sizes =
-    height < MIN_REGULAR_WINDOW_HEIGHT ? COMPACT_SIZES : REGULAR_SIZES;
+  const sizes = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
   return (
-    <View style={[styles.banner, {backgroundColor}]}>
+    <View
+      style={[
+        styles.banner,
+        isCompact && styles.compact,
+        {backgroundColor},
+        style,
+      ]}>
       <View style={{transform: [{rotate: `${iconRotationDeg}deg`}]}}>
         <Icon name={icon} size={sizes.icon} color="onCue" />
       </View>
@@ -58,7 +66,7 @@ export function CueBanner(): ReactElement | null {
             </Text>
           )}
         </View>
-        <Text variant="control" color="onCue" numberOfLines={2}>
+        <Text variant="control" color="onCue" numberOfLines={isCompact ? 1 : 2}>
           {message}
         </Text>
       </View>
@@ -85,6 +93,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.m,
     paddingTop: 6,
   },
+  compact: {paddingBottom: SPACING.xs, paddingTop: 2},
   texts: {flex: 1},
   titleRow: {alignItems: 'baseline', flexDirection: 'row', gap: SPACING.s},
   title: {flex: 1},

@@ -1,78 +1,90 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
-import {
-  selectHasWriteFailure,
-  selectLocationStatus,
-} from '../../core/slices/deviceStatus.slice';
+import {Sheet} from '../../components/Sheet';
+import {Touchable} from '../../components/Touchable';
 import type {ActiveRecording} from '../../core/slices/recording.slice';
 import {isOutdoorSport} from '../../domain/sport';
-import {useRuntime} from '../../hooks/useRuntime';
-import {useAppSelector} from '../../hooks/useStore';
+import {useSheet} from '../../hooks/useSheet';
+import {joinDetails} from '../../i18n/joinDetails';
+import {TILE_GAP} from '../../theme/sizes';
 import {CueBanner} from '../guidance/CueBanner';
-import {WarningBanner} from '../shared/WarningBanner';
+import {StatusPill} from './StatusPill';
+import {type RecordingAlert, useRecordingAlerts} from './useRecordingAlerts';
 
 interface Props {
   recording: ActiveRecording;
+  isLandscape: boolean;
 }
 
-export function RecordingBanners({recording}: Props): ReactElement {
-  const {t} = useTranslation('recording');
-  const hasWriteFailure = useAppSelector(selectHasWriteFailure);
+/** The pause and all alerts share one row, so that the tiles stay readable. */
+export function RecordingBanners({
+  recording,
+  isLandscape,
+}: Props): ReactElement {
   const {pauseTrigger, sport} = recording;
+  const {t} = useTranslation('recording');
+  const alerts = useRecordingAlerts(sport);
+
+  const hasAlerts = alerts.length > 0;
+  const itemStyle = [styles.item, isLandscape && styles.fill];
+  return (
+    <View style={[styles.banners, isLandscape && styles.row]}>
+      {isOutdoorSport(sport) && <CueBanner style={itemStyle} />}
+      {(pauseTrigger || hasAlerts) && (
+        <View style={[styles.row, itemStyle]}>
+          {pauseTrigger && (
+            <View style={!hasAlerts && styles.fill}>
+              <StatusPill
+                variant="warning"
+                icon="pause-circle"
+                title={t(
+                  hasAlerts ? 'bar.paused' : `pause.${pauseTrigger}.title`,
+                )}
+                detail={
+                  hasAlerts ? undefined : t(`pause.${pauseTrigger}.message`)
+                }
+              />
+            </View>
+          )}
+          {hasAlerts && <AlertsButton alerts={alerts} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Names the first alert, and opens all of them with their remedies. */
+function AlertsButton({alerts}: {alerts: RecordingAlert[]}): ReactElement {
+  const {t} = useTranslation('recording');
+  const {openSheet, sheetProps} = useSheet();
+  const otherCount = alerts.length - 1;
   return (
     <>
-      {isOutdoorSport(sport) && <CueBanner />}
-      {hasWriteFailure && (
-        <Banner
-          variant="danger"
-          icon="content-save-alert"
-          title={t('writeFailure.title')}
-          message={t('writeFailure.message')}
+      <Touchable
+        aria-label={joinDetails(alerts.map(({title}) => title))}
+        onPress={openSheet}
+        style={styles.fill}>
+        <StatusPill
+          {...alerts[0]}
+          detail={otherCount > 0 ? t('alerts.others', {otherCount}) : undefined}
+          hasChevron={otherCount === 0}
         />
-      )}
-      {pauseTrigger && (
-        <Banner
-          icon="pause-circle"
-          title={t(`pause.${pauseTrigger}.title`)}
-          message={t(`pause.${pauseTrigger}.message`)}
-        />
-      )}
-      {isOutdoorSport(sport) && <LocationBanner />}
-      <WarningBanner warning="bluetoothDenied" />
-      <WarningBanner warning="bluetoothOff" />
-      <WarningBanner warning="sessionExpired" />
-      <WarningBanner warning="speechFailure" />
+      </Touchable>
+      <Sheet {...sheetProps} title={t('alerts.title')}>
+        {alerts.map(alert => (
+          <Banner key={alert.title} {...alert} />
+        ))}
+      </Sheet>
     </>
   );
 }
 
-function LocationBanner(): ReactElement | null {
-  const {t} = useTranslation(['recording', 'common']);
-  const {permissions} = useRuntime();
-  const status = useAppSelector(selectLocationStatus);
-
-  if (status === 'ready' || status === 'weak') {
-    return null;
-  }
-  if (status === 'searching' || status === 'disabled') {
-    return (
-      <Banner
-        icon="crosshairs-off"
-        title={t(`location.${status}.title`)}
-        message={t(`location.${status}.message`)}
-      />
-    );
-  }
-  return (
-    <Banner
-      variant="danger"
-      icon="crosshairs-off"
-      title={t(`location.${status}.title`)}
-      action={{
-        label: t('common:openSettings'),
-        onPress: () => permissions.requestOrOpenSettings('location'),
-      }}
-    />
-  );
-}
+const styles = StyleSheet.create({
+  // Each item has its own margin, which replaces the parent's gap.
+  banners: {marginBottom: -TILE_GAP},
+  item: {marginBottom: TILE_GAP},
+  row: {flexDirection: 'row', gap: TILE_GAP},
+  fill: {flex: 1},
+});

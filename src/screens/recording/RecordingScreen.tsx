@@ -50,7 +50,7 @@ export function RecordingScreen({
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       )}
       <View style={[styles.data, isLocked && styles.locked]}>
-        <RecordingBanners recording={recording} />
+        <RecordingBanners recording={recording} isLandscape={isLandscape} />
         <RecordingSensorFrame sport={recording.sport}>
           <Pager
             pages={pages}

@@ -6,7 +6,6 @@ import type {Sport} from '../../domain/sport';
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {useAppSelector} from '../../hooks/useStore';
 import {TILE_GAP} from '../../theme/sizes';
-import {BluetoothBanner} from './BluetoothBanner';
 import {RadarStrip} from './radar/RadarStrip';
 import {TrainerBar} from './trainer/TrainerBar';
 
@@ -21,7 +20,6 @@ export function RecordingSensorFrame({sport, children}: Props): ReactElement {
   const showsRadar = hasRadar && isEntitled && appliesToSport('radar', sport);
   return (
     <>
-      {sport === 'indoorRide' && <BluetoothBanner />}
       <View style={styles.row}>
         {children}
         {showsRadar && <RadarStrip />}

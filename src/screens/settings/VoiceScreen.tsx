@@ -8,8 +8,8 @@ import {ToggleRow} from '../../components/ToggleRow';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSettings} from '../../hooks/useSettings';
 import type {SettingsScreenProps} from '../../navigation/types';
-import {WarningBanner} from '../shared/WarningBanner';
 import {DistanceIntervalCard} from './DistanceIntervalCard';
+import {SpeechFailureBanner} from './SpeechFailureBanner';
 import {VoiceRow} from './VoiceRow';
 
 export function VoiceScreen({
@@ -29,7 +29,7 @@ export function VoiceScreen({
 
   return (
     <Screen title={t('voice.title')} onBack={navigation.goBack}>
-      <WarningBanner warning="speechFailure" />
+      <SpeechFailureBanner />
       <Card>
         <RowGroup>
           <VoiceRow />
