@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {mountApp, pressButton} from '../../../__tests__/support/renderApp';
 import {launchRecording} from '../../../__tests__/support/recordingFixtures';
+import {mountApp, pressButton} from '../../../__tests__/support/renderApp';
 import {createRouteDraft} from '../../../__tests__/support/routeFixtures';
 import {setSelectedRoute} from '../../core/slices/routes.slice';
 
