@@ -147,18 +147,59 @@ describe('downloads', () => {
   });
 });
 
-describe('with a privacy zone between the two points of a segment', () => {
-  beforeEach(() => {
-    phone.runtime.store.dispatch(
-      savePrivacyZone({
-        id: 'home',
-        name: 'Home',
-        center: createPoint(0, 500),
-        radiusM: 200,
-        offset: {distanceM: 0, bearingDeg: 0},
-      }),
+function saveZone(center = createPoint(0, 500)) {
+  phone.runtime.store.dispatch(
+    savePrivacyZone({
+      id: 'home',
+      name: 'Home',
+      center,
+      radiusM: 200,
+      offset: {distanceM: 0, bearingDeg: 0},
+    }),
+  );
+}
+
+describe('with a published segment', () => {
+  beforeEach(async () => {
+    saveZone(createPoint(5000, 0));
+    await phone.runtime.segments.createSegment(
+      createSegmentDraft(SPRINT, {visibility: 'public'}),
     );
+    await waitForDownloads();
   });
+
+  async function listPublicNames() {
+    await waitForDownloads();
+    const {body} = await author.client.get('/segments/nearby').query(SPRINT[0]);
+    return body.segments.map(({name}) => name);
+  }
+
+  it('unpublishes it when a privacy zone moves onto it', async () => {
+    saveZone();
+
+    expect(await listPublicNames()).toEqual([]);
+  });
+
+  it('keeps it public when a privacy zone moves elsewhere', async () => {
+    saveZone(createPoint(1000, 500));
+
+    expect(await listPublicNames()).toEqual(['Sprint']);
+  });
+
+  it('applies a zone that was saved offline before a restart', async () => {
+    phone.device.connectivity.setOnline(false);
+    saveZone();
+    await phone.restartApp();
+    await waitForDownloads();
+
+    phone.device.connectivity.setOnline(true);
+
+    expect(await listPublicNames()).toEqual([]);
+  });
+});
+
+describe('with a privacy zone between the two points of a segment', () => {
+  beforeEach(() => saveZone());
 
   it('refuses to create it as public', async () => {
     const draft = createSegmentDraft(SPRINT, {visibility: 'public'});

@@ -13,6 +13,7 @@ import {selectStarredIds} from '../../core/slices/segments.slice';
 import {Emitter, type Unsubscribe} from '../../device/emitter';
 import {type GeoPoint, measureDistanceM} from '../../domain/geo/point';
 import {entersPrivacyZone} from '../../domain/segments/cutSegment';
+import {listExposedSegments} from '../../domain/segments/listExposedSegments';
 import type {BackendRequest} from '../../services/backendClient';
 import type {SegmentStart} from '../../storage/segmentRepository';
 import type {ControllerContext} from '../controllerContext';
@@ -94,13 +95,23 @@ export class SegmentController {
     });
   }
 
-  downloadAccountSegments(): Promise<void> {
+  /** Downloads the account's segments, and makes private those that enter a privacy zone. */
+  async syncAccountSegments(): Promise<void> {
+    const segments = await this.downloadAccountSegments();
+    const zones = selectPrivacyZones(this.context.store.getState());
+    for (const segment of listExposedSegments(segments, zones)) {
+      await this.updateSegment(segment, {visibility: 'private'});
+    }
+  }
+
+  private downloadAccountSegments(): Promise<Segment[]> {
     return this.queue.enqueueOperation(async () => {
       const {segments} =
         await this.context.backend.sendRequest<SegmentListResponse>({
           url: '/segments',
         });
       await this.storeSegments(segments, ({source}) => source !== 'community');
+      return segments;
     });
   }
 

@@ -2,6 +2,7 @@ import {observeStore} from '../../core/observeStore';
 import {segmentsApi} from '../../core/queries/segments.queries';
 import type {RootState} from '../../core/rootReducer';
 import {selectGpsStatus} from '../../core/slices/deviceStatus.slice';
+import {selectPrivacyZones} from '../../core/slices/privacyZones.slice';
 import {selectSelectedRouteId} from '../../core/slices/routes.slice';
 import {selectServices} from '../../core/slices/services.slice';
 import {hasPosition} from '../../domain/geo/point';
@@ -44,6 +45,7 @@ function scheduleDownloads(
   observeStore(store, selectConnectedServiceIds, () =>
     downloader.refreshSegments(),
   );
+  observeStore(store, selectPrivacyZones, () => downloader.refreshSegments());
   observeStore(store, selectSelectedRouteId, () =>
     downloader.downloadMissingSegments(),
   );

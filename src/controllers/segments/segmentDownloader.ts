@@ -23,6 +23,13 @@ interface Area {
   timeMs: number;
 }
 
+interface CompletedDownloads {
+  areas: Area[];
+  hasAccountSegments?: boolean;
+  importTimeMs?: number;
+  routeId?: string;
+}
+
 export interface DownloadStatus extends SegmentImportResponse {
   phase: 'idle' | 'downloading' | 'failed';
 }
@@ -34,8 +41,7 @@ export class SegmentDownloader {
   private status: DownloadStatus = {phase: 'idle', failedServiceNames: []};
   private position?: GeoPoint;
   /** Replaced by a refresh, so that a request in flight cannot mark it as done. */
-  private completed: {areas: Area[]; accountTimeMs?: number; routeId?: string} =
-    {areas: []};
+  private completed: CompletedDownloads = {areas: []};
 
   constructor(
     private readonly context: ControllerContext,
@@ -99,7 +105,14 @@ export class SegmentDownloader {
   private findDueDownload(): (() => Promise<void>) | undefined {
     const {completed, context, position} = this;
     const state = context.store.getState();
-    if (!context.backend.session || !selectHasSegmentAccess(state)) {
+    if (!context.backend.session) {
+      return undefined;
+    }
+    // This applies the privacy zones, so it waits for no subscription and no other request.
+    if (!completed.hasAccountSegments) {
+      return () => this.downloadAccount();
+    }
+    if (!selectHasSegmentAccess(state)) {
       return undefined;
     }
     if (position && !this.isCovered(position)) {
@@ -109,9 +122,9 @@ export class SegmentDownloader {
     if (routeId && routeId !== completed.routeId) {
       return () => this.downloadRoute(routeId);
     }
-    return this.isRecent(completed.accountTimeMs)
+    return this.isRecent(completed.importTimeMs)
       ? undefined
-      : () => this.downloadAccount();
+      : () => this.importServiceSegments();
   }
 
   private isRecent(timeMs = -Infinity): boolean {
@@ -156,14 +169,20 @@ export class SegmentDownloader {
   }
 
   private async downloadAccount(): Promise<void> {
+    const {completed} = this;
+    await this.segments.syncAccountSegments();
+    completed.hasAccountSegments = true;
+  }
+
+  private async importServiceSegments(): Promise<void> {
     const {completed, context} = this;
     const {failedServiceNames} =
       await context.backend.sendRequest<SegmentImportResponse>({
         method: 'POST',
         url: '/segments/imports',
       });
-    await this.segments.downloadAccountSegments();
-    completed.accountTimeMs = context.device.clock.getTimeMs();
+    await this.segments.syncAccountSegments();
+    completed.importTimeMs = context.device.clock.getTimeMs();
     this.updateStatus({failedServiceNames});
   }
 

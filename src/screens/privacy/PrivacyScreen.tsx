@@ -13,6 +13,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import {useUnits} from '../../i18n/unitsContext';
 import type {RootScreenProps} from '../../navigation/types';
 import {RoutingConsentRow} from '../routes/RoutingConsentRow';
+import {ExposedSegmentsBanner} from './ExposedSegmentsBanner';
 
 export function PrivacyScreen({
   navigation,
@@ -30,15 +31,14 @@ export function PrivacyScreen({
   );
   return (
     <Screen title={t('title')} onBack={navigation.goBack}>
+      <ExposedSegmentsBanner />
       {zones.length === 0 ? (
-        <Card>
-          <EmptyState
-            icon="shield-home-outline"
-            title={t('zones.emptyTitle')}
-            message={t('zones.hint')}>
-            {addButton}
-          </EmptyState>
-        </Card>
+        <EmptyState
+          icon="shield-home-outline"
+          title={t('zones.emptyTitle')}
+          message={t('zones.hint')}>
+          {addButton}
+        </EmptyState>
       ) : (
         <Card title={t('zones.title')}>
           <Text variant="caption" color="textSecondary">
