@@ -59,6 +59,17 @@ it('keeps the offset when the radius changes', async () => {
   ]);
 });
 
+it('asks before discarding a changed radius', async () => {
+  await openSavedZone();
+
+  await selectOption('800 m');
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', {name: /^Discard/}),
+  ).toBeOnTheScreen();
+});
+
 it('deletes a zone after confirmation', async () => {
   await openSavedZone();
 

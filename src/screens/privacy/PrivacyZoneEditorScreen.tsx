@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
@@ -17,6 +17,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useUnits} from '../../i18n/unitsContext';
 import type {RootScreenProps} from '../../navigation/types';
 import {PlaceSearchSheet} from '../routes/builder/PlaceSearchSheet';
+import {DiscardGuard} from '../shared/DiscardGuard';
 import {MapPickerScreen} from '../shared/MapPickerScreen';
 import {DeleteZoneButton} from './DeleteZoneButton';
 import {useZoneDraft} from './useZoneDraft';
@@ -32,15 +33,21 @@ export function PrivacyZoneEditorScreen({
   const units = useUnits();
   const zones = useAppSelector(selectPrivacyZones);
   const savedZone = zones.find(({id}) => id === route.params.zoneId);
-  const {zone, radiusM, mapProps, setRadiusM, focusPoint} =
+  const {zone, radiusM, isChanged, mapProps, setRadiusM, focusPoint} =
     useZoneDraft(savedZone);
   const nameSheet = useSheet();
   const searchSheet = useSheet();
+  const isClosingRef = useRef(false);
+
+  function closeEditor(): void {
+    isClosingRef.current = true;
+    navigation.goBack();
+  }
 
   function handleSave(name: string): void {
     if (zone) {
       dispatch(savePrivacyZone({...zone, name}));
-      navigation.goBack();
+      closeEditor();
     }
   }
 
@@ -60,7 +67,7 @@ export function PrivacyZoneEditorScreen({
             onPress={searchSheet.openSheet}
           />
           {savedZone && (
-            <DeleteZoneButton zone={savedZone} onDeleted={navigation.goBack} />
+            <DeleteZoneButton zone={savedZone} onDeleted={closeEditor} />
           )}
         </>
       }>
@@ -90,6 +97,7 @@ export function PrivacyZoneEditorScreen({
         maxLength={MAX_NAME_LENGTH}
         onSave={handleSave}
       />
+      <DiscardGuard hasUnsavedChanges={isChanged} bypassRef={isClosingRef} />
     </MapPickerScreen>
   );
 }

@@ -18,6 +18,7 @@ interface ZoneDraft {
   /** Absent until there is a center. */
   zone?: Omit<PrivacyZone, 'name'>;
   radiusM: PrivacyZoneRadius;
+  isChanged: boolean;
   mapProps: Omit<ActivityMapProps, 'source'>;
   setRadiusM(radiusM: PrivacyZoneRadius): void;
   /** Moves both the zone and the camera. */
@@ -30,10 +31,9 @@ export function useZoneDraft(savedZone?: PrivacyZone): ZoneDraft {
   const [{id, offset}] = useState(
     () => savedZone ?? {id: createUuid(), offset: createCenterOffset()},
   );
-  const [radiusM, setRadiusM] = useState<PrivacyZoneRadius>(
-    savedZone?.radiusM ?? DEFAULT_RADIUS_M,
-  );
-  const [center = initialCenter, setCenter] = useState(savedZone?.center);
+  const initialRadiusM = savedZone?.radiusM ?? DEFAULT_RADIUS_M;
+  const [radiusM, setRadiusM] = useState<PrivacyZoneRadius>(initialRadiusM);
+  const [editedCenter, setCenter] = useState<GeoPoint>();
   const [cameraCenter = initialCenter, setCameraCenter] = useState(
     savedZone?.center,
   );
@@ -43,6 +43,7 @@ export function useZoneDraft(savedZone?: PrivacyZone): ZoneDraft {
     setCameraCenter(point);
   }
 
+  const center = editedCenter ?? savedZone?.center ?? initialCenter;
   const zone = center && {
     id,
     offset,
@@ -52,6 +53,7 @@ export function useZoneDraft(savedZone?: PrivacyZone): ZoneDraft {
   return {
     zone,
     radiusM,
+    isChanged: editedCenter !== undefined || radiusM !== initialRadiusM,
     mapProps: {
       camera: cameraCenter
         ? {
