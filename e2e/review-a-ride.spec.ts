@@ -11,7 +11,7 @@ test('dragging across the charts moves the marker on the map', async ({
 }) => {
   await app.pressButton(/Corvo Pass/);
   const charts = page.getByLabel('Position in the activity');
-  const marker = page.getByLabel('Selected position');
+  const marker = page.getByLabel('Selected position').first();
   await dragAcross(charts, 0.3, 0.1);
   const {x: initialX} = await marker.boundingBox();
 
@@ -20,6 +20,17 @@ test('dragging across the charts moves the marker on the map', async ({
   await expect
     .poll(async () => (await marker.boundingBox()).x)
     .not.toBe(initialX);
+});
+
+test('dragging across the last chart pins a map with the marker', async ({
+  app,
+  page,
+}) => {
+  await app.pressButton(/Corvo Pass/);
+
+  await dragAcross(page.getByLabel('Cadence chart'), 0.1, 0.5);
+
+  await expect(page.getByLabel('Selected position').nth(1)).toBeInViewport();
 });
 
 test('dragging the end handle to the middle keeps half of a ride', async ({

@@ -3,11 +3,13 @@ import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {GeoPoint} from '../../domain/geo/point';
 import {RADII, SPACING} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
 import {Touchable} from '../Touchable';
 import {ActivityMap, type ActivityMapProps} from './ActivityMap';
 import {MAP_HEADER_HEIGHT, MapHeader, type MapHeaderProps} from './MapHeader';
+import {PINNED_MAP_HEIGHT, PinnedMap} from './PinnedMap';
 
 /** How far the first card covers the map. */
 const CARD_OVERLAP = RADII.card;
@@ -22,7 +24,10 @@ interface Props extends MapHeaderProps {
   children: ReactNode;
 }
 
-/** The frame of a screen that starts with a map. A press on the map expands it, to pan and zoom. */
+/**
+ * The frame of a screen that starts with a map. A press on the map expands it, to pan and zoom.
+ * If the `scrubber` marker moves while the map is scrolled away, a copy is pinned until the next scroll.
+ */
 export function MapScreen({
   map,
   mapHeightFraction = 0.41,
@@ -36,14 +41,22 @@ export function MapScreen({
   const mapHeight = useWindowDimensions().height * mapHeightFraction;
   const [isExpanded, setIsExpanded] = useState(false);
   const [isMapScrolledOut, setIsMapScrolledOut] = useState(false);
+  const [canPinMap, setCanPinMap] = useState(false);
+  const [pointAtLastScroll, setPointAtLastScroll] = useState<GeoPoint>();
   usePreventRemove(isExpanded, () => setIsExpanded(false));
 
   const headerHeight = insets.top + MAP_HEADER_HEIGHT;
   const bottomPadding = Math.max(insets.bottom, SPACING.m);
   const mapTopInset = headerHeight - SPACING.l;
+  const scrubber = map?.markers?.find(({kind}) => kind === 'scrubber');
+  const isMapPinned =
+    canPinMap && scrubber !== undefined && scrubber.point !== pointAtLastScroll;
 
   function handleScroll(offsetY: number): void {
-    setIsMapScrolledOut(offsetY > mapHeight - CARD_OVERLAP - headerHeight);
+    const visibleMapHeight = mapHeight - CARD_OVERLAP - offsetY;
+    setIsMapScrolledOut(visibleMapHeight < headerHeight);
+    setCanPinMap(visibleMapHeight < insets.top + PINNED_MAP_HEIGHT);
+    setPointAtLastScroll(scrubber?.point);
   }
 
   return (
@@ -78,7 +91,11 @@ export function MapScreen({
             {footer}
           </View>
         ) : null}
-        <MapHeader {...headerProps} isOpaque={isMapScrolledOut} />
+        {map && isMapPinned && <PinnedMap {...map} />}
+        <MapHeader
+          {...headerProps}
+          isOpaque={isMapScrolledOut && !isMapPinned}
+        />
       </View>
       {map && isExpanded && (
         <View style={StyleSheet.absoluteFill}>

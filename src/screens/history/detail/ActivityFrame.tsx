@@ -21,7 +21,7 @@ export function ActivityFrame({
   ...screenProps
 }: Props): ReactElement {
   const {t} = useTranslation(['common', 'history']);
-  const [point, setPoint] = useState<ChartPoint>();
+  const [selectedPoint, setPoint] = useState<ChartPoint>();
   const track = analysis?.track ?? activity.outline;
   const polylines = useMemo(
     (): MapPolyline[] => [
@@ -30,9 +30,10 @@ export function ActivityFrame({
     [track],
   );
 
-  const markers = listEndpointMarkers(polylines[0].points);
   // A point from before a trim is no longer part of the series.
-  if (point && hasPosition(point) && analysis?.series.points.includes(point)) {
+  const point = analysis?.series.points.find(item => item === selectedPoint);
+  const markers = listEndpointMarkers(polylines[0].points);
+  if (point && hasPosition(point)) {
     markers.push({
       id: 'scrubber',
       kind: 'scrubber',

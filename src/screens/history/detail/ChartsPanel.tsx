@@ -40,12 +40,9 @@ export function ChartsPanel({activity, series}: Props): ReactElement {
   const charts = allCharts.filter(
     ({field}) => isEntitled || field !== 'estPowerW',
   );
-  const index =
-    point && points.includes(point) ? points.indexOf(point) : undefined;
+  const index = point && points.indexOf(point);
   const positionText = joinDetails([
-    axis === 'distanceM'
-      ? formatQuantity('distance', point?.distanceM, units)
-      : undefined,
+    axis === 'distanceM' && formatQuantity('distance', point?.distanceM, units),
     formatQuantity('duration', point?.movingS, units),
   ]);
 
