@@ -32,8 +32,8 @@ beforeEach(async () => {
   await screen.findByText('Sent to Trailbook');
 
   await pressButton('Activity options');
-  await pressButton('Delete activity');
   await pressButton('Delete');
+  await pressButton('Delete activity');
   await screen.findByText('Activity deleted');
 });
 

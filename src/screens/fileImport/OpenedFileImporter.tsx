@@ -26,7 +26,7 @@ export function OpenedFileImporter(): ReactElement {
 
   useEffect(() => {
     function handleUrl(url = ''): void {
-      setOpenedFile(parseFileUrl(url));
+      setOpenedFile(previousFile => parseFileUrl(url) ?? previousFile);
     }
     linking.getInitialUrl().then(handleUrl);
     return linking.subscribe(handleUrl);

@@ -85,6 +85,17 @@ it('keeps the zones of the day after the maximum heart rate changes', async () =
   expect(screen.getByText('Tempo 140–159')).toBeOnTheScreen();
 });
 
+it('links assumed power zones to the FTP field', async () => {
+  await openDetail(
+    createActivityData([{durationS: 60, speedMs: 10, powerW: 200}]),
+  );
+  await selectOption('Zones');
+
+  await pressButton('Set your FTP');
+
+  expect(await screen.findByLabelText('FTP')).toHaveDisplayValue('');
+});
+
 it('shows the saved weather', async () => {
   await openDetail({
     ...RIDE,
@@ -155,8 +166,8 @@ it('saves the track as a route', async () => {
 it('removes a deleted activity from History', async () => {
   await openDetail();
 
-  await pressMenuItem('Delete activity');
-  await pressButton('Delete');
+  await pressMenuItem('Delete');
+  await pressButton('Delete activity');
 
   expect(await screen.findByText('No activities yet')).toBeOnTheScreen();
 });
@@ -166,8 +177,8 @@ it('reports a change that could not be stored', async () => {
   device.logger.areErrorsExpected = true;
   device.database.isDiskFull = true;
 
-  await pressMenuItem('Delete activity');
-  await pressButton('Delete');
+  await pressMenuItem('Delete');
+  await pressButton('Delete activity');
 
   expect(
     await screen.findByText(/storage could not be changed/),

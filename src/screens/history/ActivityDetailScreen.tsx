@@ -4,7 +4,7 @@ import {canEstimatePower} from '../../domain/analysis/estimateActivityPower';
 import type {RootScreenProps} from '../../navigation/types';
 import {ActivityEffortsCard} from '../segments/ActivityEffortsCard';
 import {WorkoutResultCards} from '../training/result/WorkoutResultCards';
-import {ActivityPlaceholder} from './ActivityPlaceholder';
+import {ActivityFallback} from './ActivityFallback';
 import {ActivityActions} from './detail/ActivityActions';
 import {ActivityFrame} from './detail/ActivityFrame';
 import {AnalysisCard} from './detail/AnalysisCard';
@@ -25,7 +25,7 @@ export function ActivityDetailScreen({
   } = useGetActivityQuery(route.params.activityId);
 
   if (isError || review === undefined) {
-    return <ActivityPlaceholder isError={isError} onRetry={refetch} />;
+    return <ActivityFallback isError={isError} onRetry={refetch} />;
   }
   const {activity, analysis, bestEfforts, weatherRecords} = review;
   const hasWeather = weatherRecords.length > 0;

@@ -11,7 +11,7 @@ import {formatDefaultActivityName} from '../../i18n/formatDate';
 import type {RootScreenProps} from '../../navigation/types';
 import {ActivityFields} from '../shared/ActivityFields';
 import {FormScreen} from '../shared/FormScreen';
-import {ActivityPlaceholder} from './ActivityPlaceholder';
+import {ActivityFallback} from './ActivityFallback';
 import {useActivityChange} from './useActivityChange';
 
 export function EditActivityScreen({
@@ -21,7 +21,7 @@ export function EditActivityScreen({
   return data ? (
     <EditForm activity={data.activity} />
   ) : (
-    <ActivityPlaceholder isError={isError} onRetry={refetch} />
+    <ActivityFallback isError={isError} onRetry={refetch} />
   );
 }
 

@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import range from 'lodash/range';
+import {SectionList} from 'react-native';
 import {createActivityData} from '../../../__tests__/support/activityFixtures';
 import {openHistory} from '../../../__tests__/support/openActivity';
 import {
@@ -38,12 +39,29 @@ it.each([
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
-it('totals a month beyond the first page', async () => {
-  await openHistory(
-    range(35).map(index => createKilometer(`Ride ${index}`, '2026-09-01')),
+describe('with more activities than one page', () => {
+  beforeEach(() =>
+    openHistory(
+      range(35).map(index => createKilometer(`Ride ${index}`, '2026-09-01')),
+    ),
   );
 
-  expect(await screen.findByText('35 activities · 35 km')).toBeOnTheScreen();
+  it('totals the whole month', async () => {
+    expect(await screen.findByText('35 activities · 35 km')).toBeOnTheScreen();
+  });
+
+  it('loads the rest at the end of the list', async () => {
+    const heading = await screen.findByText('September 2026');
+
+    await act(async () => fireEvent(heading, 'endReached'));
+
+    // Without a layout, the list renders only its first rows.
+    await waitFor(() =>
+      expect(
+        screen.UNSAFE_getByType(SectionList).props.sections[0].data,
+      ).toHaveLength(35),
+    );
+  });
 });
 
 it('filters by sport', async () => {

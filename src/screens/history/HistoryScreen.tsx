@@ -1,11 +1,9 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
 import {IconButton} from '../../components/IconButton';
-import {ListSkeleton} from '../../components/ListSkeleton';
+import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {useListActivitiesInfiniteQuery} from '../../core/queries/activities.queries';
 import type {Sport} from '../../domain/sport';
@@ -48,19 +46,13 @@ function HistoryContent({onImport}: {onImport(): void}): ReactElement {
     />
   );
 
-  if (isError) {
+  if (isError || data === undefined) {
     return (
       <Screen title={t('title')}>
-        <ErrorState title={t('loadFailed')} onRetry={refetch} />
-      </Screen>
-    );
-  }
-  if (data === undefined) {
-    return (
-      <Screen title={t('title')}>
-        <Card>
-          <ListSkeleton />
-        </Card>
+        <QueryFallback
+          query={{isError, refetch}}
+          errorTitle={t('loadFailed')}
+        />
       </Screen>
     );
   }

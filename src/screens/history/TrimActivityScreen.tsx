@@ -22,7 +22,7 @@ import {useUnits} from '../../i18n/unitsContext';
 import type {RootScreenProps} from '../../navigation/types';
 import {DiscardGuard} from '../shared/DiscardGuard';
 import {TrackRangeScreen} from '../shared/trackRange/TrackRangeScreen';
-import {ActivityPlaceholder} from './ActivityPlaceholder';
+import {ActivityFallback} from './ActivityFallback';
 import {useActivityChange} from './useActivityChange';
 
 export function TrimActivityScreen({
@@ -34,7 +34,7 @@ export function TrimActivityScreen({
   const {data: track, isError, refetch} = useGetTrackQuery(activityId);
 
   if (track === undefined) {
-    return <ActivityPlaceholder isError={isError} onRetry={refetch} />;
+    return <ActivityFallback isError={isError} onRetry={refetch} />;
   }
   if (track.samples.length < 2) {
     return (

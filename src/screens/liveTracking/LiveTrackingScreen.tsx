@@ -27,8 +27,8 @@ export function LiveTrackingScreen({
   return (
     <Screen title={t('title')} onBack={navigation.goBack}>
       <BacklogBanners />
-      <Card>
-        {share ? (
+      {share ? (
+        <Card>
           <RowGroup>
             <ToggleRow
               title={t('toggle')}
@@ -38,19 +38,19 @@ export function LiveTrackingScreen({
               onChange={setSharing}
             />
           </RowGroup>
-        ) : (
-          <EmptyState
-            icon="access-point"
-            title={t('intro.title')}
-            message={t('intro.message')}>
-            <Button
-              label={startLabel}
-              isLoading={isStarting}
-              onPress={() => setSharing(true)}
-            />
-          </EmptyState>
-        )}
-      </Card>
+        </Card>
+      ) : (
+        <EmptyState
+          icon="access-point"
+          title={t('intro.title')}
+          message={t('intro.message')}>
+          <Button
+            label={startLabel}
+            isLoading={isStarting}
+            onPress={() => setSharing(true)}
+          />
+        </EmptyState>
+      )}
       {share && <LinkCard share={share} />}
       <EarlierLinksCard />
       <Card>

@@ -2,15 +2,12 @@ import compact from 'lodash/compact';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ButtonVariant} from '../../components/Button';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {IconButton} from '../../components/IconButton';
-import {type MenuItem, MenuSheet} from '../../components/MenuSheet';
-import {NameSheet} from '../../components/NameSheet';
+import type {MenuItem} from '../../components/MenuSheet';
 import {
   MAX_ROUTE_NAME_LENGTH,
   type RouteSummary,
 } from '../../domain/routes/route';
-import {useSheet} from '../../hooks/useSheet';
+import {MenuButton} from '../shared/MenuButton';
 import {useRouteActions} from './useRouteActions';
 
 interface Props {
@@ -24,18 +21,10 @@ export function RouteMenuButton({
   variant,
   onDeleted,
 }: Props): ReactElement {
-  const {t} = useTranslation(['routes', 'common']);
+  const {t} = useTranslation('routes');
   const actions = useRouteActions(route.id, onDeleted);
-  const menuSheet = useSheet();
-  const renameSheet = useSheet();
-  const deleteSheet = useSheet();
 
   const items = compact<MenuItem>([
-    {
-      icon: 'pencil-outline',
-      label: t('common:rename'),
-      onPress: renameSheet.openSheet,
-    },
     route.source === 'built' && {
       icon: 'vector-polyline-edit',
       label: t('menu.edit'),
@@ -51,36 +40,25 @@ export function RouteMenuButton({
       label: t('menu.export'),
       onPress: actions.exportRoute,
     },
-    {
-      icon: 'trash-can-outline',
-      label: t('common:delete'),
-      isDestructive: true,
-      onPress: deleteSheet.openSheet,
-    },
   ]);
   return (
-    <>
-      <IconButton
-        icon="dots-horizontal"
-        label={t('menu.open', {name: route.name})}
-        variant={variant}
-        onPress={menuSheet.openSheet}
-      />
-      <MenuSheet {...menuSheet.sheetProps} title={route.name} items={items} />
-      <NameSheet
-        {...renameSheet.sheetProps}
-        title={t('renameTitle')}
-        initialName={route.name}
-        maxLength={MAX_ROUTE_NAME_LENGTH}
-        onSave={actions.renameRoute}
-      />
-      <ConfirmSheet
-        {...deleteSheet.sheetProps}
-        title={t('delete.title')}
-        message={t('delete.message', {name: route.name})}
-        confirmLabel={t('delete.confirm')}
-        onConfirm={actions.deleteRoute}
-      />
-    </>
+    <MenuButton
+      label={t('menu.open', {name: route.name})}
+      variant={variant}
+      title={route.name}
+      items={items}
+      renaming={{
+        title: t('renameTitle'),
+        initialName: route.name,
+        maxLength: MAX_ROUTE_NAME_LENGTH,
+        onSave: actions.renameRoute,
+      }}
+      deletion={{
+        title: t('delete.title'),
+        message: t('delete.message', {name: route.name}),
+        confirmLabel: t('delete.confirm'),
+        onConfirm: actions.deleteRoute,
+      }}
+    />
   );
 }

@@ -56,6 +56,21 @@ describe('the list', () => {
     expect(await screen.findByText('Race your best times')).toBeVisible();
   });
 
+  it('lets a former subscriber unpublish a segment on a new phone', async () => {
+    const {account, client} = await server.createUser({tier: 'tier1'});
+    await client
+      .post('/segments')
+      .send(createSegmentDraft(SPRINT, {visibility: 'public'}));
+    const phone = await launchPhone({serverUrl: server.url});
+    await phone.signIn({email: account.email, tier: 'free'});
+    await openSegments(phone);
+
+    await pressButton('Options for Sprint');
+    await pressButton('Make private');
+
+    expect(await screen.findByText('Private')).toBeVisible();
+  });
+
   it('asks for the location permission', async () => {
     const phone = await launchSignedIn();
     phone.device.permissions.statuses.location = 'denied';

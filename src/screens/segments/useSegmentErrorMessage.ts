@@ -18,7 +18,7 @@ export function formatLengthError(units: UnitSystem): string {
   });
 }
 
-/** Returns a function that words a failed change to a segment for the user. */
+/** Returns a function that gives the user's message for a failed segment request. */
 export function useSegmentErrorMessage(): (error: unknown) => string {
   const {t} = useTranslation('segments');
   const units = useUnits();

@@ -3,9 +3,7 @@ import compact from 'lodash/compact';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ButtonVariant} from '../../../components/Button';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {IconButton} from '../../../components/IconButton';
-import {type MenuItem, MenuSheet} from '../../../components/MenuSheet';
+import {type MenuItem} from '../../../components/MenuSheet';
 import {showToast} from '../../../components/Toast';
 import type {Activity} from '../../../domain/activity/activity';
 import {useRuntime} from '../../../hooks/useRuntime';
@@ -13,6 +11,7 @@ import {useSheet} from '../../../hooks/useSheet';
 import {ActivityFileSheet} from '../sharing/ActivityFileSheet';
 import {ShareButton} from '../sharing/ShareButton';
 import {useCreateSegmentItem} from '../../segments/create/useCreateSegmentItem';
+import {MenuButton} from '../../shared/MenuButton';
 import {useActivityChange} from '../useActivityChange';
 import {SaveRouteSheet} from './SaveRouteSheet';
 
@@ -27,10 +26,8 @@ export function ActivityActions({activity, variant}: Props): ReactElement {
   const navigation = useNavigation();
   const {activities} = useRuntime();
   const {runChange} = useActivityChange();
-  const menuSheet = useSheet();
   const routeSheet = useSheet();
   const exportSheet = useSheet();
-  const deleteSheet = useSheet();
   const segmentItem = useCreateSegmentItem(activity);
 
   const activityId = activity.id;
@@ -57,12 +54,6 @@ export function ActivityActions({activity, variant}: Props): ReactElement {
       label: t('sharing:export.title'),
       onPress: exportSheet.openSheet,
     },
-    {
-      icon: 'trash-can-outline',
-      label: t('delete.action'),
-      isDestructive: true,
-      onPress: deleteSheet.openSheet,
-    },
   ]);
 
   function handleDelete(): void {
@@ -76,16 +67,16 @@ export function ActivityActions({activity, variant}: Props): ReactElement {
   return (
     <>
       <ShareButton activity={activity} variant={variant} />
-      <IconButton
-        icon="dots-horizontal"
+      <MenuButton
         label={t('detail.menu')}
         variant={variant}
-        onPress={menuSheet.openSheet}
-      />
-      <MenuSheet
-        {...menuSheet.sheetProps}
-        title={t('detail.menu')}
         items={menuItems}
+        deletion={{
+          title: t('delete.title'),
+          message: t('delete.message'),
+          confirmLabel: t('delete.action'),
+          onConfirm: handleDelete,
+        }}
       />
       <SaveRouteSheet {...routeSheet.sheetProps} activity={activity} />
       <ActivityFileSheet
@@ -93,13 +84,6 @@ export function ActivityActions({activity, variant}: Props): ReactElement {
         title={t('sharing:export.title')}
         activity={activity}
         scope="complete"
-      />
-      <ConfirmSheet
-        {...deleteSheet.sheetProps}
-        title={t('delete.title')}
-        message={t('delete.message')}
-        confirmLabel={t('common:delete')}
-        onConfirm={handleDelete}
       />
     </>
   );

@@ -5,7 +5,7 @@ import {ErrorState} from '../../../components/ErrorState';
 import {ListSkeleton} from '../../../components/ListSkeleton';
 import {useRuntime} from '../../../hooks/useRuntime';
 
-/** Stands in for the analysis of an activity that has only just been saved. */
+/** Replaces the analysis of a saved activity until it has been calculated. */
 export function PendingAnalysis(): ReactElement {
   const {t} = useTranslation('history');
   const {activities} = useRuntime();

@@ -2,9 +2,7 @@ import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {Card} from '../../../components/Card';
-import {DetailSkeleton} from '../../../components/DetailSkeleton';
 import {EmptyState} from '../../../components/EmptyState';
-import {ErrorState} from '../../../components/ErrorState';
 import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import type {ActivityMapProps} from '../../../components/map/ActivityMap';
@@ -15,6 +13,7 @@ import type {Route} from '../../../domain/routes/route';
 import {useMapSource} from '../../../hooks/useMapSource';
 import type {RootScreenProps} from '../../../navigation/types';
 import {OfflineAreaRow} from '../../offlineMaps/OfflineAreaRow';
+import {TrackFallback} from '../../shared/TrackFallback';
 import {RouteMenuButton} from '../RouteMenuButton';
 import {useRouteActions} from '../useRouteActions';
 import {ClimbsRow} from './ClimbsRow';
@@ -45,26 +44,25 @@ export function RouteDetailScreen({
   const {editRoute} = useRouteActions(params.routeId);
   const mapContent = useMemo(() => route && createMapContent(route), [route]);
 
-  if (isError || route === null) {
+  if (route === null) {
     return (
       <Screen title={t('detail.title')} onBack={navigation.goBack}>
-        {isError ? (
-          <ErrorState title={t('detail.loadFailed')} onRetry={refetch} />
-        ) : (
-          <EmptyState
-            icon="map-marker-off-outline"
-            title={t('detail.deletedTitle')}
-            message={t('detail.deletedMessage')}
-          />
-        )}
+        <EmptyState
+          icon="map-marker-off-outline"
+          title={t('detail.deletedTitle')}
+          message={t('detail.deletedMessage')}
+        />
       </Screen>
     );
   }
-  if (!route || !mapContent) {
+  if (isError || !route || !mapContent) {
     return (
-      <MapScreen onBack={navigation.goBack}>
-        <DetailSkeleton />
-      </MapScreen>
+      <TrackFallback
+        title={t('detail.title')}
+        errorTitle={t('detail.loadFailed')}
+        isError={isError}
+        onRetry={refetch}
+      />
     );
   }
   return (

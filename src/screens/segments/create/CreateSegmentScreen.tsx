@@ -18,14 +18,14 @@ import {useSheet} from '../../../hooks/useSheet';
 import {formatQuantity} from '../../../i18n/formatQuantity';
 import {useUnits} from '../../../i18n/unitsContext';
 import type {RootScreenProps} from '../../../navigation/types';
-import {ActivityPlaceholder} from '../../history/ActivityPlaceholder';
+import {ActivityFallback} from '../../history/ActivityFallback';
 import {DiscardGuard} from '../../shared/DiscardGuard';
 import {TrackRangeScreen} from '../../shared/trackRange/TrackRangeScreen';
 import {formatLengthError} from '../useSegmentErrorMessage';
 import {SaveSegmentSheet} from './SaveSegmentSheet';
 
 /** Measures from the first position to the last, which are the segment's ends. */
-function measureStretch(samples: Sample[]): RangeTotals {
+function measureSegment(samples: Sample[]): RangeTotals {
   const first = samples.find(hasPosition);
   const last = samples.findLast(hasPosition);
   return first && last
@@ -42,7 +42,7 @@ export function CreateSegmentScreen({
   const units = useUnits();
   const {data: track, isError, refetch} = useGetTrackQuery(activityId);
   const {openSheet, sheetProps} = useSheet();
-  const [chosenRange, setChosenRange] = useState<SampleRange>();
+  const [selectedRange, setSelectedRange] = useState<SampleRange>();
   const isSavedRef = useRef(false);
 
   function handleSaved(segmentId: string): void {
@@ -53,14 +53,14 @@ export function CreateSegmentScreen({
   }
 
   if (track === undefined) {
-    return <ActivityPlaceholder isError={isError} onRetry={refetch} />;
+    return <ActivityFallback isError={isError} onRetry={refetch} />;
   }
-  const range = chosenRange ?? {
+  const range = selectedRange ?? {
     startIndex: 0,
     endIndex: track.samples.length - 1,
   };
   const samples = track.samples.slice(range.startIndex, range.endIndex + 1);
-  const {distanceM, elapsedS} = measureStretch(samples);
+  const {distanceM, elapsedS} = measureSegment(samples);
   const isValid =
     distanceM >= MIN_SEGMENT_DISTANCE_M && distanceM <= MAX_SEGMENT_DISTANCE_M;
   const summary = t('create.selection', {
@@ -74,7 +74,7 @@ export function CreateSegmentScreen({
         hint={t('create.hint')}
         track={track}
         range={range}
-        onChange={setChosenRange}
+        onChange={setSelectedRange}
         footer={
           <>
             <Text
@@ -98,7 +98,7 @@ export function CreateSegmentScreen({
         onSaved={handleSaved}
       />
       <DiscardGuard
-        hasUnsavedChanges={chosenRange !== undefined}
+        hasUnsavedChanges={selectedRange !== undefined}
         bypassRef={isSavedRef}
       />
     </>

@@ -29,7 +29,7 @@ interface Props {
   onClose(): void;
 }
 
-/** The form encloses the sheet, so that its values survive closing it to adjust the stretch. */
+/** The form encloses the sheet, so that its values survive closing it to adjust the range. */
 export function SaveSegmentSheet({
   samples,
   sport,

@@ -1,18 +1,16 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DetailSkeleton} from '../../../components/DetailSkeleton';
 import {EmptyState} from '../../../components/EmptyState';
-import {ErrorState} from '../../../components/ErrorState';
 import {Screen} from '../../../components/Screen';
-import {MapScreen} from '../../../components/map/MapScreen';
 import {listEndpointMarkers} from '../../../components/map/mapContent';
 import {useGetSegmentQuery} from '../../../core/queries/segments.queries';
 import {getSegmentPath} from '../../../domain/segments/segmentPath';
 import type {RootScreenProps} from '../../../navigation/types';
+import {TrackFallback} from '../../shared/TrackFallback';
 import {TrackScreen} from '../../shared/TrackScreen';
+import {SegmentMenuButton} from '../SegmentMenuButton';
 import {SEGMENT_COLORS} from '../segmentAppearance';
 import {EffortHistoryCard} from './EffortHistoryCard';
-import {SegmentMenuButton} from './SegmentMenuButton';
 import {SegmentSummaryCard} from './SegmentSummaryCard';
 
 export function SegmentDetailScreen({
@@ -26,30 +24,25 @@ export function SegmentDetailScreen({
     refetch,
   } = useGetSegmentQuery(route.params.segmentId);
 
-  const frameProps = {title: t('detail.title'), onBack: navigation.goBack};
-  if (isError) {
+  if (isError || review === undefined) {
     return (
-      <Screen {...frameProps}>
-        <ErrorState title={t('detail.loadFailed')} onRetry={refetch} />
-      </Screen>
+      <TrackFallback
+        title={t('detail.title')}
+        errorTitle={t('detail.loadFailed')}
+        isError={isError}
+        onRetry={refetch}
+      />
     );
   }
   if (review === null) {
     return (
-      <Screen {...frameProps}>
+      <Screen title={t('detail.title')} onBack={navigation.goBack}>
         <EmptyState
           icon="flag-off-outline"
           title={t('detail.deletedTitle')}
           message={t('detail.deletedMessage')}
         />
       </Screen>
-    );
-  }
-  if (review === undefined) {
-    return (
-      <MapScreen {...frameProps}>
-        <DetailSkeleton />
-      </MapScreen>
     );
   }
   const {segment, efforts} = review;

@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import {ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
-import {TrackThumbnail} from '../../../components/map/TrackThumbnail';
 import {type GeoPoint, measureDistanceM} from '../../../domain/geo/point';
 import {
   type CachedSegment,
@@ -14,8 +13,9 @@ import {formatQuantity} from '../../../i18n/formatQuantity';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {useUnits} from '../../../i18n/unitsContext';
 import {SPACING} from '../../../theme/sizes';
+import {SegmentThumbnail} from '../SegmentThumbnail';
 import {StarButton} from '../StarButton';
-import {formatReferenceTimes, SEGMENT_COLORS} from '../segmentAppearance';
+import {formatReferenceTimes} from '../segmentAppearance';
 
 interface Props {
   segment: CachedSegment;
@@ -58,13 +58,7 @@ export function SegmentRow({segment, position, onPress}: Props): ReactElement {
               </Text>
             </>
           }
-          leading={
-            <TrackThumbnail
-              outline={segment.polyline}
-              icon="flag-checkered"
-              color={SEGMENT_COLORS[segment.sport]}
-            />
-          }
+          leading={<SegmentThumbnail segment={segment} />}
         />
       </Touchable>
       <StarButton segment={segment} />

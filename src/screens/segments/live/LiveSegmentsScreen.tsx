@@ -6,7 +6,6 @@ import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
-import {TrackThumbnail} from '../../../components/map/TrackThumbnail';
 import {selectLiveSegments} from '../../../core/selectors/segments';
 import {
   LIVE_SCOPES,
@@ -21,7 +20,8 @@ import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {formatQuantity} from '../../../i18n/formatQuantity';
 import {useUnits} from '../../../i18n/unitsContext';
 import type {RootScreenProps} from '../../../navigation/types';
-import {formatReferenceTimes, SEGMENT_COLORS} from '../segmentAppearance';
+import {SegmentThumbnail} from '../SegmentThumbnail';
+import {formatReferenceTimes} from '../segmentAppearance';
 
 export function LiveSegmentsScreen({
   navigation,
@@ -58,13 +58,7 @@ export function LiveSegmentsScreen({
                 key={live.segment.id}
                 title={live.segment.name}
                 subtitle={`${formatStatus(live)}\n${formatReferenceTimes(live.references)}`}
-                leading={
-                  <TrackThumbnail
-                    outline={live.segment.polyline}
-                    icon="flag-checkered"
-                    color={SEGMENT_COLORS[live.segment.sport]}
-                  />
-                }
+                leading={<SegmentThumbnail segment={live.segment} />}
                 isSelected={live === current}
                 onPress={() => handleChoice(live)}
               />

@@ -2,14 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {IconButton} from '../../../components/IconButton';
-import {type MenuItem, MenuSheet} from '../../../components/MenuSheet';
+import type {MenuItem} from '../../../components/MenuSheet';
 import {showToast} from '../../../components/Toast';
 import {useDeleteWorkoutMutation} from '../../../core/queries/workouts.queries';
 import type {Workout} from '../../../domain/workouts/workout';
 import {useEntitlement} from '../../../hooks/useEntitlement';
-import {useSheet} from '../../../hooks/useSheet';
+import {MenuButton} from '../../shared/MenuButton';
 import {awaitWrite} from '../awaitWrite';
 
 export function WorkoutMenuButton({workout}: {workout: Workout}): ReactElement {
@@ -17,8 +15,6 @@ export function WorkoutMenuButton({workout}: {workout: Workout}): ReactElement {
   const navigation = useNavigation();
   const {runIfEntitled} = useEntitlement('workouts');
   const [deleteWorkout] = useDeleteWorkoutMutation();
-  const menuSheet = useSheet();
-  const deleteSheet = useSheet();
 
   function openEditor(draft: Workout): void {
     const isNew = draft.id !== workout.id;
@@ -45,40 +41,23 @@ export function WorkoutMenuButton({workout}: {workout: Workout}): ReactElement {
     description: t('detail.duplicateHint'),
     onPress: handleDuplicate,
   };
-  const ownItems: MenuItem[] = [
-    {
-      icon: 'pencil-outline',
-      label: t('common:edit'),
-      onPress: () => openEditor(workout),
-    },
-    duplicateItem,
-    {
-      icon: 'trash-can-outline',
-      label: t('common:delete'),
-      isDestructive: true,
-      onPress: deleteSheet.openSheet,
-    },
-  ];
+  const editItem: MenuItem = {
+    icon: 'pencil-outline',
+    label: t('common:edit'),
+    onPress: () => openEditor(workout),
+  };
+  const deletion = {
+    title: t('detail.delete.title'),
+    message: t('detail.delete.message'),
+    confirmLabel: t('common:delete'),
+    onConfirm: handleDelete,
+  };
   return (
-    <>
-      <IconButton
-        icon="dots-horizontal"
-        label={t('detail.more')}
-        variant="header"
-        onPress={menuSheet.openSheet}
-      />
-      <MenuSheet
-        {...menuSheet.sheetProps}
-        title={t('detail.more')}
-        items={workout.builtIn ? [duplicateItem] : ownItems}
-      />
-      <ConfirmSheet
-        {...deleteSheet.sheetProps}
-        title={t('detail.delete.title')}
-        message={t('detail.delete.message')}
-        confirmLabel={t('common:delete')}
-        onConfirm={handleDelete}
-      />
-    </>
+    <MenuButton
+      label={t('detail.more')}
+      variant="header"
+      items={workout.builtIn ? [duplicateItem] : [editItem, duplicateItem]}
+      deletion={workout.builtIn ? undefined : deletion}
+    />
   );
 }
