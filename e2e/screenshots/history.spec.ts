@@ -2,6 +2,8 @@ import type {AppDriver} from '../support/appDriver';
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {dragAcross, openDemoHistory} from '../support/historyActions';
+import {LONG_NAME, selectImperialUnits} from '../support/screenStates';
+import {stallStorageReads} from '../support/stallStorageReads';
 
 /** Leaves room for the header above `text`. */
 async function scrollToText(app: AppDriver, text: string) {
@@ -22,6 +24,13 @@ test('history without activities', async ({app}) => {
   await app.runControl('Repair the storage');
   await app.pressButton('Retry');
   await captureScreen(app, 'history/empty');
+});
+
+test('history while it loads', async ({app}) => {
+  await app.openHome();
+  await stallStorageReads(app);
+  await app.openTab('History');
+  await captureScreen(app, 'history/loading');
 });
 
 test('history list', async ({app}) => {
@@ -58,6 +67,10 @@ test('ride detail', async ({app}) => {
     await scrollToText(app, 'Charts');
     await captureScreen(app, `history/${panel.toLowerCase()}`, DENSE_VARIANTS);
   }
+  await app.selectOption('Charts');
+  await scrollToText(app, 'Charts');
+  await dragAcross(app.page.getByLabel('Heart rate chart'), 0.3, 0.5);
+  await captureScreen(app, 'history/scrubbing');
   await scrollToText(app, 'Best efforts');
   await captureScreen(app, 'history/best-efforts', DENSE_VARIANTS);
   await scrollToText(app, 'Radar');
@@ -80,6 +93,24 @@ test('run and indoor ride detail', async ({app}) => {
   await app.runControl('Fail storage reads');
   await app.pressButton(/Evening run/);
   await captureScreen(app, 'history/detail-error');
+  await stallStorageReads(app);
+  await app.pressButton('Retry');
+  await captureScreen(app, 'history/detail-loading');
+});
+
+test('a long name in imperial units', async ({app}) => {
+  await openDemoHistory(app);
+  await selectImperialUnits(app);
+  await app.openTab('History');
+  await app.pressButton(/Corvo Pass/);
+  await app.pressButton('Activity options');
+  await app.pressButton('Edit activity');
+  await app.fillField('Name', LONG_NAME);
+  await app.pressButton('Save');
+  await app.expectText('Charts');
+  await captureScreen(app, 'history/imperial-detail', ['small']);
+  await app.pressButton('Back');
+  await captureScreen(app, 'history/imperial-list', ['small']);
 });
 
 test('changing an activity', async ({app}) => {

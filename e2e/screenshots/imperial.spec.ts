@@ -1,12 +1,11 @@
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {openDemoRoute} from '../support/mapDriver';
+import {selectImperialUnits} from '../support/screenStates';
 
-test.beforeEach(async ({app, page}) => {
+test.beforeEach(async ({app}) => {
   await app.openHome('Plus');
-  await app.openTab('Settings');
-  await page.getByLabel('Units', {exact: true}).click();
-  await page.getByTestId('Imperial').click();
+  await selectImperialUnits(app);
 });
 
 test('settings in imperial units', async ({app}) => {

@@ -1,5 +1,5 @@
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
-import {test} from '../support/fixtures';
+import {expect, test} from '../support/fixtures';
 import {
   advancePageClock,
   openViewerPage,
@@ -25,6 +25,14 @@ test('live tracking', async ({app}) => {
   await revokeLink(app);
   await app.expectText(/Revocation pending/);
   await captureScreen(app, 'live/revocation-pending');
+});
+
+test('live tracking that is not available', async ({app}) => {
+  await app.openHome();
+  await app.pressButton(/Live tracking/);
+  await captureScreen(app, 'live/locked');
+  await app.runControl('Plus');
+  await captureScreen(app, 'live/signed-out');
 });
 
 test('viewer page', async ({app}) => {
@@ -69,4 +77,32 @@ test('privacy', async ({app}) => {
   await app.pressButton('Save');
   await app.expectText('400 m radius');
   await captureScreen(app, 'privacy/zones', DENSE_VARIANTS);
+});
+
+test('a zone on a published segment while offline', async ({app}) => {
+  await app.openHome('Sign in with Plus');
+  await app.runControl('Load a demo week');
+  await app.advanceTime(2);
+  await app.openTab('History');
+  await app.pressButton(/^Lunch ride/);
+  await app.pressButton('Activity options');
+  await app.pressButton('Create segment');
+  await app.pressButton('Continue');
+  await app.fillField('Name', 'From my door');
+  await app.page.getByRole('switch', {name: 'Publish'}).click();
+  await app.pressButton('Save segment');
+  await app.expectText('Ride · Published by you');
+  await app.runControl('Go offline');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.openTab('Settings');
+  await app.pressButton('Privacy');
+  await app.pressButton('Add a zone');
+  await app.selectOption('1.6 km');
+  await app.pressButton('Save zone');
+  await app.pressButton('Save');
+  await app.expectText('1 segment is still public');
+  await captureScreen(app, 'privacy/exposed-segment', ['small']);
+  await app.runControl('Go online');
+  await expect(app.getText('1 segment is still public')).toBeHidden();
 });

@@ -1,9 +1,7 @@
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {openDataScreens} from '../support/dataScreenSteps';
 import {test} from '../support/fixtures';
-
-const LONG_NAME =
-  'Sunday club ride over the Großglockner Hochalpenstraße with the long way home';
+import {LONG_NAME} from '../support/screenStates';
 
 async function enterLongName(app) {
   await app.fillField('Name', LONG_NAME);

@@ -2,7 +2,9 @@ import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {dragAcross} from '../support/historyActions';
 import {openMapPage, waitForTiles} from '../support/mapDriver';
+import {LONG_NAME, selectImperialUnits} from '../support/screenStates';
 import {openSegments} from '../support/segmentActions';
+import {stallStorageReads} from '../support/stallStorageReads';
 
 async function openDemoSegments(app) {
   await app.openHome('Sign in with Plus');
@@ -48,9 +50,19 @@ test('browsing segments', async ({app}) => {
   await captureScreen(app, 'segments/activity-efforts');
   await app.pressButton('Back');
   await app.pressButton('Back');
+  await selectImperialUnits(app);
+  await app.openTab('Routes');
+  await captureScreen(app, 'segments/imperial');
   await app.runControl('Go offline');
   await app.selectOption('Starred');
   await captureScreen(app, 'segments/offline');
+  await app.selectOption('Nearby');
+  await app.runControl('Fail storage reads');
+  await app.pressButton(/^Lido sprint/);
+  await captureScreen(app, 'segments/detail-error');
+  await stallStorageReads(app);
+  await app.pressButton('Retry');
+  await captureScreen(app, 'segments/detail-loading');
 });
 
 test('creating a segment', async ({app, page}) => {
@@ -68,19 +80,25 @@ test('creating a segment', async ({app, page}) => {
   await captureScreen(app, 'segments/create-name', ['small']);
   await app.pressButton('Save segment');
   await app.expectText('Most recent');
-  await app.pressButton('Segment options');
+  await app.pressButton(/^Options for/);
   await captureScreen(app, 'segments/menu');
   await app.pressButton('Publish');
   await app.expectText('Publish this segment?');
   await app.pressButton('Publish');
   await app.expectText('Ride · Published by you');
-  await app.pressButton('Segment options');
+  await app.pressButton(/^Options for/);
   await app.pressButton('Rename');
-  await app.fillField('Name', 'Eleven bends');
+  await app.fillField('Name', LONG_NAME);
   await app.pressButton('Save');
-  await app.expectText('Eleven bends');
-  await captureScreen(app, 'segments/own');
-  await app.pressButton('Segment options');
+  await app.expectText(LONG_NAME);
+  await captureScreen(app, 'segments/own', ['small']);
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.openTab('Routes');
+  await app.runControl('Free');
+  await app.expectText('Your segments');
+  await captureScreen(app, 'segments/lapsed', ['largeText']);
+  await app.pressButton(/^Options for/);
   await app.pressButton('Delete');
   await app.pressButton('Delete segment');
   await app.expectText('Segment deleted');
