@@ -8,10 +8,10 @@ import {showToast} from '../../../components/Toast';
 import type {Activity} from '../../../domain/activity/activity';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {useSheet} from '../../../hooks/useSheet';
-import {ActivityFileSheet} from '../sharing/ActivityFileSheet';
-import {ShareButton} from '../sharing/ShareButton';
 import {useCreateSegmentItem} from '../../segments/create/useCreateSegmentItem';
 import {MenuButton} from '../../shared/MenuButton';
+import {ActivityFileSheet} from '../sharing/ActivityFileSheet';
+import {ShareButton} from '../sharing/ShareButton';
 import {useActivityChange} from '../useActivityChange';
 import {SaveRouteSheet} from './SaveRouteSheet';
 
