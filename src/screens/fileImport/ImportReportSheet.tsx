@@ -1,13 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
-import {SPACING} from '../../theme/sizes';
+import {ImportSummary} from './ImportSummary';
 
 export interface ImportFailure {
   name: string;
@@ -34,12 +33,9 @@ export function ImportReportSheet({
   const hasFailures = failures.length > 0;
   return (
     <Sheet isOpen onClose={onClose}>
-      <View role="alert" style={styles.summary}>
-        <IconBadge
-          icon={hasFailures ? 'tray-alert' : 'check'}
-          color={hasFailures ? 'primary' : 'success'}
-          size={64}
-        />
+      <ImportSummary
+        icon={hasFailures ? 'tray-alert' : 'check'}
+        color={hasFailures ? 'primary' : 'success'}>
         <Text variant="heading" align="center">
           {title}
         </Text>
@@ -48,7 +44,7 @@ export function ImportReportSheet({
             {message}
           </Text>
         )}
-      </View>
+      </ImportSummary>
       {hasFailures && (
         <RowGroup>
           {failures.map(({name, reason}, index) => (
@@ -67,7 +63,3 @@ export function ImportReportSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {alignItems: 'center', gap: SPACING.s, paddingBottom: SPACING.xs},
-});

@@ -1,16 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList} from 'react-native';
 import {Button} from '../../components/Button';
 import {Divider} from '../../components/Divider';
-import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
 import {ProgressSheet} from '../../components/ProgressSheet';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
-import {SPACING} from '../../theme/sizes';
 import {type ImportReport, ImportReportSheet} from './ImportReportSheet';
+import {ImportSummary} from './ImportSummary';
 import type {ImportQuestion} from './fileImporter';
 
 /** More options are shown in a virtualized list of fixed height. */
@@ -53,15 +52,14 @@ export function ImportSheets({
   }
   return (
     <Sheet isOpen onClose={onCloseResult}>
-      <View role="alert" style={styles.error}>
-        <IconBadge icon="file-alert-outline" color="danger" size={64} />
+      <ImportSummary icon="file-alert-outline" color="danger">
         <Text variant="cardTitle" align="center">
           {errorMessage}
         </Text>
         <Text color="textSecondary" align="center" numberOfLines={3}>
           {fileName ? t('fileNotImported', {fileName}) : t('nothingImported')}
         </Text>
-      </View>
+      </ImportSummary>
       <Button
         label={t('common:close')}
         variant="muted"
@@ -97,7 +95,3 @@ function QuestionSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  error: {alignItems: 'center', gap: SPACING.s, paddingBottom: SPACING.xs},
-});

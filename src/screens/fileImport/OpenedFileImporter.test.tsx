@@ -1,4 +1,5 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {openExternalFile} from '../../../__tests__/support/openExternalFile';
 import {
   fillField,
   mountApp,
@@ -9,11 +10,6 @@ import {formatGpx, formatTrack} from '../../../__tests__/support/routeFixtures';
 import {launchPhone} from '../../../dev/simulators/simulatedPhone';
 
 const GPX = formatGpx(formatTrack());
-
-async function openFile({device}, name: string, content = GPX) {
-  const {uri} = device.fileSystem.addExternalFile(name, content);
-  await act(async () => device.linking.incomingUrls.emit(uri));
-}
 
 it('imports the file that launched the app', async () => {
   const phone = await launchPhone();
@@ -28,7 +24,7 @@ it('imports the file that launched the app', async () => {
 });
 
 it('recognizes a file without a name by its content', async () => {
-  await openFile(await renderApp(), '1042');
+  await openExternalFile(await renderApp(), '1042', GPX);
 
   expect(
     await screen.findByRole('heading', {name: 'Imported route'}),
@@ -36,7 +32,11 @@ it('recognizes a file without a name by its content', async () => {
 });
 
 it('holds a file until onboarding is complete', async () => {
-  await openFile(await renderApp({settings: {isOnboarded: false}}), 'Tour.gpx');
+  await openExternalFile(
+    await renderApp({settings: {isOnboarded: false}}),
+    'Tour.gpx',
+    GPX,
+  );
 
   await fillField('Weight', '70');
   await pressButton('Continue');
@@ -47,7 +47,7 @@ it('holds a file until onboarding is complete', async () => {
 });
 
 it('names the cause for a truncated file', async () => {
-  await openFile(await renderApp(), 'Tour.gpx', GPX.slice(0, -20));
+  await openExternalFile(await renderApp(), 'Tour.gpx', GPX.slice(0, -20));
 
   expect(await screen.findByText(/This file is incomplete/)).toBeOnTheScreen();
 });

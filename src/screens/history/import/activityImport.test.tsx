@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {exportBytes} from '../../../../__tests__/support/activityFiles';
 import {storeActivity} from '../../../../__tests__/support/activityFixtures';
 import {
@@ -6,6 +6,7 @@ import {
   formatTimedPoints,
 } from '../../../../__tests__/support/gpxFixtures';
 import {openHistory} from '../../../../__tests__/support/openActivity';
+import {openExternalFile} from '../../../../__tests__/support/openExternalFile';
 import {pressButton, renderApp} from '../../../../__tests__/support/renderApp';
 import {launchPhone} from '../../../../dev/simulators/simulatedPhone';
 
@@ -15,12 +16,6 @@ async function importFiles(contentsByName) {
     device.documentPicker.selectFile(name, content),
   );
   await pressButton('Import FIT or GPX files');
-}
-
-async function openFile(name, content) {
-  const {device} = await renderApp();
-  const {uri} = device.fileSystem.addExternalFile(name, content);
-  await act(async () => device.linking.incomingUrls.emit(uri));
 }
 
 it('reports the result of each picked file', async () => {
@@ -56,7 +51,11 @@ it('shows a FIT file that another app opens', async () => {
     name: 'Club ride',
   });
 
-  await openFile('ride.fit', await exportBytes(phone, 'fit'));
+  await openExternalFile(
+    await renderApp(),
+    'ride.fit',
+    await exportBytes(phone, 'fit'),
+  );
 
   expect(
     await screen.findByRole('heading', {name: 'Club ride'}),
@@ -64,7 +63,7 @@ it('shows a FIT file that another app opens', async () => {
 });
 
 it('offers to add an opened GPX recording to History', async () => {
-  await openFile('ride.gpx', formatActivityGpx());
+  await openExternalFile(await renderApp(), 'ride.gpx', formatActivityGpx());
 
   await pressButton('An activity for my history');
 
