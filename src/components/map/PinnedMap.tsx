@@ -19,7 +19,7 @@ export function PinnedMap(mapProps: ActivityMapProps): ReactElement {
       style={[
         styles.frame,
         {
-          boxShadow: `0 4px 16px ${colors.shadow}`,
+          boxShadow: `0 0 0 2px ${colors.border}, 0 4px 16px ${colors.shadow}`,
           height: top + PINNED_MAP_HEIGHT,
         },
       ]}>

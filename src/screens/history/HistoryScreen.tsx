@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {DetailSkeleton} from '../../components/DetailSkeleton';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {QueryFallback} from '../../components/QueryFallback';
@@ -49,6 +50,7 @@ function HistoryContent({onImport}: {onImport(): void}): ReactElement {
   if (isError || data === undefined) {
     return (
       <Screen title={t('title')}>
+        {!isError && <DetailSkeleton />}
         <QueryFallback
           query={{isError, refetch}}
           errorTitle={t('loadFailed')}

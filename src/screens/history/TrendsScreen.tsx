@@ -2,8 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {DetailSkeleton} from '../../components/DetailSkeleton';
 import {EmptyState} from '../../components/EmptyState';
-import {QueryFallback} from '../../components/QueryFallback';
+import {ErrorState} from '../../components/ErrorState';
 import {Screen} from '../../components/Screen';
 import {useGetTrendsQuery} from '../../core/queries/trends.queries';
 import {selectProfile} from '../../core/slices/profile.slice';
@@ -40,13 +41,11 @@ function TrendCards(): ReactElement {
   const curves = useEntitlement('seasonCurves');
   const {data, isError, refetch} = useGetTrendsQuery({today, profile});
 
-  if (isError || data === undefined) {
-    return (
-      <QueryFallback
-        query={{isError, refetch}}
-        errorTitle={t('trends.loadFailed')}
-      />
-    );
+  if (isError) {
+    return <ErrorState title={t('trends.loadFailed')} onRetry={refetch} />;
+  }
+  if (data === undefined) {
+    return <DetailSkeleton />;
   }
   return (
     <>

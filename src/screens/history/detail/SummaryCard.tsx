@@ -55,6 +55,12 @@ export function SummaryCard({activity, bestEfforts}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {alignItems: 'flex-start', flexDirection: 'row', gap: SPACING.s},
-  titles: {flex: 1},
+  // A long name takes the full width and moves the chip below it.
+  header: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.s,
+  },
+  titles: {flexGrow: 1, flexShrink: 1},
 });

@@ -23,6 +23,7 @@ import {
 } from '../../../domain/analysis/fitnessTrend';
 import {formatCalendarDate} from '../../../i18n/formatCalendarDate';
 import {i18n} from '../../../i18n/i18n';
+import {SPACING} from '../../../theme/sizes';
 import {useOpenThresholds} from '../useOpenThresholds';
 
 const RANGES = [
@@ -106,7 +107,7 @@ export function FitnessCard({days: allDays}: Props): ReactElement {
         valueText={dateText}
         onScrub={setIndex}
         style={styles.chart}>
-        <View>
+        <View style={styles.plots}>
           <LineChart lines={loadLines} height={150} />
           <LineChart lines={formLines} height={90} />
           <ChartCursor index={index} itemCount={dayCount} />
@@ -138,4 +139,5 @@ export function FitnessCard({days: allDays}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chart: {marginLeft: VALUE_AXIS_WIDTH},
+  plots: {gap: SPACING.m},
 });
