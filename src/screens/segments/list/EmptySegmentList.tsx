@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
@@ -41,6 +42,7 @@ export function EmptySegmentList({
   isLoading,
 }: Props): ReactElement {
   const {t} = useTranslation('segments');
+  const navigation = useNavigation();
   const {permissions} = useRuntime();
   const locationStatus = useAppSelector(selectLocationStatus);
   const {phase} = useDownloadStatus();
@@ -72,6 +74,12 @@ export function EmptySegmentList({
         <Button
           label={t('allowLocation')}
           onPress={() => permissions.requestOrOpenSettings('location')}
+        />
+      )}
+      {(cause === 'nearby' || cause === 'own') && (
+        <Button
+          label={t('openHistory')}
+          onPress={() => navigation.navigate('Tabs', {screen: 'HistoryTab'})}
         />
       )}
     </EmptyState>

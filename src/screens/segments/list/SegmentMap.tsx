@@ -6,6 +6,7 @@ import {ActivityMap} from '../../../components/map/ActivityMap';
 import type {MapMarker} from '../../../components/map/mapContent';
 import type {GeoPoint} from '../../../domain/geo/point';
 import {getSegmentPath} from '../../../domain/segments/segmentPath';
+import {useIsShortWindow} from '../../../hooks/useIsShortWindow';
 import {useMapSource} from '../../../hooks/useMapSource';
 import {RADII, scaleSize} from '../../../theme/sizes';
 import {SEGMENT_COLORS} from '../segmentAppearance';
@@ -26,6 +27,7 @@ export function SegmentMap({
 }: Props): ReactElement {
   const {t} = useTranslation('maps');
   const source = useMapSource();
+  const height = scaleSize(useIsShortWindow() ? 150 : 200);
   const polylines = useMemo(
     () =>
       segments.slice(0, MAX_LINE_COUNT).map(segment => ({
@@ -55,7 +57,7 @@ export function SegmentMap({
     });
   }
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, {height}]}>
       <ActivityMap
         source={source}
         camera={{mode: 'fit', points}}
@@ -67,5 +69,5 @@ export function SegmentMap({
 }
 
 const styles = StyleSheet.create({
-  frame: {borderRadius: RADII.tile, height: scaleSize(200), overflow: 'hidden'},
+  frame: {borderRadius: RADII.tile, overflow: 'hidden'},
 });
