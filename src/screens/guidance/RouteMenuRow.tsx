@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
 import {selectFollowedRoute} from '../../core/selectors/guidance';
-import {selectActiveRecording} from '../../core/slices/recording.slice';
+import {selectCurrentSport} from '../../core/selectors/recording';
 import {useAppSelector} from '../../hooks/useStore';
 import {useRouteChoice} from './useRouteChoice';
 
@@ -17,7 +17,7 @@ export function RouteMenuRow({onClose, onPickerOpen}: Props): ReactElement {
   const {t} = useTranslation('guidance');
   const route = useAppSelector(selectFollowedRoute);
   const {hint, chooseRoute} = useRouteChoice(
-    useAppSelector(selectActiveRecording)?.sport ?? 'ride',
+    useAppSelector(selectCurrentSport),
   );
 
   function handlePress(): void {

@@ -5,6 +5,7 @@ import {Icon, type IconName} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {selectCurrentWeather} from '../../core/slices/weather.slice';
+import {isOutdoorSport} from '../../domain/sport';
 import {useLocationWatch} from '../../hooks/useLocationWatch';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSettings} from '../../hooks/useSettings';
@@ -27,7 +28,7 @@ export function WeatherLine(): ReactElement {
   const [{sport}] = useSettings();
   const weather = useAppSelector(selectCurrentWeather);
   const {openSheet, sheetProps} = useSheet();
-  useLocationWatch(sport !== 'indoorRide', fix =>
+  useLocationWatch(isOutdoorSport(sport), fix =>
     runtime.weather.updatePosition(fix),
   );
 
