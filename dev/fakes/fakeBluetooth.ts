@@ -16,6 +16,7 @@ export class FakeBluetooth extends ObservableFlag implements Bluetooth {
   /** The devices that the system holds connected for another app. */
   readonly systemConnections: Advertisement[] = [];
   scanStartCount = 0;
+  private arePacketsDropped = false;
   private readonly scanEvents: Emitter<ScanEvent>;
 
   constructor(process: FakeProcess) {
@@ -35,6 +36,14 @@ export class FakeBluetooth extends ObservableFlag implements Bluetooth {
     this.setValue(isPoweredOn);
   }
 
+  /** Drops every notification and advertisement, but keeps the connections. */
+  setPacketsDropped(arePacketsDropped: boolean): void {
+    this.arePacketsDropped = arePacketsDropped;
+    for (const peripheral of this.peripherals) {
+      peripheral.isSilent = arePacketsDropped;
+    }
+  }
+
   scanDevices(_mode: ScanMode, listener: Listener<ScanEvent>): Unsubscribe {
     if (this.isScanning()) {
       throw new Error('scanDevices was called while a scan is running');
@@ -49,7 +58,7 @@ export class FakeBluetooth extends ObservableFlag implements Bluetooth {
 
   emitAdvertisements(peripherals = this.peripherals): void {
     for (const peripheral of peripherals) {
-      if (this.value && peripheral.isAdvertising()) {
+      if (this.value && !this.arePacketsDropped && peripheral.isAdvertising()) {
         const {advertisement} = peripheral;
         this.scanEvents.emit({type: 'advertisement', advertisement});
       }

@@ -38,7 +38,7 @@ export class FakePeripheral {
   }
 
   isAdvertising(): boolean {
-    return this.isInRange && !this.isSilent && !this.isConnected();
+    return this.isInRange && !this.isConnected();
   }
 
   /** `characteristics` is keyed by UUID. */

@@ -58,9 +58,9 @@ export class SimulatedPhone extends Simulation {
     const {hasSignal} = this.rider;
     clock.areTimersStalled = true;
     this.rider.hasSignal = false;
-    bluetooth.peripherals.forEach(peripheral => (peripheral.isSilent = true));
+    bluetooth.setPacketsDropped(true);
     this.advanceWithoutApp(durationS);
-    bluetooth.peripherals.forEach(peripheral => (peripheral.isSilent = false));
+    bluetooth.setPacketsDropped(false);
     this.rider.hasSignal = hasSignal;
     clock.areTimersStalled = areTimersStalled;
   }
