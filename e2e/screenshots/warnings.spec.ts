@@ -1,0 +1,14 @@
+import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+
+test('recording with Bluetooth off', async ({app}) => {
+  await app.openHome();
+  await app.runControl('Pair road sensors');
+  await app.recordActivity('Ride', 60);
+  await app.runControl('Turn Bluetooth off');
+  await app.advanceTime(2);
+  await captureScreen(app, 'recording/bluetooth-off', [
+    ...DENSE_VARIANTS,
+    'landscape',
+  ]);
+});
