@@ -4,7 +4,7 @@ import type {FakeProcess} from './fakeProcess';
 
 const UTTERANCE_DURATION_MS = 2000;
 
-export interface Utterance {
+interface Utterance {
   text: string;
   /** The clock's monotonic time. */
   startMs: number;

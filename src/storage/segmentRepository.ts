@@ -17,7 +17,7 @@ interface SegmentRow {
   recent: string | null;
 }
 
-export interface CacheUpdate {
+interface CacheUpdate {
   segments: Segment[];
   removedIds: string[];
   /** These are never evicted. */

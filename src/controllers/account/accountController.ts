@@ -20,7 +20,7 @@ import {RetryTimer} from '../retryTimer';
 
 const SESSION_KEY = 'session';
 
-export type AccountEvent =
+type AccountEvent =
   /** `sessionStarted` also follows a launch with a stored session. */
   | {type: 'sessionStarted' | 'sessionEnded'}
   | {type: 'accountDeleted'; accountId: string};

@@ -21,7 +21,7 @@ import {OperationQueue} from '../operationQueue';
 import type {RecordingController} from '../recording/recordingController';
 
 /** Fires after the change is stored. `edited` leaves time and position untouched. */
-export interface ActivityEvent {
+interface ActivityEvent {
   type: 'saved' | 'imported' | 'trimmed' | 'edited' | 'deleted';
   activityId: string;
 }

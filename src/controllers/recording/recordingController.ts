@@ -27,7 +27,7 @@ import {RecordingSession, type SessionState} from './recordingSession';
 import {saveRecording} from './saveRecording';
 
 /** Receives the state of the previous second and the readings of earlier sources. */
-export type ReadingSource = (
+type ReadingSource = (
   state: RecorderState,
   readings: SensorReadings,
 ) => SensorReadings;

@@ -4,7 +4,7 @@ import type {ControllerContext} from '../controllerContext';
 import type {RecordingController} from './recordingController';
 
 /** Returns a feature's part of the snapshot. The store freezes it, so it must be immutable. */
-export type SnapshotSource = () => Partial<MetricContext>;
+type SnapshotSource = () => Partial<MetricContext>;
 
 /** Publishes the values that tiles show: one action a second, in the foreground only. */
 export class SnapshotPublisher {

@@ -3,7 +3,7 @@ import type {SensorIdentity} from '../../domain/sensors/sensor';
 import {upsertItem} from '../upsertItem';
 import {addSensor} from './sensors.slice';
 
-export type ScanStatus = 'idle' | 'scanning' | 'failed';
+type ScanStatus = 'idle' | 'scanning' | 'failed';
 
 export interface FoundDevice extends SensorIdentity {
   status: 'available' | 'unsupported' | 'connecting' | 'failed';

@@ -1,5 +1,5 @@
 /** Each reason is a key under `errors` in `i18n/en/files.json`. */
-export type ImportErrorReason =
+type ImportErrorReason =
   | 'compressed'
   | 'courseTimeOrder'
   | 'damaged'

@@ -1,7 +1,7 @@
 import {ImportError} from './importError';
 
 const MAX_IMPORT_SIZE_MB = 20;
-export const MAX_IMPORT_SIZE_BYTES = MAX_IMPORT_SIZE_MB * 1024 * 1024;
+const MAX_IMPORT_SIZE_BYTES = MAX_IMPORT_SIZE_MB * 1024 * 1024;
 
 export interface ImportFile {
   /** With its extension. Empty if unknown. */

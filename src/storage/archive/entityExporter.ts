@@ -4,7 +4,7 @@ import type {LineWriter} from './writeArchive';
 
 const ROWS_PER_LINE = 1000;
 
-export interface EntityKey {
+interface EntityKey {
   tableName: string;
   /** The values of the table's key columns. */
   values: SqlValue[];

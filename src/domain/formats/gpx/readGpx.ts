@@ -16,7 +16,7 @@ const MAX_ELEVATION_M = 9000;
 const MAX_INCIDENTAL_INSTRUCTION_COUNT = 2;
 
 /** A `trk` with its segments joined, or a `rte`. */
-export interface GpxTrack {
+interface GpxTrack {
   name?: string;
   /** Free text, such as "running". */
   type?: string;
