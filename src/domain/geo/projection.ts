@@ -70,6 +70,20 @@ export function measurePlaneBounds(points: readonly PlanePoint[]): PlaneBounds {
   return {minX, minY, maxX, maxY};
 }
 
+/** Projects only two corners. Across the antimeridian, the bounds span the world. */
+export function projectBounds(points: readonly GeoPoint[]): PlaneBounds {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const {lat, lon} of points) {
+    west = lon < west ? lon : west;
+    east = lon > east ? lon : east;
+    south = lat < south ? lat : south;
+    north = lat > north ? lat : north;
+  }
+  const min = projectPoint({lat: north, lon: west});
+  const max = projectPoint({lat: south, lon: east});
+  return {minX: min.x, minY: min.y, maxX: max.x, maxY: max.y};
+}
+
 export function getBoundsCenter(bounds: PlaneBounds): PlanePoint {
   return {
     x: (bounds.minX + bounds.maxX) / 2,

@@ -6,6 +6,7 @@ import {type GeoPoint, measureDistanceM} from '../geo/point';
 import {projectOntoSegment} from '../geo/projectOntoSegment';
 import {
   type PlanePoint,
+  projectBounds,
   projectDistance,
   projectPoint,
 } from '../geo/projection';
@@ -34,16 +35,8 @@ export interface Projection {
 }
 
 function addSection(sections: Flatbush, points: GeoPoint[]): void {
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const {lat, lon} of points) {
-    west = lon < west ? lon : west;
-    east = lon > east ? lon : east;
-    south = lat < south ? lat : south;
-    north = lat > north ? lat : north;
-  }
-  const min = projectPoint({lat: north, lon: west});
-  const max = projectPoint({lat: south, lon: east});
-  sections.add(min.x, min.y, max.x, max.y);
+  const {minX, minY, maxX, maxY} = projectBounds(points);
+  sections.add(minX, minY, maxX, maxY);
 }
 
 export function indexCourse({points, distancesM, cues}: Course): IndexedCourse {

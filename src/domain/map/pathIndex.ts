@@ -4,6 +4,7 @@ import {
   measurePlaneBounds,
   type PlaneBounds,
   type PlanePoint,
+  projectBounds,
   projectPath,
 } from '../geo/projection';
 
@@ -11,7 +12,7 @@ const CHUNK_SEGMENT_COUNT = 128;
 
 /** Consecutive points and their bounding circle. It starts at the last point of the previous chunk. */
 export interface PathChunk {
-  points: PlanePoint[];
+  points: GeoPoint[];
   center: PlanePoint;
   radius: number;
 }
@@ -23,25 +24,32 @@ interface PathIndex {
 
 const indexCache = new WeakMap<readonly GeoPoint[], PathIndex>();
 
-function createChunk(points: PlanePoint[]): PathChunk {
-  const bounds = measurePlaneBounds(points);
-  const center = getBoundsCenter(bounds);
-  const radius = Math.hypot(bounds.maxX - center.x, bounds.maxY - center.y);
-  return {points, center, radius};
+function measureChunkBounds(points: GeoPoint[]): PlaneBounds {
+  const bounds = projectBounds(points);
+  const crossesAntimeridian = bounds.maxX - bounds.minX > 0.5;
+  return crossesAntimeridian ? measurePlaneBounds(projectPath(points)) : bounds;
 }
 
-function createPathIndex(points: readonly GeoPoint[]): PathIndex {
-  const path = projectPath(points);
+function createPathIndex(path: readonly GeoPoint[]): PathIndex {
   const chunks: PathChunk[] = [];
+  const corners = projectPath(path.slice(0, 1));
   for (let start = 0; start < path.length - 1; start += CHUNK_SEGMENT_COUNT) {
-    chunks.push(
-      createChunk(path.slice(start, start + CHUNK_SEGMENT_COUNT + 1)),
+    const points = path.slice(start, start + CHUNK_SEGMENT_COUNT + 1);
+    const bounds = measureChunkBounds(points);
+    const center = getBoundsCenter(bounds);
+    const radius = Math.hypot(bounds.maxX - center.x, bounds.maxY - center.y);
+    chunks.push({points, center, radius});
+    // Past the antimeridian, x continues beyond 0 or 1.
+    const offsetX = Math.round(corners[corners.length - 1].x - center.x);
+    corners.push(
+      {x: bounds.minX + offsetX, y: bounds.minY},
+      {x: bounds.maxX + offsetX, y: bounds.maxY},
     );
   }
-  return {bounds: measurePlaneBounds(path), chunks};
+  return {bounds: measurePlaneBounds(corners), chunks};
 }
 
-/** Returns `points` projected and chunked, cached by the identity of the array. */
+/** Returns `points` in chunks, cached by the identity of the array. */
 export function getPathIndex(points: readonly GeoPoint[]): PathIndex {
   const index = indexCache.get(points) ?? createPathIndex(points);
   indexCache.set(points, index);

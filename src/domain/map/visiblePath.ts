@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import simplify from 'simplify-js';
 import {downsampleEvenly} from '../downsample';
 import type {GeoPoint} from '../geo/point';
-import type {PlanePoint} from '../geo/projection';
+import {type PlanePoint, projectPoint} from '../geo/projection';
 import {getPathIndex, type PathChunk} from './pathIndex';
 import {
   convertToScreen,
@@ -48,7 +48,7 @@ export function listVisibleSubpaths(
       const diameter = 2 * chunk.radius * getWorldSize(viewport.zoom);
       subpaths[subpaths.length - 1].push(
         ...downsampleEvenly(chunk.points, 2 + Math.floor(diameter)).map(point =>
-          convertToScreen(point, viewport, frame),
+          convertToScreen(projectPoint(point), viewport, frame),
         ),
       );
     }
