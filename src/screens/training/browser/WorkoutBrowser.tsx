@@ -1,4 +1,5 @@
-import {type ReactElement, useMemo, useState} from 'react';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -23,6 +24,9 @@ interface Props {
   onSelect(workout: Workout): void;
 }
 
+/** The cache outlives the list, so the library is indexed only once. */
+const getWorkoutEntry = weakMapMemoize(createWorkoutEntry);
+
 /** A list of workouts with search, filters and favorites. */
 export function WorkoutBrowser({
   workouts,
@@ -34,10 +38,8 @@ export function WorkoutBrowser({
   const {thresholdSpeedMs} = useAppSelector(selectProfile);
   const favoriteIds = useAppSelector(selectFavoriteIds);
   const [filter, setFilter] = useState<BrowserFilter>({sport: initialSport});
-  const entries = useMemo(
-    () =>
-      workouts.map(workout => createWorkoutEntry(workout, thresholdSpeedMs)),
-    [thresholdSpeedMs, workouts],
+  const entries = workouts.map(workout =>
+    getWorkoutEntry(workout, thresholdSpeedMs),
   );
 
   const workoutIds = filter.isFavoritesOnly ? favoriteIds : undefined;
