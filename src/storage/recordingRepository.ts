@@ -125,12 +125,22 @@ export class RecordingRepository {
 
   /** Returns about `maxCount` evenly spaced samples that have a position. */
   listTrackSamples(activityId: string, maxCount: number): Promise<Sample[]> {
+    // Skipping rows with OFFSET is several times faster than numbering them with a window.
     return this.database.execute<Sample>(
-      `SELECT t, distanceM, lat, lon FROM (
-         SELECT t, distanceM, lat, lon,
-           row_number() OVER (ORDER BY t) - 1 AS rowIndex, count(*) OVER () AS rowCount
-         FROM samples WHERE activityId = ?1 AND lat IS NOT NULL
-       ) WHERE rowIndex % (rowCount / ?2 + 1) = 0 OR rowIndex = rowCount - 1`,
+      `WITH RECURSIVE
+         track AS NOT MATERIALIZED (
+           SELECT t, distanceM, lat, lon FROM samples WHERE activityId = ?1 AND lat IS NOT NULL
+         ),
+         picks (pickedT) AS (
+           SELECT min(t) FROM track
+           UNION ALL
+           SELECT (
+             SELECT t FROM track WHERE t > pickedT ORDER BY t
+             LIMIT 1 OFFSET (SELECT count(*) / CAST(?2 AS INTEGER) FROM track)
+           ) FROM picks WHERE pickedT IS NOT NULL
+         )
+       SELECT * FROM track
+       WHERE t IN (SELECT pickedT FROM picks UNION SELECT max(t) FROM track) ORDER BY t`,
       [activityId, maxCount],
     );
   }
