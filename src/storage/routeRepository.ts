@@ -7,6 +7,9 @@ import {POINT_BATCH_SIZE, type RoutePath} from '../domain/routes/routePath';
 import type {Task} from '../domain/task';
 import {convertRow, createInsert} from './sql';
 
+/** Parsing this many chunks blocks for about one frame. */
+const CHUNKS_PER_QUERY = 10;
+
 function* createRouteInserts(route: Route): Task<SqlStatement[]> {
   const {points, distancesM, plan, climbs, cues, profile, ...columns} = route;
   const statements = [
@@ -112,23 +115,26 @@ export class RouteRepository {
 
   private async readPath(routeId: string): Promise<RoutePath> {
     const path: RoutePath = {points: [], distancesM: []};
-    let chunk = await this.findChunk(routeId, 0);
-    while (chunk) {
-      path.points.push(...chunk.points);
-      path.distancesM.push(...chunk.distancesM);
-      chunk = await this.findChunk(routeId, path.points.length);
-    }
+    let chunks;
+    do {
+      chunks = await this.listChunks(routeId, path.points.length);
+      for (const {points, distancesM} of chunks) {
+        path.points.push(...points);
+        path.distancesM.push(...distancesM);
+      }
+    } while (chunks.length === CHUNKS_PER_QUERY);
     return path;
   }
 
-  private async findChunk(
+  private async listChunks(
     routeId: string,
     startIndex: number,
-  ): Promise<RoutePath | undefined> {
-    const [row] = await this.database.execute<{path: string}>(
-      'SELECT path FROM routeChunks WHERE routeId = ? AND startIndex = ?',
-      [routeId, startIndex],
+  ): Promise<RoutePath[]> {
+    const rows = await this.database.execute<{path: string}>(
+      `SELECT path FROM routeChunks WHERE routeId = ? AND startIndex >= ?
+       ORDER BY startIndex LIMIT ?`,
+      [routeId, startIndex, CHUNKS_PER_QUERY],
     );
-    return row && JSON.parse(row.path);
+    return rows.map(({path}) => JSON.parse(path));
   }
 }
