@@ -17,11 +17,11 @@ it('saves an activity of 12 hours', () => {
 });
 
 it('injects at least ten kills', () => {
-  expect(report.lostSampleCounts.length).toBeGreaterThanOrEqual(10);
+  expect(report.lostDurationsS.length).toBeGreaterThanOrEqual(10);
 });
 
 it('loses at most 2 s per kill', () => {
-  expect(Math.max(...report.lostSampleCounts)).toBeLessThanOrEqual(2);
+  expect(Math.max(...report.lostDurationsS)).toBeLessThanOrEqual(2);
 });
 
 it('stores all other samples', () => {

@@ -11,9 +11,11 @@ const YIELD_INTERVAL_S = 120;
 export class FaultInjector {
   /** The `t` of each sample that was recorded and not lost in a kill. */
   sampleTimes: number[] = [];
-  /** One entry per kill. */
-  readonly lostSampleCounts: number[] = [];
+  /** Per kill: the running time whose samples it lost. */
+  readonly lostDurationsS: number[] = [];
   readonly faultStarts: {faultName: string; timeMs: number}[] = [];
+  /** By `t`. After a suspension, several samples are recorded in one second. */
+  private readonly recordingTimesMs = new Map<number, number>();
 
   constructor(private readonly phone) {
     phone.rider.speedMs = SPEED_MS;
@@ -54,7 +56,9 @@ export class FaultInjector {
   private collectSamples() {
     this.phone.runtime.recorder.subscribe(event => {
       if (event.type === 'sampleAdded') {
-        this.sampleTimes.push(event.interval.sample.t);
+        const {t} = event.interval.sample;
+        this.sampleTimes.push(t);
+        this.recordingTimesMs.set(t, this.phone.device.clock.getMonotonicMs());
       }
     });
   }
@@ -62,7 +66,7 @@ export class FaultInjector {
   /** Ends the process in the middle of a write. */
   private async killProcess(downtimeS: number) {
     const {phone} = this;
-    const {database} = phone.device;
+    const {clock, database} = phone.device;
     // On a full disk the samples exist only in memory, so a kill must lose them.
     if (
       database.isDiskFull ||
@@ -71,15 +75,26 @@ export class FaultInjector {
       return;
     }
     await setImmediate();
+    const acknowledgedRequests = new Set(
+      phone.backend.requests.filter(({isAcknowledged}) => isAcknowledged),
+    );
     database.writeLatencyMs = WRITE_LATENCY_MS;
     await phone.advanceTime(1);
     await setImmediate();
     const [{maxT}] = await database.execute(
       'SELECT max(t) AS maxT FROM samples',
     );
-    const storedTimes = this.sampleTimes.filter(t => t <= maxT);
-    this.lostSampleCounts.push(this.sampleTimes.length - storedTimes.length);
-    this.sampleTimes = storedTimes;
+    const firstLostMs = this.recordingTimesMs.get(
+      this.sampleTimes.find(t => t > maxT),
+    );
+    this.lostDurationsS.push(
+      firstLostMs ? 1 + (clock.getMonotonicMs() - firstLostMs) / 1000 : 0,
+    );
+    this.sampleTimes = this.sampleTimes.filter(t => t <= maxT);
+    // A response that the phone could not store before the kill counts as lost.
+    for (const request of phone.backend.requests) {
+      request.isAcknowledged = acknowledgedRequests.has(request);
+    }
     database.writeLatencyMs = 0;
     await phone.restartApp(downtimeS);
     this.collectSamples();

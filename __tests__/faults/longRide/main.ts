@@ -40,7 +40,7 @@ async function createReport(phone, injector: FaultInjector) {
     activity,
     riddenDistanceM: phone.rider.positionM,
     routeProgressM,
-    lostSampleCounts: injector.lostSampleCounts,
+    lostDurationsS: injector.lostDurationsS,
     missingSampleTimes: difference(
       injector.sampleTimes,
       samples.map(({t}) => t),
