@@ -46,12 +46,12 @@ function decodeFit(bytes) {
 }
 
 describe.each(['fit', 'gpx'])('%s export followed by import', format => {
-  async function reimport(sections?, activity?) {
+  async function reimportActivity(sections?, activity?) {
     return importOnNewPhone(await exportSections(format, sections, activity));
   }
 
   it('keeps the totals', async () => {
-    expect((await reimport()).activity).toMatchObject({
+    expect((await reimportActivity()).activity).toMatchObject({
       distanceM: 1500,
       movingS: 200,
       elapsedS: 260,
@@ -73,11 +73,11 @@ describe.each(['fit', 'gpx'])('%s export followed by import', format => {
   });
 
   it('keeps the vertical accuracy that filters the ascent', async () => {
-    expect((await reimport()).samples[0].eleAccuracyM).toBe(4);
+    expect((await reimportActivity()).samples[0].eleAccuracyM).toBe(4);
   });
 
   it('keeps the laps', async () => {
-    expect((await reimport()).laps).toMatchObject([
+    expect((await reimportActivity()).laps).toMatchObject([
       {distanceM: 500},
       {distanceM: 1000},
     ]);
@@ -85,7 +85,7 @@ describe.each(['fit', 'gpx'])('%s export followed by import', format => {
 
   it('keeps the local start time', async () => {
     expect(
-      (await reimport(SECTIONS, {utcOffsetMin: -210})).activity,
+      (await reimportActivity(SECTIONS, {utcOffsetMin: -210})).activity,
     ).toMatchObject({
       startedAt: '2026-09-10T08:00:00.000Z',
       utcOffsetMin: -210,
@@ -95,20 +95,25 @@ describe.each(['fit', 'gpx'])('%s export followed by import', format => {
   it.each(['Tom & Jerry <3', 'Col de l’Échelle 🚴'])(
     'keeps the name %s',
     async name => {
-      expect((await reimport(SECTIONS, {name})).activity.name).toBe(name);
+      expect((await reimportActivity(SECTIONS, {name})).activity.name).toBe(
+        name,
+      );
     },
   );
 
   it.each([170, 171])('keeps a running cadence of %i', async cadence => {
-    const {activity} = await reimport([{durationS: 60, speedMs: 3, cadence}], {
-      sport: 'run',
-    });
+    const {activity} = await reimportActivity(
+      [{durationS: 60, speedMs: 3, cadence}],
+      {
+        sport: 'run',
+      },
+    );
 
     expect(activity.avgCadence).toBe(cadence);
   });
 
   it('never turns estimated power into measured power', async () => {
-    const {activity} = await reimport([
+    const {activity} = await reimportActivity([
       {durationS: 60, speedMs: 8, estPowerW: 180},
     ]);
 
@@ -147,7 +152,7 @@ describe.each(['fit', 'gpx'])('%s export followed by import', format => {
           {durationS: 1, speedMs: 7},
         ];
 
-        expect((await reimport(sections)).pauses).toEqual(
+        expect((await reimportActivity(sections)).pauses).toEqual(
           createActivityData(sections).pauses,
         );
       }),
@@ -188,8 +193,10 @@ describe.each(['fit', 'gpx'])('%s export followed by import', format => {
       expect(nearestM).toBeLessThan(411);
     });
 
-    it('shares the full distance', async () => {
-      expect((await reimportWithZone('shared')).activity.distanceM).toBe(1500);
+    it('does not reveal the distance ridden inside it', async () => {
+      const {activity} = await reimportWithZone('shared');
+
+      expect(activity.distanceM).toBeCloseTo(1100, -2);
     });
 
     it('shares no notes', async () => {

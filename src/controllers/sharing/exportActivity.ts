@@ -27,14 +27,8 @@ export async function loadSharedData(
 ): Promise<SavedActivityData> {
   const data = await repositories.activityData.getActivityData(activityId);
   const zones = selectPrivacyZones(store.getState());
-  return {
-    ...data,
-    activity: {...data.activity, notes: ''},
-    samples: await runTask(
-      applyPrivacyZones(data.samples, zones),
-      device.clock,
-    ),
-  };
+  const activity = {...data.activity, notes: ''};
+  return runTask(applyPrivacyZones({...data, activity}, zones), device.clock);
 }
 
 /** Writes the activity to a file for the share sheet. */
