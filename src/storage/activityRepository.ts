@@ -21,7 +21,7 @@ import {
 import {convertRow} from './sql';
 
 /** Samples are read in pages, so that a long activity does not block the JavaScript thread. */
-const SAMPLE_PAGE_SIZE = 4000;
+const SAMPLE_PAGE_SIZE = 2000;
 
 /** The last activity of the previous page. */
 export type ActivityCursor = Pick<Activity, 'startedAt' | 'id'>;

@@ -10,16 +10,12 @@ import {SegmentIndex} from '../../domain/segments/segmentIndex';
 import type {PendingSearch} from '../../storage/effortRepository';
 import type {ControllerContext} from '../controllerContext';
 import {OperationQueue} from '../operationQueue';
-import type {RecordingController} from '../recording/recordingController';
 
-/** Searches saved activities for efforts, one activity at a time and never during a recording. */
+/** Searches saved activities for efforts, one activity at a time and in time slices. */
 export class EffortFinder {
   private readonly queue = new OperationQueue();
 
-  constructor(
-    private readonly context: ControllerContext,
-    private readonly recorder: RecordingController,
-  ) {}
+  constructor(private readonly context: ControllerContext) {}
 
   /** It never rejects: the next call continues after a failure. */
   updateEfforts(): Promise<void> {
@@ -35,9 +31,7 @@ export class EffortFinder {
 
   private async completePendingSearches(): Promise<void> {
     const {repositories, store} = this.context;
-    const searches = this.recorder.getState()
-      ? []
-      : await repositories.efforts.listPendingSearches();
+    const searches = await repositories.efforts.listPendingSearches();
     if (searches.length === 0) {
       return;
     }
@@ -45,9 +39,6 @@ export class EffortFinder {
     const index = new SegmentIndex(segments);
     const lastSequence = segments.at(-1)?.sequence ?? 0;
     for (const search of searches) {
-      if (this.recorder.getState()) {
-        break;
-      }
       const efforts = await this.searchActivity(search, index);
       await repositories.efforts.completeSearch(search, lastSequence, efforts);
     }

@@ -77,13 +77,14 @@ export function createSegmentControllers(
   const {activities, audio, recorder} = dependencies;
   const segments = new SegmentController(context);
   const segmentDownloader = new SegmentDownloader(context, segments);
-  const effortFinder = new EffortFinder(context, recorder);
+  const effortFinder = new EffortFinder(context);
   const race = new RaceController(context, dependencies);
 
   scheduleDownloads(context, dependencies, segmentDownloader);
   segments.subscribe(() => {
+    // A segment that arrives mid-ride is raced at once; its earlier times follow.
     race.loadSegments();
-    effortFinder.updateEfforts();
+    effortFinder.updateEfforts().then(() => race.loadSegments());
   });
   activities.subscribe(({type}) => {
     if (type === 'imported' || type === 'trimmed') {

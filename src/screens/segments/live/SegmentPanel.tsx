@@ -18,7 +18,7 @@ export function SegmentPanel(): ReactElement | null {
   const {t} = useTranslation('segments');
   const {colors} = useTheme();
   const {width, height} = useWindowDimensions();
-  const isSingleRow = useIsShortWindow();
+  const isShortWindow = useIsShortWindow();
   const segments = useAppSelector(selectLiveSegments);
 
   if (segments?.current === undefined) {
@@ -26,6 +26,7 @@ export function SegmentPanel(): ReactElement | null {
   }
   const {choices, comparison, current} = segments;
   const isLandscape = width > height;
+  const isSingleRow = isShortWindow && isLandscape;
   return (
     <View
       style={[
@@ -52,9 +53,7 @@ export function SegmentPanel(): ReactElement | null {
             variant="neutral"
           />
         )}
-        {(isLandscape || !isSingleRow) && (
-          <PanelStatistics live={current} comparison={comparison} />
-        )}
+        <PanelStatistics live={current} comparison={comparison} />
       </View>
     </View>
   );
