@@ -27,6 +27,8 @@ export function SegmentPanel(): ReactElement | null {
   const {choices, comparison, current} = segments;
   const isLandscape = width > height;
   const isSingleRow = isShortWindow && isLandscape;
+  // On a small phone the figures need the room; the menu still switches segments.
+  const hasTitle = !isShortWindow || isLandscape || !isTimed(current);
   return (
     <View
       style={[
@@ -35,7 +37,7 @@ export function SegmentPanel(): ReactElement | null {
         {backgroundColor: colors.surface},
       ]}>
       <View style={[styles.title, isSingleRow && styles.inlineTitle]}>
-        <PanelTitle choices={choices} current={current} />
+        {hasTitle && <PanelTitle choices={choices} current={current} />}
         <ProgressBar
           label={t(`live.phases.${current.phase}`)}
           fraction={isTimed(current) ? current.fraction : 0}
