@@ -1,3 +1,4 @@
+import {hasPosition, measureDistanceM} from '../../domain/geo/point';
 import {importOnNewPhone} from '../../../__tests__/support/activityFiles';
 import {storeActivity} from '../../../__tests__/support/activityFixtures';
 import {ORIGIN} from '../../../__tests__/support/recordingFixtures';
@@ -105,7 +106,7 @@ it('applies a privacy zone that was added while the share was queued', async () 
   await waitForStatus('sent');
 
   const {samples} = await importOnNewPhone(service.uploads[0].content);
-  expect(samples.find(({lat}) => lat).distanceM).toBeGreaterThan(400);
+  expect(measureDistanceM(ORIGIN, samples.find(hasPosition))).toBeGreaterThan(400);
 });
 
 it('reads the activity only after a recording has ended', async () => {
