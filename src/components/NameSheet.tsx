@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {Button} from './Button';
-import {TextField} from './form/TextField';
 import {Sheet} from './Sheet';
+import {TextField} from './form/TextField';
 
 interface Props {
   isOpen: boolean;

@@ -10,8 +10,8 @@ import {OutgoingItemRepository} from './outgoingItemRepository';
 import {PlanRepository} from './planRepository';
 import {RecordingRepository} from './recordingRepository';
 import {RouteRepository} from './routeRepository';
-import {UploadRepository} from './uploadRepository';
 import {SegmentRepository} from './segmentRepository';
+import {UploadRepository} from './uploadRepository';
 import {WeatherRepository} from './weatherRepository';
 import {WorkoutRepository} from './workoutRepository';
 

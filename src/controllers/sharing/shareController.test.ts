@@ -1,4 +1,3 @@
-import {hasPosition, measureDistanceM} from '../../domain/geo/point';
 import {importOnNewPhone} from '../../../__tests__/support/activityFiles';
 import {storeActivity} from '../../../__tests__/support/activityFixtures';
 import {ORIGIN} from '../../../__tests__/support/recordingFixtures';
@@ -7,6 +6,7 @@ import {waitUntil} from '../../../__tests__/support/waitUntil';
 import {connectTestService} from '../../../dev/simulators/connectTestService';
 import {launchPhone} from '../../../dev/simulators/simulatedPhone';
 import {savePrivacyZone} from '../../core/slices/privacyZones.slice';
+import {hasPosition, measureDistanceM} from '../../domain/geo/point';
 
 const server = setUpTestServer();
 let phone;
@@ -106,7 +106,9 @@ it('applies a privacy zone that was added while the share was queued', async () 
   await waitForStatus('sent');
 
   const {samples} = await importOnNewPhone(service.uploads[0].content);
-  expect(measureDistanceM(ORIGIN, samples.find(hasPosition))).toBeGreaterThan(400);
+  expect(measureDistanceM(ORIGIN, samples.find(hasPosition))).toBeGreaterThan(
+    400,
+  );
 });
 
 it('reads the activity only after a recording has ended', async () => {
