@@ -29,6 +29,8 @@ module.exports = {
   // The first test of a file that renders the app also compiles React Native.
   testTimeout: 180_000,
   transform: {'\\.mjs$': 'babel-jest'},
+  // Also keeps tests in a worker on two cores, where Jest would wait for the app's timers.
+  workerIdleMemoryLimit: '2GB',
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],

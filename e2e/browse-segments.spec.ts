@@ -1,4 +1,4 @@
-import {test} from './support/fixtures';
+import {expect, test} from './support/fixtures';
 import {openSegments} from './support/segmentActions';
 
 test.beforeEach(async ({app}) => {
@@ -11,16 +11,20 @@ test('a tap on a line opens its segment', async ({app, page}) => {
   await app.selectOption('Starred');
   await app.getText('Corvo Pass').waitFor({state: 'hidden'});
   const line = page.getByTestId('map-line').last();
-  await (await line.elementHandle()).waitForElementState('stable');
-  const {x, y} = await line.evaluate(path =>
-    DOMPoint.fromPoint(path.getPointAtLength(path.getTotalLength() / 2))
-      .matrixTransform(path.getScreenCTM())
-      .toJSON(),
-  );
 
-  await page.mouse.click(x, y);
+  // The line moves until the camera has fitted the one remaining segment.
+  await expect(async () => {
+    const {x, y} = await line.evaluate(path =>
+      DOMPoint.fromPoint(path.getPointAtLength(path.getTotalLength() / 2))
+        .matrixTransform(path.getScreenCTM())
+        .toJSON(),
+    );
+    await page.mouse.click(x, y);
 
-  await app.expectText('Ride · Public segment');
+    await expect(app.getText('Ride · Public segment')).toBeVisible({
+      timeout: 5000,
+    });
+  }).toPass();
 });
 
 test('connecting a service adds its times', async ({app}) => {
