@@ -19,11 +19,19 @@ test('reorders screens by dragging one', async ({app}) => {
   await app.openHome();
   await openDataScreens(app);
 
-  await dragElement(
-    app.getButton(/^Laps and totals/),
-    app.getButton(/^Overview/),
-    600,
-  );
+  const source = app.getButton(/^Laps and totals/);
+  const target = app.getButton(/^Overview/);
+  // The list ignores a drag until it has measured its rows.
+  await expect(async () => {
+    await dragElement(source, target, 600);
+    await expect
+      .poll(
+        async () =>
+          (await source.boundingBox()).y < (await target.boundingBox()).y,
+        {timeout: 3000},
+      )
+      .toBe(true);
+  }).toPass();
   await app.pressButton('Options for Laps and totals');
 
   await expect(app.getButton('Move down')).toBeVisible();
