@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {answerConsentPage} from '../../dev/simulators/connectTestService';
+import {submitConsentPage} from '../../dev/simulators/connectTestService';
 import {createActivityData} from '../support/activityFixtures';
 import {openActivity, openHistory} from '../support/openActivity';
 import {pressButton} from '../support/renderApp';
@@ -13,7 +13,7 @@ async function connectService({device}) {
   await pressButton(/Connect Trailbook/);
   await pressButton('Connect Trailbook');
   await waitUntil(() => expect(device.linking.openedUrls).toHaveLength(1));
-  await act(() => answerConsentPage(device, 'allow'));
+  await act(() => submitConsentPage(device, 'allow'));
   await screen.findByText('Connected');
   await pressButton('Back');
 }

@@ -16,7 +16,7 @@ async function fetchCallbackQuery(
 }
 
 /** Answers the consent page that the app opened last, and follows the deep link back. */
-export async function answerConsentPage(
+export async function submitConsentPage(
   device: FakeDevice,
   decision: ConsentDecision,
 ): Promise<void> {

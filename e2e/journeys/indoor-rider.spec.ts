@@ -1,6 +1,6 @@
 import {expect, test} from '../support/fixtures';
 import {pairSensor} from '../support/sensorActions';
-import {buyPlus} from '../support/signIn';
+import {purchasePlus} from '../support/signIn';
 
 test('an indoor rider follows a plan on a trainer with location denied', async ({
   app,
@@ -27,7 +27,7 @@ test('an indoor rider follows a plan on a trainer with location denied', async (
     await app.pressButton(/Choose a plan/);
     await app.pressButton(/Build your FTP/);
     await app.pressButton('Start this plan');
-    await buyPlus(app);
+    await purchasePlus(app);
     await app.pressButton('Start this plan');
     await app.pressButton('Add to calendar');
   });

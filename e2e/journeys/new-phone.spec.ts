@@ -3,7 +3,7 @@ import {pickFiles, receiveFile} from '../support/fileActions';
 import {expect, test} from '../support/fixtures';
 import {formatTrack} from '../support/gpxFiles';
 import {importGpxFile} from '../support/routeActions';
-import {buyPlus, createEmail, signIn} from '../support/signIn';
+import {purchasePlus, createEmail, signIn} from '../support/signIn';
 
 const TRACK = createPassClimb();
 
@@ -22,7 +22,7 @@ test('a subscriber moves everything to a new phone', async ({app}) => {
     await app.openTab('Settings');
     await app.pressButton(/Subscription/);
     await app.pressButton('See plans');
-    await buyPlus(app, email);
+    await purchasePlus(app, email);
     await app.pressButton('Back');
   });
 

@@ -11,7 +11,7 @@ import {
 } from '../support/mapDriver';
 import {importGpxFile} from '../support/routeActions';
 import {pairSensor} from '../support/sensorActions';
-import {buyPlus} from '../support/signIn';
+import {purchasePlus} from '../support/signIn';
 
 // The segment "Lido sprint" covers meters 900 to 1,900 of this track.
 const TRACK = createLakeLoop();
@@ -30,7 +30,7 @@ test('a road cyclist races a segment on an imported route while sharing live', a
 
   await test.step('subscribe for radar alerts', async () => {
     await app.pressButton('Get alerts with Plus');
-    await buyPlus(app);
+    await purchasePlus(app);
     await expect(app.getText('Radar alerts are off')).toBeHidden();
     await app.pressButton('Back');
   });

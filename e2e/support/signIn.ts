@@ -30,7 +30,7 @@ export async function signIn(app: AppDriver, email?: string) {
 }
 
 /** Starts on the upgrade sheet, signed out. */
-export async function buyPlus(app: AppDriver, email?: string) {
+export async function purchasePlus(app: AppDriver, email?: string) {
   await app.pressButton('Continue with Plus');
   await signIn(app, email);
   await app.pressButton('Continue with Plus');

@@ -1,5 +1,5 @@
 import {
-  answerConsentPage,
+  submitConsentPage,
   connectTestService,
 } from '../../simulators/connectTestService';
 import type {ControlGroup} from '../previewSimulation';
@@ -9,9 +9,9 @@ export const SERVICE_CONTROLS: ControlGroup = {
   title: 'Fitness service (after sign-in)',
   actions: {
     'Allow the requested access': ({device}) =>
-      answerConsentPage(device, 'allow'),
+      submitConsentPage(device, 'allow'),
     'Deny the requested access': ({device}) =>
-      answerConsentPage(device, 'deny'),
+      submitConsentPage(device, 'deny'),
     'Connect Trailbook directly': async simulation =>
       connectTestService(await simulation.loadRuntime()),
   },

@@ -131,17 +131,17 @@ export function updateTraffic(
 ): TrafficUpdate {
   const matches = matchTargets(previous.cars, targets, timeMs);
   let {arrivalCount} = previous;
-  const seenCars = targets.map(target => {
+  const detectedCars = targets.map(target => {
     const car =
       matches.get(target) ??
       createCar(arrivalCount++, target.distanceM, timeMs);
     return observeCar(car, target, timeMs);
   });
   const [missedCars, departedCars] = partition(
-    previous.cars.filter(car => !seenCars.some(({id}) => id === car.id)),
+    previous.cars.filter(car => !detectedCars.some(({id}) => id === car.id)),
     car => timeMs - car.lastSeenMs < TRACK_TIMEOUT_MS,
   );
-  const cars = sortBy([...seenCars, ...missedCars], 'distanceM');
+  const cars = sortBy([...detectedCars, ...missedCars], 'distanceM');
   const traffic = {cars, arrivalCount};
   return {
     traffic,

@@ -69,10 +69,10 @@ function TrimEditor({
 
   const isChanged = !isEqual(range, fullRange);
   const full = measureRange(track, fullRange);
-  const kept = measureRange(track, range);
+  const remaining = measureRange(track, range);
   const removed = {
-    distanceM: full.distanceM - kept.distanceM,
-    elapsedS: full.elapsedS - kept.elapsedS,
+    distanceM: full.distanceM - remaining.distanceM,
+    elapsedS: full.elapsedS - remaining.elapsedS,
   };
 
   function formatTotals({distanceM, elapsedS}: RangeTotals): string {
@@ -101,7 +101,7 @@ function TrimEditor({
         footer={
           <>
             <Text variant="label" align="center">
-              {t('trim.preview', {kept: formatTotals(kept)})}
+              {t('trim.preview', {remaining: formatTotals(remaining)})}
             </Text>
             <Button
               icon="content-cut"

@@ -8,7 +8,7 @@ import {OUTDOOR_SPORTS, type Sport} from '../../../domain/sport';
 import {i18n} from '../../../i18n/i18n';
 import type {FileImporter, ImportContext} from '../../fileImport/fileImporter';
 
-export async function askForSport(
+export async function promptForSport(
   fileName: string,
   askQuestion: ImportContext['askQuestion'],
 ): Promise<Sport> {
@@ -31,7 +31,7 @@ export async function importOpenedActivity(
 ): Promise<void> {
   const [{activityId, isDuplicate}] = await importActivityFile(runtime, file, {
     ...taskOptions,
-    chooseSport: () => askForSport(file.name, askQuestion),
+    chooseSport: () => promptForSport(file.name, askQuestion),
   });
   navigation.navigate('ActivityDetail', {activityId});
   if (isDuplicate) {

@@ -18,7 +18,7 @@ import type {
 import type {ImportSheetsProps} from '../../fileImport/ImportSheets';
 import {describeImportError} from '../../fileImport/describeImportError';
 import {useImportQuestion} from '../../fileImport/useImportQuestion';
-import {askForSport} from './activityImporter';
+import {promptForSport} from './activityImporter';
 
 type Result = ImportedActivity | ImportFailure;
 
@@ -66,7 +66,7 @@ export function useActivityImport(): ActivityImport {
       });
       return await importActivityFile(runtime, file, {
         ...options,
-        chooseSport: () => askForSport(name, askQuestion),
+        chooseSport: () => promptForSport(name, askQuestion),
       });
     } catch (error) {
       if (error instanceof CancellationError) {
