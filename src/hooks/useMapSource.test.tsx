@@ -31,13 +31,13 @@ async function getSource({
       maxY: 32768,
     },
   ]);
-  const wrapper = ({children}) => (
+  const Providers = ({children}) => (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>{children}</Provider>
     </RuntimeContext>
   );
-  return renderHook(() => useMapSource(riderPosition), {wrapper}).result
-    .current;
+  return renderHook(() => useMapSource(riderPosition), {wrapper: Providers})
+    .result.current;
 }
 
 it.each([

@@ -12,14 +12,14 @@ const BASE_PROPS = {
   camera: {mode: 'center', center: CENTER, zoom: 14},
 };
 
-const wrapper = ({children}) => (
+const Providers = ({children}) => (
   <GestureHandlerRootView>
     <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
   </GestureHandlerRootView>
 );
 
 function renderMap(props) {
-  render(<ActivityMap {...BASE_PROPS} {...props} />, {wrapper});
+  render(<ActivityMap {...BASE_PROPS} {...props} />, {wrapper: Providers});
   fireEvent(screen.getByLabelText('Map'), 'layout', {
     nativeEvent: {layout: {width: 300, height: 300}},
   });
