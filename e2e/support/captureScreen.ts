@@ -19,6 +19,11 @@ const VARIANTS = {
     viewport: {width: 320, height: 568},
     insets: {top: 20, bottom: 0, left: 0, right: 0},
   },
+  large: {
+    ...STANDARD_VARIANT,
+    viewport: {width: 430, height: 932},
+    insets: {top: 59, bottom: 34, left: 0, right: 0},
+  },
   largeText: {...STANDARD_VARIANT, fontScale: 1.3},
   landscape: {
     ...STANDARD_VARIANT,
@@ -93,4 +98,4 @@ export function captureScreen(
   return captureVariants(app, name, [...extraVariants, 'dark', 'light']);
 }
 
-export const DENSE_VARIANTS: VariantName[] = ['small', 'largeText'];
+export const DENSE_VARIANTS: VariantName[] = ['small', 'large', 'largeText'];
