@@ -1,11 +1,10 @@
+import CheapRuler from 'cheap-ruler';
 import type {Cue, Turn} from '../../../contract/geo';
 import {wrapAngleDeg} from '../geo/angle';
-import {measureBearingDeg, measureDistanceM} from '../geo/point';
-import {scaleProgress, type Task} from '../task';
-import {listShapeIndexes} from './listShapeIndexes';
+import {scaleProgress, type Task, visitItems} from '../task';
+import {listCurveIndexes} from './listCurveIndexes';
 import {interpolatePosition, type RoutePath} from './routePath';
 
-const SHAPE_TOLERANCE_M = 8;
 /** Directions are measured over this distance before and after a point. */
 const BASELINE_M = 25;
 /** A baseline whose ends are closer than this is GPS drift at a stop. */
@@ -13,7 +12,8 @@ const MIN_DISPLACEMENT_M = 15;
 const MIN_TURN_DEG = 45;
 const MIN_SHARP_TURN_DEG = 120;
 const MIN_U_TURN_DEG = 165;
-const VERTEX_BATCH_SIZE = 100;
+
+type Point = [lon: number, lat: number];
 
 interface Bend {
   index: number;
@@ -22,17 +22,21 @@ interface Bend {
 
 /** Returns the change of direction at a point: positive to the right, 0 if unknown. */
 export function measureTurnAngleDeg(path: RoutePath, index: number): number {
-  const point = path.points[index];
-  const before = interpolatePosition(path, path.distancesM[index] - BASELINE_M);
-  const after = interpolatePosition(path, path.distancesM[index] + BASELINE_M);
+  const {lat, lon} = path.points[index];
+  const start = interpolatePosition(path, path.distancesM[index] - BASELINE_M);
+  const end = interpolatePosition(path, path.distancesM[index] + BASELINE_M);
+  const before: Point = [start.lon, start.lat];
+  const point: Point = [lon, lat];
+  const after: Point = [end.lon, end.lat];
+  const ruler = new CheapRuler(lat, 'meters');
   if (
-    measureDistanceM(before, point) < MIN_DISPLACEMENT_M ||
-    measureDistanceM(point, after) < MIN_DISPLACEMENT_M
+    ruler.distance(before, point) < MIN_DISPLACEMENT_M ||
+    ruler.distance(point, after) < MIN_DISPLACEMENT_M
   ) {
     return 0;
   }
   return wrapAngleDeg(
-    measureBearingDeg(point, after) - measureBearingDeg(before, point),
+    ruler.bearing(point, after) - ruler.bearing(before, point),
   );
 }
 
@@ -63,21 +67,18 @@ function addBend(bends: Bend[], bend: Bend, {distancesM}: RoutePath): void {
 /** Returns a cue without text for each corner. It cannot tell a junction from a tight bend. */
 export function* createGeometricCues(path: RoutePath): Task<Cue[]> {
   const indexes = yield* scaleProgress(
-    listShapeIndexes(path.points, SHAPE_TOLERANCE_M),
+    listCurveIndexes(path, BASELINE_M, MIN_TURN_DEG),
     0,
     0.5,
   );
   const bends: Bend[] = [];
-  for (let vertex = 1; vertex < indexes.length - 1; vertex++) {
-    const index = indexes[vertex];
+  const findBends = visitItems(indexes, index => {
     const angleDeg = measureTurnAngleDeg(path, index);
     if (Math.abs(angleDeg) >= MIN_TURN_DEG) {
       addBend(bends, {index, angleDeg}, path);
     }
-    if (vertex % VERTEX_BATCH_SIZE === 0) {
-      yield 0.5 + vertex / indexes.length / 2;
-    }
-  }
+  });
+  yield* scaleProgress(findBends, 0.5, 1);
   return bends.map(({index, angleDeg}) => ({
     index,
     turn: classifyTurn(angleDeg),

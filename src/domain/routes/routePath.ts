@@ -1,11 +1,14 @@
+import CheapRuler from 'cheap-ruler';
 import clamp from 'lodash/clamp';
 import sortedIndex from 'lodash/sortedIndex';
 import {wrapAngleDeg} from '../geo/angle';
-import {type GeoPoint, measureDistanceM} from '../geo/point';
+import type {GeoPoint} from '../geo/point';
 import type {Task} from '../task';
 
 /** How many points a task processes between two yields. */
 export const POINT_BATCH_SIZE = 1000;
+/** This far from its latitude, a ruler errs by less than 0.02% between 65° S and 65° N. */
+const RULER_RANGE_DEG = 0.005;
 
 export interface RoutePoint extends GeoPoint {
   ele?: number;
@@ -21,8 +24,18 @@ export interface RoutePath {
 export function* measurePath(points: RoutePoint[]): Task<RoutePath> {
   const distancesM = [0];
   let distanceM = 0;
+  // Creating a ruler costs more than using it, so nearby points share one.
+  let rulerLat = 0;
+  let ruler = new CheapRuler(rulerLat, 'meters');
   for (let index = 1; index < points.length; index++) {
-    distanceM += measureDistanceM(points[index - 1], points[index]);
+    const from = points[index - 1];
+    const to = points[index];
+    const lat = (from.lat + to.lat) / 2;
+    if (Math.abs(lat - rulerLat) > RULER_RANGE_DEG) {
+      rulerLat = lat;
+      ruler = new CheapRuler(rulerLat, 'meters');
+    }
+    distanceM += ruler.distance([from.lon, from.lat], [to.lon, to.lat]);
     distancesM.push(distanceM);
     if (index % POINT_BATCH_SIZE === 0) {
       yield index / points.length;
