@@ -12,7 +12,6 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'internmap',
   'react-redux',
-  'saxen',
   'standard-navigation',
   'toggle-switch-react-native',
   'uuid',

@@ -14,6 +14,18 @@ function readTexts(content: string | Buffer) {
   return texts;
 }
 
+function listEvents(content: string) {
+  const events = [];
+  completeTask(
+    readXml(Buffer.from(content), {
+      onOpenElement: (name, getAttributes) =>
+        events.push([name, getAttributes()]),
+      onCloseElement: (name, text) => events.push([name, text]),
+    }),
+  );
+  return events;
+}
+
 it.each([
   ['UTF-8 with a byte order mark', Buffer.from('\ufeff<a>Über</a>')],
   ['UTF-16', Buffer.from('\ufeff<a>Über</a>', 'utf16le')],
@@ -64,8 +76,32 @@ it('rejects a document that is cut at any position', () => {
   }
 });
 
-it('rejects mismatched tags', () => {
-  expect(() => readTexts('<a><b></a>')).toThrow('malformedXml');
+it.each([
+  ['mismatched tags', '<a><b></a>'],
+  ['an attribute without quotes', '<a><b c=1/></a>'],
+  ['an attribute in typographic quotes', '<a><b c=“1”/></a>'],
+])('rejects %s', (_description, text) => {
+  expect(() => readTexts(text)).toThrow('malformedXml');
+});
+
+it.each([
+  ['<a/>', {}],
+  ['<a b="1" c=\'2\'/>', {b: '1', c: '2'}],
+  ['<a\r\n\tb = "1"\n/>', {b: '1'}],
+  ['<a b="/>" c="\'="/>', {b: '/>', c: "'="}],
+])('reads the attributes of %j', (text, expectedAttributes) => {
+  expect(listEvents(text)[0]).toEqual(['a', expectedAttributes]);
+});
+
+it('reads the same elements wherever a chunk ends', () => {
+  const content =
+    '<b c="x>y" d = \'\'/><!-- <e> --><?f g?><n:h i="">&lt;<![CDATA[<j>]]></n:h >';
+  const expectedEvents = listEvents(`<a>${content}</a>`);
+
+  for (let length = 0; length <= content.length + 4; length++) {
+    const head = '<a>'.padEnd(16 * 1024 - length);
+    expect(listEvents(`${head}${content}</a>`)).toEqual(expectedEvents);
+  }
 });
 
 it.each([

@@ -1,4 +1,4 @@
-import {Parser} from 'saxen';
+import Parser from 'easysax';
 import type {Task} from '../task';
 import {createTextDecoder} from './createTextDecoder';
 import {ImportError} from './importError';
@@ -7,6 +7,7 @@ import {unescapeXml} from './xmlText';
 const CHUNK_BYTES = 16 * 1024;
 /** Declarations, processing instructions and comments, which may precede the root. */
 const PROLOG_PATTERN = /<!--[^]*?-->|<[?!][^>]*>/g;
+const LAST_END_TAG_PATTERN = /<\/(?:[\w.-]+:)?([\w.-]+)\s*>\s*$/;
 
 /** Element names have no namespace prefix. */
 export interface XmlHandler {
@@ -39,44 +40,65 @@ function createParser(handler: XmlHandler): Parser {
   let currentName: string | undefined;
   let isLeaf = false;
   let text = '';
-  return new Parser()
-    .on('openTag', (qualifiedName, getAttributes) => {
-      const parentName = currentName;
-      ancestorNames.push(parentName);
-      currentName = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
-      isLeaf = true;
-      text = '';
-      handler.onOpenElement(currentName, getAttributes, parentName);
-    })
-    .on('text', escapedText => {
-      if (isLeaf) {
-        text += unescapeXml(escapedText);
-      }
-    })
-    .on('cdata', literalText => {
-      text += literalText;
-    })
-    .on('closeTag', () => {
-      const name = currentName as string;
-      currentName = ancestorNames.pop();
-      handler.onCloseElement(name, isLeaf ? text.trim() : '', currentName);
-      isLeaf = false;
-    });
+  return new Parser({
+    autoEntity: false,
+    on: {
+      openTag(qualifiedName, getAttributes) {
+        const parentName = currentName;
+        ancestorNames.push(parentName);
+        currentName = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+        isLeaf = true;
+        text = '';
+        handler.onOpenElement(
+          currentName,
+          () => {
+            const attributes = getAttributes();
+            return attributes === true ? {} : attributes;
+          },
+          parentName,
+        );
+      },
+      text(escapedText) {
+        if (isLeaf) {
+          text += unescapeXml(escapedText);
+        }
+      },
+      cdata(literalText) {
+        text += literalText;
+      },
+      closeTag() {
+        const name = currentName as string;
+        currentName = ancestorNames.pop();
+        handler.onCloseElement(name, isLeaf ? text.trim() : '', currentName);
+        isLeaf = false;
+      },
+      error() {
+        throw new ImportError('malformedXml', {element: currentName ?? 'xml'});
+      },
+    },
+  });
 }
 
 /** Streams the elements of a document to `handler`, without building a tree. */
 export function* readXml(bytes: Uint8Array, handler: XmlHandler): Task<void> {
   const decoder = createTextDecoder(bytes);
-  const parser = createParser(handler).on('error', error => {
-    throw new ImportError('malformedXml', {detail: error.message});
-  });
+  const parser = createParser(handler);
+  let chunk = '';
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     yield offset / bytes.length;
-    const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
-    parser.write(decoder.decode(chunk, {stream: true}));
+    chunk = decoder.decode(bytes.subarray(offset, offset + CHUNK_BYTES), {
+      stream: true,
+    });
+    parser.write(chunk);
   }
-  parser.on('error', () => {
-    throw new ImportError('truncated');
-  });
+  // After an unclosed quote, the parser waits for more even if the document is whole.
+  if (
+    chunk.match(LAST_END_TAG_PATTERN)?.[1] !==
+    (readRootElementName(bytes) ?? '')
+  ) {
+    parser.on('error', () => {
+      throw new ImportError('truncated');
+    });
+  }
   parser.end();
 }

@@ -18,7 +18,7 @@ export function escapeXml(text: string): string {
 }
 
 /**
- * Entities from a DTD stay unexpanded. saxen's own decoder is not used because
+ * Entities from a DTD stay unexpanded. The parser's own decoder is not used because
  * it truncates references above U+FFFF, such as emoji.
  */
 export function unescapeXml(text: string): string {

@@ -1,0 +1,24 @@
+// The package ships no type declarations.
+declare module 'easysax' {
+  interface Listeners {
+    /** `getAttributes` returns `true` for an element without attributes. */
+    openTag(
+      name: string,
+      getAttributes: () => Record<string, string> | true,
+    ): void;
+    closeTag(): void;
+    text(text: string): void;
+    cdata(text: string): void;
+    error(message: string): void;
+  }
+
+  export default class Parser {
+    constructor(options: {autoEntity: boolean; on: Partial<Listeners>});
+    on<Name extends keyof Listeners>(
+      name: Name,
+      listener: Listeners[Name],
+    ): void;
+    write(chunk: string): void;
+    end(): void;
+  }
+}
