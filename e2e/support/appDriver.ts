@@ -35,7 +35,12 @@ export class AppDriver {
 
   /** Runs a control that reloads the page. */
   async restartApp(label = 'Restart the app') {
-    await Promise.all([this.page.waitForEvent('load'), this.runControl(label)]);
+    const load = this.page.waitForEvent('load');
+    // The page can unload before it reports the control's result.
+    await this.page.evaluate(name => {
+      window.runControl(name);
+    }, label);
+    await load;
   }
 
   async advanceTime(durationS: number) {
