@@ -1,9 +1,9 @@
-import {Formik} from 'formik';
+import {useFormik} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {Button} from './Button';
-import {Sheet} from './Sheet';
+import {FormSheet} from './FormSheet';
 import {TextField} from './form/TextField';
 
 interface Props {
@@ -16,41 +16,40 @@ interface Props {
   onClose(): void;
 }
 
-export function NameSheet({
+export function NameSheet({isOpen, ...formProps}: Props): ReactElement | null {
+  return isOpen ? <NameForm {...formProps} /> : null;
+}
+
+function NameForm({
+  title,
   initialName,
   maxLength,
   onSave,
-  ...sheetProps
-}: Props): ReactElement {
+  onClose,
+}: Omit<Props, 'isOpen'>): ReactElement {
   const {t} = useTranslation();
-
-  function handleSubmit({name}: {name: string}): void {
-    sheetProps.onClose();
-    onSave(name.trim());
-  }
+  const form = useFormik({
+    initialValues: {name: initialName},
+    validationSchema: object({
+      name: string().trim().required(t('validation.required')),
+    }),
+    onSubmit({name}) {
+      onClose();
+      onSave(name.trim());
+    },
+  });
 
   return (
-    <Sheet {...sheetProps}>
-      <Formik
-        initialValues={{name: initialName}}
-        validationSchema={object({
-          name: string().trim().required(t('validation.required')),
-        })}
-        onSubmit={handleSubmit}>
-        {({submitForm}) => (
-          <>
-            <TextField
-              name="name"
-              label={t('name')}
-              maxLength={maxLength}
-              autoFocus
-              selectTextOnFocus
-              onSubmitEditing={submitForm}
-            />
-            <Button label={t('save')} onPress={submitForm} />
-          </>
-        )}
-      </Formik>
-    </Sheet>
+    <FormSheet form={form} title={title} onClose={onClose}>
+      <TextField
+        name="name"
+        label={t('name')}
+        maxLength={maxLength}
+        autoFocus
+        selectTextOnFocus={!form.dirty}
+        onSubmitEditing={form.submitForm}
+      />
+      <Button label={t('save')} onPress={form.submitForm} />
+    </FormSheet>
   );
 }

@@ -58,7 +58,8 @@ function OpenSheet({
   );
 
   useEffect(() => {
-    // The library animates to a fixed height, so the slide is our own.
+    // The library animates to a fixed height, so the slide is our own. Its
+    // container accepts values of Animated, but not of Reanimated.
     const slide = Animated.timing(offset, {
       toValue: 0,
       duration: SLIDE_DURATION_MS,
