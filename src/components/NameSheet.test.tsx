@@ -1,12 +1,10 @@
 import {renderAsync, screen} from '@testing-library/react-native';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {fillField, pressButton} from '../../__tests__/support/renderApp';
 import {NameSheet} from './NameSheet';
-
-const WINDOW_METRICS = {
-  frame: {x: 0, y: 0, width: 390, height: 844},
-  insets: {top: 0, bottom: 0, left: 0, right: 0},
-};
 
 let onSave;
 let onClose;
@@ -15,7 +13,7 @@ beforeEach(async () => {
   onSave = jest.fn();
   onClose = jest.fn();
   await renderAsync(
-    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <NameSheet
         isOpen
         title="Rename"

@@ -40,6 +40,7 @@ import {WorkoutEditorScreen} from '../screens/training/editor/WorkoutEditorScree
 import {UpgradeSheet} from '../screens/upgrade/UpgradeSheet';
 import {useTheme} from '../theme/theme';
 import {TabNavigator} from './TabNavigator';
+import {renderScreenBoundary} from './renderScreenBoundary';
 import {STACK_OPTIONS} from './stackOptions';
 import type {RootStackParams} from './types';
 
@@ -69,7 +70,9 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={theme} initialState={initialState}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        screenLayout={renderScreenBoundary}>
         {isOnboarded || initialState ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

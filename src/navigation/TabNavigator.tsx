@@ -9,6 +9,7 @@ import {RoutesStack} from './RoutesStack';
 import {SettingsStack} from './SettingsStack';
 import {TabBar} from './TabBar';
 import {TrainingStack} from './TrainingStack';
+import {renderScreenBoundary} from './renderScreenBoundary';
 import type {TabParams} from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -19,7 +20,10 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenOptions={{headerShown: false}}
+      screenLayout={renderScreenBoundary}
+      tabBar={renderTabBar}>
       <Tab.Screen name="HomeTab" component={HomeStack} />
       <Tab.Screen name="RoutesTab" component={RoutesStack} />
       <Tab.Screen name="TrainingTab" component={TrainingStack} />
