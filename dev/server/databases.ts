@@ -23,23 +23,23 @@ function getDatabaseIdentifier(url: string): string {
   return escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
 }
 
-async function runStatement(url: string, sql: string): Promise<QueryResult> {
+export async function runSql(url: string, sql: string): Promise<QueryResult> {
   const client = new Client(url);
   await client.connect();
   return client.query(sql).finally(() => client.end());
 }
 
 /** A database cannot be created or dropped through a connection to itself. */
-function runMaintenanceStatement(sql: string): Promise<QueryResult> {
-  return runStatement(replaceDatabaseName(DEV_DATABASE_URL, 'postgres'), sql);
+function runMaintenanceSql(sql: string): Promise<QueryResult> {
+  return runSql(replaceDatabaseName(DEV_DATABASE_URL, 'postgres'), sql);
 }
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
-  await runStatement(url, 'SELECT 1').catch(error => {
+  await runSql(url, 'SELECT 1').catch(error => {
     if (error.code !== UNKNOWN_DATABASE_CODE) {
       throw new DatabaseUnreachableError(error);
     }
-    return runMaintenanceStatement(
+    return runMaintenanceSql(
       `CREATE DATABASE ${getDatabaseIdentifier(url)} TEMPLATE template0 ENCODING 'UTF8'`,
     );
   });
@@ -54,7 +54,7 @@ export async function createTemporaryDatabase(): Promise<string> {
 }
 
 export async function dropDatabase(url: string): Promise<void> {
-  await runMaintenanceStatement(
+  await runMaintenanceSql(
     `DROP DATABASE ${getDatabaseIdentifier(url)} WITH (FORCE)`,
   );
 }

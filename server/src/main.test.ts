@@ -1,9 +1,7 @@
-import {execFile} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {promisify} from 'node:util';
 import supertest from 'supertest';
 import {setUpTestServer} from '../../__tests__/support/setUpTestServer';
 import {
@@ -92,31 +90,5 @@ describe('the production entry point', () => {
     serverProcess.child.kill('SIGTERM');
 
     expect(await once(serverProcess.child, 'exit')).toEqual([0, null]);
-  });
-});
-
-describe('set-tier', () => {
-  function setTier(email: string, tier: string) {
-    const scriptPath = path.join(__dirname, 'admin.ts');
-    return promisify(execFile)(
-      process.execPath,
-      ['--import', 'tsx', scriptPath, 'set-tier', email, tier],
-      {env: {DATABASE_URL: testServer.databaseUrl}},
-    );
-  }
-
-  it('changes the tier of an account', async () => {
-    const {client} = await testServer.createUser({email: 'coach@example.com'});
-
-    await setTier('Coach@Example.com', 'tier2');
-
-    expect((await client.get('/me')).body.tier).toBe('tier2');
-  });
-
-  it('fails for an unknown address', async () => {
-    await expect(setTier('nobody@example.com', 'tier1')).rejects.toMatchObject({
-      code: 1,
-      stderr: 'No account has the address nobody@example.com\n',
-    });
   });
 });
