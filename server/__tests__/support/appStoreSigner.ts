@@ -1,40 +1,35 @@
-import {KeyObject, sign, webcrypto} from 'node:crypto';
+import {KeyObject, randomUUID, sign} from 'node:crypto';
 import {
+  AuthorityInfoAccessExtension,
   BasicConstraintsExtension,
   Extension,
-  X509CertificateGenerator,
 } from '@peculiar/x509';
+import {issueCertificate} from './issueCertificate';
+import {createStatusUrl, publishStatus} from './ocspResponder';
 
-const ALGORITHM = {name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256'};
 const INTERMEDIATE_MARKER_OID = '1.2.840.113635.100.6.2.1';
 const LEAF_MARKER_OID = '1.2.840.113635.100.6.11.1';
 const DER_NULL = new Uint8Array([5, 0]);
 
-async function issueCertificate(
+/** With the `status` null, the certificate's OCSP responder is unavailable. */
+async function issueChainCertificate(
   name: string,
-  {issuer, markerOid, isAuthority = true, notAfter = new Date('2099-01-01')},
+  {issuer, markerOid, isAuthority = true, notAfter, status = 'good'},
 ) {
-  const keys = await webcrypto.subtle.generateKey(ALGORITHM, true, [
-    'sign',
-    'verify',
-  ]);
-  const certificate = await X509CertificateGenerator.create(
-    {
-      subject: `CN=${name}`,
-      issuer: issuer?.certificate.subject ?? `CN=${name}`,
-      notBefore: new Date('2020-01-01'),
-      notAfter,
-      publicKey: keys.publicKey,
-      signingKey: issuer?.privateKey ?? keys.privateKey,
-      signingAlgorithm: ALGORITHM,
-      extensions: [
-        new BasicConstraintsExtension(isAuthority),
-        ...(markerOid ? [new Extension(markerOid, false, DER_NULL)] : []),
-      ],
-    },
-    webcrypto,
-  );
-  return {certificate, privateKey: keys.privateKey};
+  const statusUrl = createStatusUrl();
+  const subject = await issueCertificate(name, {
+    issuer,
+    notAfter,
+    extensions: [
+      new BasicConstraintsExtension(isAuthority),
+      new AuthorityInfoAccessExtension({ocsp: statusUrl}),
+      ...(markerOid ? [new Extension(markerOid, false, DER_NULL)] : []),
+    ],
+  });
+  if (issuer && status) {
+    await publishStatus(statusUrl, {subject, issuer, status});
+  }
+  return subject;
 }
 
 function encodeSegment(value: object) {
@@ -43,13 +38,13 @@ function encodeSegment(value: object) {
 
 /** Signs payloads as the App Store does, with a generated certificate chain. */
 export async function createAppStoreSigner(overrides = {}) {
-  const root = await issueCertificate('Test root', {});
-  const intermediate = await issueCertificate('Test intermediate', {
+  const root = await issueChainCertificate('Test root', {});
+  const intermediate = await issueChainCertificate('Test intermediate', {
     issuer: root,
     markerOid: INTERMEDIATE_MARKER_OID,
     ...overrides.intermediate,
   });
-  const leaf = await issueCertificate('Test leaf', {
+  const leaf = await issueChainCertificate('Test leaf', {
     issuer: intermediate,
     markerOid: LEAF_MARKER_OID,
     isAuthority: false,
@@ -74,7 +69,7 @@ export async function createAppStoreSigner(overrides = {}) {
 /** Returns a Plus subscription that was bought at `timeMs` for 365 days. */
 export function createTransaction(timeMs: number) {
   return {
-    originalTransactionId: webcrypto.randomUUID(),
+    originalTransactionId: randomUUID(),
     bundleId: 'com.switchback.app',
     environment: 'Production',
     productId: 'com.switchback.app.plus.yearly',

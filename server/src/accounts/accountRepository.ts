@@ -54,11 +54,18 @@ export class AccountRepository {
     return rows[0].id;
   }
 
-  /** Every table with an account's data references it with ON DELETE CASCADE. */
+  /**
+   * Every table with an account's data references it with ON DELETE CASCADE. An ended
+   * subscription stays without its account, so that a refunded receipt cannot be replayed.
+   */
   async deleteAccount(accountId: string): Promise<void> {
-    await this.dependencies.database.query(
-      'DELETE FROM accounts WHERE id = $1',
-      [accountId],
+    const {clock, database} = this.dependencies;
+    await database.query(
+      `WITH detached AS (
+         UPDATE subscriptions SET account_id = NULL WHERE account_id = $1 AND expires_at <= $2
+       )
+       DELETE FROM accounts WHERE id = $1`,
+      [accountId, new Date(clock.getTimeMs())],
     );
   }
 

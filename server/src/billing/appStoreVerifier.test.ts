@@ -32,6 +32,13 @@ beforeEach(async () => {
   transaction = createTransaction(server.dependencies.clock.getTimeMs());
 });
 
+async function verifyWithChain(overrides: object) {
+  const chainSigner = await createAppStoreSigner(overrides);
+  return createVerifier(chainSigner).verifyReceipt(
+    chainSigner.signPayload(transaction),
+  );
+}
+
 function signTransaction(changes = {}) {
   return signer.signPayload({...transaction, ...changes});
 }
@@ -118,14 +125,18 @@ it.each([
     {intermediate: {isAuthority: false}},
   ],
   ['an expired leaf', {leaf: {notAfter: new Date('2021-01-01')}}],
+  ['a revoked leaf', {leaf: {status: 'revoked'}}],
+  ['a revoked intermediate', {intermediate: {status: 'revoked'}}],
 ])('rejects a chain with %s', async (_name, overrides) => {
-  const faultySigner = await createAppStoreSigner(overrides);
+  await expect(verifyWithChain(overrides)).rejects.toMatchObject({
+    code: 'invalidReceipt',
+  });
+});
 
-  const verification = createVerifier(faultySigner).verifyReceipt(
-    faultySigner.signPayload(transaction),
-  );
-
-  await expect(verification).rejects.toMatchObject({code: 'invalidReceipt'});
+it('reports an unavailable OCSP responder as an outage of the store', async () => {
+  await expect(verifyWithChain({leaf: {status: null}})).rejects.toMatchObject({
+    code: 'storeUnavailable',
+  });
 });
 
 it('gives a receipt to one of two accounts that present it at once', async () => {
@@ -199,6 +210,19 @@ it('rejects a receipt from before a refund', async () => {
   await postRefund();
 
   expect((await postReceipt()).body.error.code).toBe('receiptExpired');
+});
+
+it('rejects a refunded receipt after its account was deleted', async () => {
+  await postReceipt();
+  await postRefund();
+  await user.client.delete('/me').expect(204);
+
+  const {body} = await postReceipt(
+    signTransaction(),
+    await server.createUser(),
+  );
+
+  expect(body.error.code).toBe('receiptExpired');
 });
 
 it('rejects a notification from another signer', async () => {

@@ -8,11 +8,12 @@ import {
   getProductTier,
   InvalidReceiptError,
   type ReceiptVerifier,
+  StoreUnavailableError,
   type SubscriptionState,
 } from './receiptVerifier';
 
-/** Without OCSP, certificates are validated as of the date of the signature. */
-const ARE_ONLINE_CHECKS_ENABLED = false;
+/** Asks Apple's OCSP responders about a chain that leads to the root, and caches the answer for 15 minutes. */
+const ARE_ONLINE_CHECKS_ENABLED = true;
 
 interface AppStoreOptions {
   rootCertificate: Buffer;
@@ -23,6 +24,9 @@ interface AppStoreOptions {
 }
 
 function rejectSignature({status}: VerificationException): never {
+  if (status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) {
+    throw new StoreUnavailableError('The OCSP request to Apple failed');
+  }
   throw new InvalidReceiptError(
     `Verifying the signed data failed with ${VerificationStatus[status]}`,
   );

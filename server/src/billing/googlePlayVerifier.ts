@@ -4,6 +4,7 @@ import {
   getProductTier,
   InvalidReceiptError,
   type ReceiptVerifier,
+  StoreUnavailableError,
   type SubscriptionState,
 } from './receiptVerifier';
 
@@ -33,9 +34,7 @@ interface SubscriptionPurchase {
 }
 
 function createOutageError(cause: string): ApiError {
-  return new ApiError(
-    502,
-    'storeUnavailable',
+  return new StoreUnavailableError(
     `The request to Google Play failed with ${cause}`,
   );
 }

@@ -37,6 +37,12 @@ export class InvalidReceiptError extends ApiError {
   }
 }
 
+export class StoreUnavailableError extends ApiError {
+  constructor(message: string) {
+    super(502, 'storeUnavailable', message);
+  }
+}
+
 export function getProductTier(productId: string | undefined): PaidTier {
   const tier = findKey(PRODUCT_IDS, id => id === productId);
   if (tier === undefined) {
