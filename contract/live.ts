@@ -55,7 +55,7 @@ export const shareSettingsSchema = object({
   isActive: boolean(),
   sport: string().oneOf(['ride', 'run', 'indoorRide'] as const),
   units: string().oneOf(['metric', 'imperial'] as const),
-  /** Viewers receive no position whose `timeMs` is lower. */
+  /** Viewers receive no value of a point whose `timeMs` is lower. */
   trackStartMs: timeSchema,
   /** The sections of the planned route, as encoded polylines with 5 decimals. */
   route: array(polylineSchema.required())

@@ -1,5 +1,4 @@
 import polyline from '@mapbox/polyline';
-import without from 'lodash/without';
 import {
   type LivePoint,
   pickSharedValues,
@@ -54,9 +53,7 @@ function pickVisibleData(
       latestPoint: {
         ...pickSharedValues(
           latestPoint,
-          latestPoint.timeMs >= trackStartMs
-            ? fields
-            : without(fields, 'position'),
+          latestPoint.timeMs >= trackStartMs ? fields : [],
         ),
         ageMs: timeMs + SHARE_LIFETIME_MS - expiresAt.getTime(),
       },

@@ -72,8 +72,8 @@ describe('shared fields', () => {
     expect(await listExposedFields(share)).toEqual([]);
   });
 
-  it('exposes no position before trackStartMs', async () => {
-    const share = await createFilledShare(['position']);
+  it('exposes no value from before trackStartMs', async () => {
+    const share = await createFilledShare(['position', 'distance']);
 
     await share.patchSettings({trackStartMs: 1001});
 

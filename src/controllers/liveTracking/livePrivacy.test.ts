@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import {
   launchSharingPhone,
   listLiveRequests,
@@ -19,7 +20,7 @@ import {decodePolyline} from '../../domain/geo/polyline';
 
 /** 2 km east, with a point every 50 m. */
 const ROAD = Array.from({length: 41}, (_, index) => createPoint(index * 50, 0));
-/** Halfway along the road. */
+/** Halfway along the road. Its hidden circle covers meters 590 to 1,790. */
 const ZONE = {
   id: 'home',
   name: 'Home',
@@ -56,10 +57,12 @@ function listSentRoutePoints() {
     .flatMap(decodePolyline);
 }
 
-describe('with a 400 m privacy zone', () => {
-  it('sends no position inside it', async () => {
+describe('a ride through a 400 m privacy zone', () => {
+  beforeEach(() => {
     phone.runtime.store.dispatch(savePrivacyZone(ZONE));
+  });
 
+  it('sends no position inside it', async () => {
     await recordRide(phone, 195);
     await waitForEmptyQueue(phone);
 
@@ -68,16 +71,104 @@ describe('with a 400 m privacy zone', () => {
     ).toBeGreaterThan(400);
   });
 
-  it('sends no route point inside it', async () => {
-    phone.runtime.store.dispatch(savePrivacyZone(ZONE));
+  it('sends points inside it that differ only in their time', async () => {
+    await recordRide(phone, 65);
+    await waitForEmptyQueue(phone);
+    const earlierPointCount = listSentPoints(phone).length;
 
+    await phone.moveRider(10, 20);
+    await phone.moveRider(0, 20);
+    await waitForEmptyQueue(phone);
+
+    const points = listSentPoints(phone).slice(earlierPointCount);
+    const values = points.map(point => omit(point, 'timeMs'));
+    expect(values).toEqual(Array(8).fill(values[0]));
+  });
+
+  it('leaves its length out of the distance across a restart', async () => {
+    await recordRide(phone, 100);
+    await phone.restartApp();
+
+    await phone.moveRider(10, 95);
+    await waitForEmptyQueue(phone);
+
+    const {distanceM} = listSentPoints(phone).at(-1);
+    expect(distanceM).toBeCloseTo(1950 - 1200, -2);
+  });
+
+  it('sends no route point inside it', async () => {
     await selectRoute();
 
     expect(measureClearanceM(listSentRoutePoints())).toBeGreaterThan(400);
   });
 });
 
+describe('an activity that starts in a privacy zone', () => {
+  beforeEach(() => {
+    phone.runtime.store.dispatch(savePrivacyZone(ZONE));
+    phone.rider.setTrack(ROAD.slice(20));
+  });
+
+  it('sends no point before it leaves the zone', async () => {
+    await recordRide(phone, 75);
+    await waitForEmptyQueue(phone);
+
+    expect(listSentPoints(phone)).toEqual([]);
+  });
+
+  it('counts its totals from the edge', async () => {
+    await recordRide(phone, 90);
+    await waitForEmptyQueue(phone);
+
+    expect(listSentPoints(phone).find(hasPosition)).toMatchObject({
+      distanceM: 0,
+      movingS: 0,
+    });
+  });
+
+  it('hides the distance to the edge from a link that is made later', async () => {
+    await phone.runtime.liveTracking.revokeShare(share);
+    await recordRide(phone, 94);
+
+    await phone.runtime.liveTracking.startSharing();
+    await phone.moveRider(10, 1);
+    await waitForEmptyQueue(phone);
+
+    expect(listSentPoints(phone)[0].distanceM).toBeCloseTo(950 - 790, -2);
+  });
+
+  it('reports a finish inside the zone without totals', async () => {
+    await recordRide(phone, 30);
+
+    await phone.saveActivity();
+    await waitForEmptyQueue(phone);
+
+    expect(listSentPoints(phone)).toEqual([
+      {timeMs: expect.any(Number), status: 'finished'},
+    ]);
+  });
+
+  it('is shared in full indoors', async () => {
+    phone.runtime.recorder.startRecording('indoorRide');
+
+    await phone.advanceTime(10);
+    await waitForEmptyQueue(phone);
+
+    expect(listSentPoints(phone).at(-1).movingS).toBe(10);
+  });
+});
+
 describe('a zone added while sharing', () => {
+  it('restarts the totals', async () => {
+    await recordRide(phone, 185);
+
+    phone.runtime.store.dispatch(savePrivacyZone(ZONE));
+    await phone.moveRider(10, 10);
+    await waitForEmptyQueue(phone);
+
+    expect(listSentPoints(phone).at(-1).distanceM).toBeCloseTo(100, -2);
+  });
+
   it('applies to queued points', async () => {
     phone.device.connectivity.setOnline(false);
     await recordRide(phone, 120);

@@ -23,11 +23,13 @@ import {
 } from './liveHandlers';
 import {LiveTrackingController} from './liveTrackingController';
 import {PointSampler} from './pointSampler';
+import {VisibilityTracker} from './visibilityTracker';
 
 interface LiveContext extends ControllerContext {
   controller: LiveTrackingController;
   recorder: RecordingController;
   sampler: PointSampler;
+  visibilityTracker: VisibilityTracker;
   logFailure(error: unknown): void;
 }
 
@@ -39,9 +41,9 @@ function syncRecording(context: LiveContext): void {
       return;
     }
     if (event.type === 'opened' && event.isRecovered) {
-      sampler.skipPoint(share.token, state);
+      sampler.skipPoint(share, state);
     } else if (event.type === 'updated') {
-      sampler.queuePointIfDue(state);
+      sampler.queuePointIfDue(share, state);
     } else if (event.type === 'closed') {
       if (event.outcome === 'saved' && share.isActive) {
         const expiresAtMs = device.clock.getTimeMs() + SHARE_LIFETIME_MS;
@@ -49,6 +51,20 @@ function syncRecording(context: LiveContext): void {
       } else {
         controller.revokeShare(share).catch(logFailure);
       }
+    }
+  });
+}
+
+function syncVisibility({
+  recorder,
+  store,
+  visibilityTracker,
+}: LiveContext): void {
+  recorder.subscribe((event, {activity}) => {
+    const share = selectShare(store.getState(), activity.id);
+    const isHidden = visibilityTracker.getVisibility().status !== 'visible';
+    if (event.type === 'updated' && share && share.isHidden !== isHidden) {
+      store.dispatch(updateShare({token: share.token, isHidden}));
     }
   });
 }
@@ -74,15 +90,18 @@ function getTrackEndMs(
   return state ? sampler.getNextTimeMs(state) : 0;
 }
 
-/** The server never learns a zone, so a new one withdraws the whole track sent before it. */
+/** The server never learns a zone, so a new one withdraws everything sent before it. */
 function syncPrivacyZones(context: LiveContext): void {
-  const {controller, logFailure, store} = context;
+  const {controller, logFailure, store, visibilityTracker} = context;
   let circles = selectPrivacyZones(store.getState()).map(getHiddenCircle);
   observeStore(store, selectPrivacyZones, zones => {
     const previousCircles = circles;
     circles = zones.map(getHiddenCircle);
     const hasNewCircle =
       differenceWith(circles, previousCircles, isEqual).length > 0;
+    if (hasNewCircle) {
+      visibilityTracker.resetTotals();
+    }
     for (const share of selectAccountShares(store.getState())) {
       const trackStartMs = hasNewCircle
         ? getTrackEndMs(context, share)
@@ -103,15 +122,19 @@ export function startLiveTracking(
     settings: outgoing.openChannel(createSettingsHandler(context)),
     points: outgoing.openChannel(createPointHandler(context)),
   };
+  // Its recorder listener must run before those that read it.
+  const visibilityTracker = new VisibilityTracker(context, recorder);
   const liveContext: LiveContext = {
     ...context,
     controller: new LiveTrackingController(context, channels),
     recorder,
-    sampler: new PointSampler(context, channels.points),
+    sampler: new PointSampler(context, channels.points, visibilityTracker),
+    visibilityTracker,
     logFailure: error =>
       logger.logError('Queueing a share change failed', error),
   };
   syncRecording(liveContext);
+  syncVisibility(liveContext);
   syncSetup(liveContext);
   syncPrivacyZones(liveContext);
   return liveContext.controller;

@@ -24,7 +24,9 @@ export interface LiveShare extends ShareResponse, ShareSetup {
   activityId: string;
   /** While false, the link stays valid but nothing is sent or shown. */
   isActive: boolean;
-  /** Viewers see no position before this point time. */
+  /** Whether the privacy zones hide the activity at present. It stays on the phone. */
+  isHidden?: boolean;
+  /** Viewers see no value from before this point time. */
   trackStartMs: number;
   /** Does not apply while the activity is open, because each point extends it. */
   expiresAtMs: number;

@@ -1,4 +1,3 @@
-import without from 'lodash/without';
 import {
   type LiveField,
   type LivePoint,
@@ -13,19 +12,34 @@ import {
   splitAtPrivacyZones,
 } from '../privacyZones';
 import type {Recording} from '../recording/recording';
+import {subtractTotals, type Visibility} from './visibility';
 
 const MAX_ROUTE_POINT_COUNT = 2000;
 
+/**
+ * Inside a privacy zone a point has no readings and reports no pause, because both
+ * reveal the distance covered. A start inside one yields no point, which hides its time.
+ */
 export function createLivePoint(
   {status, sample, activityStatistics}: Recording,
+  visibility: Visibility,
   timeMs: number,
-): LivePoint {
+): LivePoint | undefined {
+  const isFinished = status === 'finished';
+  if (visibility.status === 'initial') {
+    return isFinished ? {timeMs, status} : undefined;
+  }
+  if (visibility.status === 'hidden') {
+    return {
+      timeMs,
+      status: isFinished ? status : 'recording',
+      ...visibility.visibleTotals,
+    };
+  }
   const {lat, lon, speedMs, hr, powerW, cadence} = sample;
-  const {distanceM, movingS, ascentM} = activityStatistics;
-  const point = {timeMs, status, lat, lon, distanceM, movingS, ascentM};
-  return status === 'finished'
-    ? point
-    : {...point, speedMs, hr, powerW, cadence};
+  const totals = subtractTotals(activityStatistics, visibility.hiddenTotals);
+  const point = {timeMs, status, lat, lon, ...totals};
+  return isFinished ? point : {...point, speedMs, hr, powerW, cadence};
 }
 
 /** Removes every value that must not leave the phone. */
@@ -35,10 +49,7 @@ export function redactPoint(
   zones: readonly PrivacyZone[],
 ): LivePoint {
   const isHidden = hasPosition(point) && isInPrivacyZone(point, zones);
-  return pickSharedValues(
-    point,
-    isHidden ? without(fields, 'position') : fields,
-  );
+  return pickSharedValues(point, isHidden ? [] : fields);
 }
 
 /** Returns the sections of a route that lie outside `zones`, as encoded polylines. */
