@@ -1,18 +1,17 @@
 import {expect, test} from './support/fixtures';
 import {requestSignInCode} from './support/signIn';
 
-test('a purchase continues after the sign-in that it needs', async ({app}) => {
+test('a locked action goes ahead after a purchase that needs a sign-in', async ({
+  app,
+}) => {
   await app.openHome();
-  await app.openTab('Settings');
-  await app.pressButton(/Subscription/);
-  await app.pressButton('See plans');
+  await app.page.getByRole('switch', {name: 'Live tracking'}).click();
   await app.pressButton('Continue with Plus');
 
   const {code} = await requestSignInCode(app);
   await app.page.keyboard.type(code);
-  await app.pressButton('Continue with Plus');
 
-  await app.expectText('Switchback Plus');
+  await app.expectText('Your link');
 });
 
 test('the session survives a restart', async ({app}) => {

@@ -33,6 +33,5 @@ export async function signIn(app: AppDriver, email?: string) {
 export async function purchasePlus(app: AppDriver, email?: string) {
   await app.pressButton('Continue with Plus');
   await signIn(app, email);
-  await app.pressButton('Continue with Plus');
-  await app.expectNoSheet();
+  await app.expectText('Your subscription is active');
 }

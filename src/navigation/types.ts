@@ -65,8 +65,8 @@ export type RootStackParams = {
   LiveTracking: undefined;
   Privacy: undefined;
   PrivacyZoneEditor: {zoneId?: string};
-  SignIn: {isForUpgrade: boolean} | undefined;
-  SignInCode: {email: string; isForUpgrade?: boolean};
+  SignIn: undefined;
+  SignInCode: {email: string};
   ConnectedServices: undefined;
   DataScreens: undefined;
   DataScreenEditor: {screenId?: string};

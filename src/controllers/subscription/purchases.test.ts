@@ -17,7 +17,10 @@ beforeEach(async () => {
 });
 
 function purchasePlus() {
-  return phone.runtime.subscription.purchaseProduct(PLUS_ID);
+  return phone.runtime.subscription.purchaseProduct({
+    id: PLUS_ID,
+    tier: 'tier1',
+  });
 }
 
 function getTier() {
@@ -39,6 +42,14 @@ it.each([
 
 it('charges nothing without an account', async () => {
   await phone.runtime.account.signOut();
+
+  await purchasePlus();
+
+  expect(await phone.device.billing.restore()).toEqual([]);
+});
+
+it('charges nothing for a tier that the account has', async () => {
+  await phone.signIn({tier: 'tier2'});
 
   await purchasePlus();
 

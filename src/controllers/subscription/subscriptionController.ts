@@ -1,5 +1,6 @@
 import type {Account} from '../../../contract/accounts';
 import type {Receipt} from '../../../contract/billing';
+import {includesTier} from '../../../contract/entitlements';
 import {selectIsSessionExpired} from '../../core/slices/account.slice';
 import {
   selectSubscription,
@@ -7,7 +8,7 @@ import {
   setSubscription,
   setUnconfirmedPurchase,
 } from '../../core/slices/subscription.slice';
-import type {Purchase} from '../../device/billing';
+import type {Product, Purchase} from '../../device/billing';
 import {isSubscriptionLapsed} from '../../domain/subscription';
 import type {Session} from '../../services/backendClient';
 import {BackendError} from '../../services/backendError';
@@ -64,11 +65,18 @@ export class SubscriptionController {
     }
   }
 
-  async purchaseProduct(productId: string): Promise<PurchaseOutcome> {
+  async purchaseProduct({
+    id: productId,
+    tier,
+  }: Product): Promise<PurchaseOutcome> {
     const {backend, device, store} = this.context;
     const {session} = backend;
     if (session === undefined) {
       return 'signInRequired';
+    }
+    // A sign-in on the way to the purchase can bring a subscription with it.
+    if (includesTier(selectSubscription(store.getState()).tier, tier)) {
+      return 'purchased';
     }
     const earlierPurchase = selectUnconfirmedPurchase(store.getState());
     // The process can end between the payment and its verification.

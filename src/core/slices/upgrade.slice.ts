@@ -1,12 +1,11 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {PaidFeature, PaidTier} from '../../../contract/entitlements';
+import type {PaidFeature} from '../../../contract/entitlements';
 
 interface UpgradeState {
+  /** Stays true while a sign-in interrupts the purchase. */
   isOpen: boolean;
   /** The locked feature that the user tried to use. */
   feature?: PaidFeature;
-  /** Kept here so that the choice survives a sign-in. */
-  chosenTier?: PaidTier;
 }
 
 const initialState: UpgradeState = {isOpen: false};
@@ -19,26 +18,12 @@ export const upgradeSlice = createSlice({
       _state,
       {payload: feature}: PayloadAction<PaidFeature | undefined>,
     ) => ({isOpen: true, feature}),
-    chooseTier(state, {payload}: PayloadAction<PaidTier>) {
-      state.chosenTier = payload;
-    },
-    /** Shows the last offer again, as after a sign-in that interrupted it. */
-    reopenUpgradeSheet(state) {
-      state.isOpen = true;
-    },
-    closeUpgradeSheet(state) {
-      state.isOpen = false;
-    },
+    closeUpgradeSheet: () => initialState,
   },
   selectors: {
     selectUpgradeSheet: state => state,
   },
 });
 
-export const {
-  openUpgradeSheet,
-  chooseTier,
-  reopenUpgradeSheet,
-  closeUpgradeSheet,
-} = upgradeSlice.actions;
+export const {openUpgradeSheet, closeUpgradeSheet} = upgradeSlice.actions;
 export const {selectUpgradeSheet} = upgradeSlice.selectors;

@@ -8,8 +8,6 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {showToast} from '../../components/Toast';
 import {LabeledField} from '../../components/form/LabeledField';
-import {reopenUpgradeSheet} from '../../core/slices/upgrade.slice';
-import {useAppDispatch} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/types';
 import {SPACING} from '../../theme/sizes';
 import {CodeInput} from './CodeInput';
@@ -22,20 +20,15 @@ export function SignInCodeScreen({
   navigation,
   route,
 }: RootScreenProps<'SignInCode'>): ReactElement {
-  const {email, isForUpgrade} = route.params;
+  const {email} = route.params;
   const {t} = useTranslation('account');
-  const dispatch = useAppDispatch();
   const entry = useCodeEntry(email, handleSignedIn);
 
   function handleSignedIn(): void {
     if (navigation.isFocused()) {
       navigation.pop(SIGN_IN_SCREEN_COUNT);
     }
-    if (isForUpgrade) {
-      dispatch(reopenUpgradeSheet());
-    } else {
-      showToast('success', t('signedInAs', {email}));
-    }
+    showToast('success', t('signedInAs', {email}));
   }
 
   return (

@@ -19,7 +19,6 @@ import {useErrorMessage} from './useErrorMessage';
 
 export function SignInScreen({
   navigation,
-  route,
 }: RootScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation('account');
   const account = useAppSelector(selectAccount);
@@ -43,10 +42,7 @@ export function SignInScreen({
   });
 
   function openCodeScreen(email: string): void {
-    navigation.navigate('SignInCode', {
-      ...route.params,
-      email: emailSchema.cast(email),
-    });
+    navigation.navigate('SignInCode', {email: emailSchema.cast(email)});
   }
 
   return (

@@ -31,7 +31,7 @@ export function DataScreenMenu({screen, ...sheetProps}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const screenCount = useAppSelector(state => selectDataScreens(state).length);
   const maxScreenCount = useAppSelector(selectMaxScreenCount);
-  const {openUpgrade} = useEntitlement('unlimitedDataScreens');
+  const {runIfEntitled} = useEntitlement('unlimitedDataScreens');
   const nameSheet = useSheet();
   const deleteSheet = useSheet();
   const {id, name, order} = screen;
@@ -60,7 +60,10 @@ export function DataScreenMenu({screen, ...sheetProps}: Props): ReactElement {
     {
       icon: 'content-copy',
       label: t('list.duplicate'),
-      onPress: screenCount < maxScreenCount ? duplicateScreen : openUpgrade,
+      onPress:
+        screenCount < maxScreenCount
+          ? duplicateScreen
+          : () => runIfEntitled(duplicateScreen),
     },
     order > 0 && {
       icon: 'arrow-up',

@@ -27,7 +27,7 @@ export function DataScreensScreen({
   const screens = useAppSelector(selectDataScreens);
   const intervalScreen = useAppSelector(selectIntervalScreen);
   const maxScreenCount = useAppSelector(selectMaxScreenCount);
-  const {isEntitled, openUpgrade} = useEntitlement('unlimitedDataScreens');
+  const {isEntitled, runIfEntitled} = useEntitlement('unlimitedDataScreens');
   const menuSheet = useSheet();
   const [menuScreenId, setMenuScreenId] = useState<string>();
 
@@ -50,7 +50,7 @@ export function DataScreensScreen({
         <Button
           icon={canAddScreen ? 'plus' : 'lock'}
           label={t('list.add')}
-          onPress={canAddScreen ? openEditor : openUpgrade}
+          onPress={canAddScreen ? openEditor : () => runIfEntitled(openEditor)}
         />
       }>
       <Card>
@@ -65,7 +65,7 @@ export function DataScreensScreen({
               onPress={
                 item.order < maxScreenCount
                   ? () => openEditor(item.id)
-                  : openUpgrade
+                  : () => runIfEntitled(() => openEditor(item.id))
               }
               onOpenMenu={() => openMenu(item.id)}
             />

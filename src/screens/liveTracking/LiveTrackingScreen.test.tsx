@@ -11,6 +11,7 @@ import {
   toggleSwitch,
 } from '../../../__tests__/support/renderApp';
 import {setUpTestServer} from '../../../__tests__/support/setUpTestServer';
+import {completeSignIn} from '../../../__tests__/support/signInSteps';
 import {launchPhone} from '../../../dev/simulators/simulatedPhone';
 
 const server = setUpTestServer();
@@ -26,6 +27,16 @@ it('offers the upgrade when a free user switches sharing on', async () => {
   await toggleSwitch('Live tracking');
 
   expect(await screen.findByText('Let them follow along')).toBeOnTheScreen();
+});
+
+it('starts sharing after the sign-in that it needs', async () => {
+  const {account} = await server.createUser({tier: 'tier1'});
+  await renderApp({serverUrl: server.url, tier: 'tier1'});
+  await toggleSwitch('Live tracking');
+
+  await completeSignIn(server, account.email);
+
+  expect(await screen.findByText('Your link')).toBeOnTheScreen();
 });
 
 it('explains that creating a link needs a connection', async () => {

@@ -13,7 +13,7 @@ interface LiveTracking {
   isOn: boolean;
   isStarting: boolean;
   statusText: string;
-  /** Names what `setSharing(true)` does: it can open the upgrade sheet or sign-in instead. */
+  /** Names what `setSharing(true)` does: it can open the upgrade sheet or sign-in first. */
   startLabel: string;
   setSharing(isOn: boolean): void;
 }
@@ -21,27 +21,30 @@ interface LiveTracking {
 export function useLiveTracking(onStarted?: () => void): LiveTracking {
   const {t} = useTranslation('liveTracking');
   const {liveTracking} = useRuntime();
-  const {isEntitled, openUpgrade} = useEntitlement('liveTracking');
-  const {isSignedIn, openSignIn} = useSignIn();
+  const {isEntitled, runIfEntitled} = useEntitlement('liveTracking');
+  const {isSignedIn, runIfSignedIn} = useSignIn();
   const share = useAppSelector(selectCurrentShare);
   const activeRecording = useAppSelector(selectActiveRecording);
   const backlog = useBacklog();
   const showFailure = useFailureToast();
   const [isStarting, setIsStarting] = useState(false);
 
+  function startSharing(): void {
+    setIsStarting(true);
+    liveTracking
+      .startSharing()
+      .then(onStarted, showFailure)
+      .finally(() => setIsStarting(false));
+  }
+
   function setSharing(isOn: boolean): void {
     if (!isOn) {
       liveTracking.stopSharing().catch(showFailure);
-    } else if (!isEntitled && !share) {
-      openUpgrade();
-    } else if (!isSignedIn) {
-      openSignIn();
+    } else if (share) {
+      // Only a new link needs the tier.
+      runIfSignedIn(startSharing);
     } else {
-      setIsStarting(true);
-      liveTracking
-        .startSharing()
-        .then(onStarted, showFailure)
-        .finally(() => setIsStarting(false));
+      runIfEntitled(() => runIfSignedIn(startSharing));
     }
   }
 
@@ -57,7 +60,10 @@ export function useLiveTracking(onStarted?: () => void): LiveTracking {
     if (!activeRecording) {
       return t('status.waiting');
     }
-    return t(backlog.pointCount > 0 ? 'status.offline' : 'status.live');
+    if (backlog.pointCount > 0) {
+      return t('status.offline');
+    }
+    return t(share.isHidden ? 'status.hidden' : 'status.live');
   }
 
   const entitledAction = isSignedIn ? 'start' : 'signIn';

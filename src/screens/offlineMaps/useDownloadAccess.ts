@@ -3,18 +3,16 @@ import {useSignIn} from '../../hooks/useSignIn';
 
 interface DownloadAccess {
   status: 'locked' | 'signedOut' | 'allowed';
-  /** Runs `action`, or opens the upgrade sheet or sign-in. */
+  /** Runs `action`, after the upgrade sheet or sign-in if it needs them. */
   runIfAllowed(action: () => void): void;
 }
 
 export function useDownloadAccess(): DownloadAccess {
-  const {isEntitled, openUpgrade} = useEntitlement('offlineMaps');
-  const {isSignedIn, openSignIn} = useSignIn();
-  if (!isEntitled) {
-    return {status: 'locked', runIfAllowed: openUpgrade};
-  }
-  if (!isSignedIn) {
-    return {status: 'signedOut', runIfAllowed: openSignIn};
-  }
-  return {status: 'allowed', runIfAllowed: action => action()};
+  const {isEntitled, runIfEntitled} = useEntitlement('offlineMaps');
+  const {isSignedIn, runIfSignedIn} = useSignIn();
+  const entitledStatus = isSignedIn ? 'allowed' : 'signedOut';
+  return {
+    status: isEntitled ? entitledStatus : 'locked',
+    runIfAllowed: action => runIfEntitled(() => runIfSignedIn(action)),
+  };
 }

@@ -12,19 +12,23 @@ import {selectTier} from '../../core/slices/subscription.slice';
 import {useAppSelector} from '../../hooks/useStore';
 import {ProductOption} from './ProductOption';
 import {PurchaseBanner} from './PurchaseBanner';
-import {usePurchase} from './usePurchase';
+import {isAwaitingConfirmation, type PurchaseFlow} from './usePurchase';
 
 interface Props {
+  purchase: PurchaseFlow;
   tier: PaidTier;
   onTierChange(tier: PaidTier): void;
 }
 
-export function PurchaseOptions({tier, onTierChange}: Props): ReactElement {
+export function PurchaseOptions({
+  purchase: {status, purchaseProduct, restorePurchases},
+  tier,
+  onTierChange,
+}: Props): ReactElement {
   const {t} = useTranslation(['upgrade', 'common']);
   const currentTier = useAppSelector(selectTier);
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const {data: products, isError, refetch} = useListProductsQuery();
-  const {status, purchaseProduct, restorePurchases} = usePurchase();
 
   if (isError) {
     return (
@@ -65,9 +69,9 @@ export function PurchaseOptions({tier, onTierChange}: Props): ReactElement {
         label={t(isOwned ? 'owned' : 'continue', {
           tier: t(`common:tiers.${tier}`),
         })}
-        isDisabled={isOwned || status === 'pending' || status === 'unconfirmed'}
+        isDisabled={isOwned || isAwaitingConfirmation(status)}
         isLoading={status === 'inProgress'}
-        onPress={() => purchaseProduct(selectedProduct.id)}
+        onPress={() => purchaseProduct(selectedProduct)}
       />
       <View>
         <Text variant="caption" color="textSecondary" align="center">

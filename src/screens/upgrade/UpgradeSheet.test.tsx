@@ -1,6 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
-import {pressButton, renderApp} from '../../../__tests__/support/renderApp';
+import {
+  pressButton,
+  renderApp,
+  selectOption,
+  toggleSwitch,
+} from '../../../__tests__/support/renderApp';
 import {setUpTestServer} from '../../../__tests__/support/setUpTestServer';
+import {completeSignIn} from '../../../__tests__/support/signInSteps';
 import {selectTier} from '../../core/slices/subscription.slice';
 import {openUpgradeSheet} from '../../core/slices/upgrade.slice';
 
@@ -54,4 +60,66 @@ it('says that purchases are unavailable when the store has no products', async (
   expect(
     await screen.findByText('Purchases are unavailable'),
   ).toBeOnTheScreen();
+});
+
+describe('while signed out', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await renderApp({serverUrl: server.url});
+    await act(async () => phone.runtime.store.dispatch(openUpgradeSheet()));
+    await selectOption(/Pro/);
+    await pressButton('Continue with Pro');
+  });
+
+  it('continues the purchase after sign-in', async () => {
+    await completeSignIn(server, 'buyer@example.com');
+    await screen.findByText('Your subscription is active');
+
+    expect(selectTier(phone.runtime.store.getState())).toBe('tier2');
+  });
+
+  it('returns to the chosen plan if sign-in is dismissed', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByText('Continue with Pro')).toBeOnTheScreen();
+  });
+});
+
+describe('the locked action', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await renderApp({serverUrl: server.url});
+    await act(() => phone.signIn());
+    await toggleSwitch('Live tracking');
+  });
+
+  it('runs after the purchase', async () => {
+    await pressButton('Continue with Plus');
+
+    expect(await screen.findByText('Your link')).toBeOnTheScreen();
+  });
+
+  it('runs once a pending purchase is approved', async () => {
+    phone.device.billing.nextStatus = 'pending';
+    await pressButton('Continue with Plus');
+
+    phone.device.billing.approvePendingPurchases();
+    await act(async () => phone.device.appState.setInForeground(true));
+
+    expect(await screen.findByText('Your link')).toBeOnTheScreen();
+  });
+
+  it('does not run after a later purchase if its sheet was dismissed', async () => {
+    await pressButton('Close');
+
+    await act(async () => phone.runtime.store.dispatch(openUpgradeSheet()));
+    await pressButton('Continue with Plus');
+    await screen.findByText('Your subscription is active');
+
+    expect(
+      screen.getByRole('button', {name: /Live tracking/}),
+    ).toHaveTextContent(/Off$/);
+  });
 });

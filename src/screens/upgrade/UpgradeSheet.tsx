@@ -1,13 +1,16 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {REQUIRED_TIERS} from '../../../contract/entitlements';
+import {
+  type PaidFeature,
+  type PaidTier,
+  REQUIRED_TIERS,
+} from '../../../contract/entitlements';
 import {CloseButton} from '../../components/CloseButton';
 import {Heading} from '../../components/Heading';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {
-  chooseTier,
   closeUpgradeSheet,
   selectUpgradeSheet,
 } from '../../core/slices/upgrade.slice';
@@ -17,12 +20,21 @@ import {SPACING} from '../../theme/sizes';
 import {AppIcon} from './AppIcon';
 import {BenefitList} from './BenefitList';
 import {PurchaseOptions} from './PurchaseOptions';
+import {usePurchase} from './usePurchase';
 
-export function UpgradeSheet(): ReactElement {
+export function UpgradeSheet(): ReactElement | null {
+  const {isOpen, feature} = useAppSelector(selectUpgradeSheet);
+  return isOpen ? <OfferSheet key={feature} feature={feature} /> : null;
+}
+
+function OfferSheet({feature}: {feature?: PaidFeature}): ReactElement {
   const {t} = useTranslation('upgrade');
   const dispatch = useAppDispatch();
-  const {isOpen, feature, chosenTier} = useAppSelector(selectUpgradeSheet);
   const isShortWindow = useIsShortWindow();
+  const purchase = usePurchase();
+  const [tier, setTier] = useState<PaidTier>(
+    feature ? REQUIRED_TIERS[feature] : 'tier1',
+  );
 
   function handleClose(): void {
     dispatch(closeUpgradeSheet());
@@ -32,7 +44,7 @@ export function UpgradeSheet(): ReactElement {
   const message = t(`features.${feature ?? 'general'}.message`);
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen={purchase.status !== 'signInRequired'}
       title={isShortWindow ? title : undefined}
       onClose={handleClose}>
       {isShortWindow ? (
@@ -47,10 +59,7 @@ export function UpgradeSheet(): ReactElement {
         </>
       )}
       <BenefitList />
-      <PurchaseOptions
-        tier={chosenTier ?? (feature ? REQUIRED_TIERS[feature] : 'tier1')}
-        onTierChange={tier => dispatch(chooseTier(tier))}
-      />
+      <PurchaseOptions purchase={purchase} tier={tier} onTierChange={setTier} />
     </Sheet>
   );
 }

@@ -1,57 +1,77 @@
-import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/Toast';
 import type {PurchaseOutcome} from '../../controllers/subscription/subscriptionController';
-import {selectUnconfirmedPurchase} from '../../core/slices/subscription.slice';
 import {
-  closeUpgradeSheet,
-  selectUpgradeSheet,
-} from '../../core/slices/upgrade.slice';
+  selectTier,
+  selectUnconfirmedPurchase,
+} from '../../core/slices/subscription.slice';
+import {closeUpgradeSheet} from '../../core/slices/upgrade.slice';
+import type {Product} from '../../device/billing';
 import {useRuntime} from '../../hooks/useRuntime';
+import {useSignIn} from '../../hooks/useSignIn';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 
 export type PurchaseStatus = PurchaseOutcome | 'idle' | 'inProgress';
 
-interface PurchaseFlow {
+export interface PurchaseFlow {
+  /** `signInRequired` while the sign-in screens are open. The request continues after them. */
   status: PurchaseStatus;
-  purchaseProduct(productId: string): void;
+  purchaseProduct(product: Product): void;
   restorePurchases(): void;
+}
+
+export function isAwaitingConfirmation(status: PurchaseStatus): boolean {
+  return status === 'pending' || status === 'unconfirmed';
+}
+
+/** Updates a status that awaits confirmation, once the controller has the server's answer. */
+function useConfirmedStatus(status: PurchaseStatus): PurchaseStatus {
+  const tier = useAppSelector(selectTier);
+  const unconfirmedPurchase = useAppSelector(selectUnconfirmedPurchase);
+  const [initialTier] = useState(tier);
+  if (isAwaitingConfirmation(status) && !unconfirmedPurchase) {
+    return tier === initialTier ? 'idle' : 'purchased';
+  }
+  return status;
 }
 
 export function usePurchase(): PurchaseFlow {
   const {t} = useTranslation('upgrade');
   const {subscription, device} = useRuntime();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isSheetOpen = useAppSelector(selectUpgradeSheet).isOpen;
-  const unconfirmedPurchase = useAppSelector(selectUnconfirmedPurchase);
-  const [status, setStatus] = useState<PurchaseStatus>('idle');
+  const {runIfSignedIn} = useSignIn();
+  const [requestStatus, setRequestStatus] = useState<PurchaseStatus>('idle');
+  const status = useConfirmedStatus(requestStatus);
 
-  async function trackOutcome(
-    pendingOutcome: Promise<PurchaseOutcome>,
+  useEffect(() => {
+    if (status === 'purchased') {
+      showToast('success', t('purchased'));
+      dispatch(closeUpgradeSheet());
+    }
+  }, [dispatch, status, t]);
+
+  async function runRequest(
+    sendRequest: () => Promise<PurchaseOutcome>,
   ): Promise<void> {
-    setStatus('inProgress');
-    const outcome = await pendingOutcome.catch((error): PurchaseOutcome => {
+    setRequestStatus('inProgress');
+    const outcome = await sendRequest().catch((error): PurchaseOutcome => {
       device.logger.logError('The billing request failed', error);
       return 'failed';
     });
-    setStatus(outcome);
-    if (outcome === 'purchased') {
-      dispatch(closeUpgradeSheet());
-      showToast('success', t('purchased'));
-    } else if (outcome === 'signInRequired') {
-      dispatch(closeUpgradeSheet());
-      navigation.navigate('SignIn', {isForUpgrade: isSheetOpen});
+    setRequestStatus(outcome);
+    if (outcome === 'signInRequired') {
+      runIfSignedIn(
+        () => runRequest(sendRequest),
+        () => setRequestStatus('idle'),
+      );
     }
   }
 
-  const hasWaitEnded =
-    (status === 'pending' || status === 'unconfirmed') && !unconfirmedPurchase;
   return {
-    status: hasWaitEnded ? 'idle' : status,
-    purchaseProduct: productId =>
-      trackOutcome(subscription.purchaseProduct(productId)),
-    restorePurchases: () => trackOutcome(subscription.restorePurchases()),
+    status,
+    purchaseProduct: product =>
+      runRequest(() => subscription.purchaseProduct(product)),
+    restorePurchases: () => runRequest(() => subscription.restorePurchases()),
   };
 }

@@ -16,7 +16,7 @@ export function useCreateSegmentItem({
   const {t} = useTranslation('segments');
   const navigation = useNavigation();
   const {runIfEntitled} = useEntitlement('liveSegments');
-  const {isSignedIn, openSignIn} = useSignIn();
+  const {runIfSignedIn} = useSignIn();
 
   if (
     sport === 'indoorRide' ||
@@ -30,6 +30,6 @@ export function useCreateSegmentItem({
   return {
     icon: 'flag-checkered',
     label: t('create.title'),
-    onPress: () => runIfEntitled(isSignedIn ? openEditor : openSignIn),
+    onPress: () => runIfEntitled(() => runIfSignedIn(openEditor)),
   };
 }

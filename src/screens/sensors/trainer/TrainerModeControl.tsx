@@ -35,18 +35,18 @@ export function TrainerModeControl({
   const {width, fontScale} = useWindowDimensions();
   const dispatch = useAppDispatch();
   const isRouteMode = useAppSelector(selectIsRouteMode);
-  const {isEntitled, openUpgrade} = useEntitlement('routeSimulation');
+  const {isEntitled, runIfEntitled} = useEntitlement('routeSimulation');
 
   function handleChange(mode: Mode): void {
     if (mode !== 'route') {
       dispatch(setRouteMode(false));
       trainer.setMode(mode);
-    } else if (isEntitled) {
-      dispatch(setRouteMode(true));
-    } else {
-      onClose?.();
-      openUpgrade();
+      return;
     }
+    if (!isEntitled) {
+      onClose?.();
+    }
+    runIfEntitled(() => dispatch(setRouteMode(true)));
   }
 
   const modes: readonly Mode[] = capabilities.modes.includes('grade')

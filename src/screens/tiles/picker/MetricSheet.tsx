@@ -7,7 +7,6 @@ import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {SearchInput} from '../../../components/form/SearchInput';
 import {selectTier} from '../../../core/slices/subscription.slice';
-import {openUpgradeSheet} from '../../../core/slices/upgrade.slice';
 import type {TileSize} from '../../../domain/dataScreens/dataScreen';
 import {getMetric, METRIC_CATALOG} from '../../../domain/metrics/catalog';
 import type {Metric} from '../../../domain/metrics/metric';
@@ -16,7 +15,8 @@ import {
   isMetricLocked,
 } from '../../../domain/metrics/metricAccess';
 import type {Sport} from '../../../domain/sport';
-import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+import {useEntitlementGuard} from '../../../hooks/useEntitlement';
+import {useAppSelector} from '../../../hooks/useStore';
 import {searchMetrics} from '../../../i18n/searchMetrics';
 import {SPACING} from '../../../theme/sizes';
 import {
@@ -55,7 +55,7 @@ export function MetricSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation(['dataScreens', 'common']);
-  const dispatch = useAppDispatch();
+  const runIfEntitled = useEntitlementGuard();
   const tier = useAppSelector(selectTier);
   const {width, height} = useWindowDimensions();
   const [query, setQuery] = useState('');
@@ -65,8 +65,9 @@ export function MetricSheet({
 
   function handleSelect(metric: Metric): void {
     onClose();
-    if (isMetricLocked(metric, tier)) {
-      dispatch(openUpgradeSheet(getPaidFeature(metric)));
+    const feature = getPaidFeature(metric);
+    if (feature && isMetricLocked(metric, tier)) {
+      runIfEntitled(feature, () => onSelect(metric.key));
     } else {
       onSelect(metric.key);
     }
