@@ -1,4 +1,6 @@
+import type {Clock} from '../device/clock';
 import type {Database} from '../device/database';
+import {runTask} from '../device/runTask';
 import type {
   ActivityData,
   SavedActivityData,
@@ -18,6 +20,13 @@ import {createWeatherUpsert, WeatherRepository} from './weatherRepository';
 import {listResultStatements} from './workoutRepository';
 
 const REPLACED_TABLES = ['samples', 'pauses', 'laps', 'weatherRecords'];
+
+interface ActivityChange {
+  data: ActivityData;
+  derivedData: DerivedData;
+  /** If absent, the stored ones stay. */
+  workoutResults?: WorkoutResult[];
+}
 
 /** Reads and writes a saved activity as a whole. */
 export class ActivityDataRepository {
@@ -41,19 +50,23 @@ export class ActivityDataRepository {
 
   /**
    * Adds or replaces the activity in one transaction. Rows of other features
-   * that refer to it are kept, and so are its workout results unless
-   * `workoutResults` is given. Call it through `ActivityController`.
+   * that refer to it are kept. Call it through `ActivityController`.
    */
-  saveActivityData(
-    data: ActivityData,
-    derivedData: DerivedData,
-    workoutResults?: WorkoutResult[],
+  async saveActivityData(
+    {data, derivedData, workoutResults}: ActivityChange,
+    clock: Clock,
+    signal?: AbortSignal,
   ): Promise<void> {
     const {id} = data.activity;
-    return this.database.executeBatch([
+    const sampleInserts = await runTask(
+      listSampleInserts(id, data.samples),
+      clock,
+      {signal},
+    );
+    await this.database.executeBatch([
       createActivityUpsert(data.activity, derivedData),
       ...REPLACED_TABLES.map(table => createRowsDelete(table, id)),
-      ...listSampleInserts(id, data.samples),
+      ...sampleInserts,
       ...data.pauses.map(pause => createPauseUpsert(id, pause)),
       ...derivedData.laps.map(lap => createLapInsert(id, lap)),
       ...data.weatherRecords.map(record => createWeatherUpsert(id, record)),

@@ -1,4 +1,3 @@
-import chunk from 'lodash/chunk';
 import type {SqlRow, SqlStatement} from '../device/database';
 import type {
   Activity,
@@ -11,6 +10,7 @@ import type {
 } from '../domain/activity/activity';
 import type {ActivityData} from '../domain/activity/activityData';
 import {normalizeSearchText} from '../domain/searchText';
+import type {Task} from '../domain/task';
 import {convertRow, createInsert, createUpsert} from './sql';
 
 export const HEADER_COLUMNS =
@@ -151,19 +151,25 @@ export function createSampleInsert(
   return createInsert('samples', {activityId, ...sample});
 }
 
-export function listSampleInserts(
+export function* listSampleInserts(
   activityId: string,
   samples: Sample[],
-): SqlStatement[] {
+): Task<SqlStatement[]> {
   const placeholders = `(?1, ${SAMPLE_FIELDS.map(() => '?').join()})`;
-  return chunk(samples, SAMPLES_PER_INSERT).map(rows => ({
-    sql: `INSERT INTO samples (activityId, ${SAMPLE_FIELDS.join()})
-          VALUES ${rows.map(() => placeholders).join()}`,
-    parameters: [
-      activityId,
-      ...rows.flatMap(row => SAMPLE_FIELDS.map(field => row[field] ?? null)),
-    ],
-  }));
+  const statements: SqlStatement[] = [];
+  for (let start = 0; start < samples.length; start += SAMPLES_PER_INSERT) {
+    yield start / samples.length;
+    const rows = samples.slice(start, start + SAMPLES_PER_INSERT);
+    statements.push({
+      sql: `INSERT INTO samples (activityId, ${SAMPLE_FIELDS.join()})
+            VALUES ${rows.map(() => placeholders).join()}`,
+      parameters: [
+        activityId,
+        ...rows.flatMap(row => SAMPLE_FIELDS.map(field => row[field] ?? null)),
+      ],
+    });
+  }
+  return statements;
 }
 
 export function createLapInsert(

@@ -96,8 +96,12 @@ export class ActivityController {
     return this.applyChange({type: 'edited', activityId}, async () => {
       const savedData = await this.loadActivity(activityId);
       const task = replaceEstimatedPower(savedData, setup);
-      const {data, derivedData} = await runTask(task, device.clock, options);
-      await repositories.activityData.saveActivityData(data, derivedData);
+      const change = await runTask(task, device.clock, options);
+      await repositories.activityData.saveActivityData(
+        change,
+        device.clock,
+        options?.signal,
+      );
     });
   }
 
@@ -148,9 +152,9 @@ export class ActivityController {
     const task = analyzeActivity(data);
     const derivedData = await runTask(task, device.clock, options);
     await repositories.activityData.saveActivityData(
-      data,
-      derivedData,
-      workoutResults,
+      {data, derivedData, workoutResults},
+      device.clock,
+      options?.signal,
     );
   }
 

@@ -72,6 +72,16 @@ describe('GPX', () => {
     expect(activity.movingS).toBe(120);
   });
 
+  it('adds no distance for a position that jumps by 5 km', async () => {
+    const activity = await importGpx([
+      formatTimedPoints() +
+        formatTimedPoint(61, 5488) +
+        formatTimedPoints({startT: 62, startM: 496}),
+    ]);
+
+    expect(activity.distanceM).toBeCloseTo(960, -1);
+  });
+
   it('derives the speed from positions', async () => {
     expect((await importGpx()).maxSpeedMs).toBeCloseTo(8, 1);
   });

@@ -37,7 +37,9 @@ export async function restoreBackupFile(
   bytes: Uint8Array,
   options?: TaskOptions,
 ): Promise<boolean> {
-  const archive = readAttachment(bytes);
+  const archive = await runTask(readAttachment(bytes), context.device.clock, {
+    signal: options?.signal,
+  });
   const input: ArchiveInput = {
     sizeBytes: archive.length,
     readRange: async (offset, byteCount) =>

@@ -20,6 +20,8 @@ const EFFORT_SPANS = {
   ],
 };
 
+const WINDOWS_PER_STEP = 20_000;
+
 /** The other durations serve only the power curve. */
 const KEY_POWER_SPANS = [5, 60, 300, 1200, 3600];
 
@@ -88,15 +90,18 @@ function* createTimeline(intervals: readonly Interval[]): Task<Timeline> {
  * Slides a window of `span` along `offsets`, and returns the smallest and the
  * largest increase of `totals` in it. Neither array may decrease.
  */
-function findIncreaseRange(
+function* findIncreaseRange(
   offsets: readonly number[],
   totals: readonly number[],
   span: number,
-): {min: number; max: number} {
+): Task<{min: number; max: number}> {
   let min = Infinity;
   let max = 0;
   let index = 0;
   for (let endIndex = 1; endIndex < offsets.length; endIndex++) {
+    if (endIndex % WINDOWS_PER_STEP === 1) {
+      yield endIndex / offsets.length;
+    }
     const start = offsets[endIndex] - span;
     if (start >= 0) {
       while (offsets[index + 1] <= start) {
@@ -115,14 +120,14 @@ function findIncreaseRange(
 }
 
 /** Returns 0 if the activity is shorter than `span` or lacks the reading. */
-function measureBestValue(
+function* measureBestValue(
   {timesS, distancesM, workJ}: Timeline,
   kind: EffortKind,
   span: number,
-): number {
+): Task<number> {
   return kind === 'power'
-    ? findIncreaseRange(timesS, workJ, span).max / span
-    : span / findIncreaseRange(distancesM, timesS, span).min;
+    ? (yield* findIncreaseRange(timesS, workJ, span)).max / span
+    : span / (yield* findIncreaseRange(distancesM, timesS, span)).min;
 }
 
 /** A pause counts as standing at 0 W. Estimated power never counts. */
@@ -134,8 +139,8 @@ export function* findBestEfforts(
   const efforts: BestEffort[] = [];
   for (const kind of EFFORT_KINDS[sport]) {
     for (const span of EFFORT_SPANS[kind]) {
-      efforts.push({kind, span, value: measureBestValue(timeline, kind, span)});
-      yield 0.5;
+      const search = measureBestValue(timeline, kind, span);
+      efforts.push({kind, span, value: yield* scaleProgress(search, 0.5, 0.5)});
     }
   }
   return efforts.filter(({value}) => value > 0 && Number.isFinite(value));

@@ -1,4 +1,5 @@
-import meanBy from 'lodash/meanBy';
+import compact from 'lodash/compact';
+import mean from 'lodash/mean';
 import type {Sample} from '../../activity/activity';
 import {type GeoPoint, hasPosition, measureDistanceM} from '../../geo/point';
 import {isOutdoorSport, type Sport} from '../../sport';
@@ -21,6 +22,8 @@ const READING_RANGES = {
   powerW: {min: 0, max: 5000},
   cadence: {min: 0, max: 254},
 };
+
+type TimedPoint = TimelineRecord & GeoPoint;
 
 function getReading(
   record: TimelineRecord,
@@ -49,17 +52,23 @@ function* listStatedDistancesM(records: TimelineRecord[]): Task<number[]> {
   return distancesM;
 }
 
+/** A jump of the receiver counts as 0. */
+function measureStepM(start: TimedPoint, end: TimedPoint): number {
+  const distanceM = measureDistanceM(start, end);
+  return distanceM <= MAX_SPEED_MS * (end.t - start.t) ? distanceM : 0;
+}
+
 function* listMeasuredDistancesM(records: TimelineRecord[]): Task<number[]> {
   const distancesM: number[] = [];
   let totalM = 0;
-  let previousPosition: GeoPoint | undefined;
+  let previousPoint: TimedPoint | undefined;
   yield* visitItems(records, record => {
     if (record.pauseTrigger === 'manual') {
-      previousPosition = undefined;
+      previousPoint = undefined;
     }
     if (hasPosition(record)) {
-      totalM += measureDistanceM(previousPosition ?? record, record);
-      previousPosition = record;
+      totalM += measureStepM(previousPoint ?? record, record);
+      previousPoint = record;
     }
     distancesM.push(totalM);
   });
@@ -86,27 +95,33 @@ export function* listDistancesM(
 }
 
 function getCadenceFactor(records: TimelineRecord[], sport: Sport): number {
-  const movingRecords = records.filter(({cadence}) => cadence);
-  const isInStrides = meanBy(movingRecords, 'cadence') < MAX_STRIDES_PER_MINUTE;
-  return sport === 'run' && isInStrides ? STEPS_PER_STRIDE : 1;
+  if (sport !== 'run') {
+    return 1;
+  }
+  const cadences = compact(records.map(({cadence}) => cadence));
+  return mean(cadences) < MAX_STRIDES_PER_MINUTE ? STEPS_PER_STRIDE : 1;
 }
 
-function listSpeedsMs(
+/** Absent if the file states speeds, or has no distance to derive them from. */
+function* deriveSpeedsMs(
   records: TimelineRecord[],
   distancesM: number[],
-): (number | undefined)[] {
+): Task<(number | undefined)[] | undefined> {
   if (records.some(({speedMs}) => speedMs) || distancesM.at(-1) === 0) {
-    return records.map(record => getReading(record, 'speedMs'));
+    return undefined;
   }
+  const speedsMs: (number | undefined)[] = [];
   let resumeIndex = 0;
-  return records.map(({t, pauseTrigger}, index) => {
+  yield* visitItems(records, ({t, pauseTrigger}) => {
+    const index = speedsMs.length;
     resumeIndex = pauseTrigger ? index : resumeIndex;
     const startIndex = Math.max(resumeIndex, index - SPEED_WINDOW_SAMPLE_COUNT);
     const speedMs =
       (distancesM[index] - distancesM[startIndex]) /
       (t - records[startIndex].t);
-    return speedMs <= MAX_SPEED_MS ? speedMs : undefined;
+    speedsMs.push(speedMs <= MAX_SPEED_MS ? speedMs : undefined);
   });
+  return speedsMs;
 }
 
 /** Drops the positions of an indoor ride, which lie in a virtual world. */
@@ -116,8 +131,11 @@ export function* convertToSamples(
   sport: Sport,
 ): Task<Sample[]> {
   const cadenceFactor = getCadenceFactor(records, sport);
-  yield 0.1;
-  const speedsMs = listSpeedsMs(records, distancesM);
+  const speedsMs = yield* scaleProgress(
+    deriveSpeedsMs(records, distancesM),
+    0,
+    0.2,
+  );
   const isOutdoor = isOutdoorSport(sport);
   const samples: Sample[] = [];
   const conversion = visitItems(records, record => {
@@ -133,7 +151,7 @@ export function* convertToSamples(
       lon: position?.lon,
       ele: getReading(record, 'ele'),
       eleAccuracyM: getReading(record, 'eleAccuracyM'),
-      speedMs: speedsMs[index],
+      speedMs: speedsMs ? speedsMs[index] : getReading(record, 'speedMs'),
       hr: hr && Math.round(hr),
       powerW: powerW && Math.round(powerW),
       cadence: cadence && Math.round(cadence * cadenceFactor),

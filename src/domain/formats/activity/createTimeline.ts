@@ -1,4 +1,5 @@
 import defaults from 'lodash/defaults';
+import sortBy from 'lodash/sortBy';
 import type {Pause} from '../../activity/activity';
 import {type Task, visitItems} from '../../task';
 import {SECONDS_PER_HOUR} from '../../units';
@@ -19,9 +20,17 @@ export interface Timeline {
   pauses: Pause[];
 }
 
+/** Most files are in order, and checking that is much faster than sorting. */
+function sortByTime(records: FileRecord[]): FileRecord[] {
+  const isSorted = records.every(
+    ({t}, index) => index === 0 || t >= records[index - 1].t,
+  );
+  return isSorted ? records : sortBy(records, 't');
+}
+
 /** Sorts the records, merges those of one second, and drops those inside a pause. */
 export function* createTimeline(activity: FileActivity): Task<Timeline> {
-  const sortedRecords = [...activity.records].sort((a, b) => a.t - b.t);
+  const sortedRecords = sortByTime(activity.records);
   const originT = Math.min(activity.startT ?? Infinity, sortedRecords[0].t);
   const records: TimelineRecord[] = [];
   const pauses: Pause[] = [];

@@ -1,8 +1,8 @@
 import {fit_messages, type FitWriter} from '@markw65/fit-file-writer';
-import {readFitMessages} from 'fit-file-parser';
-import sumBy from 'lodash/sumBy';
-import type {Task} from '../../task';
-import {ImportError} from '../importError';
+import {scaleProgress, type Task} from '../../task';
+import {concatenateBytes} from '../concatenateBytes';
+import {readFrame} from './fitFrame';
+import {splitMessages} from './splitMessages';
 
 /** The first manufacturer-specific message number. Other readers skip such messages. */
 const MESSAGE_NUMBER = 0xff00;
@@ -31,25 +31,13 @@ export function* writeAttachment(
   }
 }
 
-function listChunks(bytes: Uint8Array): Uint8Array[] {
-  try {
-    const {messages} = readFitMessages(bytes, {
-      messageNumbers: [MESSAGE_NUMBER],
-    });
-    return messages.map(({fields}) => fields[0].bytes);
-  } catch {
-    throw new ImportError('damaged');
-  }
-}
-
 /** Empty if the file has no attachment. Throws `ImportError`. */
-export function readAttachment(bytes: Uint8Array): Uint8Array {
-  const chunks = listChunks(bytes);
-  const attachment = new Uint8Array(sumBy(chunks, 'length'));
-  let offset = 0;
-  for (const chunk of chunks) {
-    attachment.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return attachment;
+export function* readAttachment(bytes: Uint8Array): Task<Uint8Array> {
+  const {data} = yield* scaleProgress(readFrame(bytes), 0, 0.5);
+  const messages = yield* scaleProgress(splitMessages(data), 0.5, 1);
+  return concatenateBytes(
+    messages
+      .filter(({definition}) => definition.messageNumber === MESSAGE_NUMBER)
+      .map(message => message.bytes.subarray(1)),
+  );
 }

@@ -9,7 +9,7 @@ const MAX_STRING_BYTE_COUNT = 254;
 /** The smallest step that each kind of field can store. */
 const RESOLUTIONS = {distanceM: 0.01, altitudeM: 0.2, speedMs: 0.001};
 
-type Fields<Name extends string> = Record<Name, number | undefined>;
+type Fields = Record<string, number | undefined>;
 
 /** The writer truncates, so half a step is added to round instead. */
 function roundValue(value?: number, resolution = 1): number | undefined {
@@ -33,9 +33,9 @@ export function createRecordFields(
   sample: Sample,
   sport: Sport,
   timestamp: number,
-): Fields<'timestamp'> {
+): Fields {
   const cadence = convertToFileCadence(sample.cadence, sport);
-  const fields = {
+  return {
     timestamp,
     position_lat: convertToSemicircles(sample.lat),
     position_long: convertToSemicircles(sample.lon),
@@ -47,7 +47,6 @@ export function createRecordFields(
     cadence,
     fractional_cadence: sport === 'run' ? cadence && cadence % 1 : undefined,
   };
-  return fields;
 }
 
 /** Returns the fields that a lap and a session have in common. */
@@ -55,8 +54,8 @@ export function createSummaryFields(
   summary: Summary,
   sport: Sport,
   {startTime, endTime}: {startTime: number; endTime: number},
-): Fields<'timestamp'> {
-  const fields = {
+): Fields {
+  return {
     timestamp: endTime,
     start_time: startTime,
     total_elapsed_time: endTime - startTime,
@@ -75,5 +74,4 @@ export function createSummaryFields(
     max_power: summary.maxPowerW,
     normalized_power: roundValue(summary.weightedPowerW),
   };
-  return fields;
 }

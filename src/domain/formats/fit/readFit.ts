@@ -1,8 +1,8 @@
-import FitParser, {type ParsedFit} from 'fit-file-parser';
+import type {ParsedFit} from 'fit-file-parser';
 import type {Pause} from '../../activity/activity';
 import type {LapEnd} from '../../activity/activityData';
 import type {Sport} from '../../sport';
-import {type Task, visitItems} from '../../task';
+import {scaleProgress, type Task} from '../../task';
 import {
   convertToUnixS,
   type FileActivity,
@@ -10,12 +10,9 @@ import {
 } from '../activity/fileActivity';
 import {findStops} from '../activity/findStops';
 import {ImportError} from '../importError';
-import {DEVELOPER_FIELDS, FIT_FORMAT} from './fitFormat';
+import {decodeFit} from './decodeFit';
+import {DEVELOPER_FIELDS} from './fitFormat';
 
-const TRUNCATION_ERRORS = [
-  'File data exceeds input length',
-  'File CRC missing',
-];
 const INDOOR_SUB_SPORTS = ['indoor_cycling', 'spin', 'virtual_activity'];
 const AUTO_TIMER_TRIGGER = 1;
 const MAX_LATITUDE_DEG = 90;
@@ -36,30 +33,6 @@ type FitRecord = NonNullable<ParsedFit['records']>[number] & {
   [DEVELOPER_FIELDS.eleAccuracyM.name]?: number;
 };
 
-/** The library cannot be suspended, so this blocks in proportion to the file's size. */
-function parseMessages(bytes: Uint8Array): ParsedFit {
-  if (!FIT_FORMAT.matchesContent(bytes)) {
-    throw new ImportError('wrongFormat', {format: 'FIT'});
-  }
-  let result: {error?: string; fit?: ParsedFit} = {};
-  try {
-    // Without `force`, the library verifies the checksums.
-    new FitParser({force: false}).parse(
-      new Uint8Array(bytes).buffer,
-      (error, fit) => (result = {error, fit}),
-    );
-  } catch {
-    throw new ImportError('damaged');
-  }
-  const {error = '', fit} = result;
-  if (fit === undefined) {
-    throw new ImportError(
-      TRUNCATION_ERRORS.includes(error) ? 'truncated' : 'damaged',
-    );
-  }
-  return fit;
-}
-
 function convertRecord(record: FitRecord, timestamp: Date): FileRecord {
   const {cadence, fractional_cadence: cadenceFraction = 0} = record;
   // FIT stores a latitude with the range of a longitude.
@@ -79,9 +52,24 @@ function convertRecord(record: FitRecord, timestamp: Date): FileRecord {
   };
 }
 
+function* listRecords(batches: ParsedFit[]): Task<FileRecord[]> {
+  const records: FileRecord[] = [];
+  for (const [index, batch] of batches.entries()) {
+    yield index / batches.length;
+    for (const record of batch.records ?? []) {
+      if (record.timestamp) {
+        records.push(convertRecord(record, record.timestamp));
+      }
+    }
+  }
+  return records;
+}
+
 /** Absent if the file has no timer events. */
-function listPauses({events = []}: ParsedFit): Pause[] | undefined {
-  const timerEvents = events.filter(({event}) => event === 'timer');
+function listPauses(batches: ParsedFit[]): Pause[] | undefined {
+  const timerEvents = batches
+    .flatMap(({events = []}) => events)
+    .filter(({event}) => event === 'timer');
   const pauses: Pause[] = [];
   let stop: Omit<Pause, 'endT'> | undefined;
   for (const {event_type: type, timestamp, data} of timerEvents) {
@@ -97,7 +85,8 @@ function listPauses({events = []}: ParsedFit): Pause[] | undefined {
 }
 
 /** A lap ends where the next starts; recent devices set a lap's `timestamp` to the activity's start. */
-function listLapEnds({laps = []}: ParsedFit): LapEnd[] {
+function listLapEnds(batches: ParsedFit[]): LapEnd[] {
+  const laps = batches.flatMap(batch => batch.laps ?? []);
   return laps.flatMap(({lap_trigger: trigger}, index) => {
     const endTime = laps.at(index + 1)?.start_time;
     return endTime
@@ -109,11 +98,18 @@ function listLapEnds({laps = []}: ParsedFit): LapEnd[] {
   });
 }
 
-function getUtcOffsetMin({activity}: Partial<ParsedFit>): number | undefined {
+function getUtcOffsetMin(batches: ParsedFit[]): number | undefined {
+  const activity = batches.findLast(batch => batch.activity)?.activity;
   const offsetMs =
     Number(activity?.local_timestamp) - Number(activity?.timestamp);
   const offsetMin = Math.round(offsetMs / 60_000);
   return Math.abs(offsetMin) <= MAX_UTC_OFFSET_MIN ? offsetMin : undefined;
+}
+
+/** A device that loses power writes no session. */
+function listSessions(batches: ParsedFit[]): FitSession[] {
+  const sessions = batches.flatMap(batch => batch.sessions ?? []);
+  return sessions.length > 0 ? sessions : [{}];
 }
 
 function getSport({
@@ -137,12 +133,11 @@ function selectSessionRecords(
 
 /** Returns each session that is a ride or a run. Throws `ImportError`. */
 export function* readFit(bytes: Uint8Array): Task<FileActivity[]> {
-  const fit = parseMessages(bytes);
-  if (fit.file_ids?.[0]?.type !== 'activity') {
+  const batches = yield* scaleProgress(decodeFit(bytes), 0, 0.9);
+  if (batches[0].file_ids?.[0]?.type !== 'activity') {
     throw new ImportError('noActivity');
   }
-  // A device that loses power writes no session.
-  const sessions: FitSession[] = fit.sessions?.length ? fit.sessions : [{}];
+  const sessions = listSessions(batches);
   const supportedSessions = sessions.filter(
     ({sport = 'generic'}) => sport in SPORTS_BY_FIT_NAME,
   );
@@ -150,24 +145,20 @@ export function* readFit(bytes: Uint8Array): Task<FileActivity[]> {
     const sport = String(sessions[0].sport).replaceAll('_', ' ');
     throw new ImportError('unsupportedSport', {sport});
   }
-  const records: FileRecord[] = [];
-  yield* visitItems(fit.records ?? [], record => {
-    if (record.timestamp) {
-      records.push(convertRecord(record, record.timestamp));
-    }
-  });
-  const pauses = listPauses(fit) ?? (yield* findStops(records));
+  const records = yield* scaleProgress(listRecords(batches), 0.9, 0.95);
+  const pauses =
+    listPauses(batches) ?? (yield* scaleProgress(findStops(records), 0.95, 1));
   return supportedSessions
     .map(session => ({
       sport: getSport(session),
       name: session[DEVELOPER_FIELDS.name.name],
-      utcOffsetMin: getUtcOffsetMin(fit),
+      utcOffsetMin: getUtcOffsetMin(batches),
       startT: session.start_time && convertToUnixS(session.start_time),
       totalDistanceM: session.total_distance || undefined,
       records:
         sessions.length > 1 ? selectSessionRecords(records, session) : records,
       pauses,
-      laps: listLapEnds(fit),
+      laps: listLapEnds(batches),
     }))
     .filter(activity => activity.records.length > 0);
 }

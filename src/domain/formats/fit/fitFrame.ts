@@ -1,0 +1,56 @@
+// A FIT file is a header, a data section, and the CRC-16 of both.
+import {FitEncoder} from 'fit-file-parser';
+import times from 'lodash/times';
+import type {Task} from '../../task';
+import {concatenateBytes} from '../concatenateBytes';
+import {ImportError} from '../importError';
+import {FIT_FORMAT} from './fitFormat';
+
+const DATA_SIZE_OFFSET = 4;
+const CRC_BYTES = 2;
+const STEP_BYTES = 32 * 1024;
+const CRC_TABLE = times(256, byte => FitEncoder.calculateCRC([byte]));
+
+interface FitFrame {
+  header: Uint8Array;
+  data: Uint8Array;
+}
+
+function* calculateCrc(bytes: Uint8Array): Task<number> {
+  let crc = 0;
+  for (let offset = 0; offset < bytes.length; offset++) {
+    if (offset % STEP_BYTES === 0) {
+      yield offset / bytes.length;
+    }
+    crc = (crc >> 8) ^ CRC_TABLE[(crc ^ bytes[offset]) & 0xff];
+  }
+  return crc;
+}
+
+/** Verifies the size and the checksum. Throws `ImportError`. */
+export function* readFrame(bytes: Uint8Array): Task<FitFrame> {
+  if (!FIT_FORMAT.matchesContent(bytes)) {
+    throw new ImportError('wrongFormat', {format: 'FIT'});
+  }
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const [headerSize] = bytes;
+  const crcOffset = headerSize + view.getUint32(DATA_SIZE_OFFSET, true);
+  if (crcOffset + CRC_BYTES > bytes.length) {
+    throw new ImportError('truncated');
+  }
+  const crc = yield* calculateCrc(bytes.subarray(0, crcOffset));
+  if (crc !== view.getUint16(crcOffset, true)) {
+    throw new ImportError('damaged');
+  }
+  return {
+    header: bytes.subarray(0, headerSize),
+    data: bytes.subarray(headerSize, crcOffset),
+  };
+}
+
+/** Returns a file without a checksum. */
+export function writeFrame({header, data}: FitFrame): ArrayBuffer {
+  const {buffer} = concatenateBytes([header, data]);
+  new DataView(buffer).setUint32(DATA_SIZE_OFFSET, data.length, true);
+  return buffer;
+}
