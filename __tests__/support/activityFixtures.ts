@@ -1,3 +1,4 @@
+import {savePrivacyZone} from '../../src/core/slices/privacyZones.slice';
 import {analyzeActivity} from '../../src/domain/analysis/analysis';
 import {movePoint} from '../../src/domain/geo/point';
 import {completeTask} from '../../src/domain/task';
@@ -55,6 +56,19 @@ export async function storeActivity(phone, sections, activity?) {
   const data = createActivityData(sections, activity);
   await phone.runtime.activities.importActivity(data);
   return data.activity.id;
+}
+
+/** Hides the first 400 m of a track from `createActivityData`. */
+export function addPrivacyZoneAtStart({runtime}) {
+  runtime.store.dispatch(
+    savePrivacyZone({
+      id: 'home',
+      name: 'Home',
+      center: ORIGIN,
+      radiusM: 400,
+      offset: {distanceM: 199, bearingDeg: 180},
+    }),
+  );
 }
 
 export function createWeatherRecord(values = {}) {

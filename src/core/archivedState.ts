@@ -9,6 +9,7 @@ import {updateProfile} from './slices/profile.slice';
 /** These belong to one phone, session or recording. All other persisted state is archived. */
 const EXCLUDED_PATHS = [
   'account',
+  'guidance',
   'liveTracking.reservedActivityId',
   'liveTracking.shares',
   'recording',

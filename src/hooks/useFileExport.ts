@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {showToast} from '../components/Toast';
 import type {TaskOptions} from '../device/runTask';
 import type {SharableFile} from '../storage/shareExportFile';
-import {useProgress} from './useProgress';
+import {type ProgressProps, useProgress} from './useProgress';
 import {useRuntime} from './useRuntime';
 
 interface FileExport {
@@ -10,7 +10,7 @@ interface FileExport {
     writeFile: (options: TaskOptions) => Promise<SharableFile>,
   ): Promise<void>;
   /** Spread onto a `ProgressSheet`. */
-  progressProps: ReturnType<typeof useProgress>['progressProps'];
+  progressProps: ProgressProps;
 }
 
 /** Writes a file with progress and Cancel, then opens the system's share sheet. */

@@ -1,13 +1,19 @@
 import {useEffect, useRef, useState} from 'react';
 import {CancellationError, type TaskOptions} from '../device/runTask';
 
+export interface ProgressProps {
+  isOpen: boolean;
+  fraction: number;
+  onCancel(): void;
+}
+
 interface Progress {
   /** Resolves to `undefined` if the user cancels `work`; other errors reject. */
   runWithProgress<Result>(
     work: (options: Required<TaskOptions>) => Promise<Result>,
   ): Promise<Result | undefined>;
   /** Spread onto a `ProgressSheet`. */
-  progressProps: {isOpen: boolean; fraction: number; onCancel(): void};
+  progressProps: ProgressProps;
 }
 
 /** Tracks long work that the user can cancel. Unmounting or starting other work cancels it too. */

@@ -20,6 +20,8 @@ interface BackupItem {
   accountId: string;
 }
 
+type RestoreOutcome = 'added' | 'existing' | 'failed';
+
 export interface RestoreResult extends RestoreCounts {
   /** The names of the activities whose files could not be read. */
   failedNames?: string[];
@@ -68,7 +70,7 @@ export class AccountBackupController {
     options: TaskOptions = {},
   ): Promise<RestoreResult> {
     const files = await this.listFiles();
-    const outcomes: string[] = [];
+    const outcomes: RestoreOutcome[] = [];
     try {
       for (const [index, {activityId}] of files.entries()) {
         const itemOptions = createItemOptions(options, index, files.length);
@@ -132,7 +134,7 @@ export class AccountBackupController {
     activityId: string,
     accountId: string,
     options: TaskOptions,
-  ): Promise<'added' | 'existing' | 'failed'> {
+  ): Promise<RestoreOutcome> {
     const {backend, repositories} = this.context;
     if (await repositories.uploads.hasActivity(activityId)) {
       return 'existing';

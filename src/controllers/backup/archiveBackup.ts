@@ -1,7 +1,6 @@
 import moment from 'moment';
-import type {PersistedState} from 'redux-persist';
-import {pickArchivedState, restoreState} from '../../core/archivedState';
-import {migrateState, STATE_VERSION} from '../../core/persistence';
+import {pickArchivedState} from '../../core/archivedState';
+import {STATE_VERSION} from '../../core/persistence';
 import {localApi} from '../../core/queries/localApi';
 import type {ExternalFile} from '../../device/documentPicker';
 import type {TaskOptions} from '../../device/runTask';
@@ -21,9 +20,14 @@ import type {SharableFile} from '../../storage/shareExportFile';
 import type {ActivityContext} from '../activities/activityContext';
 import type {ControllerContext} from '../controllerContext';
 import type {EffortFinder} from '../segments/effortFinder';
+import {type ProfileChooser, restoreSettings} from './restoreSettings';
 
 const EXPORT_DIRECTORY = 'caches/backups';
 const RESTORE_PATH = 'caches/restore.jsonl.gz';
+
+interface RestoreOptions extends TaskOptions {
+  chooseProfile?: ProfileChooser;
+}
 
 /** Writes all of the user's data to one file for the share sheet. */
 export async function exportArchive(
@@ -53,7 +57,11 @@ export async function exportArchive(
         await exporter.exportEntity(key, writeLine);
       }
     },
-  );
+  ).catch(async error => {
+    // A partial file would keep the disk full, which stops recordings from being stored.
+    await fileSystem.deletePath(EXPORT_DIRECTORY);
+    throw error;
+  });
   return {path, mimeType: 'application/gzip'};
 }
 
@@ -61,7 +69,7 @@ export async function exportArchive(
 export async function restoreArchive(
   {activities, device, store}: ActivityContext,
   input: ArchiveInput,
-  options?: TaskOptions,
+  options?: RestoreOptions,
 ): Promise<RestoreCounts> {
   const {clock, database} = device;
   const restorer = new EntityRestorer(
@@ -70,8 +78,7 @@ export async function restoreArchive(
   );
   await readArchive(input, {...options, clock}, async line => {
     if (line.type === 'state') {
-      const state = await migrateState(line.state as PersistedState);
-      store.dispatch(restoreState({...state}));
+      await restoreSettings(store, line.state, options?.chooseProfile);
     } else {
       await restorer.restoreLine(line);
     }
@@ -82,7 +89,7 @@ export async function restoreArchive(
 export async function restoreArchiveFile(
   context: ActivityContext & {effortFinder: EffortFinder},
   {uri}: ExternalFile,
-  options?: TaskOptions,
+  options?: RestoreOptions,
 ): Promise<RestoreCounts> {
   const {fileSystem} = context.device;
   await fileSystem.copyExternalFile(uri, RESTORE_PATH).catch(() => {

@@ -12,6 +12,7 @@ import {
 } from '../../../__tests__/support/segmentFixtures';
 import {waitUntil} from '../../../__tests__/support/waitUntil';
 import {launchPhone} from '../../../dev/simulators/simulatedPhone';
+import {exportArchive} from './archiveBackup';
 
 let archive: Buffer;
 let phone;
@@ -35,6 +36,23 @@ it('finds efforts on a restored segment', async () => {
       ),
     ).toEqual([{segmentId: 'Sprint'}]),
   );
+});
+
+it('restores what follows a segment that was deleted during the export', async () => {
+  const source = await launchPhone();
+  const {database, fileSystem} = source.device;
+  await cacheSegments(source, [createSegment()]);
+  await importTrack(source, createTrackSamples(ROAD));
+  const {path} = await exportArchive(source.runtime, {
+    onProgress: () => database.execute('DELETE FROM segments'),
+  });
+
+  const {addedCounts} = await restoreContent(
+    phone,
+    await fileSystem.readFile(path),
+  );
+
+  expect(addedCounts).toEqual({activities: 1});
 });
 
 it('skips a segment that was renamed here', async () => {

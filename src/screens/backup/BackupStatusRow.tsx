@@ -13,10 +13,27 @@ interface Props {
 }
 
 export function BackupStatusRow({state, onBackUp}: Props): ReactElement {
-  const {t} = useTranslation(['backup', 'sharing']);
+  const {t} = useTranslation(['backup', 'common', 'sharing']);
   const uploadState = useUploadState();
   const {activityCount, queuedCount, missingIds, errorCode} = state;
 
+  if (state.isError) {
+    return (
+      <ListRow
+        title={t('account.loadFailed')}
+        subtitle={t('common:storageReadFailed')}
+        leading={<IconBadge icon="alert-circle-outline" color="danger" />}
+        trailing={
+          <Button
+            label={t('common:retry')}
+            size="small"
+            variant="tinted"
+            onPress={state.refetchStatuses}
+          />
+        }
+      />
+    );
+  }
   if (activityCount === undefined) {
     return <ListSkeleton rowCount={1} />;
   }

@@ -10,11 +10,18 @@ export interface BackupState {
   errorCode?: string;
   /** The files in the account; absent while the server has not answered. */
   fileCount?: number;
+  /** The phone's storage could not be read. */
+  isError: boolean;
+  refetchStatuses(): void;
   refetchFiles(): void;
 }
 
 export function useBackupState(accountId: string): BackupState {
-  const {data: statuses} = useListBackupStatusesQuery(accountId, {
+  const {
+    data: statuses,
+    isError,
+    refetch: refetchStatuses,
+  } = useListBackupStatusesQuery(accountId, {
     refetchOnMountOrArgChange: true,
   });
   const queuedCount =
@@ -39,6 +46,8 @@ export function useBackupState(accountId: string): BackupState {
     missingIds: missingStatuses.map(({activityId}) => activityId),
     errorCode: missingStatuses.find(({errorCode}) => errorCode)?.errorCode,
     fileCount: storedIds?.size,
+    isError,
+    refetchStatuses,
     refetchFiles: refetch,
   };
 }

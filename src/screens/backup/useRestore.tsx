@@ -7,6 +7,7 @@ import {useProgress} from '../../hooks/useProgress';
 import {useRuntime} from '../../hooks/useRuntime';
 import {i18n} from '../../i18n/i18n';
 import {BackendError} from '../../services/backendError';
+import {useErrorMessage} from '../account/useErrorMessage';
 import {
   type ImportReport,
   ImportReportSheet,
@@ -59,7 +60,8 @@ function createReport({
 }
 
 export function useRestore(onRestored?: () => void): Restore {
-  const {t} = useTranslation(['backup', 'sharing']);
+  const {t} = useTranslation('backup');
+  const getErrorMessage = useErrorMessage();
   const {logger} = useRuntime().device;
   const {runWithProgress, progressProps} = useProgress();
   const [sourceName, setSourceName] = useState('');
@@ -76,7 +78,7 @@ export function useRestore(onRestored?: () => void): Restore {
     } catch (error) {
       const reason =
         error instanceof BackendError
-          ? t('sharing:checkConnection')
+          ? getErrorMessage(error)
           : describeImportError(error, logger);
       setReport({
         title: t('restore.failed.title'),

@@ -1,28 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
 import {Button} from '../../components/Button';
-import {Divider} from '../../components/Divider';
-import {ListRow} from '../../components/ListRow';
 import {ProgressSheet} from '../../components/ProgressSheet';
-import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
+import type {ProgressProps} from '../../hooks/useProgress';
 import {type ImportReport, ImportReportSheet} from './ImportReportSheet';
 import {ImportSummary} from './ImportSummary';
-import type {ImportQuestion} from './fileImporter';
-
-/** More options are shown in a virtualized list of fixed height. */
-const MAX_INLINE_OPTION_COUNT = 6;
-
-interface QuestionSheetProps extends ImportQuestion {
-  onSelect(optionIndex: number): void;
-  onClose(): void;
-}
+import {QuestionSheet, type QuestionSheetProps} from './QuestionSheet';
 
 export interface ImportSheetsProps {
   fileName: string;
-  progress: {isOpen: boolean; fraction: number; onCancel(): void};
+  progress: ProgressProps;
   question?: QuestionSheetProps;
   report?: ImportReport;
   errorMessage?: string;
@@ -65,33 +54,6 @@ export function ImportSheets({
         variant="muted"
         onPress={onCloseResult}
       />
-    </Sheet>
-  );
-}
-
-function QuestionSheet({
-  title,
-  message,
-  options,
-  onSelect,
-  onClose,
-}: QuestionSheetProps): ReactElement {
-  const hasList = options.length > MAX_INLINE_OPTION_COUNT;
-  const rows = options.map((option, index) => (
-    <ListRow key={index} {...option} onPress={() => onSelect(index)} />
-  ));
-  return (
-    <Sheet isOpen hasList={hasList} title={title} onClose={onClose}>
-      <Text color="textSecondary">{message}</Text>
-      {hasList ? (
-        <FlatList
-          data={rows}
-          ItemSeparatorComponent={Divider}
-          renderItem={({item}) => item}
-        />
-      ) : (
-        <RowGroup>{rows}</RowGroup>
-      )}
     </Sheet>
   );
 }

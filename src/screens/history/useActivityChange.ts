@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/Toast';
 import type {TaskOptions} from '../../device/runTask';
-import {useProgress} from '../../hooks/useProgress';
+import {type ProgressProps, useProgress} from '../../hooks/useProgress';
 import {useRuntime} from '../../hooks/useRuntime';
 
 interface ActivityChange {
   /** Runs `change` and shows its failure. The user can cancel it through `options`. */
   runChange(change: (options: TaskOptions) => Promise<void>): Promise<void>;
   /** Spread onto a `ProgressSheet` if the change can take long. */
-  progressProps: ReturnType<typeof useProgress>['progressProps'];
+  progressProps: ProgressProps;
 }
 
 export function useActivityChange(): ActivityChange {

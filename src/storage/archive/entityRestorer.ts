@@ -44,7 +44,7 @@ function listInserts({table, columns, rows}: RowsLine): SqlStatement[] {
   const placeholders = `(${columns.map(() => '?').join()})`;
   return chunk(rows, ROWS_PER_INSERT).map(batch => ({
     sql: `INSERT INTO ${table} (${columns.join()}) VALUES ${batch.map(() => placeholders).join()}`,
-    parameters: ([] as SqlValue[]).concat(...batch),
+    parameters: batch.flat(),
   }));
 }
 
@@ -67,10 +67,11 @@ export class EntityRestorer {
     }
   }
 
+  /** An entity that was deleted during the export is a `commit` without rows. */
   async restoreLine(line: ArchiveLine): Promise<void> {
     if (line.type === 'rows') {
       this.pendingLines.push(line);
-    } else if (line.type === 'commit') {
+    } else if (line.type === 'commit' && this.pendingLines.length > 0) {
       await this.restoreEntity(this.pendingLines.splice(0));
     }
   }

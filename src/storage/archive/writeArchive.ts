@@ -28,6 +28,8 @@ function* compressText(gzip: Gzip, text: string): Task<void> {
   for (let offset = 0; offset < bytes.length; offset += STEP_BYTES) {
     yield offset / bytes.length;
     gzip.push(bytes.subarray(offset, offset + STEP_BYTES));
+    // Otherwise fflate collects its first 96 KB and compresses them at once.
+    gzip.flush();
   }
 }
 

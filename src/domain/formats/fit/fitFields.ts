@@ -9,7 +9,10 @@ const MAX_STRING_BYTE_COUNT = 254;
 /** The smallest step that each kind of field can store. */
 const RESOLUTIONS = {distanceM: 0.01, altitudeM: 0.2, speedMs: 0.001};
 
-type Fields = Record<string, number | undefined>;
+/** The writer's types reject an index signature, so only the common field is declared. */
+interface Fields {
+  timestamp: number;
+}
 
 /** The writer truncates, so half a step is added to round instead. */
 function roundValue(value?: number, resolution = 1): number | undefined {
@@ -35,7 +38,7 @@ export function createRecordFields(
   timestamp: number,
 ): Fields {
   const cadence = convertToFileCadence(sample.cadence, sport);
-  return {
+  const fields = {
     timestamp,
     position_lat: convertToSemicircles(sample.lat),
     position_long: convertToSemicircles(sample.lon),
@@ -47,6 +50,7 @@ export function createRecordFields(
     cadence,
     fractional_cadence: sport === 'run' ? cadence && cadence % 1 : undefined,
   };
+  return fields;
 }
 
 /** Returns the fields that a lap and a session have in common. */
@@ -55,7 +59,7 @@ export function createSummaryFields(
   sport: Sport,
   {startTime, endTime}: {startTime: number; endTime: number},
 ): Fields {
-  return {
+  const fields = {
     timestamp: endTime,
     start_time: startTime,
     total_elapsed_time: endTime - startTime,
@@ -74,4 +78,5 @@ export function createSummaryFields(
     max_power: summary.maxPowerW,
     normalized_power: roundValue(summary.weightedPowerW),
   };
+  return fields;
 }

@@ -1,4 +1,5 @@
 // A FIT file is a header, a data section, and the CRC-16 of both.
+/* eslint-disable no-bitwise -- A CRC is defined on bits. */
 import {FitEncoder} from 'fit-file-parser';
 import times from 'lodash/times';
 import type {Task} from '../../task';

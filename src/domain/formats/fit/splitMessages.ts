@@ -1,4 +1,5 @@
 // The layout of messages, from "Record format" in the FIT protocol description.
+/* eslint-disable no-bitwise -- A message header is a bit field. */
 import sumBy from 'lodash/sumBy';
 import type {Task} from '../../task';
 import {ImportError} from '../importError';

@@ -3,7 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/Toast';
 import {restoreArchiveFile} from '../../controllers/backup/archiveBackup';
 import {useRuntime} from '../../hooks/useRuntime';
+import {QuestionSheet} from '../fileImport/QuestionSheet';
 import {describeImportError} from '../fileImport/describeImportError';
+import {useImportQuestion} from '../fileImport/useImportQuestion';
+import {promptForProfile} from './promptForProfile';
 import {useRestore} from './useRestore';
 
 interface ArchiveRestore {
@@ -16,6 +19,7 @@ export function useArchiveRestore(onRestored?: () => void): ArchiveRestore {
   const {t} = useTranslation('backup');
   const runtime = useRuntime();
   const {runRestore, restoreSheet} = useRestore(onRestored);
+  const {question, askQuestion} = useImportQuestion();
   const {documentPicker, logger} = runtime.device;
 
   async function pickArchive(): Promise<void> {
@@ -23,7 +27,10 @@ export function useArchiveRestore(onRestored?: () => void): ArchiveRestore {
       const [file] = await documentPicker.pickFiles({allowsMultiple: false});
       if (file) {
         runRestore(file.name || t('archive.title'), options =>
-          restoreArchiveFile(runtime, file, options),
+          restoreArchiveFile(runtime, file, {
+            ...options,
+            chooseProfile: versions => promptForProfile(versions, askQuestion),
+          }),
         );
       }
     } catch (error) {
@@ -31,5 +38,8 @@ export function useArchiveRestore(onRestored?: () => void): ArchiveRestore {
     }
   }
 
-  return {pickArchive, restoreSheet};
+  return {
+    pickArchive,
+    restoreSheet: question ? <QuestionSheet {...question} /> : restoreSheet,
+  };
 }
