@@ -1,3 +1,4 @@
+import {v4 as createUuid} from 'uuid';
 import type {DeviceServices} from '../device/deviceServices';
 
 /** At 4 bytes a code point, this stays below the 255 bytes that file systems allow. */
@@ -24,13 +25,16 @@ export function createFileName(title: string, extension: string): string {
   return `${baseName || 'export'}.${extension}`;
 }
 
-/** The file stays in the caches, because the receiving app may read it after the sheet closes. */
+/**
+ * The receiving app may read the file after the sheet closes, so it stays in the
+ * caches, in a directory of its own where no later export replaces it.
+ */
 export async function writeExportFile(
   {fileSystem}: Pick<DeviceServices, 'fileSystem'>,
   {title, extension, mimeType, chunks}: ExportFile,
 ): Promise<SharableFile> {
-  const path = `caches/exports/${createFileName(title, extension)}` as const;
-  await fileSystem.deletePath(path);
+  const path =
+    `caches/exports/${createUuid()}/${createFileName(title, extension)}` as const;
   for (const chunk of chunks) {
     await fileSystem.appendFile(path, chunk);
   }

@@ -36,15 +36,16 @@ export class UploadRepository {
     return rows.length > 0;
   }
 
-  async listShares(activityId: string): Promise<Share[]> {
+  /** Leaves out what an account other than `accountId` has queued, because it is not being sent. */
+  async listShares(activityId: string, accountId?: string): Promise<Share[]> {
     const rows = await this.database.execute(
       `SELECT payload ->> 'serviceId' AS serviceId, payload ->> 'serviceName' AS serviceName,
          'queued' AS status, NULL AS errorCode
-       FROM outgoingItems WHERE kind = ? AND activityId = ?
+       FROM outgoingItems WHERE kind = ? AND activityId = ? AND accountId = coalesce(?, accountId)
        UNION ALL
        SELECT serviceId, serviceName, iif(errorCode IS NULL, 'sent', 'failed'), errorCode
        FROM activityShares WHERE activityId = ?`,
-      [SHARE_KIND, activityId, activityId],
+      [SHARE_KIND, activityId, accountId ?? null, activityId],
     );
     return uniqBy(rows, 'serviceId').map(row => convertRow<Share>(row));
   }

@@ -5,14 +5,17 @@ import {
   exportBytes,
   importOnNewPhone,
 } from '../../../__tests__/support/activityFiles';
-import {createActivityData} from '../../../__tests__/support/activityFixtures';
+import {
+  addPrivacyZoneAtStart,
+  createActivityData,
+} from '../../../__tests__/support/activityFixtures';
 import {
   launchRecording,
   ORIGIN,
 } from '../../../__tests__/support/recordingFixtures';
 import {launchPhone} from '../../../dev/simulators/simulatedPhone';
-import {savePrivacyZone} from '../../core/slices/privacyZones.slice';
 import {hasPosition, measureDistanceM} from '../../domain/geo/point';
+import {exportActivity} from './exportActivity';
 
 const SECTIONS = [
   {
@@ -165,16 +168,7 @@ describe.each(['fit', 'gpx'])('%s export followed by import', format => {
       const phone = await launchWithActivity(SECTIONS, {
         notes: 'Key under the mat',
       });
-      const offset = {distanceM: 200, bearingDeg: 180};
-      phone.runtime.store.dispatch(
-        savePrivacyZone({
-          id: 'home',
-          name: 'Home',
-          center: ORIGIN,
-          radiusM: 400,
-          offset,
-        }),
-      );
+      addPrivacyZoneAtStart(phone);
       return importOnNewPhone(await exportBytes(phone, format, {scope}));
     }
 
@@ -189,7 +183,7 @@ describe.each(['fit', 'gpx'])('%s export followed by import', format => {
     it('shares no position inside it', async () => {
       const nearestM = measureNearestM(await reimportWithZone('shared'));
 
-      expect(nearestM).toBeGreaterThan(399.9);
+      expect(nearestM).toBeGreaterThan(400);
       expect(nearestM).toBeLessThan(411);
     });
 
@@ -209,6 +203,28 @@ describe.each(['fit', 'gpx'])('%s export followed by import', format => {
         0,
       );
     });
+  });
+});
+
+describe('the file', () => {
+  const REQUEST = {activityId: 'activity', format: 'gpx', scope: 'shared'};
+
+  it('has the date in its name', async () => {
+    const {runtime} = await launchWithActivity();
+
+    const {path} = await exportActivity(runtime, REQUEST);
+
+    expect(path).toMatch(/\/2026-09-10 Morning ride\.gpx$/);
+  });
+
+  it('stays as it was shared after a complete export', async () => {
+    const phone = await launchWithActivity(SECTIONS, {notes: 'Private'});
+    const {path} = await exportActivity(phone.runtime, REQUEST);
+
+    await exportBytes(phone, 'gpx', {scope: 'complete'});
+
+    const content = Buffer.from(await phone.device.fileSystem.readFile(path));
+    expect(content.includes('Private')).toBe(false);
   });
 });
 

@@ -47,7 +47,7 @@ export async function exportActivity(
       ? [await runTask(writeFit(data), device.clock, options)]
       : await runTask(writeActivityGpx(data), device.clock, options);
   return writeExportFile(device, {
-    title: data.activity.name,
+    title: `${data.activity.localDate} ${data.activity.name}`,
     extension: format,
     mimeType: FILE_CONTENT_TYPES[format],
     chunks,

@@ -1,11 +1,13 @@
 import {importOnNewPhone} from '../../../__tests__/support/activityFiles';
-import {storeActivity} from '../../../__tests__/support/activityFixtures';
+import {
+  addPrivacyZoneAtStart,
+  storeActivity,
+} from '../../../__tests__/support/activityFixtures';
 import {ORIGIN} from '../../../__tests__/support/recordingFixtures';
 import {setUpTestServer} from '../../../__tests__/support/setUpTestServer';
 import {waitUntil} from '../../../__tests__/support/waitUntil';
 import {connectTestService} from '../../../dev/simulators/connectTestService';
 import {launchPhone} from '../../../dev/simulators/simulatedPhone';
-import {savePrivacyZone} from '../../core/slices/privacyZones.slice';
 import {hasPosition, measureDistanceM} from '../../domain/geo/point';
 
 const server = setUpTestServer();
@@ -70,6 +72,18 @@ it('sends a share that was queued offline before a restart', async () => {
   expect(service.uploads).toHaveLength(1);
 });
 
+it('does not list a share that another account queued', async () => {
+  const {recorder, repositories} = phone.runtime;
+  recorder.startRecording('indoorRide');
+  await shareActivity();
+
+  const {account} = await phone.signIn({email: 'other@example.com'});
+
+  expect(await repositories.uploads.listShares('activity', account.id)).toEqual(
+    [],
+  );
+});
+
 it('delivers a share once if the response is lost', async () => {
   phone.device.network.areResponsesLost = true;
   await shareActivity();
@@ -91,16 +105,7 @@ it('delivers a share once if the response is lost', async () => {
 it('applies a privacy zone that was added while the share was queued', async () => {
   phone.device.connectivity.setOnline(false);
   await shareActivity();
-  const offset = {distanceM: 0, bearingDeg: 0};
-  phone.runtime.store.dispatch(
-    savePrivacyZone({
-      id: 'home',
-      name: 'Home',
-      center: ORIGIN,
-      radiusM: 400,
-      offset,
-    }),
-  );
+  addPrivacyZoneAtStart(phone);
 
   phone.device.connectivity.setOnline(true);
   await waitForStatus('sent');

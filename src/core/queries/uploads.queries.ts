@@ -5,9 +5,12 @@ export const {useListBackupStatusesQuery, useListSharesQuery} = localApi
   .enhanceEndpoints({addTagTypes: ['ActivityList', 'OutgoingItems']})
   .injectEndpoints({
     endpoints: build => ({
-      listShares: build.query<Share[], string>({
-        queryFn: createLocalQuery((activityId, {repositories}) =>
-          repositories.uploads.listShares(activityId),
+      listShares: build.query<
+        Share[],
+        {activityId: string; accountId?: string}
+      >({
+        queryFn: createLocalQuery(({activityId, accountId}, {repositories}) =>
+          repositories.uploads.listShares(activityId, accountId),
         ),
         providesTags: ['OutgoingItems'],
       }),

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
@@ -38,6 +39,7 @@ export function ActivityFileSheet({
   ...sheetProps
 }: Props): ReactElement {
   const {t} = useTranslation('sharing');
+  const navigation = useNavigation();
   const runtime = useRuntime();
   const hasZones = useAppSelector(selectPrivacyZones).length > 0;
   const {exportFile, progressProps} = useFileExport();
@@ -50,6 +52,11 @@ export function ActivityFileSheet({
     const request = {activityId: activity.id, format, scope};
     sheetProps.onClose();
     exportFile(options => exportActivity(runtime, request, options));
+  }
+
+  function handleAddZone(): void {
+    sheetProps.onClose();
+    navigation.navigate('PrivacyZoneEditor', {});
   }
 
   return (
@@ -73,6 +80,11 @@ export function ActivityFileSheet({
             variant="info"
             title={t(`notices.${notice}.title`)}
             message={t(`notices.${notice}.message`)}
+            action={
+              notice === 'noZones'
+                ? {label: t('notices.noZones.action'), onPress: handleAddZone}
+                : undefined
+            }
           />
         )}
       </Sheet>

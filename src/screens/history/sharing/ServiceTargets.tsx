@@ -6,10 +6,10 @@ import {IconBadge} from '../../../components/IconBadge';
 import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {Text} from '../../../components/Text';
-import {useListSharesQuery} from '../../../core/queries/uploads.queries';
 import {useServices} from '../../../hooks/useServices';
 import {ShareStatusRow} from './ShareStatusRow';
 import {useShareActivity} from './useShareActivity';
+import {useShares} from './useShares';
 
 interface Props {
   activityId: string;
@@ -24,7 +24,7 @@ export function ServiceTargets({
   const {t} = useTranslation('sharing');
   const navigation = useNavigation();
   const {services} = useServices();
-  const {data: shares = []} = useListSharesQuery(activityId);
+  const shares = useShares(activityId);
   const shareActivity = useShareActivity(activityId);
 
   function handleSelect({id, name, isConnected}: FitnessService): void {

@@ -4,18 +4,18 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {RowGroup} from '../../../components/RowGroup';
-import {useListSharesQuery} from '../../../core/queries/uploads.queries';
 import {useServices} from '../../../hooks/useServices';
 import type {Share} from '../../../storage/uploadRepository';
 import {ShareStatusRow} from './ShareStatusRow';
 import {useShareActivity} from './useShareActivity';
+import {useShares} from './useShares';
 
 interface Props {
   activityId: string;
 }
 
 export function SharesCard({activityId}: Props): ReactElement | null {
-  const {data: shares = []} = useListSharesQuery(activityId);
+  const shares = useShares(activityId);
   if (shares.length === 0) {
     return null;
   }
