@@ -38,6 +38,7 @@ import {ServiceCallbackHandler} from '../screens/services/ServiceCallbackHandler
 import {WorkoutDetailScreen} from '../screens/training/detail/WorkoutDetailScreen';
 import {WorkoutEditorScreen} from '../screens/training/editor/WorkoutEditorScreen';
 import {UpgradeSheet} from '../screens/upgrade/UpgradeSheet';
+import {ThresholdsScreen} from '../screens/zones/ThresholdsScreen';
 import {useTheme} from '../theme/theme';
 import {TabNavigator} from './TabNavigator';
 import {renderScreenBoundary} from './renderScreenBoundary';
@@ -97,6 +98,7 @@ export function RootNavigator(): ReactElement {
             />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+            <Stack.Screen name="Thresholds" component={ThresholdsScreen} />
             <Stack.Screen
               name="ConnectedServices"
               component={ConnectedServicesScreen}

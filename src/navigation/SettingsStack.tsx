@@ -11,7 +11,6 @@ import {RecordingSettingsScreen} from '../screens/settings/RecordingSettingsScre
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {VoiceScreen} from '../screens/settings/VoiceScreen';
 import {SubscriptionScreen} from '../screens/upgrade/SubscriptionScreen';
-import {ThresholdsScreen} from '../screens/zones/ThresholdsScreen';
 import {ZoneEditorScreen} from '../screens/zones/ZoneEditorScreen';
 import {ZonesScreen} from '../screens/zones/ZonesScreen';
 import {STACK_OPTIONS} from './stackOptions';
@@ -28,7 +27,6 @@ export function SettingsStack(): ReactElement {
       <Stack.Screen name="Subscription" component={SubscriptionScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Zones" component={ZonesScreen} />
-      <Stack.Screen name="Thresholds" component={ThresholdsScreen} />
       <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />
       <Stack.Screen name="Bikes" component={BikesScreen} />
       <Stack.Screen name="BikeEditor" component={BikeEditorScreen} />

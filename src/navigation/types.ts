@@ -36,7 +36,6 @@ export type SettingsStackParams = {
   Subscription: undefined;
   Profile: undefined;
   Zones: undefined;
-  Thresholds: undefined;
   ZoneEditor: {kind: 'hr' | 'power'};
   Bikes: undefined;
   BikeEditor: {bikeId?: string};
@@ -68,6 +67,7 @@ export type RootStackParams = {
   SignIn: undefined;
   SignInCode: {email: string};
   ConnectedServices: undefined;
+  Thresholds: undefined;
   DataScreens: undefined;
   DataScreenEditor: {screenId?: string};
   RouteDetail: {routeId: string};

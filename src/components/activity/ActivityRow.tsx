@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Activity} from '../../domain/activity/activity';
+import {isOutdoorSport} from '../../domain/sport';
 import {convertSpeedToPace, type UnitSystem} from '../../domain/units';
 import {formatAscent} from '../../i18n/formatAscent';
 import {formatStartTime} from '../../i18n/formatDate';
@@ -33,12 +34,15 @@ function formatHighlight(
 
 export function ActivityRow({activity, onPress}: Props): ReactElement {
   const units = useUnits();
+  const {distanceM, movingS} = activity;
+  // An indoor ride without a speed source has only its time.
+  const hasDistance = isOutdoorSport(activity.sport) || distanceM > 0;
   return (
     <ListRow
       title={activity.name}
       subtitle={joinDetails([
         formatStartTime(activity, 'day'),
-        formatQuantity('duration', activity.movingS, units),
+        hasDistance && formatQuantity('duration', movingS, units),
         formatHighlight(activity, units),
       ])}
       leading={
@@ -50,8 +54,8 @@ export function ActivityRow({activity, onPress}: Props): ReactElement {
       }
       trailing={
         <QuantityFigure
-          quantity="distance"
-          value={activity.distanceM}
+          quantity={hasDistance ? 'distance' : 'duration'}
+          value={hasDistance ? distanceM : movingS}
           size={22}
         />
       }

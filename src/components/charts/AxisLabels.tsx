@@ -1,53 +1,41 @@
-import range from 'lodash/range';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {downsampleEvenly} from '../../domain/downsample';
+import {StyleSheet, type TextStyle, View} from 'react-native';
 import {Text} from '../Text';
-import {getAxisFraction} from './getAxisFraction';
+import type {AxisTick} from './axisTicks';
 
-const LABEL_COUNT = 4;
-/** Up to this many items, each has its own label. */
-const MAX_FULLY_LABELED_COUNT = 5;
+const LABEL_WIDTH = 64;
 
 interface Props {
-  itemCount: number;
-  /** Centers each label under a bar instead of a point. */
-  hasBars?: boolean;
-  formatLabel(index: number): string;
+  ticks: AxisTick[];
 }
 
-/** The labels below a chart of evenly spaced items. */
-export function AxisLabels({
-  itemCount,
-  hasBars,
-  formatLabel,
-}: Props): ReactElement {
-  const labelCount =
-    itemCount > MAX_FULLY_LABELED_COUNT ? LABEL_COUNT : itemCount;
+function getLabelStyle(fraction: number): TextStyle {
+  if (fraction === 0 || fraction === 1) {
+    return {textAlign: fraction === 0 ? 'left' : 'right'};
+  }
+  return {
+    left: `${100 * fraction}%`,
+    marginLeft: -LABEL_WIDTH / 2,
+    textAlign: 'center',
+    width: LABEL_WIDTH,
+  };
+}
+
+/** The labels below a chart. Each is centered on its tick, except at the edges. */
+export function AxisLabels({ticks}: Props): ReactElement {
   return (
     <View>
-      {downsampleEvenly(range(itemCount), labelCount).map(index => {
-        const fraction = getAxisFraction(index, itemCount);
-        return (
-          <View
-            key={index}
-            style={[styles.row, index > 0 && StyleSheet.absoluteFill]}>
-            <View style={{flexGrow: fraction}} />
-            <Text
-              variant="caption"
-              color="textSecondary"
-              align="center"
-              style={hasBars && {minWidth: `${100 / itemCount}%`}}>
-              {formatLabel(index)}
-            </Text>
-            <View style={{flexGrow: 1 - fraction}} />
-          </View>
-        );
-      })}
+      {ticks.map(({fraction, label}, index) => (
+        // The first label gives the axis its height.
+        <View key={fraction} style={index > 0 && StyleSheet.absoluteFill}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            style={getLabelStyle(fraction)}>
+            {label}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
-});

@@ -3,6 +3,7 @@ import range from 'lodash/range';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
+import {SPACING} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
 import {useLayoutSize} from '../useLayoutSize';
 
@@ -48,5 +49,5 @@ export function BarChart({values, selectedIndex}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chart: {height: HEIGHT},
+  chart: {height: HEIGHT, marginBottom: SPACING.xs},
 });

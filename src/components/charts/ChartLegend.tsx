@@ -39,7 +39,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.l,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
   },
   entry: {alignItems: 'center', flexDirection: 'row', gap: 6},
 });

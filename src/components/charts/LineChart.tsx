@@ -31,7 +31,7 @@ export function getStrokeProps({isDashed}: ChartLine): {
     : {strokeWidth: 2.5};
 }
 
-interface Props {
+export interface LineChartProps {
   /** Later lines cover earlier ones. */
   lines: readonly ChartLine[];
   height: number;
@@ -40,7 +40,7 @@ interface Props {
 
 /** Lines on a shared value axis. It is redrawn only when a prop changes. */
 export const LineChart = memo(
-  ({lines, height, formatTick = String}: Props): ReactElement => {
+  ({lines, height, formatTick = String}: LineChartProps): ReactElement => {
     const {colors} = useTheme();
     const [size, handleLayout] = useLayoutSize();
     const width = size?.width ?? 0;
@@ -48,8 +48,11 @@ export const LineChart = memo(
       .flatMap(({values}) => values)
       .filter(value => value !== null);
     const tickCount = Math.round(height / TICK_SPACING);
+    const min = Math.min(...readings);
+    // A smaller range would have fractional ticks.
+    const max = Math.max(...readings, min + tickCount);
     const scaleY = scaleLinear(
-      [Math.min(...readings), Math.max(...readings)],
+      [min, max],
       [height - TICK_FONT_SIZE, TICK_FONT_SIZE],
     ).nice(tickCount);
     const createPath = line<number | null>()

@@ -1,4 +1,4 @@
-import {listTrendDays} from './fitnessTrend';
+import {listTrendDays, roundTrendDay} from './fitnessTrend';
 
 const TODAY = '2026-09-12';
 
@@ -32,6 +32,14 @@ it('adds up the activities of one day', () => {
 
 it('loses a seventh of the fatigue on each day of rest', () => {
   expect(getToday(['2026-09-09']).fatigue).toBeCloseTo(12 * (6 / 7) ** 3);
+});
+
+it('rounds the form to the difference of the rounded values', () => {
+  expect(roundTrendDay({fitness: 38.6, fatigue: 45.4, form: -6.8})).toEqual({
+    fitness: 39,
+    fatigue: 45,
+    form: -6,
+  });
 });
 
 it('starts the year with the fitness from before it', () => {

@@ -59,6 +59,13 @@ export function listTrendDays(
   return days.slice(-TREND_DAY_COUNT);
 }
 
+/** Keeps the displayed form equal to the displayed fitness minus fatigue. */
+export function roundTrendDay(day: TrendDay): TrendDay {
+  const fitness = Math.round(day.fitness);
+  const fatigue = Math.round(day.fatigue);
+  return {...day, fitness, fatigue, form: fitness - fatigue};
+}
+
 export function classifyForm(
   form: number,
 ): (typeof FORM_STATES)[number]['state'] | 'overloaded' {

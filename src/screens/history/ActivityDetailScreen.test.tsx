@@ -85,15 +85,17 @@ it('keeps the zones of the day after the maximum heart rate changes', async () =
   expect(screen.getByText('Tempo 140–159')).toBeOnTheScreen();
 });
 
-it('links assumed power zones to the FTP field', async () => {
+it('returns to the zones after the FTP is set', async () => {
   await openDetail(
     createActivityData([{durationS: 60, speedMs: 10, powerW: 200}]),
   );
   await selectOption('Zones');
 
   await pressButton('Set your FTP');
+  await fillField('FTP', '100');
+  await pressButton('Save');
 
-  expect(await screen.findByLabelText('FTP')).toHaveDisplayValue('');
+  expect(await screen.findByText('Sprint 151+')).toBeOnTheScreen();
 });
 
 it('shows the saved weather', async () => {

@@ -64,6 +64,16 @@ describe('with more activities than one page', () => {
   });
 });
 
+it('lists an indoor ride without a speed source by its time', async () => {
+  await openHistory([
+    createActivityData([{durationS: 90, hr: 130}], {sport: 'indoorRide'}),
+  ]);
+
+  expect(
+    await screen.findByRole('button', {name: /Morning ride/}),
+  ).toHaveTextContent(/1:30$/);
+});
+
 it('filters by sport', async () => {
   await openHistory(ACTIVITIES);
 

@@ -45,7 +45,12 @@ function TrendCards(): ReactElement {
     return <ErrorState title={t('trends.loadFailed')} onRetry={refetch} />;
   }
   if (data === undefined) {
-    return <DetailSkeleton />;
+    return (
+      <>
+        <DetailSkeleton />
+        <DetailSkeleton />
+      </>
+    );
   }
   return (
     <>

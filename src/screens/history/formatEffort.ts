@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import type {BestEffort} from '../../domain/analysis/bestEfforts';
 import {
   HALF_MARATHON_M,
@@ -34,6 +35,15 @@ function formatDistanceSpan(distanceM: number): string {
         value: distanceM / METERS_PER_KILOMETER,
       })
     : i18n.t('history:spans.meters', {value: distanceM});
+}
+
+/** Like `formatEffortSpan`, without the names that are too long for an axis. */
+export function formatEffortTick(effort: BestEffort): string {
+  return effort.kind === 'runSpeed' && effort.span >= HALF_MARATHON_M
+    ? i18n.t('history:spans.kilometers', {
+        value: round(effort.span / METERS_PER_KILOMETER, 1),
+      })
+    : formatEffortSpan(effort);
 }
 
 /** Returns "20 min", "5 km" or "Marathon". */

@@ -7,7 +7,7 @@ import {QuantityField} from '../../components/form/QuantityField';
 import {selectProfile, updateProfile} from '../../core/slices/profile.slice';
 import {convertSpeedToPace} from '../../domain/units';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import type {SettingsScreenProps} from '../../navigation/types';
+import type {RootScreenProps} from '../../navigation/types';
 import {FormScreen} from '../shared/FormScreen';
 import {createThresholdInputs} from './createThresholdInputs';
 
@@ -15,7 +15,7 @@ const FIELD_NAMES = ['ftp', 'maxHr', 'pace', 'wPrime'] as const;
 
 export function ThresholdsScreen({
   navigation,
-}: SettingsScreenProps<'Thresholds'>): ReactElement {
+}: RootScreenProps<'Thresholds'>): ReactElement {
   const {t} = useTranslation('settings');
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectProfile);

@@ -7,6 +7,10 @@ import {AreaChart} from '../../../components/charts/AreaChart';
 import {AxisLabels} from '../../../components/charts/AxisLabels';
 import {ChartCursor} from '../../../components/charts/ChartCursor';
 import {Scrubber} from '../../../components/charts/Scrubber';
+import {
+  listDistanceTicks,
+  listDurationTicks,
+} from '../../../components/charts/axisTicks';
 import type {Activity} from '../../../domain/activity/activity';
 import type {ChartSeries} from '../../../domain/analysis/chartSeries';
 import {useEntitlement} from '../../../hooks/useEntitlement';
@@ -19,7 +23,6 @@ import {type Chart, formatReading, listCharts} from './listCharts';
 import {ScrubContext} from './scrubContext';
 
 const CHART_HEIGHT = 60;
-const AXIS_QUANTITIES = {distanceM: 'distance', movingS: 'duration'} as const;
 
 interface Props {
   activity: Activity;
@@ -46,14 +49,13 @@ export function ChartsPanel({activity, series}: Props): ReactElement {
     formatQuantity('duration', point?.movingS, units),
   ]);
 
+  const ticks =
+    axis === 'distanceM'
+      ? listDistanceTicks(activity.distanceM, units)
+      : listDurationTicks(activity.movingS);
+
   function formatSelectedReading({quantity, field}: Chart): string {
     return formatReading(quantity, point?.[field], units);
-  }
-
-  function formatAxisLabel(pointIndex: number): string {
-    return pointIndex === 0
-      ? '0'
-      : formatQuantity(AXIS_QUANTITIES[axis], points[pointIndex][axis], units);
   }
 
   if (charts.length === 0) {
@@ -95,7 +97,7 @@ export function ChartsPanel({activity, series}: Props): ReactElement {
           </View>
         </View>
       ))}
-      <AxisLabels itemCount={points.length} formatLabel={formatAxisLabel} />
+      <AxisLabels ticks={ticks} />
       <Text variant="caption" color="textSecondary" align="center">
         {index === undefined
           ? t('charts.hint')
@@ -113,5 +115,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    marginBottom: SPACING.xs,
   },
 });

@@ -1,10 +1,13 @@
 import sumBy from 'lodash/sumBy';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {StatisticGrid} from '../../../components/StatisticGrid';
 import {Text} from '../../../components/Text';
+import {AxisLabels} from '../../../components/charts/AxisLabels';
 import {BarChart} from '../../../components/charts/BarChart';
+import {listDistanceTicks} from '../../../components/charts/axisTicks';
 import type {Activity} from '../../../domain/activity/activity';
 import {
   countCarsBySection,
@@ -44,7 +47,10 @@ export function RadarCard({
       />
       {carCount > 0 && distanceM > 0 && (
         <>
-          <BarChart values={sectionCounts} selectedIndex={busiestIndex} />
+          <View>
+            <BarChart values={sectionCounts} selectedIndex={busiestIndex} />
+            <AxisLabels ticks={listDistanceTicks(distanceM, units)} />
+          </View>
           <Text variant="caption" color="textSecondary">
             {t('radar.busiestSection', {
               start: formatValue('distance', busiestIndex * sectionM, units),

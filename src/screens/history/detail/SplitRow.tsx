@@ -14,6 +14,7 @@ import {joinDetails} from '../../../i18n/joinDetails';
 import {useUnits} from '../../../i18n/unitsContext';
 import {SPACING} from '../../../theme/sizes';
 import {useTheme} from '../../../theme/theme';
+import {FractionBar} from './FractionBar';
 
 export interface Column<Row> {
   name: keyof typeof en.history.splits.columns;
@@ -28,7 +29,7 @@ interface HeaderProps<Row> {
 interface Props<Row> extends HeaderProps<Row> {
   name: string;
   row: Row;
-  /** The length of the bar behind the row, which shows its speed. */
+  /** The length of the bar under the row, which shows its speed. */
   barFraction: number;
 }
 
@@ -69,12 +70,6 @@ export function SplitRow<Row>({
       accessible
       aria-label={`${name}: ${joinDetails(details)}`}
       style={styles.frame}>
-      <View
-        style={[
-          styles.bar,
-          {backgroundColor: colors.primaryTint, width: `${100 * barFraction}%`},
-        ]}
-      />
       <View style={styles.row}>
         <View style={styles.name}>
           <Figure text={name} size={14} color="textSecondary" />
@@ -88,20 +83,15 @@ export function SplitRow<Row>({
           </View>
         ))}
       </View>
+      <FractionBar fraction={barFraction} color={colors.speed} height={4} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', paddingHorizontal: SPACING.s},
+  header: {flexDirection: 'row'},
   frame: {marginTop: SPACING.xs},
-  bar: {borderRadius: SPACING.s, bottom: 0, position: 'absolute', top: 0},
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    height: 30,
-    paddingHorizontal: SPACING.s,
-  },
+  row: {alignItems: 'center', flexDirection: 'row', height: 28},
   name: {width: 40},
   cell: {alignItems: 'flex-end', flex: 1},
 });

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import sum from 'lodash/sum';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,9 +19,8 @@ import {getPercentage} from '../../../domain/metrics/arithmetic';
 import {useAppSelector} from '../../../hooks/useStore';
 import {formatZoneRange, getZoneName} from '../../../i18n/zoneText';
 import {ZONE_COLORS} from '../../../theme/colors';
-import {RADII, SPACING} from '../../../theme/sizes';
-import {useTheme} from '../../../theme/theme';
-import {useOpenThresholds} from '../useOpenThresholds';
+import {SPACING} from '../../../theme/sizes';
+import {FractionBar} from './FractionBar';
 
 interface Props {
   activity: Activity;
@@ -35,9 +35,8 @@ export function ZoneDistribution({
   histogram,
 }: Props): ReactElement {
   const {t} = useTranslation('history');
-  const {colors} = useTheme();
   const profile = useAppSelector(selectProfile);
-  const openThresholds = useOpenThresholds();
+  const navigation = useNavigation();
 
   const kind = field === 'hr' ? 'hr' : 'power';
   const {lowerBounds, assumedThreshold} = getActivityZones(
@@ -64,18 +63,11 @@ export function ZoneDistribution({
                   {formatZoneRange(lowerBounds, zoneIndex)}
                 </Text>
               </Text>
-              <View
-                style={[styles.bar, {backgroundColor: colors.surfaceMuted}]}>
-                <View
-                  style={[
-                    styles.bar,
-                    {
-                      backgroundColor: ZONE_COLORS[zoneIndex],
-                      width: `${sharePct}%`,
-                    },
-                  ]}
-                />
-              </View>
+              <FractionBar
+                fraction={sharePct / 100}
+                color={ZONE_COLORS[zoneIndex]}
+                height={8}
+              />
             </View>
             <View style={styles.duration}>
               <QuantityFigure quantity="duration" value={durationS} size={17} />
@@ -100,7 +92,7 @@ export function ZoneDistribution({
             label={t(`zones.setThreshold.${kind}`)}
             size="small"
             variant="tinted"
-            onPress={openThresholds}
+            onPress={() => navigation.navigate('Thresholds')}
           />
         </>
       )}
@@ -112,7 +104,6 @@ const styles = StyleSheet.create({
   list: {gap: SPACING.s},
   row: {alignItems: 'center', flexDirection: 'row', gap: SPACING.s},
   zone: {flex: 1, gap: 2},
-  bar: {borderRadius: RADII.pill, height: 8},
   duration: {alignItems: 'flex-end', minWidth: 52},
   share: {alignItems: 'flex-end', minWidth: 36},
 });

@@ -8,6 +8,7 @@ import {createStatistic} from '../../../components/activity/createStatistic';
 import {AxisLabels} from '../../../components/charts/AxisLabels';
 import {BarChart} from '../../../components/charts/BarChart';
 import {Scrubber} from '../../../components/charts/Scrubber';
+import {listBarTicks} from '../../../components/charts/axisTicks';
 import {useListTotalsQuery} from '../../../core/queries/activities.queries';
 import {listRecentPeriods} from '../../../domain/analysis/periods';
 import {PERIOD_UNITS, type PeriodUnit} from '../../../domain/calendarDate';
@@ -55,8 +56,7 @@ export function TotalsCard({sport, accessory}: Props): ReactElement {
         itemCount={periods.length}
         index={index}
         valueText={title}
-        onScrub={setSelectedIndex}
-        style={styles.chart}>
+        onScrub={setSelectedIndex}>
         <BarChart
           values={periods.map(
             (_period, barIndex) => currentData?.[barIndex][barField] ?? 0,
@@ -64,11 +64,9 @@ export function TotalsCard({sport, accessory}: Props): ReactElement {
           selectedIndex={index}
         />
         <AxisLabels
-          itemCount={periods.length}
-          hasBars
-          formatLabel={barIndex =>
-            formatPeriodTick(periods[barIndex], unit, today)
-          }
+          ticks={listBarTicks(periods.length, barIndex =>
+            formatPeriodTick(periods[barIndex], unit, today),
+          )}
         />
       </Scrubber>
       <View style={styles.controls}>
@@ -90,7 +88,6 @@ export function TotalsCard({sport, accessory}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chart: {gap: SPACING.xs},
   controls: {
     alignItems: 'center',
     flexDirection: 'row',

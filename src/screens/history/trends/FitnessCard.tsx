@@ -1,6 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
@@ -8,23 +9,21 @@ import {SegmentedControl} from '../../../components/SegmentedControl';
 import {StatisticGrid} from '../../../components/StatisticGrid';
 import {Text} from '../../../components/Text';
 import {AxisLabels} from '../../../components/charts/AxisLabels';
-import {ChartCursor} from '../../../components/charts/ChartCursor';
-import {ChartLegend} from '../../../components/charts/ChartLegend';
 import {
   type ChartLine,
-  LineChart,
   VALUE_AXIS_WIDTH,
 } from '../../../components/charts/LineChart';
 import {Scrubber} from '../../../components/charts/Scrubber';
+import {listPointTicks} from '../../../components/charts/axisTicks';
 import {
   classifyForm,
+  roundTrendDay,
   TREND_DAY_COUNT,
   type TrendDay,
 } from '../../../domain/analysis/fitnessTrend';
 import {formatCalendarDate} from '../../../i18n/formatCalendarDate';
 import {i18n} from '../../../i18n/i18n';
-import {SPACING} from '../../../theme/sizes';
-import {useOpenThresholds} from '../useOpenThresholds';
+import {TrendChart} from './TrendChart';
 
 const RANGES = [
   {name: 'quarter', dayCount: 91},
@@ -56,7 +55,7 @@ function createLine(
 
 export function FitnessCard({days: allDays}: Props): ReactElement {
   const {t} = useTranslation('history');
-  const openThresholds = useOpenThresholds();
+  const navigation = useNavigation();
   const [dayCount, setDayCount] = useState<number>(RANGES[0].dayCount);
   const [index, setIndex] = useState(dayCount - 1);
   const days = useMemo(() => allDays.slice(-dayCount), [allDays, dayCount]);
@@ -66,7 +65,7 @@ export function FitnessCard({days: allDays}: Props): ReactElement {
   );
   const formLines = useMemo(() => [createLine('form', days)], [days]);
 
-  const day = days[index];
+  const day = roundTrendDay(days[index]);
   const dateText =
     index === dayCount - 1 ? t('fitness.today') : formatCalendarDate(day.date);
 
@@ -81,7 +80,10 @@ export function FitnessCard({days: allDays}: Props): ReactElement {
         icon="chart-line"
         title={t('fitness.empty.title')}
         message={t('fitness.empty.message')}>
-        <Button label={t('fitness.empty.action')} onPress={openThresholds} />
+        <Button
+          label={t('fitness.empty.action')}
+          onPress={() => navigation.navigate('Thresholds')}
+        />
       </EmptyState>
     );
   }
@@ -107,19 +109,14 @@ export function FitnessCard({days: allDays}: Props): ReactElement {
         valueText={dateText}
         onScrub={setIndex}
         style={styles.chart}>
-        <View style={styles.plots}>
-          <LineChart lines={loadLines} height={150} />
-          <LineChart lines={formLines} height={90} />
-          <ChartCursor index={index} itemCount={dayCount} />
-        </View>
+        <TrendChart lines={loadLines} height={150} index={index} />
+        <TrendChart lines={formLines} height={90} index={index} />
         <AxisLabels
-          itemCount={dayCount}
-          formatLabel={dayIndex =>
-            formatCalendarDate(days[dayIndex].date, 'day')
-          }
+          ticks={listPointTicks(dayCount, dayIndex =>
+            formatCalendarDate(days[dayIndex].date, 'day'),
+          )}
         />
       </Scrubber>
-      <ChartLegend lines={[...loadLines, ...formLines]} />
       <SegmentedControl
         label={t('fitness.range')}
         options={RANGES.map(range => ({
@@ -139,5 +136,4 @@ export function FitnessCard({days: allDays}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chart: {marginLeft: VALUE_AXIS_WIDTH},
-  plots: {gap: SPACING.m},
 });

@@ -1,26 +1,26 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useCallback, useMemo, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {QuantityFigure} from '../../../components/QuantityFigure';
 import {RowGroup} from '../../../components/RowGroup';
 import {AxisLabels} from '../../../components/charts/AxisLabels';
-import {ChartCursor} from '../../../components/charts/ChartCursor';
-import {ChartLegend} from '../../../components/charts/ChartLegend';
 import {
   type ChartLine,
-  LineChart,
   VALUE_AXIS_WIDTH,
 } from '../../../components/charts/LineChart';
 import {Scrubber} from '../../../components/charts/Scrubber';
+import {listPointTicks} from '../../../components/charts/axisTicks';
 import type {SeasonEffort} from '../../../domain/analysis/bestEfforts';
 import type {CurvePoint} from '../../../domain/analysis/seasonCurve';
-import {formatValue} from '../../../i18n/formatQuantity';
+import {getDistanceUnitM, type UnitSystem} from '../../../domain/units';
+import {formatDuration} from '../../../i18n/formatNumber';
 import {useUnits} from '../../../i18n/unitsContext';
 import {convertReading} from '../convertReading';
-import {formatEffortSpan} from '../formatEffort';
+import {formatEffortSpan, formatEffortTick} from '../formatEffort';
+import {TrendChart} from './TrendChart';
 
 const QUANTITIES = {power: 'power', runSpeed: 'pace'} as const;
 
@@ -31,6 +31,18 @@ interface Props {
   year: number;
   /** At least one. */
   points: CurvePoint[];
+}
+
+/** A pace is plotted as negative seconds per kilometer or mile, so that faster is higher and ticks are round. */
+function getPlottedValue(
+  {kind, value}: SeasonEffort,
+  units: UnitSystem,
+): number {
+  return kind === 'power' ? value : -getDistanceUnitM(units) / value;
+}
+
+function formatPaceTick(plottedValue: number): string {
+  return formatDuration(-plottedValue);
 }
 
 /** The best efforts of a season against those of all time. */
@@ -46,22 +58,21 @@ export function SeasonCurve({kind, year, points}: Props): ReactElement {
     (): ChartLine[] => [
       {
         label: t('curves.allTime'),
-        values: points.map(({allTimeBest}) => allTimeBest.value),
+        values: points.map(({allTimeBest}) =>
+          getPlottedValue(allTimeBest, units),
+        ),
         color: 'textSecondary',
         isDashed: true,
       },
       {
         label: String(year),
-        values: points.map(({seasonBest}) => seasonBest?.value ?? null),
+        values: points.map(({seasonBest}) =>
+          seasonBest ? getPlottedValue(seasonBest, units) : null,
+        ),
         color: kind === 'power' ? 'power' : 'speed',
       },
     ],
-    [t, kind, year, points],
-  );
-  const formatTick = useCallback(
-    (value: number) =>
-      formatValue(quantity, convertReading(quantity, value), units),
-    [quantity, units],
+    [t, kind, year, points, units],
   );
 
   // Deleting an activity can shorten the curve.
@@ -107,18 +118,18 @@ export function SeasonCurve({kind, year, points}: Props): ReactElement {
         valueText={span}
         onScrub={setSelectedIndex}
         style={styles.chart}>
-        <View>
-          <LineChart lines={lines} height={160} formatTick={formatTick} />
-          <ChartCursor index={index} itemCount={points.length} />
-        </View>
+        <TrendChart
+          lines={lines}
+          height={160}
+          index={index}
+          formatTick={kind === 'runSpeed' ? formatPaceTick : undefined}
+        />
         <AxisLabels
-          itemCount={points.length}
-          formatLabel={pointIndex =>
-            formatEffortSpan(points[pointIndex].allTimeBest)
-          }
+          ticks={listPointTicks(points.length, pointIndex =>
+            formatEffortTick(points[pointIndex].allTimeBest),
+          )}
         />
       </Scrubber>
-      <ChartLegend lines={lines} />
       <RowGroup>
         {renderEffort(t('curves.seasonBest', {year}), seasonBest)}
         {renderEffort(t('curves.allTimeBest'), allTimeBest)}
