@@ -35,9 +35,6 @@ async function measureError({replayCsv, weightKg}) {
   const errorW = meanBy(seconds, 'errorW');
   return {
     replayCsv,
-    weightKg,
-    measuredW,
-    estimatedW: measuredW + errorW,
     errorPct: (100 * errorW) / measuredW,
     minuteErrorW: meanBy(chunk(seconds, 60), minute =>
       Math.abs(meanBy(minute, 'errorW')),
@@ -51,8 +48,6 @@ beforeAll(async () => {
   for (const ride of RIDES) {
     results.push(await measureError(ride));
   }
-  // The source of the table in docs/analysis.md.
-  console.table(results);
 });
 
 it('estimates the average of each ride within 25% of the power meter', () => {
@@ -61,6 +56,25 @@ it('estimates the average of each ride within 25% of the power meter', () => {
   expect(errorsPct).toHaveLength(6);
   expect(Math.max(...errorsPct)).toBeLessThan(25);
 });
+
+it.each([
+  ['edge1000', -8.2, 34],
+  ['edge_mtb', -22.2, 42],
+  ['edge510', 4.2, 27],
+  ['edge810', -10.5, 56],
+  ['elemnt', -9.2, 32],
+  ['karoo2', 1.9, 32],
+])(
+  'has the errors for %s that docs/analysis.md states',
+  (device, errorPct, minuteErrorW) => {
+    expect(
+      results.find(({replayCsv}) => replayCsv.includes(device)),
+    ).toMatchObject({
+      errorPct: expect.closeTo(errorPct, 0),
+      minuteErrorW: expect.closeTo(minuteErrorW, 0),
+    });
+  },
+);
 
 it('estimates a minute within 45 W of the power meter on average', () => {
   expect(meanBy(results, 'minuteErrorW')).toBeLessThan(45);

@@ -51,9 +51,66 @@ test('history list', async ({app}) => {
   await app.expectText('Fitness and form');
   await captureScreen(app, 'history/fitness', DENSE_VARIANTS);
   await scrollToText(app, 'Power curve');
-  await captureScreen(app, 'history/curves', DENSE_VARIANTS);
+  await captureScreen(app, 'history/power-curve', DENSE_VARIANTS);
+  await scrollToText(app, 'Pace curve');
+  await captureScreen(app, 'history/pace-curve', ['small']);
   await app.runControl('Free');
   await captureScreen(app, 'history/trends-locked');
+});
+
+test('trends without data', async ({app}) => {
+  await app.openHome();
+  await app.recordActivity('Ride', 30);
+  await app.saveActivity('Around the block');
+  await app.runControl('Pro');
+  await app.openTab('History');
+  await app.getButton('Trends').waitFor();
+  await app.runControl('Fail storage reads');
+  await app.pressButton('Trends');
+  await app.expectText('Trends could not be loaded');
+  await captureScreen(app, 'history/trends-error');
+  await app.runControl('Repair the storage');
+  await app.pressButton('Retry');
+  await app.expectText('No training load yet');
+  await captureScreen(app, 'history/trends-empty');
+});
+
+test('trends while they load', async ({app}) => {
+  await openDemoHistory(app);
+  await app.runControl('Pro');
+  await app.getButton('Trends').waitFor();
+  await stallStorageReads(app);
+  await app.pressButton('Trends');
+  await captureScreen(app, 'history/trends-loading');
+});
+
+test('an indoor ride of one second without sensors', async ({app}) => {
+  await app.openHome();
+  await app.selectOption(/Indoor/);
+  await app.recordActivity('Ride', 1);
+  await app.saveActivity('Spin');
+  await app.pressButton(/^Spin/);
+  await app.expectText('Charts');
+  await captureScreen(app, 'history/no-readings');
+  await app.pressButton('Activity options');
+  await app.pressButton('Trim start or end');
+  await captureScreen(app, 'history/trim-too-short');
+});
+
+test('an analysis that cannot be stored', async ({app}) => {
+  await openDemoHistory(app);
+  await app.page.evaluate(async () => {
+    const {database, logger} = window.simulation.device;
+    await database.execute('DELETE FROM analyses');
+    logger.areErrorsExpected = true;
+    database.isDiskFull = true;
+    database.writeLatencyMs = 1000;
+  });
+  await app.pressButton(/Sweet spot/);
+  await app.expectText('Preparing your charts');
+  await captureScreen(app, 'history/analysis-loading');
+  await app.advanceUntilVisible(app.getButton('Retry'));
+  await captureScreen(app, 'history/analysis-error');
 });
 
 test('ride detail', async ({app}) => {
@@ -131,6 +188,14 @@ test('changing an activity', async ({app}) => {
   await app.pressButton('Edit activity');
   await captureScreen(app, 'history/edit');
   await app.pressButton('Back');
+  await app.pressButton('Activity options');
+  await app.pressButton('Save as a route');
+  await captureScreen(app, 'history/save-route');
+  await app.closeSheet();
+  await app.pressButton('Activity options');
+  await app.pressButton('Delete');
+  await captureScreen(app, 'history/delete');
+  await app.pressButton('Cancel');
   await app.pressButton('Activity options');
   await app.pressButton('Trim start or end');
   await dragAcross(

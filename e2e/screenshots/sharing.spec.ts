@@ -1,3 +1,4 @@
+import type {Route} from '@playwright/test';
 import {
   formatActivityGpx,
   formatTimedPoints,
@@ -12,12 +13,15 @@ const NOTES_FILE = {name: 'notes.txt', buffer: Buffer.from('Buy inner tubes')};
 test('sharing an activity', async ({app}) => {
   await openDemoHistory(app);
   await app.runControl('Sign in with Free');
-  await app.getButton(/ up/).first().click();
+  await app.pressButton(/Lunch ride/);
   await app.pressButton('Share');
   await app.pressButton(/Connect Trailbook/);
   await captureScreen(app, 'sharing/services', DENSE_VARIANTS);
   await app.runControl('Connect Trailbook directly');
   await captureScreen(app, 'sharing/services-connected', ['small']);
+  await app.pressButton('Disconnect Trailbook');
+  await captureScreen(app, 'sharing/disconnect');
+  await app.pressButton('Cancel');
   await app.pressButton('Back');
   await app.runControl('Go offline');
   await app.pressButton('Share');
@@ -41,6 +45,30 @@ test('sharing an activity', async ({app}) => {
   await captureScreen(app, 'sharing/export');
 });
 
+test('sharing with a privacy zone', async ({app}) => {
+  await openDemoHistory(app);
+  await app.pressButton(/Lunch ride/);
+  await app.pressButton('Share');
+  await app.pressButton('Add a privacy zone');
+  await app.pressButton(/^Save/);
+  await app.pressButton('Share');
+  await app.expectText('Privacy zones are hidden.');
+  await captureScreen(app, 'sharing/share-with-zone', ['small']);
+});
+
+test('connected services while signed out', async ({app}) => {
+  const request = new Promise<Route>(resolve =>
+    app.page.route('**/api/services', resolve),
+  );
+  await app.openHome();
+  await app.openTab('Settings');
+  await app.pressButton(/Connected services/);
+  await captureScreen(app, 'sharing/services-loading');
+  await (await request).continue();
+  await app.expectText('Sign in to connect');
+  await captureScreen(app, 'sharing/services-signed-out');
+});
+
 test('connected services without a list', async ({app}) => {
   await app.page.route('**/api/services', route =>
     route.fulfill({json: {services: []}}),
@@ -60,7 +88,6 @@ test('importing activities', async ({app}) => {
   );
   await app.openHome();
   await app.openTab('History');
-  await captureScreen(app, 'sharing/import');
   await pickFiles(app, 'Import FIT or GPX files', [
     {name: 'Park loop.gpx', buffer},
     {name: 'Park loop copy.gpx', buffer},
@@ -69,8 +96,13 @@ test('importing activities', async ({app}) => {
   ]);
   await app.expectText('Ride or run?');
   await captureScreen(app, 'sharing/import-sport');
+  await app.page.evaluate(() => {
+    window.simulation.device.database.writeLatencyMs = 1000;
+  });
   await app.pressButton(/Run/);
-  await app.expectText('1 activity imported');
+  await app.expectText('Importing');
+  await captureScreen(app, 'sharing/import-progress');
+  await app.advanceUntilVisible(app.getText('1 activity imported'));
   await captureScreen(app, 'sharing/import-report', DENSE_VARIANTS);
 });
 
@@ -83,9 +115,15 @@ test('backup', async ({app}) => {
   await app.expectText('Restore did not finish');
   await captureScreen(app, 'sharing/restore-failed');
   await app.pressButton('Done');
-  await pickFiles(app, 'Restore from a file', [
-    await receiveFile(app, 'Export everything'),
-  ]);
+  const archive = await receiveFile(app, 'Export everything');
+  await app.restartApp('Reinstall the app');
+  await app.submitOnboarding('70');
+  await app.openTab('Settings');
+  await app.pressButton(/Backup and restore/);
+  await pickFiles(app, 'Restore from a file', [archive]);
+  await app.expectText('Which profile is right?');
+  await captureScreen(app, 'sharing/restore-profile', DENSE_VARIANTS);
+  await app.pressButton(/Use the backup/);
   await app.expectText('Restore finished');
   await captureScreen(app, 'sharing/restore-finished');
   await app.pressButton('Done');
@@ -98,4 +136,11 @@ test('backup', async ({app}) => {
   await app.runControl('Go online');
   await app.expectText(/activities are stored/);
   await captureScreen(app, 'sharing/backup-current');
+  await app.pressButton(/Delete the account backup/);
+  await captureScreen(app, 'sharing/backup-delete');
+  await app.pressButton('Cancel');
+  await app.pressButton('Back');
+  await app.runControl('Fail storage reads');
+  await app.pressButton(/Backup and restore/);
+  await captureScreen(app, 'sharing/backup-error');
 });
