@@ -8,7 +8,7 @@ const DRIVETRAIN = {
 };
 
 export const ACCESSORY_RIDE: Scenario = {
-  families: ['pedalling', 'radar', 'shifting', 'tires', 'device'],
+  families: ['pedaling', 'radar', 'shifting', 'tires', 'device'],
   async recordSnapshots() {
     const phone = await launchWithSensors(
       [

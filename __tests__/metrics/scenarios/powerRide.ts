@@ -30,12 +30,12 @@ export const POWER_RIDE: Scenario = {
       prepareSecond(t) {
         const variation = getVariation(t);
         const isStopped = t % 900 > 860;
-        const isPedalling = !isStopped && variation > -0.8;
+        const isPedaling = !isStopped && variation > -0.8;
         phone.rider.speedMs = isStopped ? 0 : 8 + 3 * variation;
         phone.sensors.effort = {
           hr: Math.round(130 + 40 * variation + t / 400),
-          powerW: isPedalling ? Math.round(220 + 190 * variation) : 0,
-          cadence: isPedalling ? Math.round(85 + 15 * variation + t / 900) : 0,
+          powerW: isPedaling ? Math.round(220 + 190 * variation) : 0,
+          cadence: isPedaling ? Math.round(85 + 15 * variation + t / 900) : 0,
         };
         phone.device.deviceInfo.batteryPct = 90 - Math.floor(t / 400);
       },

@@ -19,7 +19,7 @@ const FAMILY_APPEARANCES: Record<MetricFamily, MetricAppearance> = {
   heartRate: {icon: 'heart', color: 'heartRate'},
   power: {icon: 'lightning-bolt', color: 'power'},
   estimatedPower: {icon: 'calculator-variant', color: 'power'},
-  pedalling: {icon: 'bike-pedal-clipless', color: 'power'},
+  pedaling: {icon: 'bike-pedal-clipless', color: 'power'},
   cadence: {icon: 'autorenew', color: 'cadence'},
   elevation: {icon: 'terrain', color: 'elevation'},
   climb: {icon: 'slope-uphill', color: 'elevation'},

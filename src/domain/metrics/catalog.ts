@@ -11,7 +11,7 @@ import {HEART_RATE_METRICS} from './families/heartRate';
 import {MAP_METRICS} from './families/map';
 import {NAVIGATION_METRICS} from './families/navigation';
 import {PACE_METRICS} from './families/pace';
-import {PEDALLING_METRICS} from './families/pedalling';
+import {PEDALING_METRICS} from './families/pedaling';
 import {POWER_METRICS} from './families/power';
 import {RADAR_METRICS} from './families/radar';
 import {SEGMENT_METRICS} from './families/segment';
@@ -34,7 +34,7 @@ export const METRIC_CATALOG: readonly Metric[] = [
   ...HEART_RATE_METRICS,
   ...POWER_METRICS,
   ...ESTIMATED_POWER_METRICS,
-  ...PEDALLING_METRICS,
+  ...PEDALING_METRICS,
   ...CADENCE_METRICS,
   ...ELEVATION_METRICS,
   ...CLIMB_METRICS,

@@ -13,7 +13,7 @@ export const METRIC_FAMILIES = [
   'heartRate',
   'power',
   'estimatedPower',
-  'pedalling',
+  'pedaling',
   'cadence',
   'elevation',
   'climb',

@@ -24,7 +24,7 @@ export function removeImplausibleSpeed(fix: TimedFix, sport: Sport): TimedFix {
     : fix;
 }
 
-/** Returns whether an athlete can have travelled between the two fixes. */
+/** Returns whether an athlete can have traveled between the two fixes. */
 export function isPlausibleMove(
   from: TimedFix,
   to: TimedFix,

@@ -34,7 +34,7 @@ export interface Motion extends Odometers {
 
 type GpsMotion = Omit<Motion, 'sensorOdometer'>;
 
-/** Prefers a source that moves: indoors, a wheel may stand still under a pedalling rider. */
+/** Prefers a source that moves: indoors, a wheel may stand still under a pedaling rider. */
 function selectSpeedReading(
   sensors: SensorReadings,
   sport: Sport,

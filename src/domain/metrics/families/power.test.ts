@@ -61,7 +61,7 @@ describe('10 minutes at 100 W, then 10 minutes at 300 W', () => {
   );
 });
 
-describe('a minute each of pedalling, coasting, a dropout and a pause', () => {
+describe('a minute each of pedaling, coasting, a dropout and a pause', () => {
   const readValue = simulatePower([
     {durationS: 60, powerW: 200, cadence: 90},
     {durationS: 60, powerW: 0, cadence: 0},

@@ -17,8 +17,8 @@ function getLegPowerW(
   return side === 'left' ? leftPowerW : powerW - leftPowerW;
 }
 
-export const PEDALLING_METRICS = defineFamily(
-  {family: 'pedalling', sports: CYCLING_SPORTS},
+export const PEDALING_METRICS = defineFamily(
+  {family: 'pedaling', sports: CYCLING_SPORTS},
   [
     {
       key: 'leftBalance',
