@@ -1,5 +1,8 @@
 import range from 'lodash/range';
-import {followRoute} from '../../../dev/simulators/followRoute';
+import {
+  RIDE_SENSOR_NAMES,
+  startGuidedRide,
+} from '../../../dev/simulators/startGuidedRide';
 import {
   createPoint,
   createPoints,
@@ -15,18 +18,7 @@ import {launchConnectedPhone} from '../support/faults';
 
 const SEGMENT_COUNT = 10;
 const WORKOUT_STEP_COUNT = 60;
-
 const LEG_LENGTH_M = 2000;
-const SENSOR_NAMES = [
-  'heartRate',
-  'powerMeter',
-  'speed',
-  'cadence',
-  'radar',
-  'shifting',
-  'tire',
-  'glasses',
-];
 
 /** 360 km that alternate between north and east, and between up and down. */
 const ROAD = range(181).map(index =>
@@ -48,15 +40,14 @@ const SEGMENTS = range(SEGMENT_COUNT).map(index => {
 
 /** Starts a ride with a route, a workout, segments, sensors and live tracking. */
 export async function launchLongRide() {
-  const phone = await launchConnectedPhone(SENSOR_NAMES, SUBSCRIBER);
+  const phone = await launchConnectedPhone(RIDE_SENSOR_NAMES, SUBSCRIBER);
   const steps = [createPowerStep(600, 90), createPowerStep(600, 70)];
   phone.backend.segments = SEGMENTS;
-  phone.rider.setTrack(ROAD);
-  await followRoute(phone.runtime, createRouteDraft('Long ride', ROAD));
-  phone.runtime.workouts.selectWorkout({
-    workout: createWorkout([{repeat: WORKOUT_STEP_COUNT / 2, steps}]),
-  });
-  phone.runtime.recorder.startRecording('ride');
+  await startGuidedRide(
+    phone,
+    createRouteDraft('Long ride', ROAD),
+    createWorkout([{repeat: WORKOUT_STEP_COUNT / 2, steps}]),
+  );
   phone.device.appState.setInForeground(false);
   return phone;
 }
