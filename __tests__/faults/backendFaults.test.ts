@@ -4,13 +4,13 @@ import range from 'lodash/range';
 import {selectCurrentShare} from '../../src/core/selectors/liveTracking';
 import {storeActivity} from '../support/activityFixtures';
 import {waitForEmptyQueue} from '../support/liveTrackingSteps';
+import {saveSamples} from '../support/recordingFixtures';
 import {waitUntil} from '../support/waitUntil';
 import {
   BACKEND_FAULTS,
   launchBackgroundRide,
   launchConnectedPhone,
   rideWithFault,
-  saveSamples,
   setFault,
 } from './support/faults';
 import {RETRY_AFTER_S} from './support/simulatedBackend';

@@ -2,8 +2,8 @@ import {setImmediate} from 'node:timers/promises';
 import noop from 'lodash/noop';
 import {createRuntime} from '../../src/controllers/createRuntime';
 import {selectProfile} from '../../src/core/slices/profile.slice';
-import {launchRecording} from '../support/recordingFixtures';
-import {launchBackgroundRide, saveSamples} from './support/faults';
+import {launchRecording, saveSamples} from '../support/recordingFixtures';
+import {launchBackgroundRide} from './support/faults';
 
 function throwError() {
   throw new Error('Injected failure');

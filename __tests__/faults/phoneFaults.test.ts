@@ -3,12 +3,12 @@ import {
   selectProfile,
   updateProfile,
 } from '../../src/core/slices/profile.slice';
+import {saveSamples} from '../support/recordingFixtures';
 import {getCurrentSample} from '../support/sensorFixtures';
 import {
   launchBackgroundRide,
   PHONE_FAULTS,
   rideWithFault,
-  saveSamples,
   setFault,
 } from './support/faults';
 

@@ -1,5 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
-import {launchBackgroundRide, saveSamples} from './support/faults';
+import {saveSamples} from '../support/recordingFixtures';
+import {launchBackgroundRide} from './support/faults';
 
 it.each(['store', 'sensors'])(
   'keeps every second if a subscriber of the %s throws',

@@ -75,6 +75,12 @@ export function applyFixes(
   );
 }
 
+/** Saves the open activity and reads back its samples. */
+export async function saveSamples(phone) {
+  const {id} = await phone.saveActivity();
+  return phone.runtime.repositories.activities.listSamples(id);
+}
+
 export async function launchRecording(
   sport: Sport = 'ride',
   options?: PhoneOptions,

@@ -12,3 +12,13 @@ test('recording with Bluetooth off', async ({app}) => {
     'landscape',
   ]);
 });
+
+test('recording with storage almost full', async ({app}) => {
+  await app.openHome();
+  await app.page.evaluate(() => {
+    window.simulation.device.fileSystem.freeSpaceBytes = 0;
+  });
+  await app.recordActivity('Ride', 60);
+  await app.pressButton('Storage is almost full');
+  await captureScreen(app, 'recording/storage-low');
+});

@@ -7,6 +7,7 @@ import {announceSplits} from './recording/announceSplits';
 import {announceWarnings} from './recording/announceWarnings';
 import {RecordingController} from './recording/recordingController';
 import {SnapshotPublisher} from './recording/snapshotPublisher';
+import {maintainStorageReserve} from './recording/storageReserve';
 import {syncActiveRecording} from './recording/syncActiveRecording';
 import {syncForegroundService} from './recording/syncForegroundService';
 import {syncKeepAwake} from './recording/syncKeepAwake';
@@ -32,6 +33,7 @@ export function createBaseControllers(
   syncActiveRecording(context, recorder);
   syncForegroundService(context, recorder);
   syncKeepAwake(context, recorder);
+  maintainStorageReserve(context, recorder);
   announceRecording(context, recorder, audio);
   announceSplits(context, recorder, audio);
   announceWarnings(context, recorder, audio);

@@ -67,7 +67,7 @@ export class FaultInjector {
   private async killProcess(downtimeS: number) {
     const {phone} = this;
     const {clock, database} = phone.device;
-    // On a full disk the samples exist only in memory, so a kill must lose them.
+    // The fault `fullDisk` also consumes the reserve, so its samples exist only in memory.
     if (
       database.isDiskFull ||
       selectHasWriteFailure(phone.runtime.store.getState())

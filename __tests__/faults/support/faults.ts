@@ -37,6 +37,7 @@ export const PHONE_FAULTS = {
   bluetoothOff({device}, isActive) {
     device.bluetooth.setPoweredOn(!isActive);
   },
+  /** The disk stays full although the app frees its reserve. */
   fullDisk({device}, isActive) {
     device.logger.areErrorsExpected = true;
     device.database.isDiskFull = isActive;
@@ -109,9 +110,4 @@ export async function rideWithFault(phone, faultName: string, durationS = 30) {
   await setFault(phone, faultName, true);
   await phone.advanceTime(durationS);
   await setFault(phone, faultName, false);
-}
-
-export async function saveSamples(phone) {
-  const {id} = await phone.saveActivity();
-  return phone.runtime.repositories.activities.listSamples(id);
 }

@@ -1,13 +1,11 @@
 import range from 'lodash/range';
-import {launchRecording} from '../../../__tests__/support/recordingFixtures';
+import {
+  launchRecording,
+  saveSamples,
+} from '../../../__tests__/support/recordingFixtures';
 import {selectHasWriteFailure} from '../../core/slices/deviceStatus.slice';
 import {analyzeActivity} from '../../domain/analysis/analysis';
 import {completeTask} from '../../domain/task';
-
-async function saveSamples(phone) {
-  const {id} = await phone.saveActivity();
-  return phone.runtime.repositories.activities.listSamples(id);
-}
 
 it('stores one sample per second with the screen locked', async () => {
   const phone = await launchRecording();

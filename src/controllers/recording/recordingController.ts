@@ -25,6 +25,7 @@ import type {
 } from './recorderEvent';
 import {RecordingSession, type SessionState} from './recordingSession';
 import {saveRecording} from './saveRecording';
+import {writeWithReserve} from './storageReserve';
 
 /** Receives the state of the previous second and the readings of earlier sources. */
 type ReadingSource = (
@@ -182,7 +183,7 @@ export class RecordingController {
     this.finishRecording();
     this.isClosing = true;
     try {
-      await writeOutcome(session);
+      await writeWithReserve(this.context, () => writeOutcome(session));
     } finally {
       this.isClosing = false;
     }

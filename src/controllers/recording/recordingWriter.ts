@@ -7,6 +7,7 @@ import type {RecordingEvent} from '../../domain/recording/recording';
 import type {RecordingChanges} from '../../storage/recordingRepository';
 import type {ControllerContext} from '../controllerContext';
 import {OperationQueue} from '../operationQueue';
+import {writeWithReserve} from './storageReserve';
 
 const RETRY_DELAY_MS = 5000;
 
@@ -63,7 +64,9 @@ export class RecordingWriter {
     }
     this.pendingChanges = undefined;
     try {
-      await repositories.recordings.writeChanges(this.activityId, changes);
+      await writeWithReserve(this.context, () =>
+        repositories.recordings.writeChanges(this.activityId, changes),
+      );
     } catch (error) {
       const newerChanges = this.getPendingChanges();
       this.pendingChanges = {

@@ -5,6 +5,7 @@ import {selectIsSessionExpired} from '../slices/account.slice';
 import {
   selectHasSpeechFailure,
   selectHasWriteFailure,
+  selectIsStorageLow,
   selectLocationStatus,
 } from '../slices/deviceStatus.slice';
 import {selectSensors} from '../slices/sensors.slice';
@@ -37,6 +38,8 @@ const WARNING_CONDITIONS = {
   locationDenied: createLocationCondition('denied'),
   locationApproximate: createLocationCondition('approximate'),
   locationDisabled: createLocationCondition('disabled'),
+  storageLow: state =>
+    selectIsStorageLow(state) && !selectHasWriteFailure(state),
   bluetoothDenied: createBluetoothCondition('denied'),
   bluetoothOff: createBluetoothCondition('off'),
   sessionExpired: state =>

@@ -10,6 +10,8 @@ interface DeviceStatus {
   isOnline: boolean;
   /** True while recorded data waits in memory because a write failed. */
   hasWriteFailure: boolean;
+  /** True while no disk space is reserved for the recording. */
+  isStorageLow: boolean;
   /** Whether the last attempt to speak failed. */
   hasSpeechFailure: boolean;
   /** True from a launch whose stored state was damaged until the user has been told. */
@@ -25,6 +27,7 @@ const initialState: DeviceStatus = {
   gpsStatus: 'searching',
   isOnline: true,
   hasWriteFailure: false,
+  isStorageLow: false,
   hasSpeechFailure: false,
   isStateLost: false,
 };
@@ -53,6 +56,7 @@ export const deviceStatusSlice = createSlice({
       permissions.location === 'granted' ? gpsStatus : permissions.location,
     selectIsOnline: state => state.isOnline,
     selectHasWriteFailure: state => state.hasWriteFailure,
+    selectIsStorageLow: state => state.isStorageLow,
     selectHasSpeechFailure: state => state.hasSpeechFailure,
     selectIsStateLost: state => state.isStateLost,
   },
@@ -66,6 +70,7 @@ export const {
   selectLocationStatus,
   selectIsOnline,
   selectHasWriteFailure,
+  selectIsStorageLow,
   selectHasSpeechFailure,
   selectIsStateLost,
 } = deviceStatusSlice.selectors;

@@ -34,6 +34,7 @@ const APPEARANCES: Record<Warning, WarningAppearance> = {
     actionName: 'allowLocation',
   },
   locationDisabled: {icon: 'crosshairs-off'},
+  storageLow: {icon: 'content-save-alert', actionName: 'dismiss'},
   bluetoothDenied: {icon: 'bluetooth-off', actionName: 'dismiss'},
   bluetoothOff: {icon: 'bluetooth-off', actionName: 'dismiss'},
   sessionExpired: {icon: 'access-point-off', actionName: 'dismiss'},
