@@ -1,10 +1,8 @@
 import type {SimulatedPhone} from '../../dev/simulators/simulatedPhone';
-import type {MetricFamily} from '../../src/domain/metrics/metric';
 import type {MetricContext} from '../../src/domain/metrics/metricContext';
 
-/** A simulated activity that exercises the metrics of `families`. */
+/** A simulated activity that gives some of the metrics a value. */
 export interface Scenario {
-  families: MetricFamily[];
   recordSnapshots(): Promise<MetricContext[]>;
 }
 

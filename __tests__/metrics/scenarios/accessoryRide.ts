@@ -8,7 +8,6 @@ const DRIVETRAIN = {
 };
 
 export const ACCESSORY_RIDE: Scenario = {
-  families: ['pedaling', 'radar', 'shifting', 'tires', 'device'],
   async recordSnapshots() {
     const phone = await launchWithSensors(
       [

@@ -8,7 +8,6 @@ import {
 
 /** Longer than 5 km, with one stop. */
 export const FOOTPOD_RUN: Scenario = {
-  families: ['pace', 'cadence'],
   async recordSnapshots() {
     const phone = await launchWithSensors(['footpod'], {
       ...PRO_ATHLETE,

@@ -12,7 +12,6 @@ const POINTS = createPoints(
 );
 
 export const NAVIGATED_RIDE: Scenario = {
-  families: ['navigation', 'climb'],
   async recordSnapshots() {
     const phone = await launchNavigation(POINTS);
     return collectSnapshots(phone, {

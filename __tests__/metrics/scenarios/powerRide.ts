@@ -8,17 +8,6 @@ import {
 
 /** Longer than the longest power window, through every zone, with some coasting. */
 export const POWER_RIDE: Scenario = {
-  families: [
-    'time',
-    'distance',
-    'speed',
-    'heartRate',
-    'power',
-    'cadence',
-    'elevation',
-    'energy',
-    'device',
-  ],
   async recordSnapshots() {
     const phone = await launchWithSensors(['heartRate', 'powerMeter'], {
       ...PRO_ATHLETE,

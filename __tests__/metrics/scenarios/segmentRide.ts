@@ -13,7 +13,6 @@ import {
 } from '../scenario';
 
 export const SEGMENT_RIDE: Scenario = {
-  families: ['segment'],
   async recordSnapshots() {
     const phone = await launchPhone(PRO_ATHLETE);
     await cacheSegments(phone, [

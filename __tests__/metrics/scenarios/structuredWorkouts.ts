@@ -24,7 +24,6 @@ async function recordWorkout(sport, effort, sensors = []) {
 
 /** Rides by measured and estimated power and a run by distance, all with rests by heart rate. */
 export const STRUCTURED_WORKOUTS: Scenario = {
-  families: ['workout'],
   recordSnapshots: async () => [
     ...(await recordWorkout('ride', createPowerStep(30, 100), ['powerMeter'])),
     ...(await recordWorkout('ride', createPowerStep(30, 100))),

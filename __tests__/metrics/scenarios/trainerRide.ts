@@ -8,7 +8,6 @@ const TARGETS_BY_SECOND = {
 };
 
 export const TRAINER_RIDE: Scenario = {
-  families: ['trainer'],
   async recordSnapshots() {
     const phone = await launchWithSensors(['trainer'], {
       ...PRO_ATHLETE,

@@ -8,7 +8,6 @@ import {
 } from '../scenario';
 
 export const WINDY_RIDE: Scenario = {
-  families: ['estimatedPower', 'weather'],
   async recordSnapshots() {
     const phone = await launchRecording('ride', PRO_ATHLETE);
     phone.runtime.snapshots.addSource(() => ({weather: WINDY_WEATHER}));
