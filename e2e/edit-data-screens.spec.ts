@@ -1,5 +1,22 @@
-import {dragElement, openDataScreens} from './support/dataScreenSteps';
+import {
+  dragElement,
+  liftRow,
+  movePointerTo,
+  openDataScreens,
+} from './support/dataScreenActions';
 import {expect, test} from './support/fixtures';
+import {openTilePicker} from './support/tileActions';
+
+const ROW_HEIGHT = 88;
+
+async function expectAbove(upperRow, lowerRow) {
+  await expect
+    .poll(
+      async () =>
+        (await lowerRow.boundingBox()).y - (await upperRow.boundingBox()).y,
+    )
+    .toBeGreaterThan(ROW_HEIGHT / 2);
+}
 
 test('moves a tile by dragging it', async ({app}) => {
   await app.openHome();
@@ -12,7 +29,6 @@ test('moves a tile by dragging it', async ({app}) => {
   );
 
   await expect(app.getButton('Tile 2, Time')).toBeVisible();
-  await app.pressButton('Done');
 });
 
 test('reorders screens by dragging one', async ({app}) => {
@@ -21,31 +37,42 @@ test('reorders screens by dragging one', async ({app}) => {
 
   const source = app.getButton(/^Laps and totals/);
   const target = app.getButton(/^Overview/);
-  // The list ignores a drag until it has measured its rows.
-  await expect(async () => {
-    await dragElement(source, target, 600);
-    await expect
-      .poll(
-        async () =>
-          (await source.boundingBox()).y < (await target.boundingBox()).y,
-        {timeout: 3000},
-      )
-      .toBe(true);
-  }).toPass();
+  await liftRow(source);
+  await movePointerTo(target);
+  await expectAbove(source, target);
+  await app.page.mouse.up();
   await app.pressButton('Options for Laps and totals');
 
   await expect(app.getButton('Move down')).toBeVisible();
   await expect(app.getButton('Move up')).toBeHidden();
 });
 
+test('scrolls a long list while a screen is dragged to its end', async ({
+  app,
+}) => {
+  await app.openHome('Plus');
+  await openDataScreens(app);
+  for (let copyCount = 0; copyCount < 8; copyCount++) {
+    await app.pressButton('Options for Laps and totals');
+    await app.pressButton('Duplicate');
+  }
+  const firstRow = app.getButton(/^Overview/);
+
+  await liftRow(firstRow);
+  await movePointerTo(app.getButton('Add screen'));
+  await expectAbove(app.getButton(/^Map and charts/), firstRow);
+  await app.page.mouse.up();
+
+  await app.pressButton('Options for Overview');
+  await expect(app.getButton('Move up')).toBeVisible();
+  await expect(app.getButton('Move down')).toBeHidden();
+});
+
 test('changes a tile with a long press during a ride', async ({app}) => {
   await app.openHome();
   await app.recordActivity('Ride', 20);
 
-  await app.page
-    .getByLabel(/^Calories/)
-    .first()
-    .click({delay: 800});
+  await openTilePicker(app, /^Calories/);
   await app.fillField('Search metrics', 'gps');
   await app.selectOption('GPS accuracy');
 

@@ -1,5 +1,5 @@
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
-import {openDataScreens} from '../support/dataScreenSteps';
+import {openDataScreens} from '../support/dataScreenActions';
 import {test} from '../support/fixtures';
 import {openTilePicker} from '../support/tileActions';
 
@@ -55,12 +55,31 @@ test('data screens on a trainer', async ({app}) => {
   await captureDefaultScreens(app, 'trainer');
 });
 
+test('data screens before the first fix', async ({app}) => {
+  await app.openHome('Lose GPS');
+  await app.recordActivity('Ride', 5);
+  await captureDefaultScreens(app, 'no-fix');
+});
+
+test('data screens indoors without sensors', async ({app}) => {
+  await app.openHome();
+  await app.selectOption('Indoor ride');
+  await app.recordActivity('Ride', 90);
+  await captureDefaultScreens(app, 'indoor');
+});
+
 test('editing data screens', async ({app}) => {
   await openHomeWithSensors(app, 'Pair road sensors');
   await openDataScreens(app);
   await captureScreen(app, 'data-screens/list', DENSE_VARIANTS);
   await app.pressButton('Options for Laps and totals');
   await captureScreen(app, 'data-screens/menu');
+  await app.pressButton('Rename');
+  await captureScreen(app, 'data-screens/rename');
+  await app.closeSheet();
+  await app.pressButton('Options for Laps and totals');
+  await app.pressButton('Delete');
+  await captureScreen(app, 'data-screens/delete');
   await app.closeSheet();
   await app.pressButton(/^Overview/);
   await captureScreen(app, 'data-screens/editor', DENSE_VARIANTS);
@@ -79,7 +98,7 @@ test('editing data screens', async ({app}) => {
   await captureScreen(app, 'data-screens/editor-map');
   await app.pressButton('Back');
   await app.pressButton(/^Interval screen/);
-  await captureScreen(app, 'data-screens/editor-interval');
+  await captureScreen(app, 'data-screens/editor-interval', ['small']);
   await app.pressButton('Back');
   await app.runControl('Show 24 tiles');
   await app.pressButton(/^Overview/);

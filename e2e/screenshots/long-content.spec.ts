@@ -1,5 +1,5 @@
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
-import {openDataScreens} from '../support/dataScreenSteps';
+import {openDataScreens} from '../support/dataScreenActions';
 import {test} from '../support/fixtures';
 import {LONG_NAME} from '../support/screenStates';
 

@@ -36,6 +36,10 @@ export function selectMaxScreenCount(state: RootState): number {
     : FREE_DATA_SCREEN_COUNT;
 }
 
+export function selectCanAddScreen(state: RootState): boolean {
+  return selectDataScreens(state).length < selectMaxScreenCount(state);
+}
+
 /** The statistics change every second, but the result keeps its identity while it is equal. */
 export const selectTileConditions = createSelector(
   [

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {REQUIRED_TIERS} from '../../../contract/entitlements';
 import {Icon} from '../../components/Icon';
-import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {TierChip} from '../../components/TierChip';
 import {Touchable} from '../../components/Touchable';
@@ -14,21 +13,24 @@ import {joinDetails} from '../../i18n/joinDetails';
 import {useTheme} from '../../theme/theme';
 import {LayoutThumbnail} from './LayoutThumbnail';
 
+export const DRAG_DELAY_MS = 300;
+
 interface Props {
   screen: DataScreen;
   /** Replaces the tile count and the sports. */
   description?: string;
   isLocked?: boolean;
+  /** Replaces the chevron. */
+  menuButton?: ReactElement;
   onPress(): void;
-  onOpenMenu?(): void;
 }
 
 export function DataScreenRow({
   screen,
   description,
   isLocked,
+  menuButton,
   onPress,
-  onOpenMenu,
 }: Props): ReactElement {
   const {t} = useTranslation(['dataScreens', 'common']);
   const {colors} = useTheme();
@@ -42,6 +44,7 @@ export function DataScreenRow({
       {/* A long press starts a drag. With a handler for it, the release is no press. */}
       <Touchable
         onPress={() => onPress()}
+        delayLongPress={DRAG_DELAY_MS}
         onLongPress={noop}
         style={styles.summary}>
         <ListRow
@@ -59,20 +62,14 @@ export function DataScreenRow({
               {isLocked && (
                 <TierChip tier={REQUIRED_TIERS.unlimitedDataScreens} />
               )}
-              {!onOpenMenu && (
+              {!menuButton && (
                 <Icon name="chevron-right" color="textSecondary" />
               )}
             </>
           }
         />
       </Touchable>
-      {onOpenMenu && (
-        <IconButton
-          icon="dots-horizontal"
-          label={t('list.options', {name})}
-          onPress={onOpenMenu}
-        />
-      )}
+      {menuButton}
     </View>
   );
 }

@@ -14,6 +14,7 @@ import {DiscardGuard} from '../../shared/DiscardGuard';
 import {AddTileButton} from './AddTileButton';
 import {EditTileSheet} from './EditTileSheet';
 import {EmptyPreview} from './EmptyPreview';
+import {ExampleStepPanels} from './ExampleStepPanels';
 import {LayoutBar} from './LayoutBar';
 import {PreviewGrid} from './PreviewGrid';
 import {ScreenOptionsButton} from './ScreenOptionsButton';
@@ -40,6 +41,7 @@ export function DataScreenEditorScreen({
   }
 
   const isEmpty = draft.tiles.length === 0;
+  const isIntervalScreen = draft.id === INTERVAL_SCREEN_ID;
   return (
     <>
       <Screen
@@ -57,7 +59,7 @@ export function DataScreenEditorScreen({
         footer={
           <View style={styles.footer}>
             <AddTileButton screen={draft} onChange={setDraft} />
-            {draft.id !== INTERVAL_SCREEN_ID && (
+            {!isIntervalScreen && (
               <ScreenOptionsButton screen={draft} onChange={setDraft} />
             )}
           </View>
@@ -69,6 +71,7 @@ export function DataScreenEditorScreen({
               screen={draft}
               onChange={layout => setDraft(setLayout(draft, layout))}
             />
+            {isIntervalScreen && !isEmpty && <ExampleStepPanels />}
             {isEmpty ? (
               <EmptyPreview />
             ) : (
@@ -102,6 +105,6 @@ export function DataScreenEditorScreen({
 }
 
 const styles = StyleSheet.create({
-  card: {flexShrink: 1, gap: SPACING.s, padding: SPACING.m},
+  card: {flex: 1, gap: SPACING.s, padding: SPACING.m},
   footer: {alignItems: 'center', flexDirection: 'row', gap: SPACING.s},
 });

@@ -48,6 +48,14 @@ const LAP_EXAMPLES: Partial<Record<Quantity, number>> = {
   work: 128_000,
 };
 
+/** For the metrics to which the example of their quantity does not apply. */
+const METRIC_EXAMPLES: Partial<Record<string, number>> = {
+  dusk: new Date(2026, 0, 1, 20, 24).getTime(),
+  pausedTime: 372,
+  sunrise: new Date(2026, 0, 1, 6, 48).getTime(),
+  sunset: new Date(2026, 0, 1, 19, 52).getTime(),
+};
+
 /** For the metrics whose text is not one number. */
 const TEXT_EXAMPLES: Partial<Record<string, string>> = {gear: '34×25'};
 
@@ -56,8 +64,6 @@ export function formatExampleValue(
   units: UnitSystem,
 ): string {
   const lapValue = key.endsWith('Lap') ? LAP_EXAMPLES[quantity] : undefined;
-  return (
-    TEXT_EXAMPLES[key] ??
-    formatValue(quantity, lapValue ?? QUANTITY_EXAMPLES[quantity], units)
-  );
+  const value = METRIC_EXAMPLES[key] ?? lapValue ?? QUANTITY_EXAMPLES[quantity];
+  return TEXT_EXAMPLES[key] ?? formatValue(quantity, value, units);
 }

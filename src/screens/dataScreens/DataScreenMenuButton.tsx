@@ -2,10 +2,8 @@ import compact from 'lodash/compact';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {type MenuItem, MenuSheet} from '../../components/MenuSheet';
-import {NameSheet} from '../../components/NameSheet';
-import {selectMaxScreenCount} from '../../core/selectors/dataScreens';
+import type {MenuItem} from '../../components/MenuSheet';
+import {selectCanAddScreen} from '../../core/selectors/dataScreens';
 import {
   deleteDataScreen,
   moveDataScreen,
@@ -17,23 +15,19 @@ import {
   MAX_SCREEN_NAME_LENGTH,
 } from '../../domain/dataScreens/dataScreen';
 import {useEntitlement} from '../../hooks/useEntitlement';
-import {useSheet} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {MenuButton} from '../shared/MenuButton';
 
 interface Props {
   screen: DataScreen;
-  isOpen: boolean;
-  onClose(): void;
 }
 
-export function DataScreenMenu({screen, ...sheetProps}: Props): ReactElement {
+export function DataScreenMenuButton({screen}: Props): ReactElement {
   const {t} = useTranslation(['dataScreens', 'common']);
   const dispatch = useAppDispatch();
   const screenCount = useAppSelector(state => selectDataScreens(state).length);
-  const maxScreenCount = useAppSelector(selectMaxScreenCount);
+  const canAddScreen = useAppSelector(selectCanAddScreen);
   const {runIfEntitled} = useEntitlement('unlimitedDataScreens');
-  const nameSheet = useSheet();
-  const deleteSheet = useSheet();
   const {id, name, order} = screen;
 
   function duplicateScreen(): void {
@@ -53,17 +47,11 @@ export function DataScreenMenu({screen, ...sheetProps}: Props): ReactElement {
 
   const items = compact<MenuItem>([
     {
-      icon: 'pencil-outline',
-      label: t('common:rename'),
-      onPress: nameSheet.openSheet,
-    },
-    {
       icon: 'content-copy',
       label: t('list.duplicate'),
-      onPress:
-        screenCount < maxScreenCount
-          ? duplicateScreen
-          : () => runIfEntitled(duplicateScreen),
+      onPress: canAddScreen
+        ? duplicateScreen
+        : () => runIfEntitled(duplicateScreen),
     },
     order > 0 && {
       icon: 'arrow-up',
@@ -75,30 +63,26 @@ export function DataScreenMenu({screen, ...sheetProps}: Props): ReactElement {
       label: t('list.moveDown'),
       onPress: () => moveScreen(order + 1),
     },
-    screenCount > 1 && {
-      icon: 'trash-can-outline',
-      label: t('common:delete'),
-      isDestructive: true,
-      onPress: deleteSheet.openSheet,
-    },
   ]);
+  const deletion = {
+    title: t('list.deleteTitle', {name}),
+    message: t('list.deleteMessage'),
+    confirmLabel: t('list.deleteConfirm'),
+    onConfirm: () => dispatch(deleteDataScreen(id)),
+  };
   return (
-    <>
-      <MenuSheet {...sheetProps} title={name} items={items} />
-      <NameSheet
-        {...nameSheet.sheetProps}
-        title={t('common:rename')}
-        initialName={name}
-        maxLength={MAX_SCREEN_NAME_LENGTH}
-        onSave={newName => dispatch(saveDataScreen({...screen, name: newName}))}
-      />
-      <ConfirmSheet
-        {...deleteSheet.sheetProps}
-        title={t('list.deleteTitle', {name})}
-        message={t('list.deleteMessage')}
-        confirmLabel={t('list.deleteConfirm')}
-        onConfirm={() => dispatch(deleteDataScreen(id))}
-      />
-    </>
+    <MenuButton
+      label={t('list.options', {name})}
+      variant="plain"
+      title={name}
+      items={items}
+      renaming={{
+        title: t('common:rename'),
+        initialName: name,
+        maxLength: MAX_SCREEN_NAME_LENGTH,
+        onSave: newName => dispatch(saveDataScreen({...screen, name: newName})),
+      }}
+      deletion={screenCount > 1 ? deletion : undefined}
+    />
   );
 }
