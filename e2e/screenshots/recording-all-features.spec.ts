@@ -31,6 +31,13 @@ test('a route, a radar, a workout, a segment and faults at once', async ({
   await captureScreen(app, 'recording/all-features-interval', VARIANTS);
   await app.pressButton('Next data screen');
   await captureScreen(app, 'recording/all-features', VARIANTS);
+  await app.runControl('Show 24 tiles');
+  await captureScreen(app, 'recording/all-features-24-tiles', VARIANTS);
+  await app.runControl('Show graphical tiles');
+  await captureScreen(app, 'recording/all-features-graphical', [
+    'small',
+    'landscape',
+  ]);
   await app.pressButton(/^Storage is full/);
   await captureScreen(app, 'recording/alerts');
 });

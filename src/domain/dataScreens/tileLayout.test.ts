@@ -118,6 +118,31 @@ it('takes height from the map to keep a row of figures readable', () => {
   expect(frames.map(({height}) => Math.round(height))).toEqual([148, 52]);
 });
 
+it('uses four columns where 24 tiles would get rows of 30 pt', () => {
+  const tiles = createTiles(Array(24).fill('s'));
+
+  const [frame] = layOutTiles(
+    {layout: 'mixed', tiles},
+    {width: 280, height: 240},
+  );
+
+  expect(frame).toMatchObject({width: 70, height: expect.closeTo(40)});
+});
+
+it('gives a chart the height that a row of small tiles cannot use', () => {
+  const tiles = [
+    {metricKey: 'powerChart', size: 'l'},
+    ...createTiles(['s', 's', 's']),
+  ];
+
+  const [chartFrame] = layOutTiles(
+    {layout: 'mixed', tiles},
+    {width: 300, height: 600},
+  );
+
+  expect(chartFrame.height).toBeGreaterThan(450);
+});
+
 it('puts the gap only between tiles', () => {
   const tiles = createTiles(['m', 'm']);
 

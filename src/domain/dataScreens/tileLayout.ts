@@ -27,6 +27,8 @@ const ROW_SPAN = 6;
 const DOUBLE_ROW_WIDTH = 500;
 /** A lower row has no room for a label and a figure that is readable at arm's length. */
 const MIN_ROW_HEIGHT = 52;
+/** Below this height, a figure gains more from a fourth column than it loses. */
+const MIN_DENSE_ROW_HEIGHT = 44;
 
 /** The width of a tile in sixths of a portrait row. */
 const TILE_SPANS: Record<DataScreenLayout, Record<TileSize, number>> = {
@@ -72,6 +74,34 @@ function packRows(
   return rows;
 }
 
+/** Packs small tiles into three columns, or four where banners and panels leave little `height`. */
+function packDenseRows(
+  tiles: MetricTile[],
+  rowSpan: number,
+  height: number,
+): TileRow[] {
+  const arrangement: TileArrangement = {layout: 'threeColumns', tiles};
+  const rows = packRows(arrangement, rowSpan);
+  const fourColumnRows = packRows(arrangement, (rowSpan * 4) / 3);
+  const isTooLow = rows.length * MIN_DENSE_ROW_HEIGHT > height;
+  return isTooLow && fourColumnRows.length < rows.length
+    ? fourColumnRows
+    : rows;
+}
+
+/** Narrow tiles cannot use more height than width, so a full-width tile gets the rest. */
+function lowerHighRows(rows: TileRow[], {width, height}: Size): TileRow[] {
+  if (rows.every(({spans}) => spans.length > 1)) {
+    return rows;
+  }
+  const weightPerPoint = sumBy(rows, 'weight') / height;
+  return rows.map(({spans, weight}) => {
+    const tileWidth = (width * Math.max(...spans)) / sum(spans);
+    const maxWeight = spans.length > 2 ? tileWidth * weightPerPoint : Infinity;
+    return {spans, weight: Math.min(weight, maxWeight)};
+  });
+}
+
 /** Moves the weights toward their mean, just far enough for the lowest row to be readable. */
 function raiseLowRows(rows: TileRow[], height: number): TileRow[] {
   const totalWeight = sumBy(rows, 'weight');
@@ -103,8 +133,8 @@ export function arrangeRows(
     arrangements
       .map(arrangement => packRows(arrangement, rowSpan))
       .find(({length}) => length * MIN_ROW_HEIGHT <= height) ??
-    packRows({layout: 'threeColumns', tiles: smallTiles}, rowSpan);
-  return raiseLowRows(rows, height);
+    packDenseRows(smallTiles, rowSpan, height);
+  return raiseLowRows(lowerHighRows(rows, {width, height}), height);
 }
 
 /** Divides `totalLength` in proportion to `weights`, with `gap` between parts. */
