@@ -23,6 +23,17 @@ test('settings', async ({app}) => {
   await captureScreen(app, 'settings/dropdown');
 });
 
+test('voice without a speech engine', async ({app}) => {
+  await app.page.evaluate(() => {
+    const {logger, speech} = window.simulation.device;
+    logger.areErrorsExpected = true;
+    speech.hasEngine = false;
+  });
+  await app.pressButton('Voice');
+  await app.pressButton('Play a sample');
+  await captureScreen(app, 'settings/voice-failure');
+});
+
 test('zones', async ({app}) => {
   await app.pressButton('Zones');
   await captureScreen(app, 'settings/zones-empty');
@@ -36,7 +47,7 @@ test('zones', async ({app}) => {
   await app.pressButton('Edit heart rate zones');
   await app.fillField('Zone 3 · Tempo', '100');
   await app.pressButton('Save');
-  await captureScreen(app, 'settings/zone-editor');
+  await captureScreen(app, 'settings/zone-editor', DENSE_VARIANTS);
 });
 
 test('bikes', async ({app}) => {

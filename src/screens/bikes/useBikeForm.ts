@@ -31,9 +31,9 @@ type Values = Pick<Bike, 'name' | 'position' | 'surface'> &
 interface BikeForm {
   form: FormikContextType<Values>;
   inputs: Record<NumericField, QuantityInput>;
-  /** Also resets the drag area to the position's typical value. */
+  /** The drag area follows the position, unless the user has entered their own. */
   setPosition(position: RidingPosition): void;
-  /** Also resets the rolling resistance to the surface's typical value. */
+  /** The rolling resistance follows the surface in the same way. */
   setSurface(surface: Surface): void;
 }
 
@@ -94,6 +94,16 @@ export function useBikeForm(
       }),
   });
 
+  function replaceTypicalValue(
+    name: 'cda' | 'crr',
+    previousValue: number,
+    nextValue: number,
+  ): string {
+    const text = form.values[name];
+    const value = inputs[name].parseOptionalText(text) ?? previousValue;
+    return value === previousValue ? inputs[name].formatText(nextValue) : text;
+  }
+
   return {
     form,
     inputs,
@@ -101,13 +111,21 @@ export function useBikeForm(
       form.setValues({
         ...form.values,
         position,
-        cda: inputs.cda.formatText(CDA_BY_POSITION[position]),
+        cda: replaceTypicalValue(
+          'cda',
+          CDA_BY_POSITION[form.values.position],
+          CDA_BY_POSITION[position],
+        ),
       }),
     setSurface: surface =>
       form.setValues({
         ...form.values,
         surface,
-        crr: inputs.crr.formatText(CRR_BY_SURFACE[surface]),
+        crr: replaceTypicalValue(
+          'crr',
+          CRR_BY_SURFACE[form.values.surface],
+          CRR_BY_SURFACE[surface],
+        ),
       }),
   };
 }

@@ -9,8 +9,7 @@ import {RouteMenuRow} from '../guidance/RouteMenuRow';
 import {RoutePickerSheet} from '../routes/RoutePickerSheet';
 import {SegmentsMenuRow} from '../segments/live/SegmentsMenuRow';
 import {SensorsMenuRow} from '../sensors/SensorsMenuRow';
-import {AutoPauseRow} from '../settings/AutoPauseRow';
-import {VoiceRow} from '../settings/VoiceRow';
+import {SettingToggleRow} from '../settings/SettingToggleRow';
 import {WorkoutMenuRow} from '../training/interval/WorkoutMenuRow';
 
 interface Props {
@@ -33,8 +32,14 @@ export function RecordingMenu({isOpen, onClose}: Props): ReactElement {
         <WorkoutMenuRow onClose={onClose} />
         <SegmentsMenuRow onClose={onClose} />
         <DataScreensMenuRow onClose={onClose} />
-        <VoiceRow leading={<IconBadge icon="volume-high" />} />
-        <AutoPauseRow leading={<IconBadge icon="pause" />} />
+        <SettingToggleRow
+          name="isVoiceEnabled"
+          leading={<IconBadge icon="volume-high" />}
+        />
+        <SettingToggleRow
+          name="isAutoPauseEnabled"
+          leading={<IconBadge icon="pause" />}
+        />
       </RowGroup>
     </Sheet>
   );

@@ -12,7 +12,7 @@ import {useSettings} from '../../hooks/useSettings';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useUnits} from '../../i18n/unitsContext';
 import type {SettingsScreenProps} from '../../navigation/types';
-import {AutoPauseRow} from './AutoPauseRow';
+import {SettingToggleRow} from './SettingToggleRow';
 
 export function PreferencesCard(): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
@@ -24,7 +24,7 @@ export function PreferencesCard(): ReactElement {
   return (
     <Card>
       <RowGroup>
-        <AutoPauseRow />
+        <SettingToggleRow name="isAutoPauseEnabled" />
         <ListRow
           title={t('recording.title')}
           subtitle={t('recording.subtitle')}

@@ -31,6 +31,7 @@ export function ProfileScreen({
     quantity: 'distance',
     units,
     range: WEEKLY_GOAL_RANGE_M,
+    fractionDigits: 1,
   });
   const yearInput = createQuantityInput({
     quantity: 'count',

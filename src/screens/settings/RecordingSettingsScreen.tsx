@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
-import {ToggleRow} from '../../components/ToggleRow';
 import {useSettings} from '../../hooks/useSettings';
 import type {SettingsScreenProps} from '../../navigation/types';
-import {AutoPauseRow} from './AutoPauseRow';
 import {DistanceIntervalCard} from './DistanceIntervalCard';
+import {SettingToggleRow} from './SettingToggleRow';
 
 export function RecordingSettingsScreen({
   navigation,
@@ -18,13 +17,8 @@ export function RecordingSettingsScreen({
     <Screen title={t('recording.title')} onBack={navigation.goBack}>
       <Card>
         <RowGroup>
-          <AutoPauseRow />
-          <ToggleRow
-            title={t('recording.keepAwake')}
-            subtitle={t('recording.keepAwakeHint')}
-            isOn={settings.isScreenKeptAwake}
-            onChange={isScreenKeptAwake => updateSettings({isScreenKeptAwake})}
-          />
+          <SettingToggleRow name="isAutoPauseEnabled" />
+          <SettingToggleRow name="isScreenKeptAwake" />
         </RowGroup>
       </Card>
       <DistanceIntervalCard

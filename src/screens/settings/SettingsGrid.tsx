@@ -20,9 +20,11 @@ export function SettingsGrid(): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
   const navigation =
     useNavigation<SettingsScreenProps<'Settings'>['navigation']>();
-  const {weightKg, ftpW, units} = useAppSelector(selectProfile);
+  const {weightKg, ftpW, maxHr, units} = useAppSelector(selectProfile);
   const bikes = useAppSelector(selectBikes);
   const [{isVoiceEnabled}] = useSettings();
+
+  const hrStatus = maxHr ? t('zones.hrStatus', {maxHr}) : t('zones.notSet');
   return (
     <Card style={styles.grid}>
       <SettingsTile
@@ -34,7 +36,7 @@ export function SettingsGrid(): ReactElement {
       <SettingsTile
         icon="heart-pulse"
         title={t('zones.title')}
-        status={ftpW ? t('zones.ftpStatus', {ftpW}) : t('zones.noFtp')}
+        status={ftpW ? t('zones.ftpStatus', {ftpW}) : hrStatus}
         onPress={() => navigation.navigate('Zones')}
       />
       <SettingsTile

@@ -8,6 +8,7 @@ import {
   selectOption,
 } from '../../../__tests__/support/renderApp';
 import {selectBikes} from '../../core/slices/bikes.slice';
+import {selectProfile} from '../../core/slices/profile.slice';
 
 async function renderSettings(options?) {
   const phone = await renderApp(options);
@@ -54,6 +55,27 @@ it('derives power zones from a new FTP', async () => {
   expect(await screen.findByText('182–211 W')).toBeOnTheScreen();
 });
 
+it('keeps the fraction of a typed W′', async () => {
+  const {runtime} = await renderSettings();
+  await pressButton('Zones');
+  await pressButton('Edit thresholds');
+
+  await fillField('W′', '18,5');
+  await pressButton('Save');
+
+  expect(selectProfile(runtime.store.getState()).wPrimeJ).toBe(18_500);
+});
+
+it('keeps the fraction of a typed weekly goal', async () => {
+  const {runtime} = await renderSettings();
+  await pressButton('Profile');
+
+  await fillField('Weekly goal', '42.2');
+  await pressButton('Save');
+
+  expect(selectProfile(runtime.store.getState()).weeklyGoalM).toBe(42_200);
+});
+
 it('rejects zones that do not ascend', async () => {
   await renderSettings({profile: {maxHr: 200}});
   await pressButton('Zones');
@@ -80,6 +102,24 @@ it("gives a new bike its surface's rolling resistance", async () => {
     name: 'Gravel bike',
     crr: 0.01,
   });
+});
+
+it('keeps a measured drag area when the position changes', async () => {
+  const {runtime} = await renderSettings();
+  await pressButton('Bikes');
+  await pressButton(/^Road bike/);
+  await fillField('Drag area (CdA)', '0,285');
+
+  await selectOption('Drops');
+  await pressButton('Save');
+
+  expect(selectBikes(runtime.store.getState())[0].cda).toBe(0.285);
+});
+
+it('summarizes the zones of a runner by the max heart rate', async () => {
+  await renderSettings({profile: {maxHr: 188}});
+
+  expect(screen.getByText('Max HR 188')).toBeOnTheScreen();
 });
 
 it('deletes an edited bike without asking about the edit', async () => {

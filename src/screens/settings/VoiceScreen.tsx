@@ -4,13 +4,12 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
-import {ToggleRow} from '../../components/ToggleRow';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSettings} from '../../hooks/useSettings';
 import type {SettingsScreenProps} from '../../navigation/types';
 import {DistanceIntervalCard} from './DistanceIntervalCard';
+import {SettingToggleRow} from './SettingToggleRow';
 import {SpeechFailureBanner} from './SpeechFailureBanner';
-import {VoiceRow} from './VoiceRow';
 
 export function VoiceScreen({
   navigation,
@@ -32,13 +31,10 @@ export function VoiceScreen({
       <SpeechFailureBanner />
       <Card>
         <RowGroup>
-          <VoiceRow />
-          <ToggleRow
-            title={t('voice.laps')}
-            subtitle={t('voice.lapsHint')}
-            isOn={settings.isLapAnnounced}
+          <SettingToggleRow name="isVoiceEnabled" />
+          <SettingToggleRow
+            name="isLapAnnounced"
             isDisabled={!settings.isVoiceEnabled}
-            onChange={isLapAnnounced => updateSettings({isLapAnnounced})}
           />
         </RowGroup>
         <Button

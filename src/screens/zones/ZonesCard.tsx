@@ -7,11 +7,12 @@ import {Figure} from '../../components/Figure';
 import {Text} from '../../components/Text';
 import {ZoneBadge} from '../../components/ZoneBadge';
 import {selectProfile} from '../../core/slices/profile.slice';
+import type {ZoneKind} from '../../domain/zones';
 import {useAppSelector} from '../../hooks/useStore';
 import {getUnitLabel} from '../../i18n/formatQuantity';
 import {formatZoneRange, getZoneName} from '../../i18n/zoneText';
 import {SPACING} from '../../theme/sizes';
-import {ZONE_KINDS, type ZoneKind} from './zoneKinds';
+import {ZONE_KINDS} from './zoneKinds';
 
 interface Props {
   kind: ZoneKind;

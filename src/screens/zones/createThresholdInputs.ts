@@ -29,6 +29,7 @@ export function createThresholdInputs(
       quantity: 'workReserve',
       units,
       range: W_PRIME_RANGE_J,
+      fractionDigits: 1,
     }),
   };
 }

@@ -14,5 +14,3 @@ export const ZONE_KINDS = {
     getLowerBounds: getPowerZones,
   },
 } as const;
-
-export type ZoneKind = keyof typeof ZONE_KINDS;
