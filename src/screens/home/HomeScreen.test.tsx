@@ -5,7 +5,9 @@ import {
   moveRider,
   pressButton,
   renderApp,
+  selectOption,
 } from '../../../__tests__/support/renderApp';
+import {launchPhone} from '../../../dev/simulators/simulatedPhone';
 
 async function renderWithLocation(status) {
   const phone = await renderApp();
@@ -48,4 +50,37 @@ it("subtracts this week's activities from the goal", async () => {
   await mountApp(phone);
 
   expect(await screen.findByLabelText('To your goal: 47 km')).toBeOnTheScreen();
+});
+
+describe('after a failed read', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchPhone();
+    phone.device.logger.areErrorsExpected = true;
+    phone.device.database.hasReadFailure = true;
+    await mountApp(phone);
+  });
+
+  it('shows no distance to the goal', () => {
+    expect(screen.getByLabelText('To your goal: --')).toBeOnTheScreen();
+  });
+
+  it("shows the week's distance after a retry", async () => {
+    await screen.findByText('Your activities could not be loaded');
+    phone.device.database.hasReadFailure = false;
+
+    await pressButton(/Your activities could not be loaded/);
+
+    expect(await screen.findByLabelText('This week: 0 km')).toBeOnTheScreen();
+  });
+});
+
+it('reports no missing weather while Indoor ride is selected', async () => {
+  await renderApp();
+  await screen.findByLabelText('Weather unavailable');
+
+  await selectOption('Indoor ride');
+
+  expect(screen.queryByLabelText(/^Weather/)).not.toBeOnTheScreen();
 });

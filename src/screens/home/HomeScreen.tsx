@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Screen} from '../../components/Screen';
 import {Wordmark} from '../../components/Wordmark';
+import {isOutdoorSport} from '../../domain/sport';
+import {useSettings} from '../../hooks/useSettings';
 import {SPACING, TOUCH_TARGET_SIZE} from '../../theme/sizes';
 import {NextWorkoutCard} from '../training/home/NextWorkoutCard';
 import {RecentActivitiesCard} from './RecentActivitiesCard';
@@ -10,12 +12,14 @@ import {StartSection} from './StartSection';
 import {WeatherLine} from './WeatherLine';
 
 export function HomeScreen(): ReactElement {
+  const [{sport}] = useSettings();
   return (
     <Screen
       header={
         <View style={styles.header}>
           <Wordmark />
-          <WeatherLine />
+          {/* The weather needs a position, which an indoor ride does not request. */}
+          {isOutdoorSport(sport) && <WeatherLine />}
         </View>
       }>
       <StartSection>

@@ -40,7 +40,7 @@ export function RouteRow({sport}: Props): ReactElement {
     return (
       <ListRow
         title={t('route.loadFailed')}
-        subtitle={t('route.retryHint')}
+        subtitle={t('retryHint')}
         leading={<TrackThumbnail icon="map-marker-alert" color="danger" />}
         onPress={refetch}
       />

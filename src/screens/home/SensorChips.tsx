@@ -12,6 +12,9 @@ import {useAppSelector} from '../../hooks/useStore';
 import {SPACING} from '../../theme/sizes';
 import {SensorChip} from '../sensors/SensorChip';
 
+/** Beside this many chips, only an icon fits into the row. */
+const FULL_ROW_CHIP_COUNT = 3;
+
 /** The live values of the sensors that apply to the selected sport. */
 export function SensorChips(): ReactElement {
   const {t} = useTranslation(['sensors', 'home']);
@@ -37,6 +40,7 @@ export function SensorChips(): ReactElement {
       </View>
     );
   }
+  const sportSensors = sensors.filter(({type}) => appliesToSport(type, sport));
   return (
     <View style={styles.row}>
       {sensors.length === 0 && (
@@ -46,14 +50,15 @@ export function SensorChips(): ReactElement {
           label={t('home:noSensors')}
         />
       )}
-      {sensors
-        .filter(({type}) => appliesToSport(type, sport))
-        .map(sensor => (
-          <SensorChip key={sensor.id} sensor={sensor} onPress={openSensors} />
-        ))}
+      {sportSensors.map(sensor => (
+        <SensorChip key={sensor.id} sensor={sensor} onPress={openSensors} />
+      ))}
       <Chip
         icon="plus"
-        label={t('title')}
+        label={
+          sportSensors.length < FULL_ROW_CHIP_COUNT ? t('title') : undefined
+        }
+        accessibilityLabel={t('title')}
         variant="action"
         onPress={openSensors}
       />

@@ -9,7 +9,7 @@ import {selectProfile} from '../../core/slices/profile.slice';
 import {selectActiveRecording} from '../../core/slices/recording.slice';
 import {useSettings} from '../../hooks/useSettings';
 import {useAppSelector} from '../../hooks/useStore';
-import {formatQuantity} from '../../i18n/formatQuantity';
+import {formatQuantity, MISSING_VALUE_TEXT} from '../../i18n/formatQuantity';
 import {useUnits} from '../../i18n/unitsContext';
 import {scaleSize, SPACING} from '../../theme/sizes';
 import {LocationRequiredSheet} from '../recording/LocationRequiredSheet';
@@ -18,6 +18,8 @@ import {RING_SIZE, StartButton} from './StartButton';
 import {useWeeklyDistanceM} from './useWeeklyDistanceM';
 
 const FIGURE_HEIGHT = scaleSize(28);
+/** Both figures are sized for this text, so that they match. */
+const WIDEST_TEXT = '888 km';
 
 /** The Start button between the week's figures. It overlaps the card in `children`. */
 export function StartSection({children}: PropsWithChildren): ReactElement {
@@ -28,7 +30,11 @@ export function StartSection({children}: PropsWithChildren): ReactElement {
   const weeklyDistanceM = useWeeklyDistanceM();
   const {startRecording, locationSheetProps} = useStartRecording();
 
-  const remainingM = weeklyGoalM - (weeklyDistanceM ?? 0);
+  const goalFraction = (weeklyDistanceM ?? 0) / weeklyGoalM;
+  const goalOffsetM =
+    weeklyDistanceM === undefined
+      ? undefined
+      : Math.abs(weeklyGoalM - weeklyDistanceM);
   return (
     <View>
       <View style={styles.row}>
@@ -36,12 +42,12 @@ export function StartSection({children}: PropsWithChildren): ReactElement {
         <StartButton
           label={isRecording ? t('open') : t('start')}
           icon={isRecording ? 'chevron-up' : 'play'}
-          goalFraction={(weeklyDistanceM ?? 0) / weeklyGoalM}
+          goalFraction={goalFraction}
           onPress={() => startRecording(sport)}
         />
         <WeekFigure
-          label={remainingM > 0 ? t('toGoal') : t('pastGoal')}
-          distanceM={Math.abs(remainingM)}
+          label={goalFraction < 1 ? t('toGoal') : t('pastGoal')}
+          distanceM={goalOffsetM}
         />
       </View>
       {children}
@@ -57,9 +63,14 @@ function WeekFigure({
   label: string;
   distanceM?: number;
 }): ReactElement {
-  const text = formatQuantity('totalDistance', distanceM, useUnits());
+  const units = useUnits();
   const [size, handleLayout] = useLayoutSize();
-  const fontSize = fitFigureSize([text], {
+
+  const text =
+    distanceM === undefined
+      ? MISSING_VALUE_TEXT
+      : formatQuantity('totalDistance', distanceM, units);
+  const fontSize = fitFigureSize([WIDEST_TEXT, text], {
     width: (size?.width ?? RING_SIZE) - SPACING.m,
     height: FIGURE_HEIGHT,
   });

@@ -5,10 +5,8 @@ import {Icon, type IconName} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {selectCurrentWeather} from '../../core/slices/weather.slice';
-import {isOutdoorSport} from '../../domain/sport';
 import {useLocationWatch} from '../../hooks/useLocationWatch';
 import {useRuntime} from '../../hooks/useRuntime';
-import {useSettings} from '../../hooks/useSettings';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
 import {
@@ -25,12 +23,9 @@ export function WeatherLine(): ReactElement {
   const {t} = useTranslation(['weather', 'home']);
   const runtime = useRuntime();
   const units = useUnits();
-  const [{sport}] = useSettings();
   const weather = useAppSelector(selectCurrentWeather);
   const {openSheet, sheetProps} = useSheet();
-  useLocationWatch(isOutdoorSport(sport), fix =>
-    runtime.weather.updatePosition(fix),
-  );
+  useLocationWatch(true, fix => runtime.weather.updatePosition(fix));
 
   const windSpeed = formatQuantity('windSpeed', weather?.windSpeedMs, units);
   const label = weather
