@@ -1,5 +1,6 @@
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {test} from '../support/fixtures';
+import {stallStorageReads} from '../support/stallStorageReads';
 
 test('onboarding', async ({app}) => {
   await app.openApp('Approximate location', 'Deny Bluetooth');
@@ -11,11 +12,14 @@ test('onboarding', async ({app}) => {
   await app.pressButton('Continue');
   await captureScreen(app, 'onboarding/permissions', DENSE_VARIANTS);
   await app.pressButton('Continue');
-  await captureScreen(app, 'onboarding/permissions-denied');
+  await captureScreen(app, 'onboarding/permissions-denied', ['small']);
 });
 
-test('start-up error', async ({app}) => {
+test('launch', async ({app}) => {
   await app.openApp('Fail storage reads');
   await app.expectText('Your data could not be opened');
-  await captureScreen(app, 'onboarding/startup-error');
+  await captureScreen(app, 'launch/error', DENSE_VARIANTS);
+  await stallStorageReads(app);
+  await app.pressButton('Retry');
+  await captureScreen(app, 'launch/loading');
 });

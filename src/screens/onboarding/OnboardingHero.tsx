@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {Text} from '../../components/Text';
@@ -12,6 +12,7 @@ import {useTheme} from '../../theme/theme';
 
 /** The mountains continue behind the card's rounded corners. */
 const OVERLAP = RADII.sheet;
+const DRAWING_WIDTH = 390;
 const DRAWING_HEIGHT = 190 + OVERLAP;
 const ROAD_HEIGHT = 130;
 
@@ -21,13 +22,15 @@ export function OnboardingHero(): ReactElement {
   const insets = useSafeAreaInsets();
   const isShortWindow = useIsShortWindow();
   const [freeSize, handleLayout] = useLayoutSize();
+  const {width} = useWindowDimensions();
+
+  const scale = width / DRAWING_WIDTH;
   return (
     <View style={[styles.hero, {paddingTop: insets.top + SPACING.xl}]}>
       <Svg
-        width="100%"
-        height={DRAWING_HEIGHT}
-        viewBox={`0 0 390 ${DRAWING_HEIGHT}`}
-        preserveAspectRatio="xMaxYMax slice"
+        width={width}
+        height={scale * DRAWING_HEIGHT}
+        viewBox={`0 0 ${DRAWING_WIDTH} ${DRAWING_HEIGHT}`}
         style={styles.drawing}>
         <Path
           d="M0 140L70 86L120 118L250 0L390 130V220H0Z"
@@ -39,7 +42,7 @@ export function OnboardingHero(): ReactElement {
           fill={colors.brand}
           opacity={0.5}
         />
-        {(freeSize?.height ?? 0) >= ROAD_HEIGHT && (
+        {(freeSize?.height ?? 0) >= scale * ROAD_HEIGHT && (
           <>
             <Path
               d="M250 197L338 181C356 177 356 155 338 152L220 138C206 136 206 118 220 116L316 105C329 103 329 88 316 86L284 80"

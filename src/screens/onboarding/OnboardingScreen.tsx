@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Gradient} from '../../components/Gradient';
 import {Heading} from '../../components/Heading';
 import {PageDots} from '../../components/PageDots';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useSettings} from '../../hooks/useSettings';
 import {RADII, SPACING} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
@@ -20,6 +21,7 @@ export function OnboardingScreen(): ReactElement {
   const {t} = useTranslation('onboarding');
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const [, updateSettings] = useSettings();
   const [step, setStep] = useState<(typeof STEPS)[number]>('profile');
   const {pickArchive, restoreSheet} = useArchiveRestore(showPermissions);
@@ -41,9 +43,10 @@ export function OnboardingScreen(): ReactElement {
         <View
           style={[
             styles.card,
+            isShortWindow && styles.compactCard,
             {
               backgroundColor: colors.surface,
-              paddingBottom: Math.max(insets.bottom, SPACING.xl),
+              paddingBottom: Math.max(insets.bottom, SPACING.m),
             },
           ]}>
           <PageDots pageCount={STEPS.length} pageIndex={STEPS.indexOf(step)} />
@@ -72,4 +75,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.xxl,
   },
+  compactCard: {gap: SPACING.s, paddingTop: SPACING.l},
 });

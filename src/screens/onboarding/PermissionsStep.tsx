@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {IconBadge} from '../../components/IconBadge';
@@ -9,6 +10,7 @@ import {selectPermissions} from '../../core/slices/deviceStatus.slice';
 import {PERMISSION_NAMES, type PermissionName} from '../../device/permissions';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
+import {SPACING} from '../../theme/sizes';
 
 const ICONS = {
   location: 'crosshairs-gps',
@@ -43,15 +45,17 @@ export function PermissionsStep({onDone}: Props): ReactElement {
 
   return (
     <>
-      <RowGroup>
-        {PERMISSION_NAMES.map(name => (
-          <PermissionRow
-            key={name}
-            name={name}
-            isRequested={status === 'denied'}
-          />
-        ))}
-      </RowGroup>
+      <View style={styles.rows}>
+        <RowGroup>
+          {PERMISSION_NAMES.map(name => (
+            <PermissionRow
+              key={name}
+              name={name}
+              isRequested={status === 'denied'}
+            />
+          ))}
+        </RowGroup>
+      </View>
       {status === 'denied' ? (
         <>
           <Button
@@ -98,3 +102,7 @@ function PermissionRow({name, isRequested}: PermissionRowProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  rows: {marginVertical: SPACING.xs},
+});
