@@ -3,7 +3,7 @@ import {test} from '../support/fixtures';
 
 test('recording a ride', async ({app}) => {
   await app.openHome();
-  await app.recordActivity('Ride', 4200);
+  await app.recordActivity('Ride', 1700);
   await captureScreen(app, 'recording/ride', [...DENSE_VARIANTS, 'landscape']);
   await app.pressButton('Next data screen');
   await app.pressButton('Lock the screen');
@@ -33,6 +33,14 @@ test('recording a run with faults', async ({app}) => {
   await app.advanceTime(2);
   await app.pressButton('Pause');
   await captureScreen(app, 'recording/paused-storage-full');
+});
+
+test('saving an indoor ride without sensors', async ({app}) => {
+  await app.openHome();
+  await app.selectOption('Indoor ride');
+  await app.recordActivity('Ride', 90);
+  await app.holdButton('Finish');
+  await captureScreen(app, 'save/indoor');
 });
 
 test('saving', async ({app}) => {

@@ -40,7 +40,7 @@ export function RecordingBanners({
                 variant="warning"
                 icon="pause-circle"
                 title={t(
-                  hasAlerts ? 'bar.paused' : `pause.${pauseTrigger}.title`,
+                  `pause.${pauseTrigger}.${hasAlerts ? 'shortTitle' : 'title'}`,
                 )}
                 detail={
                   hasAlerts ? undefined : t(`pause.${pauseTrigger}.message`)

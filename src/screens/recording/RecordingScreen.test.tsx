@@ -1,9 +1,14 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {
   moveRider,
   pressButton,
   renderApp,
 } from '../../../__tests__/support/renderApp';
+import {
+  createPowerStep,
+  createWorkout,
+  SUBSCRIBER,
+} from '../../../__tests__/support/workoutFixtures';
 
 async function renderRecording(sport = 'ride') {
   const phone = await renderApp({settings: {sport}});
@@ -50,4 +55,16 @@ it('tells the rider when storage is full', async () => {
   await moveRider(phone, 4, 1);
 
   expect(screen.getByText('Storage is full or failing')).toBeOnTheScreen();
+});
+
+it('turns to the interval page when a workout starts during a ride', async () => {
+  const phone = await renderApp(SUBSCRIBER);
+  await pressButton('Start');
+  await pressButton('Next data screen');
+
+  const workout = createWorkout([createPowerStep(60, 100)]);
+  await act(async () => phone.runtime.workouts.selectWorkout({workout}));
+  await moveRider(phone, 4, 1);
+
+  expect(screen.getByLabelText('1 of 4')).toBeOnTheScreen();
 });

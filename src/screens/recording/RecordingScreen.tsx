@@ -17,6 +17,7 @@ import {RecordingBanners} from './RecordingBanners';
 import {RecordingControls} from './RecordingControls';
 import {RecordingToolbar} from './RecordingToolbar';
 import {UnlockControl} from './UnlockControl';
+import {usePageIndex} from './usePageIndex';
 import {useRecordingPages} from './useRecordingPages';
 
 export function RecordingScreen({
@@ -29,7 +30,7 @@ export function RecordingScreen({
   const isFocused = useIsFocused();
   const recording = useAppSelector(selectActiveRecording);
   const pages = useRecordingPages();
-  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [pageIndex, setPageIndex] = usePageIndex(pages);
   const [isLocked, setIsLocked] = useState(false);
   usePreventRemove(isLocked, () => showToast('info', t('holdToUnlock')));
 
@@ -42,7 +43,6 @@ export function RecordingScreen({
     return null;
   }
   const isLandscape = width > height;
-  const pageIndex = Math.min(selectedIndex, pages.length - 1);
   return (
     <SafeAreaView
       style={[styles.screen, {backgroundColor: colors.recordingBackground}]}>
@@ -55,7 +55,7 @@ export function RecordingScreen({
           <Pager
             pages={pages}
             pageIndex={pageIndex}
-            onPageChange={setSelectedIndex}
+            onPageChange={setPageIndex}
           />
         </RecordingSensorFrame>
         <SegmentPanel />
@@ -66,7 +66,7 @@ export function RecordingScreen({
             isLocked={isLocked}
             pageCount={pages.length}
             pageIndex={pageIndex}
-            onPageChange={setSelectedIndex}
+            onPageChange={setPageIndex}
             onLock={() => setIsLocked(true)}
           />
         </View>

@@ -57,6 +57,17 @@ it('continues the same activity after Resume', async () => {
   expect(screen.getByLabelText('Time: 0:40')).toBeOnTheScreen();
 });
 
+it('asks before Resume drops typed notes', async () => {
+  await renderFinishedRide();
+  await fillField('Notes', 'Flat tire at the lake');
+
+  await pressButton('Resume');
+
+  expect(
+    await screen.findByText('Resume and clear this form?'),
+  ).toBeOnTheScreen();
+});
+
 it('opens on an activity that was left unfinished for more than 12 hours', async () => {
   const phone = await launchRecording();
   await phone.moveRider(8, 10);

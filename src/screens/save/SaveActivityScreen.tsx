@@ -29,7 +29,8 @@ function SaveForm({activity, recording}: RecorderState): ReactElement {
   const {t} = useTranslation(['save', 'common']);
   const {form, isClosing, isLeavingRef, discardActivity, resumeRecording} =
     useSaveForm(activity);
-  const {openSheet, sheetProps} = useSheet();
+  const discardSheet = useSheet();
+  const resumeSheet = useSheet();
 
   const isAbandoned = isRecordingAbandoned(recording, recording.sample.t);
   return (
@@ -40,10 +41,11 @@ function SaveForm({activity, recording}: RecorderState): ReactElement {
           !isAbandoned && (
             <Button
               icon="play"
-              label={t('resume')}
+              label={t('resume.label')}
               size="small"
               variant="header"
-              onPress={resumeRecording}
+              isDisabled={isClosing}
+              onPress={form.dirty ? resumeSheet.openSheet : resumeRecording}
             />
           )
         }
@@ -54,7 +56,7 @@ function SaveForm({activity, recording}: RecorderState): ReactElement {
               accessibilityLabel={t('discard.action')}
               variant="danger"
               isDisabled={isClosing}
-              onPress={openSheet}
+              onPress={discardSheet.openSheet}
             />
             <Button
               label={t('common:save')}
@@ -79,11 +81,19 @@ function SaveForm({activity, recording}: RecorderState): ReactElement {
         </Card>
       </Screen>
       <ConfirmSheet
-        {...sheetProps}
+        {...discardSheet.sheetProps}
         title={t('discard.title')}
         message={t('discard.message')}
         confirmLabel={t('discard.confirm')}
         onConfirm={discardActivity}
+      />
+      <ConfirmSheet
+        {...resumeSheet.sheetProps}
+        title={t('resume.title')}
+        message={t('resume.message')}
+        confirmLabel={t('resume.confirm')}
+        variant="primary"
+        onConfirm={resumeRecording}
       />
       <DiscardGuard hasUnsavedChanges={form.dirty} bypassRef={isLeavingRef} />
     </FormikProvider>
