@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {launchPhone} from '../../dev/simulators/simulatedPhone';
-import {mountApp, openTab, pressButton} from '../support/renderApp';
+import {mountApp, moveRider, openTab, pressButton} from '../support/renderApp';
 import {createRouteDraft} from '../support/routeFixtures';
 
 let phone;
@@ -36,5 +36,27 @@ describe('a screen that throws while rendering', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText('Navigate')).toBeOnTheScreen();
+  });
+});
+
+describe('a tile that throws during a ride', () => {
+  beforeEach(async () => {
+    await pressButton('Start');
+    await moveRider(phone, 8, 10);
+    await pressButton('Next data screen');
+    await pressButton('Next data screen');
+    await screen.findByText('This could not be shown');
+  });
+
+  it('leaves Pause working', async () => {
+    await pressButton('Pause');
+
+    expect(phone.runtime.recorder.getState().recording.status).toBe('paused');
+  });
+
+  it('leaves the other data screens working', async () => {
+    await pressButton('Next data screen');
+
+    expect(screen.getByLabelText('Time: 0:10')).toBeOnTheScreen();
   });
 });

@@ -11,6 +11,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {useLayoutSize} from '../../components/useLayoutSize';
 import {SPACING} from '../../theme/sizes';
 import {SwipeLockContext} from '../tiles/swipeLock';
+import {DataErrorBoundary} from './DataErrorBoundary';
 
 const PAGE_GAP = SPACING.m;
 const SNAP_ANIMATION = {duration: 200};
@@ -83,7 +84,7 @@ export function Pager({pages, pageIndex, onPageChange}: Props): ReactElement {
                     value={isLocked =>
                       setLockedPageKey(isLocked ? page.key : undefined)
                     }>
-                    {page.content}
+                    <DataErrorBoundary>{page.content}</DataErrorBoundary>
                   </SwipeLockContext>
                 </View>
               ),

@@ -12,6 +12,7 @@ import {SPACING, TILE_GAP} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
 import {SegmentPanel} from '../segments/live/SegmentPanel';
 import {RecordingSensorFrame} from '../sensors/RecordingSensorFrame';
+import {DataErrorBoundary} from './DataErrorBoundary';
 import {Pager} from './Pager';
 import {RecordingBanners} from './RecordingBanners';
 import {RecordingControls} from './RecordingControls';
@@ -50,15 +51,17 @@ export function RecordingScreen({
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       )}
       <View style={[styles.data, isLocked && styles.locked]}>
-        <RecordingBanners recording={recording} isLandscape={isLandscape} />
-        <RecordingSensorFrame sport={recording.sport}>
-          <Pager
-            pages={pages}
-            pageIndex={pageIndex}
-            onPageChange={setPageIndex}
-          />
-        </RecordingSensorFrame>
-        <SegmentPanel />
+        <DataErrorBoundary>
+          <RecordingBanners recording={recording} isLandscape={isLandscape} />
+          <RecordingSensorFrame sport={recording.sport}>
+            <Pager
+              pages={pages}
+              pageIndex={pageIndex}
+              onPageChange={setPageIndex}
+            />
+          </RecordingSensorFrame>
+          <SegmentPanel />
+        </DataErrorBoundary>
       </View>
       <View style={[styles.footer, isLandscape && styles.landscapeFooter]}>
         <View style={isLandscape && styles.half}>
