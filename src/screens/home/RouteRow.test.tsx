@@ -26,7 +26,7 @@ it('shows the selected route after retrying a failed read', async () => {
   await screen.findByText('Your route could not be loaded');
   phone.device.database.hasReadFailure = false;
 
-  await pressButton(/Tap to try again/);
+  await pressButton(/Your route could not be loaded/);
 
   expect(await screen.findByText('Corner')).toBeOnTheScreen();
 });
