@@ -46,6 +46,7 @@ const FIELD_NAME_REPLACEMENTS = [
   [/^contact$/, 'hasContact'],
   [/^running$/, 'isRunning'],
   [/^enabled$/, 'isEnabled'],
+  [/^grey/, 'gray'],
   [/^temperatureC$/, 'tireTemperatureC'],
   [/^offsetRaw$/, 'offset'],
   [/^offsetCompensationRequired$/, 'needsCalibration'],

@@ -49,6 +49,7 @@ export const SENSOR_CONTROLS: ControlGroup = {
       'longTpms',
       'glasses',
     ),
+    'Pair two pedals': createPairAction('leftPedal', 'rightPedal'),
     'Pair a trainer': createPairAction('heartRate', 'trainer'),
     'Pair a footpod': createPairAction('heartRate', 'footpod'),
     'Vary the effort': ({sensors}) => (sensors.isEffortVarying = true),

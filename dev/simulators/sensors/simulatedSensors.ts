@@ -1,5 +1,6 @@
 import type {FakeBluetooth} from '../../fakes/fakeBluetooth';
 import {GlassesSimulator} from './glasses';
+import {PedalSimulator} from './pedals';
 import {GardiaSimulator, MageneSimulator, VariaSimulator} from './radars';
 import type {Effort, SensorSimulator} from './sensorSimulator';
 import {createAxsSimulator, Di2Simulator} from './shifting';
@@ -28,6 +29,8 @@ export class SimulatedSensors {
   readonly devices = {
     heartRate: new HeartRateSimulator(),
     powerMeter: new PowerMeterSimulator(),
+    leftPedal: new PedalSimulator('left'),
+    rightPedal: new PedalSimulator('right'),
     speed: new SpeedSimulator(),
     cadence: new CadenceSimulator(),
     footpod: new FootpodSimulator(),

@@ -91,6 +91,7 @@ export class ConnectionLink implements SensorLink {
     protocols.forEach(protocol => this.startProtocol(gatt, protocol));
     this.emitEvent({type: 'connected', sensorId, gatt, protocols});
     this.feed.record.readDeviceInformation(gatt);
+    this.feed.record.readPowerSide(gatt);
   }
 
   private startProtocol(gatt: GattClient, protocol: Protocol): void {

@@ -29,20 +29,20 @@ export class ControlPoint<Response extends CommandResponse> {
   sendCommand(bytes: Uint8Array): Promise<Response | undefined> {
     const {characteristic, timeoutMs} = this.options;
     return new Promise(resolve => {
-      const cancelTimeout = this.clock.setTimeout(settleCommand, timeoutMs);
+      const cancelTimeout = this.clock.setTimeout(resolveCommand, timeoutMs);
       const unsubscribe = this.responses.subscribe(response => {
         if (response?.requestOpcode === bytes[0]) {
-          settleCommand(response);
+          resolveCommand(response);
         }
       });
 
-      function settleCommand(response?: Response): void {
+      function resolveCommand(response?: Response): void {
         cancelTimeout();
         unsubscribe();
         resolve(response);
       }
 
-      this.gatt.writeValue(characteristic, bytes).catch(() => settleCommand());
+      this.gatt.writeValue(characteristic, bytes).catch(() => resolveCommand());
     });
   }
 }

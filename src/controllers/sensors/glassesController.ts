@@ -83,9 +83,9 @@ export class GlassesController {
 
   private findAlert(): string | undefined {
     const {radar, recorder} = this.controllers;
-    const cars = (radar.areAlertsEnabled() && radar.getState()?.cars) || [];
+    const cars = radar.getState()?.cars ?? [];
     const threatLevel = getThreatLevel(cars);
-    if (threatLevel !== 'clear') {
+    if (radar.areAlertsEnabled() && threatLevel !== 'clear') {
       return i18n.t(`sensors:radar.${threatLevel}`, {count: cars.length});
     }
     if (this.context.device.clock.getMonotonicMs() < this.cue.expiresAtMs) {

@@ -15,7 +15,7 @@ import {
 /** The payload of Bluetooth's default packet size. */
 const MIN_WRITE_SIZE = 20;
 
-/** Draws on one pair of glasses. A screen that is outdated before its turn is skipped. */
+/** Draws on one pair of glasses. A screen that is replaced before it is written is skipped. */
 export class GlassesDisplay {
   private requestedScreen?: GlassesScreen;
   private drawnScreen?: GlassesScreen;
@@ -50,7 +50,7 @@ export class GlassesDisplay {
     return chunks;
   }
 
-  private takeNextChunk(): Uint8Array | undefined {
+  private dequeueChunk(): Uint8Array | undefined {
     const {requestedScreen, drawnScreen} = this;
     if (!this.isWriteAllowed || requestedScreen === undefined) {
       return undefined;
@@ -74,12 +74,10 @@ export class GlassesDisplay {
     }
     this.isWriting = true;
     try {
-      for (
-        let chunk = this.takeNextChunk();
-        chunk;
-        chunk = this.takeNextChunk()
-      ) {
+      let chunk = this.dequeueChunk();
+      while (chunk) {
         await this.gatt.writeValue(GLASSES_COMMANDS, chunk);
+        chunk = this.dequeueChunk();
       }
     } catch {
       // The next screen is drawn from the start.

@@ -74,7 +74,7 @@ export class PairingController {
     this.context.store.dispatch(endScan(status));
   }
 
-  /** Has a found device connected. It becomes a sensor once it has proved a role. */
+  /** Requests a connection to a found device, which becomes a sensor once it has proved a role. */
   pairDevice(deviceId: string): void {
     const foundDevice = this.findDevice(deviceId);
     if (!foundDevice || !['available', 'failed'].includes(foundDevice.status)) {

@@ -11,7 +11,7 @@ export type SensorEvent = {sensorId: string} & (
   | {type: 'measured'; values: SensorValues}
 );
 
-/** The way by which the packets of one device arrive: a connection or broadcasts. */
+/** The transport of one device's packets: a connection or broadcasts. */
 export interface SensorLink {
   readonly feed: SensorFeed;
   /** Present while the device is connected. */

@@ -6,6 +6,11 @@ import {
 } from '../../core/slices/sensors.slice';
 import type {GattClient} from '../../device/bluetooth';
 import {
+  decodePowerSide,
+  POWER_FEATURE,
+  POWER_LOCATION,
+} from '../../domain/sensors/protocols/cyclingPower';
+import {
   decodeDeviceText,
   DEVICE_INFORMATION_CHARACTERISTICS,
 } from '../../domain/sensors/protocols/deviceInformation';
@@ -59,6 +64,14 @@ export class SensorRecord {
       if (bytes) {
         this.saveDetails({[field]: decodeDeviceText(bytes)});
       }
+    }
+  }
+
+  async readPowerSide(gatt: GattClient): Promise<void> {
+    const location = await readOptionalValue(gatt, POWER_LOCATION);
+    const features = await readOptionalValue(gatt, POWER_FEATURE);
+    if (location && features) {
+      this.saveDetails({powerSide: decodePowerSide(features, location)});
     }
   }
 

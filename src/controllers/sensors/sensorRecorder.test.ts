@@ -132,7 +132,7 @@ it.each([
   ['silent', (speed, isAbsent) => (speed.isSilent = isAbsent)],
   ['not triggered', (speed, isAbsent) => (speed.hasSlippedMagnet = isAbsent)],
 ])(
-  'counts 3 km with the wheel sensor %s in the second',
+  'counts 3 km with the wheel sensor %s in the middle kilometer',
   async (_, setAbsent) => {
     const phone = await launchWithSensors(['speed'], {sport: 'ride'});
 

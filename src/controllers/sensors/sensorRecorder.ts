@@ -4,6 +4,7 @@ import type {Interval} from '../../domain/activity/statistics';
 import {createRiderModel} from '../../domain/estimatedPower';
 import type {SensorReadings} from '../../domain/recording/readings';
 import {resolveGears} from '../../domain/sensors/gears';
+import {mergePowerPairs} from '../../domain/sensors/powerPair';
 import type {RadarCar} from '../../domain/sensors/radar';
 import type {SensorSnapshot} from '../../domain/sensors/sensorSnapshot';
 import {
@@ -16,7 +17,7 @@ import {
   appliesToSport,
   createSensorReadings,
   type LiveSensor,
-  selectSources,
+  resolveSources,
   type Sources,
 } from '../../domain/sensors/sources';
 import type {BaseControllers} from '../baseControllers';
@@ -74,7 +75,10 @@ export class SensorRecorder {
       this.sources = {};
       return {};
     }
-    this.sources = selectSources(this.devices, selectPreferredSourceIds(state));
+    this.sources = resolveSources(
+      mergePowerPairs(this.devices),
+      selectPreferredSourceIds(state),
+    );
     const model = createRiderModel(selectActiveBike(state), athlete.weightKg);
     const radar = appliesToSport('radar', sport)
       ? this.controllers.radar.getState()

@@ -2,7 +2,7 @@ import {getCurrentTarget} from '../../domain/workouts/progress';
 import type {TrainerController} from '../sensors/trainerController';
 import type {WorkoutController, WorkoutEvent} from './workoutController';
 
-/** A pause releases the trainer, because a rider cannot start pedalling against a high fixed power. */
+/** A pause releases the trainer, because a rider cannot start pedaling against a high fixed power. */
 function getTargetPowerW({
   activity,
   recording,

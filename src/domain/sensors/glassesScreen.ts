@@ -29,7 +29,7 @@ function listTextCommands(
     y: topY - index * lineHeight,
     rotation: UPRIGHT_ROTATION,
     font,
-    greyLevel: WHITE,
+    grayLevel: WHITE,
     text,
   }));
 }

@@ -16,10 +16,12 @@ const DEFAULT_LIFETIME_MS = 5000;
 /** Valve-cap sensors report minutes apart. */
 const TIRE_LIFETIME_MS = 15 * 60_000;
 
-/** Batteries and gears may be reported only when they change. */
 const LIFETIMES_MS: Partial<Record<ValueKey, number>> = {
+  // Batteries and gears may be reported only when they change.
   batteryPct: Infinity,
   gears: Infinity,
+  // A meter reports no balance while the rider coasts.
+  measuresBothLegs: Infinity,
   // A held power would be recorded as work that was not done.
   powerW: 3000,
   radarTargets: RADAR_TIMEOUT_MS,

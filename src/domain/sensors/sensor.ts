@@ -19,6 +19,7 @@ const LOW_BATTERY_PCT = 15;
 
 export type SensorType = (typeof SENSOR_TYPES)[number];
 export type TirePosition = (typeof TIRE_POSITIONS)[number];
+export type PowerSide = 'left' | 'right';
 
 /** `reconnecting` follows a dropout; `searching` has not been connected yet. */
 export type ConnectionStatus =
@@ -45,6 +46,8 @@ export interface Sensor extends SensorIdentity, DeviceInformation {
   lastSeen: string;
   batteryPct?: number;
   tirePosition?: TirePosition;
+  /** Set for a power meter that can be one unit of a left and right pair. */
+  powerSide?: PowerSide;
 }
 
 export function isBatteryLow(batteryPct: number | undefined): boolean {

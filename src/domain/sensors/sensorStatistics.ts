@@ -6,7 +6,7 @@ import type {GearPosition} from './sensorValues';
 
 /** Totals of the sensor values that samples do not store. */
 export interface SensorStatistics {
-  /** Weighted by work, so that soft pedalling does not skew it. */
+  /** Weighted by work, so that soft pedaling does not skew it. */
   leftBalancePct?: Aggregate;
   torqueNm?: Aggregate;
   frontShiftCount?: number;

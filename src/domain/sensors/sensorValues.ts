@@ -24,6 +24,8 @@ export interface SensorValues {
   hr?: number;
   powerW?: number;
   leftBalancePct?: number;
+  /** True once a power meter has reported a balance between the legs. */
+  measuresBothLegs?: true;
   /** The maximum within one crank revolution, and the crank angle at which it occurs. */
   peakForceN?: number;
   peakAngleDeg?: number;

@@ -60,7 +60,7 @@ export function rankSources<T extends Sensor>(
 }
 
 /** While a sensor is silent, the next one in the ranking supplies its role. */
-export function selectSources(
+export function resolveSources(
   sensors: readonly LiveSensor[],
   preferredIds: PreferredSourceIds,
 ): Sources {

@@ -70,6 +70,12 @@ it('stores the chosen source of a value', async () => {
   });
 });
 
+it('offers no choice between the two sides of a power meter', async () => {
+  await renderSensors(['leftPedal', 'rightPedal']);
+
+  expect(screen.queryByText('Sources')).not.toBeOnTheScreen();
+});
+
 it("adjusts the trainer's power", async () => {
   const phone = await renderSensors(['trainer']);
 

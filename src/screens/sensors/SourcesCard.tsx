@@ -1,3 +1,4 @@
+import uniqWith from 'lodash/uniqWith';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
@@ -9,6 +10,7 @@ import {
   selectSensors,
   setPreferredSource,
 } from '../../core/slices/sensors.slice';
+import {isPowerPair} from '../../domain/sensors/powerPair';
 import {rankSources, SOURCE_ROLES} from '../../domain/sensors/sources';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 
@@ -23,7 +25,8 @@ export function SourcesCard(): ReactElement | null {
 
   const choices = SOURCE_ROLES.map(role => ({
     role,
-    sources: rankSources(sensors, role, preferredIds),
+    // A left and right pair is one source.
+    sources: uniqWith(rankSources(sensors, role, preferredIds), isPowerPair),
   })).filter(({sources}) => sources.length > 1);
   if (choices.length === 0) {
     return null;

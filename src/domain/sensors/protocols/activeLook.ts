@@ -35,7 +35,7 @@ export type GlassesCommand =
       y: number;
       rotation: number;
       font: number;
-      greyLevel: number;
+      grayLevel: number;
       text: string;
     };
 
@@ -64,7 +64,7 @@ function encodeContent(input: GlassesCommand): number[] {
         ...encodeBigEndian(input.y),
         input.rotation,
         input.font,
-        input.greyLevel,
+        input.grayLevel,
         ...encodeText(input.text),
       ];
     case 'hold':

@@ -10,6 +10,7 @@ import {type CommandResponse, decodeResultCode} from '../commandResponse';
 import {advertisesService, defineCharacteristic} from '../gatt';
 import type {Measurement, Packet, Protocol} from '../protocol';
 import {createRevolutionEvent} from '../revolutionRate';
+import type {PowerSide} from '../sensor';
 
 const SERVICE_UUID = '1818';
 const WHEEL_TICKS_PER_S = 2048;
@@ -18,7 +19,14 @@ const LEFT_REFERENCE_BIT = 1;
 const CALIBRATION_REQUIRED_BIT = 12;
 const ZERO_OFFSET_FEATURE_BIT = 9;
 const RESPONSE_OPCODE = 0x20;
+const DISTRIBUTED_SUPPORT_BIT = 20;
+const DISTRIBUTED_SUPPORT_CODES = {unspecified: 0, distributed: 2};
 
+/** By the value of the Sensor Location characteristic. */
+const CRANK_SIDES: Partial<Record<number, PowerSide>> = {5: 'left', 6: 'right'};
+const PEDAL_SIDES: Partial<Record<number, PowerSide>> = {7: 'left', 8: 'right'};
+
+export const POWER_LOCATION = defineCharacteristic(SERVICE_UUID, '2a5d');
 export const POWER_FEATURE = defineCharacteristic(SERVICE_UUID, '2a65');
 export const POWER_CONTROL_POINT = defineCharacteristic(SERVICE_UUID, '2a66');
 export const ZERO_OFFSET_COMMAND = Uint8Array.of(0x0c);
@@ -76,6 +84,23 @@ export function supportsZeroOffset(featureBytes: Uint8Array): boolean {
   return hasBit(features, ZERO_OFFSET_FEATURE_BIT);
 }
 
+/** Returns nothing for a meter that cannot be one unit of a left and right pair. */
+export function decodePowerSide(
+  featureBytes: Uint8Array,
+  [location]: Uint8Array,
+): PowerSide | undefined {
+  const features = readInteger(featureBytes, 0, 'uint32') ?? 0;
+  switch (readBits(features, DISTRIBUTED_SUPPORT_BIT, 2)) {
+    case DISTRIBUTED_SUPPORT_CODES.distributed:
+      return PEDAL_SIDES[location] ?? CRANK_SIDES[location];
+    case DISTRIBUTED_SUPPORT_CODES.unspecified:
+      // A legacy meter on either crank usually reports the whole bike.
+      return PEDAL_SIDES[location];
+    default:
+      return undefined;
+  }
+}
+
 export function decodeZeroOffsetResponse(
   bytes: Uint8Array,
 ): ZeroOffsetResponse | undefined {
@@ -89,15 +114,20 @@ export function decodeZeroOffsetResponse(
   };
 }
 
+function hasBalance({balancePct = 0}: CyclingPowerData): boolean {
+  return balancePct > 0 && balancePct < 100;
+}
+
 function readMeasurement({bytes}: Packet): Measurement | undefined {
   const data = decodeCyclingPower(bytes);
   return (
     data && {
       values: {
-        // Backpedalling reads as negative power.
+        // Backpedaling reads as negative power.
         powerW: Math.max(0, data.powerW),
         leftBalancePct:
           data.balanceReference === 'left' ? data.balancePct : undefined,
+        measuresBothLegs: hasBalance(data) || undefined,
         peakForceN: data.maxForceN,
         peakAngleDeg: data.maxAngleDeg,
         topDeadSpotDeg: data.topDeadSpotDeg,

@@ -34,7 +34,6 @@ export function CalibrationCard({sensorId, status}: Props): ReactElement {
       )}
       <Button
         label={t('calibration.action')}
-
         isDisabled={status.connection !== 'connected'}
         isLoading={calibration === 'running'}
         onPress={handleCalibrate}

@@ -10,6 +10,7 @@ import {isBatteryLow, type Sensor} from '../../../domain/sensors/sensor';
 import {SensorBadge} from '../SensorBadge';
 import {SensorStatusText} from '../SensorStatusText';
 import {listSensorStatistics} from '../sensorReadouts';
+import {PowerSideNote} from './PowerSideNote';
 
 interface Props {
   sensor: Sensor;
@@ -31,6 +32,7 @@ export function LiveValuesCard({sensor, status}: Props): ReactElement {
         />
       </RowGroup>
       {statistics.length > 0 && <StatisticGrid statistics={statistics} />}
+      {!status.values.measuresBothLegs && <PowerSideNote sensor={sensor} />}
       {isBatteryLow(sensor.batteryPct) && (
         <Banner
           icon="battery-alert-variant-outline"
