@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: 40,
     minWidth: 48,
-    paddingHorizontal: SPACING.s,
+    paddingHorizontal: SPACING.xs,
   },
   label: {flexShrink: 1},
 });

@@ -41,12 +41,13 @@ export function TrainerControls({
     return <Text color="textSecondary">{t('trainer.notControllable')}</Text>;
   }
   if (isFollowingWorkout) {
-    return <Text color="textSecondary">{t('trainer.followsWorkout')}</Text>;
+    return (
+      <>
+        <FaultBanner status={status} target={target} />
+        <Text color="textSecondary">{t('trainer.followsWorkout')}</Text>
+      </>
+    );
   }
-  const takeControl = target && {
-    label: t('trainer.takeControl'),
-    onPress: () => trainer.setTarget(target),
-  };
   return (
     <>
       <TrainerModeControl
@@ -54,14 +55,7 @@ export function TrainerControls({
         target={target}
         onClose={onClose}
       />
-      {isTrainerFault(status) && (
-        <Banner
-          icon="alert"
-          title={t(`trainer.faults.${status}.title`)}
-          message={t(`trainer.faults.${status}.message`)}
-          action={status === 'lost' ? takeControl : undefined}
-        />
-      )}
+      <FaultBanner status={status} target={target} />
       {isRouteMode && <TrainerRoutePicker />}
       {target && !isRouteMode && (
         <TargetStepper
@@ -83,5 +77,29 @@ export function TrainerControls({
         </Text>
       )}
     </>
+  );
+}
+
+function FaultBanner({
+  status,
+  target,
+}: Pick<TrainerState, 'status' | 'target'>): ReactElement | null {
+  const {t} = useTranslation('sensors');
+  const {trainer} = useRuntime();
+
+  if (!isTrainerFault(status)) {
+    return null;
+  }
+  const takeControlAction = target && {
+    label: t('trainer.takeControl'),
+    onPress: () => trainer.setTarget(target),
+  };
+  return (
+    <Banner
+      icon="alert"
+      title={t(`trainer.faults.${status}.title`)}
+      message={t(`trainer.faults.${status}.message`)}
+      action={status === 'lost' ? takeControlAction : undefined}
+    />
   );
 }

@@ -1,4 +1,3 @@
-import chunk from 'lodash/chunk';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
@@ -14,8 +13,8 @@ import {useEntitlement} from '../../../hooks/useEntitlement';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 
-/** Below this width, at the user's text size, four labels need two rows. */
-const MIN_WIDTH_FOR_ALL_MODES = 384;
+/** Below this width, at the user's text size, four full labels do not fit. */
+const MIN_WIDTH_FOR_FULL_LABELS = 384;
 
 /** `route` is the trainer's `grade` mode, with the grade set by a route. */
 type Mode = TrainerMode | 'route';
@@ -52,24 +51,18 @@ export function TrainerModeControl({
   const modes: readonly Mode[] = capabilities.modes.includes('grade')
     ? [...capabilities.modes, 'route']
     : capabilities.modes;
-  const options = modes.map(value => ({
-    value,
-    label: t(`trainer.modes.${value}`),
-  }));
   const isCrowded =
-    options.length > TRAINER_MODES.length &&
-    width / fontScale < MIN_WIDTH_FOR_ALL_MODES;
+    modes.length > TRAINER_MODES.length &&
+    width / fontScale < MIN_WIDTH_FOR_FULL_LABELS;
   return (
-    <>
-      {(isCrowded ? chunk(options, 2) : [options]).map((row, index) => (
-        <SegmentedControl<Mode | ''>
-          key={index}
-          label={t('trainer.mode')}
-          options={row}
-          value={isRouteMode ? 'route' : (target?.mode ?? '')}
-          onChange={mode => mode && handleChange(mode)}
-        />
-      ))}
-    </>
+    <SegmentedControl<Mode | ''>
+      label={t('trainer.mode')}
+      options={modes.map(value => ({
+        value,
+        label: t(`trainer.${isCrowded ? 'shortModes' : 'modes'}.${value}`),
+      }))}
+      value={isRouteMode ? 'route' : (target?.mode ?? '')}
+      onChange={mode => mode && handleChange(mode)}
+    />
   );
 }
