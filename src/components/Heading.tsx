@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../theme/sizes';
 import {Text} from './Text';
@@ -11,9 +11,25 @@ interface Props {
   /** Small print below the title. */
   caption?: string;
   align?: 'center';
+  /** An icon button at the end of the title's row. */
+  accessory?: ReactNode;
 }
 
-export function Heading({
+export function Heading({accessory, ...textProps}: Props): ReactElement {
+  if (accessory === undefined) {
+    return <HeadingTexts {...textProps} />;
+  }
+  return (
+    <View style={styles.row}>
+      <View style={styles.fill}>
+        <HeadingTexts {...textProps} />
+      </View>
+      {accessory}
+    </View>
+  );
+}
+
+function HeadingTexts({
   title,
   variant = 'heading',
   message,
@@ -41,4 +57,11 @@ export function Heading({
 
 const styles = StyleSheet.create({
   centered: {gap: SPACING.xs},
+  row: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    // Cancels the padding around the accessory's icon.
+    marginRight: -SPACING.s,
+  },
+  fill: {flex: 1},
 });

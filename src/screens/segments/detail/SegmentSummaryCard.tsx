@@ -1,6 +1,5 @@
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {Segment} from '../../../../contract/segments';
 import {Card} from '../../../components/Card';
 import {Heading} from '../../../components/Heading';
@@ -11,7 +10,6 @@ import {
   getSegmentProfile,
 } from '../../../domain/segments/segment';
 import {joinDetails} from '../../../i18n/joinDetails';
-import {SPACING} from '../../../theme/sizes';
 import {RouteProfileChart} from '../../routes/RouteProfileChart';
 import {StarButton} from '../StarButton';
 
@@ -26,19 +24,15 @@ export function SegmentSummaryCard({
   const {distanceM, name, source, sport, visibility} = segment;
   return (
     <Card>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Heading
-            title={name}
-            caption={joinDetails([
-              t(`common:sports.${sport}`),
-              t(`detail.${source === 'own' ? visibility : source}`),
-              profile.length === 0 && t('detail.noElevation'),
-            ])}
-          />
-        </View>
-        <StarButton segment={segment} />
-      </View>
+      <Heading
+        title={name}
+        caption={joinDetails([
+          t(`common:sports.${sport}`),
+          t(`detail.${source === 'own' ? visibility : source}`),
+          profile.length === 0 && t('detail.noElevation'),
+        ])}
+        accessory={<StarButton segment={segment} />}
+      />
       <StatisticGrid
         statistics={[
           {
@@ -68,12 +62,3 @@ export function SegmentSummaryCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    alignItems: 'flex-start',
-    flexDirection: 'row',
-    marginRight: -SPACING.s,
-  },
-  titles: {flex: 1},
-});

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Heading} from '../../../components/Heading';
 import {StatisticGrid} from '../../../components/StatisticGrid';
@@ -8,7 +7,6 @@ import {Text} from '../../../components/Text';
 import {WorkoutGraph} from '../../../components/workout/WorkoutGraph';
 import type {Workout} from '../../../domain/workouts/workout';
 import {joinDetails} from '../../../i18n/joinDetails';
-import {SPACING} from '../../../theme/sizes';
 import {FavoriteButton} from '../browser/FavoriteButton';
 import {useWorkoutEntry} from '../useWorkoutEntry';
 
@@ -22,19 +20,15 @@ export function WorkoutOverviewCard({
     useWorkoutEntry(workout);
   return (
     <Card>
-      <View style={styles.header}>
-        <View style={styles.texts}>
-          <Heading
-            title={workout.name}
-            caption={joinDetails([
-              t(`common:sports.${workout.sport}`),
-              workout.goal && t(`goals.${workout.goal}`),
-              ...targets.map(target => t(`targets.${target}`)),
-            ])}
-          />
-        </View>
-        <FavoriteButton workout={workout} />
-      </View>
+      <Heading
+        title={workout.name}
+        caption={joinDetails([
+          t(`common:sports.${workout.sport}`),
+          workout.goal && t(`goals.${workout.goal}`),
+          ...targets.map(target => t(`targets.${target}`)),
+        ])}
+        accessory={<FavoriteButton workout={workout} />}
+      />
       <WorkoutGraph steps={timeline} height={96} />
       <StatisticGrid
         statistics={[
@@ -53,12 +47,3 @@ export function WorkoutOverviewCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    alignItems: 'flex-start',
-    flexDirection: 'row',
-    marginRight: -SPACING.s,
-  },
-  texts: {flex: 1},
-});
