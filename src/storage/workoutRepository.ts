@@ -1,7 +1,6 @@
 import type {Database, SqlRow, SqlStatement} from '../device/database';
 import type {ActivityHeader} from '../domain/activity/activity';
 import {getLocalDate} from '../domain/calendarDate';
-import {findBuiltInWorkout} from '../domain/workouts/library';
 import type {WorkoutResult} from '../domain/workouts/result';
 import type {Workout} from '../domain/workouts/workout';
 import {createRowsDelete} from './activityRows';
@@ -61,17 +60,12 @@ export class WorkoutRepository {
     return rows.map(parseWorkoutRow);
   }
 
-  /** Finds an own or a built-in workout. */
-  async getWorkout(workoutId: string): Promise<Workout> {
+  async findOwnWorkout(workoutId: string): Promise<Workout | undefined> {
     const [row] = await this.database.execute(
       'SELECT * FROM workouts WHERE id = ?',
       [workoutId],
     );
-    const workout = row ? parseWorkoutRow(row) : findBuiltInWorkout(workoutId);
-    if (workout === undefined) {
-      throw new RangeError(`No workout has workoutId ${workoutId}`);
-    }
-    return workout;
+    return row && parseWorkoutRow(row);
   }
 
   saveWorkout(workout: Workout): Promise<void> {

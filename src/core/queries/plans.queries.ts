@@ -9,6 +9,7 @@ import {
 } from '../../domain/plans/planDay';
 import type {Workout} from '../../domain/workouts/workout';
 import {createLocalMutation, createLocalQuery, localApi} from './localApi';
+import {loadWorkout} from './workouts.queries';
 
 export interface ScheduledWorkout extends PlanDay {
   workout: Workout;
@@ -32,7 +33,7 @@ const plansApi = localApi
           return Promise.all(
             days.map(async day => ({
               ...day,
-              workout: await repositories.workouts.getWorkout(day.workoutId),
+              workout: await loadWorkout(repositories.workouts, day.workoutId),
             })),
           );
         }),

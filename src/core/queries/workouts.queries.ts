@@ -1,6 +1,17 @@
 import type {WorkoutResult} from '../../domain/workouts/result';
 import type {Workout} from '../../domain/workouts/workout';
+import {getBuiltInWorkout} from '../../i18n/libraryText';
+import type {WorkoutRepository} from '../../storage/workoutRepository';
 import {createLocalMutation, createLocalQuery, localApi} from './localApi';
+
+/** Returns an own or a built-in workout. */
+export async function loadWorkout(
+  repository: WorkoutRepository,
+  workoutId: string,
+): Promise<Workout> {
+  const ownWorkout = await repository.findOwnWorkout(workoutId);
+  return ownWorkout ?? getBuiltInWorkout(workoutId);
+}
 
 export const workoutsApi = localApi
   .enhanceEndpoints({
@@ -16,7 +27,7 @@ export const workoutsApi = localApi
       }),
       getWorkout: build.query<Workout, string>({
         queryFn: createLocalQuery((workoutId, {repositories}) =>
-          repositories.workouts.getWorkout(workoutId),
+          loadWorkout(repositories.workouts, workoutId),
         ),
         providesTags: (_workout, _error, id) => [{type: 'Workout', id}],
       }),

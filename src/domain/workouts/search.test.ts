@@ -1,4 +1,4 @@
-import {listBuiltInWorkouts} from './library';
+import {listBuiltInWorkouts} from '../../i18n/libraryText';
 import {createWorkoutEntry, searchWorkouts} from './search';
 
 const entries = listBuiltInWorkouts().map(workout =>

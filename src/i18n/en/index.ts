@@ -6,6 +6,7 @@ import files from './files.json';
 import guidance from './guidance.json';
 import history from './history.json';
 import home from './home.json';
+import library from './library.json';
 import liveTracking from './liveTracking.json';
 import maps from './maps.json';
 import {metrics} from './metrics';
@@ -34,6 +35,7 @@ export const en = {
   guidance,
   history,
   home,
+  library,
   liveTracking,
   maps,
   metrics,

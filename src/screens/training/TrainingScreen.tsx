@@ -5,7 +5,7 @@ import {IconButton} from '../../components/IconButton';
 import {Screen, type ScreenScrollProps} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {listBuiltInWorkouts} from '../../domain/workouts/library';
+import {listBuiltInWorkouts} from '../../i18n/libraryText';
 import {getWorkoutSport, type Workout} from '../../domain/workouts/workout';
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {useSettings} from '../../hooks/useSettings';

@@ -8,9 +8,8 @@ export const ANAEROBIC_RIDES: Family = {
   goal: 'anaerobic',
   series: [
     defineShortIntervals({
-      title: 'Anaerobic',
-      description:
-        'Enlarges the reserve you draw on for short, steep hills. Stop when you can no longer reach the range.',
+      key: 'anaerobic',
+      idPattern: 'anaerobic-*',
       template: HARD_POWER_RIDE,
       work: POWER.anaerobic,
       rows: [
@@ -26,9 +25,8 @@ export const ANAEROBIC_RIDES: Family = {
       ],
     }),
     defineShortIntervals({
-      title: 'Punches',
-      description:
-        'Trains you to accelerate again and again, as out of the corners of a circuit race.',
+      key: 'punches',
+      idPattern: 'punches-*',
       template: HARD_POWER_RIDE,
       work: POWER.shortAnaerobic,
       rows: [
@@ -41,9 +39,8 @@ export const ANAEROBIC_RIDES: Family = {
       ],
     }),
     defineShortIntervals({
-      title: 'Long anaerobic',
-      description:
-        'Builds the tolerance to close a gap or crest a hill with burning legs. Recover fully in between.',
+      key: 'longAnaerobic',
+      idPattern: 'long-anaerobic-*',
       template: HARD_POWER_RIDE,
       work: POWER.longAnaerobic,
       rows: [
@@ -56,9 +53,8 @@ export const ANAEROBIC_RIDES: Family = {
       ],
     }),
     defineHardStarts({
-      title: 'Attacks',
-      description:
-        'Rehearses a race move: jump out of the saddle for 30 seconds, then sit down and hold the gap.',
+      key: 'attacks',
+      idPattern: 'attacks-*',
       template: HARD_POWER_RIDE,
       start: POWER.shortAnaerobic,
       startS: 30,
@@ -72,9 +68,8 @@ export const ANAEROBIC_RIDES: Family = {
       ],
     }),
     defineShortIntervals({
-      title: 'Anaerobic',
-      description:
-        'Builds power for short hills. The efforts are too short for heart rate, so ride them at nine out of ten and use it to pace the rests.',
+      key: 'anaerobicByHr',
+      idPattern: 'anaerobic-*-by-heart-rate',
       template: HARD_HR_RIDE,
       work: RIDE_HR.freeMaximum,
       rows: [

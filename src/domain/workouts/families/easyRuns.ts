@@ -9,11 +9,10 @@ export const EASY_RUNS: Family = {
   goal: 'easy',
   series: [
     {
-      description:
-        'Keeps your stride quick on an easy day. Run each 20-second stride fast and relaxed, not as a sprint.',
+      key: 'strides',
+      idPattern: 'easy-*-strides',
       template: EASY_PACE_RUN,
-      formatName: (easyMin, repeat) =>
-        `Easy ${easyMin} min and ${repeat} strides`,
+      formatVariant: (easyMin, repeat) => `${easyMin} min + ${repeat}`,
       createMainSet: (easyMin, repeat) => [
         createWork(easyMin, PACE.easy),
         {
@@ -35,17 +34,15 @@ export const EASY_RUNS: Family = {
       ],
     },
     defineContinuous({
-      title: 'Easy run',
-      description:
-        'Builds your aerobic base and lets you absorb the hard days. You should be able to talk in full sentences.',
+      key: 'easyRun',
+      idPattern: 'easy-run-*',
       template: EASY_PACE_RUN,
       work: PACE.easy,
       totalsMin: [20, 25, 30, 35, 40, 45, 50, 55, 60],
     }),
     defineIntervals({
-      title: 'Run-walk',
-      description:
-        'Gets your legs used to running, or back to it after a break. Walk briskly between the runs.',
+      key: 'runWalk',
+      idPattern: 'run-walk-*',
       template: {
         warmup: [createTimedStep('warmup', 5, PACE.walk)],
         rest: PACE.walk,
@@ -67,9 +64,8 @@ export const EASY_RUNS: Family = {
       ],
     }),
     defineContinuous({
-      title: 'Easy run',
-      description:
-        'Keeps an easy day easy whatever the heat or terrain. Walk the hills if your heart rate leaves the range.',
+      key: 'easyRunByHr',
+      idPattern: 'easy-run-*-by-heart-rate',
       template: EASY_HR_RUN,
       work: RUN_HR.easy,
       totalsMin: [20, 25, 30, 35, 40, 45, 50, 60],

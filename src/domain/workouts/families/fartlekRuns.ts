@@ -12,9 +12,8 @@ export const FARTLEK_RUNS: Family = {
   goal: 'fartlek',
   series: [
     defineLadder({
-      title: 'Fartlek ladder',
-      description:
-        'Practices changes of pace on any route, with surges at 10 km race pace that vary in length.',
+      key: 'fartlekLadder',
+      idPattern: 'fartlek-ladder-*',
       template: STEADY_PACE_RUN,
       work: PACE.tenKilometer,
       restMin: 2,
@@ -28,9 +27,8 @@ export const FARTLEK_RUNS: Family = {
       ],
     }),
     defineShortIntervals({
-      title: 'Fartlek',
-      description:
-        'Introduces speed without a track: short surges at 5 km race pace, with easy running in between.',
+      key: 'fartlek',
+      idPattern: 'fartlek-*',
       template: STEADY_PACE_RUN,
       work: PACE.fiveKilometer,
       rest: PACE.easy,
@@ -46,9 +44,8 @@ export const FARTLEK_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Float fartlek',
-      description:
-        'Teaches you to recover at speed. The running between the surges stays steady instead of dropping to a jog.',
+      key: 'floatFartlek',
+      idPattern: 'float-fartlek-*',
       template: STEADY_PACE_RUN,
       work: PACE.tenKilometer,
       rest: PACE.steady,
@@ -60,9 +57,8 @@ export const FARTLEK_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Fartlek',
-      description:
-        'Surges to threshold effort on any terrain. Let your heart rate come down before the next one.',
+      key: 'fartlekByHr',
+      idPattern: 'fartlek-*-by-heart-rate',
       template: HARD_HR_RUN,
       work: RUN_HR.threshold,
       rows: [

@@ -8,9 +8,8 @@ export const HILL_RUNS: Family = {
   goal: 'hills',
   series: [
     defineShortIntervals({
-      title: 'Hill repeats',
-      description:
-        'Builds leg strength with less impact than flat speed work. Run hard up a slope of 5 to 8%, and jog back down.',
+      key: 'hillRepeats',
+      idPattern: 'hill-repeats-*',
       template: HARD_PACE_RUN,
       work: PACE.shortHill,
       rows: [
@@ -25,9 +24,8 @@ export const HILL_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Long hills',
-      description:
-        'Builds climbing endurance. Hold a 5 km race effort up a slope of 4 to 6%, and jog back down.',
+      key: 'longHills',
+      idPattern: 'long-hills-*',
       template: HARD_PACE_RUN,
       work: PACE.longHill,
       rows: [
@@ -39,9 +37,8 @@ export const HILL_RUNS: Family = {
       ],
     }),
     defineShortIntervals({
-      title: 'Hill sprints',
-      description:
-        'Develops power and a springy stride. Sprint up a steep slope, then walk until you have fully recovered.',
+      key: 'hillSprints',
+      idPattern: 'hill-sprints-*',
       template: HARD_PACE_RUN,
       work: PACE.hillSprint,
       rest: PACE.walk,
@@ -52,9 +49,8 @@ export const HILL_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Long hills',
-      description:
-        'Builds climbing endurance. Your heart rate should reach the range near the top and settle on the way down.',
+      key: 'longHillsByHr',
+      idPattern: 'long-hills-*-by-heart-rate',
       template: HARD_HR_RUN,
       work: RUN_HR.vo2Max,
       rows: [
@@ -65,9 +61,8 @@ export const HILL_RUNS: Family = {
       ],
     }),
     defineShortIntervals({
-      title: 'Hill repeats',
-      description:
-        'Builds leg strength. Run up hard by feel, and use your heart rate to keep the way down easy.',
+      key: 'hillRepeatsByHr',
+      idPattern: 'hill-repeats-*-by-heart-rate',
       template: HARD_HR_RUN,
       work: RUN_HR.freeMaximum,
       rows: [

@@ -8,9 +8,8 @@ export const PROGRESSION_RUNS: Family = {
   goal: 'progression',
   series: [
     defineStages({
-      title: 'Progression run',
-      description:
-        'Practices starting slowly and finishing fast: easy, then steady, then half-marathon pace.',
+      key: 'progressionRun',
+      idPattern: 'progression-run-*',
       template: EASY_PACE_RUN,
       efforts: [PACE.easy, PACE.steady, PACE.halfMarathon],
       rows: [
@@ -25,9 +24,8 @@ export const PROGRESSION_RUNS: Family = {
       ],
     }),
     defineStages({
-      title: 'Cut-down run',
-      description:
-        'Takes you through your race paces without a break: marathon, half marathon, threshold and 10 km.',
+      key: 'cutDownRun',
+      idPattern: 'cut-down-run-*',
       template: STEADY_PACE_RUN,
       efforts: [
         PACE.marathon,
@@ -43,17 +41,15 @@ export const PROGRESSION_RUNS: Family = {
       ],
     }),
     defineContinuous({
-      title: 'Gradual build',
-      description:
-        'Sharpens your sense of pace with one smooth acceleration from easy to threshold.',
+      key: 'gradualBuild',
+      idPattern: 'gradual-build-*',
       template: EASY_PACE_RUN,
       work: PACE.progression,
       totalsMin: [30, 40, 50, 60],
     }),
     defineStages({
-      title: 'Progression run',
-      description:
-        'Practices finishing stronger than you start: easy, then steady, then tempo.',
+      key: 'progressionRunByHr',
+      idPattern: 'progression-run-*-by-heart-rate',
       template: EASY_HR_RUN,
       efforts: [RUN_HR.easy, RUN_HR.steady, RUN_HR.tempo],
       rows: [

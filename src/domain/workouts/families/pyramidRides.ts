@@ -12,9 +12,8 @@ export const PYRAMID_RIDES: Family = {
   goal: 'pyramids',
   series: [
     defineStages({
-      title: 'Power pyramid',
-      description:
-        'Develops your feel for each zone: step up from tempo to above threshold and back down, without a break.',
+      key: 'powerPyramid',
+      idPattern: 'power-pyramid-*',
       template: STEADY_POWER_RIDE,
       efforts: [POWER.tempo, POWER.under, POWER.over, POWER.under, POWER.tempo],
       rows: [
@@ -26,9 +25,8 @@ export const PYRAMID_RIDES: Family = {
       ],
     }),
     defineLadder({
-      title: 'Sweet spot pyramid',
-      description:
-        'Collects a lot of time just under threshold, with intervals that shorten as you tire.',
+      key: 'sweetSpotPyramid',
+      idPattern: 'sweet-spot-pyramid-*',
       template: STEADY_POWER_RIDE,
       work: POWER.sweetSpot,
       restMin: 3,
@@ -41,9 +39,8 @@ export const PYRAMID_RIDES: Family = {
       ],
     }),
     defineLadder({
-      title: 'Threshold pyramid',
-      description:
-        'Adds up time at FTP with the longest interval in the middle, so that the second half feels downhill.',
+      key: 'thresholdPyramid',
+      idPattern: 'threshold-pyramid-*',
       template: HARD_POWER_RIDE,
       work: POWER.threshold,
       restMin: 3,
@@ -56,9 +53,8 @@ export const PYRAMID_RIDES: Family = {
       ],
     }),
     defineLadder({
-      title: 'VO₂ max pyramid',
-      description:
-        'Trains your aerobic ceiling over changing lengths, like the hills of a real course.',
+      key: 'vo2MaxPyramid',
+      idPattern: 'vo-2-max-pyramid-*',
       template: HARD_POWER_RIDE,
       work: POWER.vo2Max,
       restMin: 3,
@@ -70,9 +66,8 @@ export const PYRAMID_RIDES: Family = {
       ],
     }),
     defineStages({
-      title: 'Pyramid',
-      description:
-        'Develops your feel for each zone: step up from tempo to threshold and back down, without a break.',
+      key: 'pyramidByHr',
+      idPattern: 'pyramid-*-by-heart-rate',
       template: STEADY_HR_RIDE,
       efforts: [
         RIDE_HR.tempo,

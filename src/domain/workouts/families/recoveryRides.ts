@@ -12,17 +12,15 @@ export const RECOVERY_RIDES: Family = {
   goal: 'recovery',
   series: [
     defineContinuous({
-      title: 'Recovery spin',
-      description:
-        'Moves the legs without adding fatigue. Use a light gear, and finish fresher than you started.',
+      key: 'recoverySpin',
+      idPattern: 'recovery-spin-*',
       template: EASY_POWER_RIDE,
       work: POWER.recovery,
       totalsMin: [20, 30, 40, 45, 60],
     }),
     defineShortIntervals({
-      title: 'Spin-ups',
-      description:
-        'Smooths your pedal stroke on an easy day. In each effort, raise your cadence as far as you can without bouncing.',
+      key: 'spinUps',
+      idPattern: 'spin-ups-*',
       template: EASY_POWER_RIDE,
       work: POWER.endurance,
       rows: [
@@ -34,9 +32,8 @@ export const RECOVERY_RIDES: Family = {
       ],
     }),
     defineShortIntervals({
-      title: 'Openers',
-      description:
-        'Wakes the legs a day or two before an event, with efforts too short to leave fatigue.',
+      key: 'openers',
+      idPattern: 'openers-*',
       template: STEADY_POWER_RIDE,
       work: POWER.vo2Max,
       rows: [
@@ -47,9 +44,8 @@ export const RECOVERY_RIDES: Family = {
       ],
     }),
     defineContinuous({
-      title: 'Recovery spin',
-      description:
-        'An easy spin on flat roads. If your heart rate climbs out of the range, shift down.',
+      key: 'recoverySpinByHr',
+      idPattern: 'recovery-spin-*-by-heart-rate',
       template: EASY_HR_RIDE,
       work: RIDE_HR.recovery,
       totalsMin: [25, 35, 50, 70],

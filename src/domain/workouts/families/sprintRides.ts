@@ -9,9 +9,8 @@ export const SPRINT_RIDES: Family = {
   goal: 'sprints',
   series: [
     defineShortIntervals({
-      title: 'Sprints',
-      description:
-        'Raises your peak power. Go all out from a rolling start on a clear road, and rest until you feel ready again.',
+      key: 'sprints',
+      idPattern: 'sprints-*',
       template: HARD_POWER_RIDE,
       work: POWER.sprint,
       rows: [
@@ -29,9 +28,8 @@ export const SPRINT_RIDES: Family = {
       ],
     }),
     defineShortIntervals({
-      title: 'Standing starts',
-      description:
-        'Builds the force for a sharp jump. Slow to walking pace in a big gear, then drive it up to speed out of the saddle.',
+      key: 'standingStarts',
+      idPattern: 'standing-starts-*',
       template: HARD_POWER_RIDE,
       work: POWER.sprint,
       rows: [
@@ -41,11 +39,10 @@ export const SPRINT_RIDES: Family = {
       ],
     }),
     {
-      description:
-        'Rehearses the end of a race: a hard lead-out, then a 15-second sprint on tired legs.',
+      key: 'leadOutSprints',
+      idPattern: 'lead-out-sprints-*',
       template: HARD_POWER_RIDE,
-      formatName: (repeat, leadOutMin) =>
-        `Lead-out sprints ${repeat} × ${leadOutMin}`,
+      formatVariant: (repeat, leadOutMin) => `${repeat} × ${leadOutMin}`,
       createMainSet: (repeat, leadOutMin) => [
         {
           repeat,
@@ -65,9 +62,8 @@ export const SPRINT_RIDES: Family = {
       ],
     },
     defineShortIntervals({
-      title: 'Sprints',
-      description:
-        'Raises your top speed. Sprint all out, then let your heart rate settle before the next one.',
+      key: 'sprintsByHr',
+      idPattern: 'sprints-*-by-heart-rate',
       template: HARD_HR_RIDE,
       work: RIDE_HR.freeMaximum,
       rows: [

@@ -13,9 +13,8 @@ export const SWEET_SPOT_RIDES: Family = {
   goal: 'sweetSpot',
   series: [
     defineIntervals({
-      title: 'Sweet spot',
-      description:
-        'Raises your FTP from just below it, at a cost in fatigue that lets you train again tomorrow.',
+      key: 'sweetSpot',
+      idPattern: 'sweet-spot-*',
       template: STEADY_POWER_RIDE,
       work: POWER.sweetSpot,
       rows: [
@@ -45,11 +44,10 @@ export const SWEET_SPOT_RIDES: Family = {
       ],
     }),
     {
-      description:
-        'Prepares you for climbs with hairpins: a 15-second kick every four minutes, then straight back to a strong rhythm.',
+      key: 'sweetSpotWithKicks',
+      idPattern: 'sweet-spot-with-kicks-*',
       template: HARD_POWER_RIDE,
-      formatName: (setCount, setMin) =>
-        `Sweet spot with kicks ${setCount} × ${setMin}`,
+      formatVariant: (setCount, setMin) => `${setCount} × ${setMin}`,
       createMainSet: (setCount, setMin) =>
         repeatSet(
           setCount,
@@ -74,9 +72,8 @@ export const SWEET_SPOT_RIDES: Family = {
       ],
     },
     defineIntervals({
-      title: 'Sweet spot ramps',
-      description:
-        'Imitates a climb that steepens toward the top. Each interval starts at tempo and ends near threshold.',
+      key: 'sweetSpotRamps',
+      idPattern: 'sweet-spot-ramps-*',
       template: STEADY_POWER_RIDE,
       work: POWER.sweetSpotRamp,
       rows: [
@@ -89,9 +86,8 @@ export const SWEET_SPOT_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Sweet spot',
-      description:
-        'Strong, sustained riding a few beats under threshold. You can speak a few words at a time.',
+      key: 'sweetSpotByHr',
+      idPattern: 'sweet-spot-*-by-heart-rate',
       template: STEADY_HR_RIDE,
       work: RIDE_HR.sweetSpot,
       rows: [

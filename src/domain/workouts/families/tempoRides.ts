@@ -9,9 +9,8 @@ export const TEMPO_RIDES: Family = {
   goal: 'tempo',
   series: [
     defineIntervals({
-      title: 'Tempo',
-      description:
-        'Builds the stamina to hold a brisk pace for hours. It takes concentration, but your legs should not burn.',
+      key: 'tempo',
+      idPattern: 'tempo-*',
       template: STEADY_POWER_RIDE,
       work: POWER.tempo,
       rows: [
@@ -38,9 +37,8 @@ export const TEMPO_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Big-gear tempo',
-      description:
-        'Prepares you for steep roads. Stay seated at 55 to 65 rpm with a still upper body, and shift down if your knees hurt.',
+      key: 'bigGearTempo',
+      idPattern: 'big-gear-tempo-*',
       template: STEADY_POWER_RIDE,
       work: POWER.tempo,
       rows: [
@@ -54,11 +52,10 @@ export const TEMPO_RIDES: Family = {
       ],
     }),
     {
-      description:
-        'Imitates a group ride: a 30-second surge every five minutes, with only tempo to recover in.',
+      key: 'tempoWithSurges',
+      idPattern: 'tempo-with-surges-*',
       template: STEADY_POWER_RIDE,
-      formatName: (setCount, setMin) =>
-        `Tempo with surges ${setCount} × ${setMin}`,
+      formatVariant: (setCount, setMin) => `${setCount} × ${setMin}`,
       createMainSet: (setCount, setMin) =>
         repeatSet(
           setCount,
@@ -82,9 +79,8 @@ export const TEMPO_RIDES: Family = {
       ],
     },
     defineIntervals({
-      title: 'Tempo',
-      description:
-        'Builds stamina at a brisk, even effort. Let your heart rate rise into the range over the first three minutes.',
+      key: 'tempoByHr',
+      idPattern: 'tempo-*-by-heart-rate',
       template: STEADY_HR_RIDE,
       work: RIDE_HR.tempo,
       rows: [

@@ -8,9 +8,8 @@ export const TEMPO_RUNS: Family = {
   goal: 'tempo',
   series: [
     defineIntervals({
-      title: 'Threshold repeats',
-      description:
-        'Raises the pace you can hold for an hour. Short jogs let you collect more time at it than one long effort would.',
+      key: 'thresholdRepeats',
+      idPattern: 'threshold-repeats-*',
       template: HARD_PACE_RUN,
       work: PACE.threshold,
       rows: [
@@ -27,9 +26,8 @@ export const TEMPO_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Tempo run',
-      description:
-        'Builds the stamina and focus to hold a comfortably hard pace, close to that of a half marathon.',
+      key: 'tempoRun',
+      idPattern: 'tempo-run-*',
       template: STEADY_PACE_RUN,
       work: PACE.halfMarathon,
       rows: [
@@ -45,9 +43,8 @@ export const TEMPO_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Tempo run',
-      description:
-        'Builds stamina at a comfortably hard effort. Take three minutes to reach the range.',
+      key: 'tempoRunByHr',
+      idPattern: 'tempo-run-*-by-heart-rate',
       template: HARD_HR_RUN,
       work: RUN_HR.tempo,
       rows: [
@@ -60,9 +57,8 @@ export const TEMPO_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Threshold repeats',
-      description:
-        'Raises your threshold on trails or in heat, where pace misleads. Run evenly and let your heart rate catch up.',
+      key: 'thresholdRepeatsByHr',
+      idPattern: 'threshold-repeats-*-by-heart-rate',
       template: HARD_HR_RUN,
       work: RUN_HR.threshold,
       rows: [

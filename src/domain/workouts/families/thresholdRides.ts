@@ -8,9 +8,8 @@ export const THRESHOLD_RIDES: Family = {
   goal: 'threshold',
   series: [
     defineIntervals({
-      title: 'Threshold',
-      description:
-        'Raises the power you can hold for an hour. Ride the first interval no harder than the last.',
+      key: 'threshold',
+      idPattern: 'threshold-*',
       template: HARD_POWER_RIDE,
       work: POWER.threshold,
       rows: [
@@ -31,9 +30,8 @@ export const THRESHOLD_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Sustained threshold',
-      description:
-        'Extends how long you last near FTP, as on a time trial or a mountain pass. Start at the bottom of the range.',
+      key: 'sustainedThreshold',
+      idPattern: 'sustained-threshold-*',
       template: HARD_POWER_RIDE,
       work: POWER.longThreshold,
       rows: [
@@ -49,9 +47,8 @@ export const THRESHOLD_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Above threshold',
-      description:
-        'Pulls your FTP up from just above it. The rests are long so that every interval is a good one.',
+      key: 'aboveThreshold',
+      idPattern: 'above-threshold-*',
       template: HARD_POWER_RIDE,
       work: POWER.over,
       rows: [
@@ -66,9 +63,8 @@ export const THRESHOLD_RIDES: Family = {
       ],
     }),
     defineHardStarts({
-      title: 'Hard-start threshold',
-      description:
-        'Rehearses getting away and staying away: 30 hard seconds, then settle at threshold while your breathing recovers.',
+      key: 'hardStartThreshold',
+      idPattern: 'hard-start-threshold-*',
       template: HARD_POWER_RIDE,
       start: POWER.anaerobic,
       startS: 30,
@@ -83,9 +79,8 @@ export const THRESHOLD_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Threshold',
-      description:
-        'Raises the effort you can hold for an hour. Heart rate lags, so take three minutes to reach the range instead of sprinting to it.',
+      key: 'thresholdByHr',
+      idPattern: 'threshold-*-by-heart-rate',
       template: HARD_HR_RIDE,
       work: RIDE_HR.threshold,
       rows: [

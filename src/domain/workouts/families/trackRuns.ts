@@ -1,13 +1,10 @@
 import {PACE, RUN_HR} from '../series/efforts';
-import type {Family, Series} from '../series/series';
+import type {Family, Series, SeriesHeader} from '../series/series';
 import {joinWithRest} from '../series/steps';
 import {HARD_HR_RUN, HARD_PACE_RUN} from '../series/templates';
 import type {Effort} from '../workout';
 
-interface RepeatPattern extends Pick<
-  Series,
-  'description' | 'template' | 'rows'
-> {
+interface RepeatPattern extends SeriesHeader, Pick<Series, 'rows'> {
   work: Effort;
 }
 
@@ -15,7 +12,7 @@ interface RepeatPattern extends Pick<
 function defineRepeats({work, ...series}: RepeatPattern): Series {
   return {
     ...series,
-    formatName: (repeat, workM) => `Track ${repeat} × ${workM} m`,
+    formatVariant: (repeat, workM) => `${repeat} × ${workM} m`,
     createMainSet: (repeat, workM, restM) => [
       {
         repeat,
@@ -33,8 +30,8 @@ export const TRACK_RUNS: Family = {
   goal: 'track',
   series: [
     defineRepeats({
-      description:
-        'Raises your aerobic ceiling at about 5 km race pace. Aim for the same time on every repeat.',
+      key: 'track',
+      idPattern: 'track-*',
       template: HARD_PACE_RUN,
       work: PACE.fiveKilometer,
       rows: [
@@ -55,8 +52,8 @@ export const TRACK_RUNS: Family = {
       ],
     }),
     defineRepeats({
-      description:
-        'Improves speed and running economy at about mile race pace. Stay tall and relaxed, and jog slowly in between.',
+      key: 'shortTrack',
+      idPattern: 'track-*',
       template: HARD_PACE_RUN,
       work: PACE.mile,
       rows: [
@@ -68,8 +65,8 @@ export const TRACK_RUNS: Family = {
       ],
     }),
     defineRepeats({
-      description:
-        'Makes 10 km race pace familiar, in long repeats with short jogs.',
+      key: 'longTrack',
+      idPattern: 'track-*',
       template: HARD_PACE_RUN,
       work: PACE.tenKilometer,
       rows: [
@@ -82,10 +79,10 @@ export const TRACK_RUNS: Family = {
       ],
     }),
     {
-      description:
-        'Trains you to hold 5 km race pace while the distance keeps changing.',
+      key: 'trackLadder',
+      idPattern: 'track-ladder-*',
       template: HARD_PACE_RUN,
-      formatName: (...distancesM) => `Track ladder ${distancesM.join('-')}`,
+      formatVariant: (...distancesM) => distancesM.join('-'),
       createMainSet: (...distancesM) =>
         joinWithRest(
           distancesM.map(distM => ({
@@ -103,8 +100,8 @@ export const TRACK_RUNS: Family = {
       ],
     },
     defineRepeats({
-      description:
-        'Long repeats at threshold effort. Run evenly: your heart rate should reach the range by halfway.',
+      key: 'trackByHr',
+      idPattern: 'track-*-by-heart-rate',
       template: HARD_HR_RUN,
       work: RUN_HR.threshold,
       rows: [

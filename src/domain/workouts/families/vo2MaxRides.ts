@@ -9,9 +9,8 @@ export const VO2_MAX_RIDES: Family = {
   goal: 'vo2Max',
   series: [
     defineIntervals({
-      title: 'VO₂ max',
-      description:
-        'Raises your aerobic ceiling. Keep your cadence high, and expect to breathe very hard by the end of each interval.',
+      key: 'vo2Max',
+      idPattern: 'vo-2-max-*',
       template: HARD_POWER_RIDE,
       work: POWER.vo2Max,
       rows: [
@@ -28,9 +27,8 @@ export const VO2_MAX_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      title: 'Long VO₂ max',
-      description:
-        'Gives you the most time near peak oxygen uptake, and the legs for climbs of about five minutes.',
+      key: 'longVo2Max',
+      idPattern: 'long-vo-2-max-*',
       template: HARD_POWER_RIDE,
       work: POWER.longVo2Max,
       rows: [
@@ -46,11 +44,11 @@ export const VO2_MAX_RIDES: Family = {
       ],
     }),
     {
-      description:
-        'Short efforts with shorter rests keep your oxygen uptake high while your legs get a moment of relief.',
+      key: 'shortVo2Max',
+      idPattern: 'vo-2-max-*',
       template: HARD_POWER_RIDE,
-      formatName: (setCount, repeat, workS, restS) =>
-        `VO₂ max ${workS}/${restS}, ${setCount} × ${repeat}`,
+      formatVariant: (setCount, repeat, workS, restS) =>
+        `${workS}/${restS}, ${setCount} × ${repeat}`,
       createMainSet: (setCount, repeat, workS, restS) =>
         repeatSet(
           setCount,
@@ -81,9 +79,8 @@ export const VO2_MAX_RIDES: Family = {
       ],
     },
     defineIntervals({
-      title: 'Fading VO₂ max',
-      description:
-        'Each interval starts hard to bring your breathing up fast, then eases just enough for you to finish it.',
+      key: 'fadingVo2Max',
+      idPattern: 'fading-vo-2-max-*',
       template: HARD_POWER_RIDE,
       work: POWER.fadingVo2Max,
       rows: [
@@ -95,9 +92,8 @@ export const VO2_MAX_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      title: 'VO₂ max',
-      description:
-        'Raises your aerobic ceiling. Ride hard and evenly: your heart rate should reach the range in the second half of each interval.',
+      key: 'vo2MaxByHr',
+      idPattern: 'vo-2-max-*-by-heart-rate',
       template: HARD_HR_RIDE,
       work: RIDE_HR.vo2Max,
       rows: [

@@ -1,15 +1,11 @@
 import type {Effort} from '../workout';
-import type {Series} from './series';
+import type {Series, SeriesHeader} from './series';
 import {createRest, createWork, joinWithRest} from './steps';
 
 /** The warm-up and cool-down of each easy template. */
 const EASY_TEMPLATE_MIN = 10;
 
-interface Pattern extends Pick<Series, 'description' | 'template'> {
-  title: string;
-}
-
-interface IntervalPattern extends Pattern, Pick<Series, 'rows'> {
+interface IntervalPattern extends SeriesHeader, Pick<Series, 'rows'> {
   work: Effort;
   /** Defaults to the template's. */
   rest?: Effort;
@@ -26,29 +22,27 @@ function formatMinutes(durationMin: number): string {
 
 /** One effort inside an easy template. `totalsMin` includes the template. */
 export function defineContinuous({
-  title,
   work,
   totalsMin,
   ...series
-}: Pattern & {work: Effort; totalsMin: number[]}): Series {
+}: SeriesHeader & {work: Effort; totalsMin: number[]}): Series {
   return {
     ...series,
     rows: totalsMin.map(totalMin => [totalMin]),
-    formatName: totalMin => `${title} ${formatMinutes(totalMin)}`,
+    formatVariant: formatMinutes,
     createMainSet: totalMin => [createWork(totalMin - EASY_TEMPLATE_MIN, work)],
   };
 }
 
 /** Rows: total minutes including an easy template, minutes at `finish`. */
 export function defineFastFinish({
-  title,
   work,
   finish,
   ...series
 }: IntervalPattern & {finish: Effort}): Series {
   return {
     ...series,
-    formatName: totalMin => `${title} ${formatMinutes(totalMin)}`,
+    formatVariant: formatMinutes,
     createMainSet: (totalMin, finishMin) => [
       createWork(totalMin - finishMin - EASY_TEMPLATE_MIN, work),
       createWork(finishMin, finish),
@@ -58,7 +52,6 @@ export function defineFastFinish({
 
 /** Rows: repetitions, work minutes, rest minutes. A single repetition has no rest. */
 export function defineIntervals({
-  title,
   work,
   template,
   rest = template.rest,
@@ -67,10 +60,8 @@ export function defineIntervals({
   return {
     ...series,
     template,
-    formatName: (repeat, workMin) =>
-      repeat === 1
-        ? `${title} ${workMin} min`
-        : `${title} ${repeat} × ${workMin}`,
+    formatVariant: (repeat, workMin) =>
+      repeat === 1 ? `${workMin} min` : `${repeat} × ${workMin}`,
     createMainSet(repeat, workMin, restMin) {
       const step = createWork(workMin, work);
       return repeat === 1
@@ -85,7 +76,7 @@ export function defineShortIntervals(pattern: IntervalPattern): Series {
   const series = defineIntervals(pattern);
   return {
     ...series,
-    formatName: (repeat, workS) => `${pattern.title} ${repeat} × ${workS} s`,
+    formatVariant: (repeat, workS) => `${repeat} × ${workS} s`,
     createMainSet: (repeat, workS, restS) =>
       series.createMainSet(repeat, workS / 60, restS / 60),
   };
@@ -114,14 +105,13 @@ export function defineHardStarts({
 
 /** Rows: the minutes of each interval. */
 export function defineLadder({
-  title,
   work,
   restMin,
   ...series
 }: IntervalPattern & {restMin: number}): Series {
   return {
     ...series,
-    formatName: (...durationsMin) => `${title} ${durationsMin.join('-')}`,
+    formatVariant: (...durationsMin) => durationsMin.join('-'),
     createMainSet: (...durationsMin) =>
       joinWithRest(
         durationsMin.map(workMin => createWork(workMin, work)),
@@ -132,13 +122,12 @@ export function defineLadder({
 
 /** Consecutive efforts without rest. Rows: the minutes at each of `efforts`. */
 export function defineStages({
-  title,
   efforts,
   ...series
-}: Pattern & Pick<Series, 'rows'> & {efforts: Effort[]}): Series {
+}: SeriesHeader & Pick<Series, 'rows'> & {efforts: Effort[]}): Series {
   return {
     ...series,
-    formatName: (...durationsMin) => `${title} ${durationsMin.join('-')}`,
+    formatVariant: (...durationsMin) => durationsMin.join('-'),
     createMainSet: (...durationsMin) =>
       efforts.map((effort, index) => createWork(durationsMin[index], effort)),
   };

@@ -4,7 +4,7 @@ import {QueryFallback} from '../../../components/QueryFallback';
 import {Screen} from '../../../components/Screen';
 import {useAddPlanDayMutation} from '../../../core/queries/plans.queries';
 import {useListOwnWorkoutsQuery} from '../../../core/queries/workouts.queries';
-import {listBuiltInWorkouts} from '../../../domain/workouts/library';
+import {listBuiltInWorkouts} from '../../../i18n/libraryText';
 import type {Workout} from '../../../domain/workouts/workout';
 import {formatCalendarDate} from '../../../i18n/formatCalendarDate';
 import type {TrainingScreenProps} from '../../../navigation/types';

@@ -7,6 +7,7 @@ import {countWeeklySessions, type Plan} from '../../../domain/plans/plan';
 import {SECONDS_PER_HOUR} from '../../../domain/units';
 import {listTargetTypes} from '../../../domain/workouts/workout';
 import {joinDetails} from '../../../i18n/joinDetails';
+import {getPlanDescription, getPlanName} from '../../../i18n/libraryText';
 import {WeeklyLoadChart} from './WeeklyLoadChart';
 import {usePlanWeeks} from './usePlanWeeks';
 
@@ -19,7 +20,7 @@ export function PlanCard({plan}: {plan: Plan}): ReactElement {
   return (
     <Card>
       <Heading
-        title={plan.name}
+        title={getPlanName(plan.id)}
         variant="cardTitle"
         caption={joinDetails([
           t('plans.weekCount', {weekCount: weeks.length}),
@@ -33,7 +34,7 @@ export function PlanCard({plan}: {plan: Plan}): ReactElement {
         ])}
       />
       <WeeklyLoadChart weeks={weeks} />
-      <Text>{plan.description}</Text>
+      <Text>{getPlanDescription(plan.id)}</Text>
     </Card>
   );
 }

@@ -15,11 +15,12 @@ import {
   useListPlanProgressQuery,
 } from '../../../core/queries/plans.queries';
 import type {CalendarDate} from '../../../domain/calendarDate';
-import {getPlan, PLAN_CATALOG} from '../../../domain/plans/planCatalog';
+import {PLAN_CATALOG} from '../../../domain/plans/planCatalog';
 import type {PlanProgress} from '../../../domain/plans/planDay';
 import {useSheet} from '../../../hooks/useSheet';
 import {formatCalendarDate} from '../../../i18n/formatCalendarDate';
 import {joinDetails} from '../../../i18n/joinDetails';
+import {getPlanName} from '../../../i18n/libraryText';
 import type {TrainingScreenProps} from '../../../navigation/types';
 import {SPACING} from '../../../theme/sizes';
 import {awaitWrite} from '../awaitWrite';
@@ -69,7 +70,7 @@ function PlanRow({
   const menuSheet = useSheet();
   const endSheet = useSheet();
 
-  const {name} = getPlan(planId);
+  const name = getPlanName(planId);
   const date = formatCalendarDate(endDate);
   return (
     <View style={styles.plan}>

@@ -9,6 +9,7 @@ import type {PlanWeek} from '../../../domain/plans/plan';
 import type {Workout} from '../../../domain/workouts/workout';
 import {formatWorkoutSummary} from '../../../i18n/formatWorkout';
 import {joinDetails} from '../../../i18n/joinDetails';
+import {translateWorkout} from '../../../i18n/libraryText';
 import {useWorkoutEntry} from '../useWorkoutEntry';
 
 interface Props {
@@ -31,7 +32,7 @@ export const WeekCard = memo(({week, weekNumber}: Props): ReactElement => {
       }>
       <RowGroup>
         {week.workouts.map((workout, index) => (
-          <WorkoutRow key={index} workout={workout} />
+          <WorkoutRow key={index} workout={translateWorkout(workout)} />
         ))}
       </RowGroup>
     </Card>
