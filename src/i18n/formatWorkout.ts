@@ -16,7 +16,12 @@ import {
   type Thresholds,
 } from '../domain/workouts/targets';
 import type {TimelineStep, WorkoutSummary} from '../domain/workouts/timeline';
-import type {Effort, Step, TargetType} from '../domain/workouts/workout';
+import type {
+  CadenceRange,
+  Effort,
+  Step,
+  TargetType,
+} from '../domain/workouts/workout';
 import {formatDuration} from './formatNumber';
 import {formatValue, getUnitLabel} from './formatQuantity';
 import {i18n} from './i18n';
@@ -125,6 +130,15 @@ export function formatEffort(
   return i18n.t(`training:step.percentOf.${effort.target}`, {
     range: joinRange(effort, texts),
   });
+}
+
+/** Returns "90" or "85–95". */
+export function formatCadenceRange({low, high}: CadenceRange): string {
+  return uniq([low, high]).join('–');
+}
+
+export function formatCadenceTarget(cadence: CadenceRange): string {
+  return i18n.t('training:step.cadence', {range: formatCadenceRange(cadence)});
 }
 
 export function formatTargetStatus(

@@ -173,6 +173,15 @@ export function getCurrentTarget(
     : undefined;
 }
 
+/** A message lasts until the next one, or until its step ends. */
+export function getCurrentMessage(workout: ActiveWorkout): string | undefined {
+  const step = getCurrentStep(workout);
+  return step?.messages?.findLast(
+    ({startFraction}) =>
+      startFraction <= getStepFraction(step, workout.progress.totals),
+  )?.text;
+}
+
 /** Absent unless the current step is timed. */
 export function getStepRemainingS({
   session,

@@ -43,7 +43,13 @@ function expandItem(item: WorkoutItem): ExpandedStep[] {
   }
   const count = item.repeat;
   return range(1, count + 1).flatMap(number =>
-    item.steps.map(step => ({...step, repetition: {number, count}})),
+    item.steps.map(step => ({
+      ...step,
+      repetition: {number, count},
+      messages: step.messages?.filter(
+        ({repetitionNumber}) => repetitionNumber === number,
+      ),
+    })),
   );
 }
 

@@ -58,11 +58,28 @@ export interface Effort {
   mode: StepMode;
 }
 
+/** Crank revolutions or steps per minute. */
+export interface CadenceRange {
+  low: number;
+  high: number;
+}
+
+export interface StepMessage {
+  text: string;
+  /** The part of the step that is done when it appears, so that it survives an edit of the length. */
+  startFraction: number;
+  /** The only repetition of the step in which it appears. It starts at 1. */
+  repetitionNumber: number;
+}
+
 /** A step with neither `durS` nor `distM` ends with the lap button. */
 export interface Step extends Effort {
   role: StepRole;
   durS?: number;
   distM?: number;
+  cadence?: CadenceRange;
+  /** In order of appearance. */
+  messages?: StepMessage[];
 }
 
 export interface RepeatGroup {

@@ -8,10 +8,12 @@ import {getEffortZoneIndex} from '../../domain/workouts/targets';
 import type {Step} from '../../domain/workouts/workout';
 import {useAppSelector} from '../../hooks/useStore';
 import {
+  formatCadenceTarget,
   formatEffort,
   formatStepLength,
   getEffortZoneName,
 } from '../../i18n/formatWorkout';
+import {joinDetails} from '../../i18n/joinDetails';
 
 interface Props {
   step: Step;
@@ -21,6 +23,7 @@ interface Props {
 export function StepRow({step, onPress}: Props): ReactElement {
   const {t} = useTranslation('training');
   const profile = useAppSelector(selectProfile);
+  const messageCount = step.messages?.length ?? 0;
   return (
     <ListRow
       title={
@@ -28,7 +31,11 @@ export function StepRow({step, onPress}: Props): ReactElement {
           ? getEffortZoneName(step)
           : t(`step.roles.${step.role}`)
       }
-      subtitle={formatEffort(step, profile, profile.units)}
+      subtitle={joinDetails([
+        formatEffort(step, profile, profile.units),
+        step.cadence && formatCadenceTarget(step.cadence),
+        messageCount > 0 && t('step.messageCount', {count: messageCount}),
+      ])}
       leading={<ZoneBadge zoneIndex={getEffortZoneIndex(step)} />}
       trailing={
         <Figure text={formatStepLength(step, profile.units)} size={20} />

@@ -1,5 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {hasEntitlement} from '../../../contract/entitlements';
+import {showToast} from '../../components/Toast';
 import {workoutsApi} from '../../core/queries/workouts.queries';
 import {selectProfile} from '../../core/slices/profile.slice';
 import {selectTier} from '../../core/slices/subscription.slice';
@@ -21,7 +22,7 @@ export const WORKOUT_IMPORTER: FileImporter = {
       return;
     }
     const {ftpW} = selectProfile(store.getState());
-    const content = await runTask(
+    const {hasOmissions, ...content} = await runTask(
       readWorkoutFile(file, ftpW),
       device.clock,
       taskOptions,
@@ -38,5 +39,8 @@ export const WORKOUT_IMPORTER: FileImporter = {
       )
       .unwrap();
     navigation.navigate('WorkoutDetail', {workoutId: workout.id});
+    if (hasOmissions) {
+      showToast('error', i18n.t('training:own.importOmissions'));
+    }
   },
 };

@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import {getEffortZoneIndex} from '../../workouts/targets';
 import {
   countSteps,
@@ -24,6 +25,15 @@ export function createRamp(
   return startPct < endPct
     ? {target, low: startPct, high: endPct, mode: 'rampUp'}
     : {target, low: endPct, high: startPct, mode: 'rampDown'};
+}
+
+/** Returns seconds or meters. All steps of a file have the same unit. */
+export function getTotalLength(items: readonly WorkoutItem[]): number {
+  return sumBy(items, item =>
+    isRepeatGroup(item)
+      ? item.repeat * getTotalLength(item.steps)
+      : (item.durS ?? item.distM ?? 0),
+  );
 }
 
 /** Rejects the file as soon as it passes the step limit. */

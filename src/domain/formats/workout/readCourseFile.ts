@@ -6,12 +6,14 @@ import {
   type Step,
   STEP_DURATION_RANGE_S,
   TARGET_RANGES_PCT,
-  type WorkoutContent,
 } from '../../workouts/workout';
 import {createTextDecoder} from '../createTextDecoder';
 import {ImportError} from '../importError';
 import type {FileFormat} from '../importFile';
-import {appendItem, createRamp} from './importedSteps';
+import {collapseWhitespace} from './collapseWhitespace';
+import {appendItem, createRamp, getTotalLength} from './importedSteps';
+import {MAX_MESSAGE_COUNT, type ParsedWorkout} from './parsedWorkout';
+import {readCourseText} from './readCourseText';
 
 const HEAD_BYTES = 4096;
 const LINES_PER_SLICE = 500;
@@ -32,7 +34,6 @@ export const COURSE_FORMAT: FileFormat = {
 
 interface Line {
   lineNumber: number;
-  /** With each run of whitespace as one space. */
   text: string;
 }
 
@@ -46,24 +47,26 @@ interface Course {
   athleteFtpW?: number;
   lastPoint?: {timeS: number; powerPct: number};
   steps: Step[];
+  textRows: string[];
 }
 
-function removeComment(text: string): string {
-  return text.split(';', 1)[0].trim();
+/** Returns `text` without its comment, and with single spaces. */
+function getContent(text: string): string {
+  return collapseWhitespace(text.split(';', 1)[0]);
 }
 
 function readHeaderLine(course: Course, {text}: Line): void {
-  const unit = UNIT_PATTERN.exec(removeComment(text))?.[1];
+  const unit = UNIT_PATTERN.exec(getContent(text))?.[1];
   if (unit) {
     course.isInWatts = unit.toUpperCase() === 'WATTS';
     return;
   }
-  const [key, ...valueParts] = text.split('=');
+  const [key, ...valueParts] = collapseWhitespace(text).split('=');
   course.header.set(key.trim().toUpperCase(), valueParts.join('=').trim());
 }
 
 function getReferenceFtpW({header, athleteFtpW}: Course): number {
-  const value = removeComment(header.get('FTP') ?? '');
+  const value = getContent(header.get('FTP') ?? '');
   const ftpW = value ? parseDecimal(value) : athleteFtpW;
   if (ftpW === undefined) {
     throw new ImportError('ftpRequired');
@@ -79,7 +82,7 @@ function readDataLine(course: Course, line: Line): void {
   if (course.isInWatts === undefined) {
     throw new ImportError('missingCourseUnit');
   }
-  const [timeText, powerText = ''] = removeComment(line.text).split(' ');
+  const [timeText, powerText = ''] = getContent(line.text).split(' ');
   const timeS = Math.round(60 * parseDecimal(timeText));
   const power = parseDecimal(powerText.replace(/%$/, ''));
   const powerPct =
@@ -94,7 +97,7 @@ function readDataLine(course: Course, line: Line): void {
   if (!isInRange || durS < 0) {
     throw new ImportError(durS < 0 ? 'courseTimeOrder' : 'invalidCourseRow', {
       lineNumber: line.lineNumber,
-      text: truncate(line.text),
+      text: truncate(collapseWhitespace(line.text)),
     });
   }
   if (durS > 0) {
@@ -105,8 +108,8 @@ function readDataLine(course: Course, line: Line): void {
 }
 
 function readLine(course: Course, line: Line): void {
-  const content = removeComment(line.text);
-  if (content === '' || LAP_MARKER_PATTERN.test(content)) {
+  const content = getContent(line.text);
+  if (content === '') {
     return;
   }
   if (content.startsWith('[')) {
@@ -114,8 +117,16 @@ function readLine(course: Course, line: Line): void {
     course.section = content.toUpperCase();
   } else if (course.section === '[COURSE HEADER]') {
     readHeaderLine(course, line);
-  } else if (course.section === '[COURSE DATA]') {
+  } else if (
+    course.section === '[COURSE DATA]' &&
+    !LAP_MARKER_PATTERN.test(content)
+  ) {
     readDataLine(course, line);
+  } else if (
+    course.section === '[COURSE TEXT]' &&
+    course.textRows.length <= MAX_MESSAGE_COUNT
+  ) {
+    course.textRows.push(line.text);
   }
 }
 
@@ -123,7 +134,7 @@ function readLine(course: Course, line: Line): void {
 export function* readCourseFile(
   bytes: Uint8Array,
   athleteFtpW?: number,
-): Task<WorkoutContent> {
+): Task<ParsedWorkout> {
   const text = createTextDecoder(bytes).decode(bytes);
   const course: Course = {
     section: '',
@@ -131,12 +142,13 @@ export function* readCourseFile(
     isDataComplete: false,
     athleteFtpW,
     steps: [],
+    textRows: [],
   };
   let lineNumber = 0;
   for (const match of text.matchAll(LINE_PATTERN)) {
     lineNumber++;
     const lineText = match[1].slice(0, MAX_LINE_LENGTH);
-    readLine(course, {lineNumber, text: lineText.replace(/\s+/g, ' ').trim()});
+    readLine(course, {lineNumber, text: lineText.trim()});
     if (lineNumber % LINES_PER_SLICE === 0) {
       yield match.index / text.length;
     }
@@ -149,5 +161,6 @@ export function* readCourseFile(
     description: course.header.get('DESCRIPTION') ?? '',
     sport: 'ride',
     steps: course.steps,
+    messages: readCourseText(course.textRows, getTotalLength(course.steps)),
   };
 }

@@ -1,36 +1,25 @@
 import fc from 'fast-check';
+import {
+  createCourse,
+  createZwo,
+  readWorkoutText,
+} from '../../../../__tests__/support/workoutFiles';
 import {formatImportError} from '../../../i18n/formatImportError';
-import {completeTask} from '../../task';
 import {getTargetPct} from '../../workouts/targets';
 import {createTimeline} from '../../workouts/timeline';
-import {readWorkoutFile} from './readWorkoutFile';
-
-function createZwo(steps, header = '') {
-  return `<workout_file>${header}<workout>${steps}</workout></workout_file>`;
-}
-
-function createCourse(rows, header = 'MINUTES PERCENT') {
-  return `[COURSE HEADER]\n${header}\n[END COURSE HEADER]\n[COURSE DATA]\n${rows}\n[END COURSE DATA]\n`;
-}
-
-function readText(text, {name = 'Tuesday.zwo', ftpW, encoding} = {}) {
-  return completeTask(
-    readWorkoutFile({name, bytes: Buffer.from(text, encoding)}, ftpW),
-  );
-}
 
 /** Returns the seconds, start watts and end watts of each step at an FTP of 200 W. */
 function listWatts(text, options?) {
-  return createTimeline(readText(text, options)).map(step => [
+  return createTimeline(readWorkoutText(text, options)).map(step => [
     step.durS,
     2 * getTargetPct(step, 0),
     2 * getTargetPct(step, 1),
   ]);
 }
 
-function readMessage(text, options?) {
+function readWorkoutOrError(text, options?) {
   try {
-    return readText(text, options);
+    return readWorkoutText(text, options);
   } catch (error) {
     return formatImportError(error);
   }
@@ -61,7 +50,7 @@ describe('ZWO', () => {
       '<IntervalsT Repeat="3" OnDuration="30" OffDuration="90.00001" OnPower="1.5" OffPower="0.6"><textevent message="Go"/></IntervalsT>',
     );
 
-    expect(readText(text).steps).toMatchObject([
+    expect(readWorkoutText(text).steps).toMatchObject([
       {
         repeat: 3,
         steps: [
@@ -70,6 +59,14 @@ describe('ZWO', () => {
         ],
       },
     ]);
+  });
+
+  it.each(['0', '0.0'])('reads intervals with an OffDuration of %s', length => {
+    const text = createZwo(
+      `<IntervalsT Repeat="1" OnDuration="30" OffDuration="${length}" OnPower="1" OffPower="0.5"/>`,
+    );
+
+    expect(listWatts(text)).toEqual([[30, 200, 200]]);
   });
 
   it('accepts spaces around the equals sign of an attribute', () => {
@@ -81,7 +78,9 @@ describe('ZWO', () => {
   it('ignores the case of names', () => {
     const text = createZwo('<Freeride duration="300"/>');
 
-    expect(readText(text).steps).toMatchObject([{durS: 300, mode: 'free'}]);
+    expect(readWorkoutText(text).steps).toMatchObject([
+      {durS: 300, mode: 'free'},
+    ]);
   });
 
   it('reads a run by distance', () => {
@@ -90,14 +89,14 @@ describe('ZWO', () => {
       '<sportType>run</sportType><durationType>distance</durationType>',
     );
 
-    expect(readText(text)).toMatchObject({
+    expect(readWorkoutText(text)).toMatchObject({
       sport: 'run',
       steps: [{distM: 400, target: 'pace', low: 110}],
     });
   });
 
   it('takes the name of the file if the workout has none', () => {
-    expect(readText(createZwo('<FreeRide Duration="60"/>')).name).toBe(
+    expect(readWorkoutText(createZwo('<FreeRide Duration="60"/>')).name).toBe(
       'Tuesday',
     );
   });
@@ -122,7 +121,9 @@ describe('ERG and MRC', () => {
     ['lap markers', CLEAN_TEXT.replace('2\t120', '1.5 LAP Sprint\n2\t120')],
     ['UTF-16', `\ufeff${CLEAN_TEXT}`, 'utf16le'],
   ])('reads a file with %s like a clean one', (...[, text, encoding]) => {
-    expect(readText(text, {encoding})).toEqual(readText(CLEAN_TEXT));
+    expect(readWorkoutText(text, {encoding})).toEqual(
+      readWorkoutText(CLEAN_TEXT),
+    );
   });
 
   it('scales watts from the FTP in the header', () => {
@@ -190,7 +191,7 @@ it.each([
     /Enter your FTP/,
   ],
 ])('names the cause for %s', (_description, text, expectedMessage) => {
-  expect(readMessage(text)).toMatch(expectedMessage);
+  expect(readWorkoutOrError(text)).toMatch(expectedMessage);
 });
 
 it('never reads a cut-off file as a shorter workout', () => {
@@ -200,7 +201,7 @@ it('never reads a cut-off file as a shorter workout', () => {
   ];
   fc.assert(
     fc.property(fc.constantFrom(...texts), fc.nat(130), (text, length) => {
-      const outcome = readMessage(text.slice(0, length));
+      const outcome = readWorkoutOrError(text.slice(0, length));
 
       expect(outcome.steps?.length ?? 3).toBe(3);
     }),

@@ -12,7 +12,10 @@ import {
   removeExtension,
   selectImporter,
 } from '../importFile';
-import {assignRoles} from './importedSteps';
+import {attachMessages} from './attachMessages';
+import {collapseWhitespace} from './collapseWhitespace';
+import {assignRoles, getTotalLength} from './importedSteps';
+import {MAX_MESSAGE_COUNT} from './parsedWorkout';
 import {COURSE_FORMAT, readCourseFile} from './readCourseFile';
 import {readZwo, ZWO_FORMAT} from './readZwo';
 
@@ -27,28 +30,37 @@ export const WORKOUT_FORMAT: FileFormat = {
     READERS.some(({format}) => format.matchesContent(bytes)),
 };
 
+interface ImportedWorkout extends WorkoutContent {
+  /** True if a message or a cadence target of the file could not be kept. */
+  hasOmissions: boolean;
+}
+
 /** `ftpW` is needed only for a file in watts that does not state its own FTP. */
 export function* readWorkoutFile(
   file: ImportFile,
   ftpW?: number,
-): Task<WorkoutContent> {
+): Task<ImportedWorkout> {
   const {readContent} = selectImporter(READERS, file);
-  const {name, description, sport, steps} = yield* readContent(
-    file.bytes,
-    ftpW,
-  );
+  const parsed = yield* readContent(file.bytes, ftpW);
+  const {sport, steps, messages, hasInvalidCadence = false} = parsed;
   if (steps.length === 0) {
     throw new ImportError('noSteps');
   }
-  const title = (name || removeExtension(file.name))
-    .replace(/[\s\0]+/g, ' ')
-    .trim();
+  const name = collapseWhitespace(parsed.name || removeExtension(file.name));
+  const totalLength = getTotalLength(steps);
+  const validMessages = messages
+    .slice(0, MAX_MESSAGE_COUNT)
+    .filter(({offset}) => offset < totalLength);
   return {
-    name: truncate(title, {length: MAX_WORKOUT_NAME_LENGTH}),
-    description: truncate(description, {
+    name: truncate(name, {length: MAX_WORKOUT_NAME_LENGTH}),
+    description: truncate(parsed.description, {
       length: MAX_WORKOUT_DESCRIPTION_LENGTH,
     }),
     sport,
-    steps: assignRoles(steps),
+    steps: attachMessages(
+      assignRoles(steps),
+      validMessages.filter(({text}) => text.trim() !== ''),
+    ),
+    hasOmissions: hasInvalidCadence || validMessages.length < messages.length,
   };
 }

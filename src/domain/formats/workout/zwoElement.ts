@@ -1,4 +1,3 @@
-import mapKeys from 'lodash/mapKeys';
 import round from 'lodash/round';
 import truncate from 'lodash/truncate';
 import {parseDecimal} from '../../parseDecimal';
@@ -12,6 +11,7 @@ import {
 } from '../../workouts/workout';
 import {ImportError} from '../importError';
 import {createRamp} from './importedSteps';
+import {readCadence, type ZwoAttributes, type ZwoPhase} from './zwoCadence';
 
 /** The speeds that `pace` 0 to 4 refer to (mile to marathon), relative to threshold. */
 const REFERENCE_SPEED_FACTORS = [1.15, 1.07, 1.03, 0.965, 0.92];
@@ -30,15 +30,11 @@ export interface ZwoOptions {
 
 /** A child of `<workout>`. Editors disagree on the case of names, so it is ignored. */
 export class ZwoElement {
-  private readonly attributes: Partial<Record<string, string>>;
-
   constructor(
     private readonly name: string,
-    attributes: Partial<Record<string, string>>,
+    private readonly attributes: ZwoAttributes,
     private readonly options: ZwoOptions,
-  ) {
-    this.attributes = mapKeys(attributes, (_value, key) => key.toLowerCase());
-  }
+  ) {}
 
   createItem(): WorkoutItem {
     if (this.name.toLowerCase() !== 'intervalst') {
@@ -47,11 +43,13 @@ export class ZwoElement {
     const repeat = this.hasAttribute('Repeat')
       ? Math.round(this.readNumber('Repeat', {min: 1, max: Infinity}))
       : 1;
-    const phases = this.attributes.offduration === '0' ? ['On'] : ['On', 'Off'];
+    const hasRest = parseDecimal(this.attributes.offduration ?? '') !== 0;
+    const phases: ZwoPhase[] = hasRest ? ['On', 'Off'] : ['On'];
     const steps = phases.map(phase =>
       this.createStep(
         `${phase}Duration`,
         this.readBand(`${phase}Power`, `Power${phase}`),
+        phase,
       ),
     );
     return {repeat, steps};
@@ -121,12 +119,17 @@ export class ZwoElement {
     return REFERENCE_SPEED_FACTORS[Math.round(this.readNumber('pace', range))];
   }
 
-  private createStep(durationName: string, effort: Effort): Step {
+  private createStep(
+    durationName: string,
+    effort: Effort,
+    phase: ZwoPhase = 'On',
+  ): Step {
     const [field, range] = this.options.isByDistance
       ? ['distM', STEP_DISTANCE_RANGE_M]
       : ['durS', STEP_DURATION_RANGE_S];
     const length = Math.round(this.readNumber(durationName, range));
-    return {role: 'work', [field]: length, ...effort};
+    const cadence = readCadence(this.attributes, phase);
+    return {role: 'work', [field]: length, ...effort, cadence};
   }
 
   private hasAttribute(name: string): boolean {

@@ -3,9 +3,13 @@ import mapValues from 'lodash/mapValues';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
-import {QueryFallback} from '../../../components/QueryFallback';
+import {ErrorState} from '../../../components/ErrorState';
+import {ListSkeleton} from '../../../components/ListSkeleton';
 import {MonthCalendar} from '../../../components/calendar/MonthCalendar';
-import {useListScheduledWorkoutsQuery} from '../../../core/queries/plans.queries';
+import {
+  useListPlanProgressQuery,
+  useListScheduledWorkoutsQuery,
+} from '../../../core/queries/plans.queries';
 import {getPeriod} from '../../../domain/calendarDate';
 import {getDayStatus} from '../../../domain/plans/planDay';
 import {useToday} from '../../../hooks/useToday';
@@ -16,12 +20,34 @@ export function PlanCalendar(): ReactElement {
   const {t} = useTranslation('training');
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState(today);
-  const query = useListScheduledWorkoutsQuery(getPeriod(selectedDate, 'month'));
+  const plansQuery = useListPlanProgressQuery();
+  const daysQuery = useListScheduledWorkoutsQuery(
+    getPeriod(selectedDate, 'month'),
+  );
 
-  const daysByDate = groupBy(query.currentData, day => day.date);
+  function handleRetry(): void {
+    plansQuery.refetch();
+    daysQuery.refetch();
+  }
+
+  if (plansQuery.isError || daysQuery.isError) {
+    return (
+      <ErrorState title={t('calendar.loadFailed')} onRetry={handleRetry} />
+    );
+  }
+  const daysByDate = groupBy(daysQuery.currentData, day => day.date);
+  const skeleton = (
+    <Card>
+      <ListSkeleton rowCount={1} />
+    </Card>
+  );
   return (
     <>
-      <PlanProgressCard today={today} />
+      {plansQuery.data ? (
+        <PlanProgressCard plans={plansQuery.data} today={today} />
+      ) : (
+        skeleton
+      )}
       <Card>
         <MonthCalendar
           today={today}
@@ -33,18 +59,14 @@ export function PlanCalendar(): ReactElement {
           onMonthChange={setSelectedDate}
         />
       </Card>
-      {query.currentData ? (
+      {daysQuery.currentData ? (
         <DayCard
           date={selectedDate}
           today={today}
           days={daysByDate[selectedDate] ?? []}
         />
       ) : (
-        <QueryFallback
-          query={query}
-          errorTitle={t('calendar.loadFailed')}
-          rowCount={1}
-        />
+        skeleton
       )}
     </>
   );

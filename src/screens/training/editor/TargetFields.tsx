@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
 import {ChipGroup} from '../../../components/ChipGroup';
-import {Text} from '../../../components/Text';
 import {QuantityField} from '../../../components/form/QuantityField';
 import {SegmentedField} from '../../../components/form/SegmentedField';
 import {selectProfile} from '../../../core/slices/profile.slice';
@@ -15,6 +13,7 @@ import {
 } from '../../../domain/workouts/workout';
 import {useAppSelector} from '../../../hooks/useStore';
 import {SPACING} from '../../../theme/sizes';
+import {HintRow} from './HintRow';
 import type {StepFormState} from './useStepForm';
 
 const LIMITS = ['low', 'high'] as const;
@@ -32,6 +31,13 @@ export function TargetFields({
   const {t} = useTranslation('training');
   const profile = useAppSelector(selectProfile);
   const {target, mode, isPercent} = form.values;
+  const hasThreshold = getThreshold(target, profile) !== undefined;
+  const scaleAction = {
+    label: isPercent
+      ? t(`editor.step.useAbsolute.${target}`)
+      : t('editor.step.usePercent'),
+    onPress: () => setTargetScale({isPercent: !isPercent}),
+  };
   return (
     <>
       <SegmentedField
@@ -65,31 +71,19 @@ export function TargetFields({
           </View>
         ))}
       </View>
-      <View style={[styles.row, styles.note]}>
-        <Text variant="caption" color="textSecondary" style={styles.cell}>
-          {mode === 'free'
+      <HintRow
+        hint={
+          mode === 'free'
             ? t('editor.step.freeHint')
-            : t(`editor.step.scaleHints.${target}`)}
-        </Text>
-        {getThreshold(target, profile) !== undefined && (
-          <Button
-            label={
-              isPercent
-                ? t(`editor.step.useAbsolute.${target}`)
-                : t('editor.step.usePercent')
-            }
-            variant="muted"
-            size="small"
-            onPress={() => setTargetScale({isPercent: !isPercent})}
-          />
-        )}
-      </View>
+            : t(`editor.step.scaleHints.${target}`)
+        }
+        action={hasThreshold ? scaleAction : undefined}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SPACING.m},
-  note: {alignItems: 'center'},
   cell: {flex: 1},
 });

@@ -10,6 +10,7 @@ import {
   MAX_WORKOUT_NAME_LENGTH,
   type Workout,
 } from '../../../domain/workouts/workout';
+import {useIsShortWindow} from '../../../hooks/useIsShortWindow';
 import type {RootScreenProps} from '../../../navigation/types';
 import {RADII, SPACING} from '../../../theme/sizes';
 import {FormScreen} from '../../shared/FormScreen';
@@ -26,6 +27,8 @@ export function WorkoutEditorScreen({
   const {t} = useTranslation(['training', 'common']);
   const [saveWorkout] = useSaveWorkoutMutation();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  // In a short window, a pinned graph and the keyboard would leave no room for a field.
+  const isGraphPinned = !useIsShortWindow();
   const form = useWorkoutForm(workout, handleSave);
 
   async function handleSave(editedWorkout: Workout): Promise<void> {
@@ -45,12 +48,13 @@ export function WorkoutEditorScreen({
       form={form}>
       {scrollProps => (
         <>
-          <EditorPreview />
+          {isGraphPinned && <EditorPreview />}
           <Animated.ScrollView
             ref={scrollRef}
             {...scrollProps}
-            style={styles.scroller}>
+            style={isGraphPinned && styles.scroller}>
             <View style={styles.cards}>
+              {!isGraphPinned && <EditorPreview />}
               <Card>
                 <TextField
                   name="name"

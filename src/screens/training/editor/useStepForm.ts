@@ -1,103 +1,26 @@
 import {type FormikContextType, useFormik} from 'formik';
-import {lazy, object, string} from 'yup';
-import {
-  createQuantityInput,
-  type QuantityInput,
-} from '../../../components/form/quantityInput';
+import {lazy} from 'yup';
 import {selectProfile} from '../../../core/slices/profile.slice';
-import type {Profile} from '../../../domain/profile';
-import {getDistanceUnitM} from '../../../domain/units';
 import {DEFAULT_EFFORTS} from '../../../domain/workouts/defaults';
-import {getThreshold} from '../../../domain/workouts/targets';
-import {
-  isOpenStep,
-  type Step,
-  STEP_DISTANCE_RANGE_M,
-  STEP_DURATION_RANGE_S,
-} from '../../../domain/workouts/workout';
+import type {Step} from '../../../domain/workouts/workout';
 import {useAppSelector} from '../../../hooks/useStore';
-import {createTargetInput} from './createTargetInput';
-
-const DEFAULT_DURATION_S = 300;
-
-export const STEP_ENDS = ['duration', 'distance', 'lap'] as const;
-
-interface TargetScale extends Pick<Step, 'target'> {
-  /** False if the user types watts, beats per minute or a pace. */
-  isPercent: boolean;
-}
-
-type TextField = 'duration' | 'distance' | 'low' | 'high';
-type Inputs = Record<TextField, QuantityInput>;
-
-interface Values
-  extends TargetScale, Pick<Step, 'role' | 'mode'>, Record<TextField, string> {
-  end: (typeof STEP_ENDS)[number];
-}
+import {
+  createStepInputs,
+  createStepSchema,
+  formatStep,
+  parseStep,
+  type StepInputs,
+  type StepValues,
+  type TargetScale,
+} from './stepForm';
 
 export interface StepFormState {
-  form: FormikContextType<Values>;
-  inputs: Inputs;
+  form: FormikContextType<StepValues>;
+  inputs: StepInputs;
   /** Converts the range to another unit, or resets it for another target type. */
   setTargetScale(changes: Partial<TargetScale>): void;
-}
-
-function createInputs(
-  {target, isPercent}: TargetScale,
-  profile: Profile,
-): Inputs {
-  const {units} = profile;
-  const threshold = isPercent ? undefined : getThreshold(target, profile);
-  const targetInput = createTargetInput(target, threshold, units);
-  return {
-    duration: createQuantityInput({
-      quantity: 'duration',
-      units,
-      range: STEP_DURATION_RANGE_S,
-    }),
-    distance: createQuantityInput({
-      quantity: 'distance',
-      units,
-      range: STEP_DISTANCE_RANGE_M,
-      fractionDigits: 4,
-    }),
-    low: targetInput,
-    high: targetInput,
-  };
-}
-
-function createValues(step: Step, profile: Profile): Values {
-  const scale = {target: step.target, isPercent: false};
-  const inputs = createInputs(scale, profile);
-  const closedEnd = step.distM === undefined ? 'duration' : 'distance';
-  return {
-    ...scale,
-    role: step.role,
-    mode: step.mode,
-    end: isOpenStep(step) ? 'lap' : closedEnd,
-    duration: inputs.duration.formatText(step.durS ?? DEFAULT_DURATION_S),
-    distance: inputs.distance.formatText(
-      step.distM ?? getDistanceUnitM(profile.units),
-    ),
-    low: inputs.low.formatText(step.low),
-    high: inputs.high.formatText(step.high),
-  };
-}
-
-/** The limits of the range may be typed in either order. */
-function createStep(values: Values, inputs: Inputs): Step {
-  const {role, target, mode, end} = values;
-  const parseField = (name: TextField): number =>
-    inputs[name].parseText(values[name]);
-  return {
-    role,
-    target,
-    mode,
-    low: Math.min(parseField('low'), parseField('high')),
-    high: Math.max(parseField('low'), parseField('high')),
-    ...(end === 'duration' && {durS: parseField('duration')}),
-    ...(end === 'distance' && {distM: Math.round(parseField('distance'))}),
-  };
+  /** Converts the distance between meters and the user's distance unit. */
+  toggleDistanceUnit(): void;
 }
 
 export function useStepForm(
@@ -105,23 +28,11 @@ export function useStepForm(
   onSave: (step: Step) => void,
 ): StepFormState {
   const profile = useAppSelector(selectProfile);
-  const form = useFormik<Values>({
-    initialValues: createValues(step, profile),
-    validationSchema: lazy((values: Values) => {
-      const {duration, distance, low, high} = createInputs(values, profile);
-      return object({
-        duration:
-          values.end === 'duration' ? duration.requiredSchema : string(),
-        distance:
-          values.end === 'distance' ? distance.requiredSchema : string(),
-        low: low.requiredSchema,
-        high: high.requiredSchema,
-      });
-    }),
-    onSubmit: values =>
-      onSave(createStep(values, createInputs(values, profile))),
+  const form = useFormik<StepValues>({
+    initialValues: formatStep(step, profile),
+    validationSchema: lazy(values => createStepSchema(values, profile)),
+    onSubmit: values => onSave(parseStep(values, profile)),
   });
-  const inputs = createInputs(form.values, profile);
 
   function setTargetScale(changes: Partial<TargetScale>): void {
     const values = {...form.values, ...changes};
@@ -129,14 +40,26 @@ export function useStepForm(
       values.target === form.values.target &&
       !form.errors.low &&
       !form.errors.high;
+    const defaults = DEFAULT_EFFORTS[values.target];
+    const defaultEffort =
+      values.role === 'work' ? defaults.work : defaults.rest;
     const {low, high} = isConvertible
-      ? createStep(form.values, inputs)
-      : DEFAULT_EFFORTS[values.target][
-          values.role === 'work' ? 'work' : 'rest'
-        ];
-    const {formatText} = createInputs(values, profile).low;
+      ? parseStep(form.values, profile)
+      : defaultEffort;
+    const {formatText} = createStepInputs(values, profile).low;
     form.setValues({...values, low: formatText(low), high: formatText(high)});
   }
 
-  return {form, inputs, setTargetScale};
+  function toggleDistanceUnit(): void {
+    const values = {...form.values, isInMeters: !form.values.isInMeters};
+    const {formatText} = createStepInputs(values, profile).distance;
+    // An invalid text, such as "400" for kilometers, was meant for the other unit.
+    const distance = form.errors.distance
+      ? values.distance
+      : formatText(parseStep(form.values, profile).distM);
+    form.setValues({...values, distance});
+  }
+
+  const inputs = createStepInputs(form.values, profile);
+  return {form, inputs, setTargetScale, toggleDistanceUnit};
 }

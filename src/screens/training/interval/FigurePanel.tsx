@@ -44,7 +44,6 @@ export function FigurePanel({
           variant={color ? 'label' : 'chip'}
           color={color ?? 'textSecondary'}
           allowFontScaling={false}
-          numberOfLines={1}
           style={styles.label}>
           {label}
         </Text>
@@ -82,7 +81,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
-  label: {flexGrow: 1},
+  label: {flexGrow: 1, flexShrink: 1},
   body: {alignItems: 'center', flex: 1, justifyContent: 'center'},
   // Its line height exceeds the body, which must not grow with it.
   figure: {position: 'absolute'},

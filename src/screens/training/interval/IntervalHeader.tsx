@@ -42,6 +42,15 @@ export function IntervalHeader({isCompact}: Props): ReactElement | null {
   if (isCompact && isControlled === undefined) {
     return null;
   }
+  const trainerSwitch = isControlled !== undefined && (
+    <Button
+      icon={isControlled ? 'lock-outline' : 'lock-open-variant-outline'}
+      label={t(isControlled ? 'interval.fixedPower' : 'interval.freeRide')}
+      size="small"
+      variant="surface"
+      onPress={() => workouts.setTrainerControlled(!isControlled)}
+    />
+  );
   return (
     <View style={styles.header}>
       <Text
@@ -51,15 +60,7 @@ export function IntervalHeader({isCompact}: Props): ReactElement | null {
         style={styles.name}>
         {name}
       </Text>
-      {isControlled !== undefined && (
-        <Button
-          icon={isControlled ? 'lock-outline' : 'lock-open-variant-outline'}
-          label={t(isControlled ? 'interval.fixedPower' : 'interval.freeRide')}
-          size="small"
-          variant={isControlled ? 'tinted' : 'surface'}
-          onPress={() => workouts.setTrainerControlled(!isControlled)}
-        />
-      )}
+      {trainerSwitch}
     </View>
   );
 }

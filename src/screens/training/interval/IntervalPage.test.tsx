@@ -47,6 +47,54 @@ it.each([
   ).toBeOnTheScreen();
 });
 
+it('shows the cadence target of the step', async () => {
+  const cadence = {low: 85, high: 95};
+  const phone = await launchWorkout([createPowerStep(60, 100, {cadence})]);
+  await phone.advanceTime(1);
+
+  await mountApp(phone);
+
+  expect(screen.getByLabelText('Cadence 85–95')).toBeOnTheScreen();
+});
+
+it.each([
+  [14, undefined],
+  [15, 'Settle in'],
+  [45, 'Push'],
+  [75, undefined],
+])('shows after %d s the message %s', async (elapsedS, expectedText) => {
+  const messages = [
+    {text: 'Settle in', startFraction: 0.25, repetitionNumber: 1},
+    {text: 'Push', startFraction: 0.75, repetitionNumber: 1},
+  ];
+  const phone = await launchWorkout([
+    {repeat: 2, steps: [createPowerStep(60, 100, {messages})]},
+  ]);
+  await phone.advanceTime(elapsedS);
+
+  await mountApp(phone);
+
+  expect(screen.queryByText(/^(Settle in|Push)$/)?.props.children).toBe(
+    expectedText,
+  );
+});
+
+it('explains a trainer fault during a workout', async () => {
+  const phone = await launchWorkout([createPowerStep(60, 100)], {
+    sensors: ['trainer'],
+  });
+  await phone.moveRider(8, 3);
+  const {trainer} = phone.sensors.devices;
+  trainer.grantsControl = false;
+  trainer.revokeControl();
+  await phone.advanceTime(3);
+  await mountApp(phone);
+
+  await pressButton(/Not responding/);
+
+  expect(await screen.findByText(/Close other apps/)).toBeOnTheScreen();
+});
+
 it('updates the profile from an FTP test', async () => {
   const phone = await launchWorkout(
     [createPowerStep(60, 100, {mode: 'free'})],

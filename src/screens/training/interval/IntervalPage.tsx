@@ -8,6 +8,7 @@ import {TileGrid} from '../../tiles/TileGrid';
 import {CountdownPanel} from './CountdownPanel';
 import {IntervalHeader} from './IntervalHeader';
 import {ProgressPanel} from './ProgressPanel';
+import {StepNotesPanel} from './StepNotesPanel';
 import {TargetPanel} from './TargetPanel';
 import {countIntervalRows} from './intervalGrid';
 
@@ -21,6 +22,16 @@ const MIN_TILES_HEIGHT = 52;
 
 /** The recording page of a workout: fixed panels around the user's own tiles. */
 export function IntervalPage(): ReactElement {
+  return (
+    <View style={styles.column}>
+      <StepNotesPanel />
+      <IntervalPanels />
+    </View>
+  );
+}
+
+/** Measures its own height, because the notes above it vary from step to step. */
+function IntervalPanels(): ReactElement {
   const {width, height} = useWindowDimensions();
   const screen = useAppSelector(selectIntervalScreen);
   const [size, handleLayout] = useLayoutSize();

@@ -10,10 +10,7 @@ import {ListRow} from '../../../components/ListRow';
 import {MenuSheet} from '../../../components/MenuSheet';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {RowGroup} from '../../../components/RowGroup';
-import {
-  useEndPlanMutation,
-  useListPlanProgressQuery,
-} from '../../../core/queries/plans.queries';
+import {useEndPlanMutation} from '../../../core/queries/plans.queries';
 import type {CalendarDate} from '../../../domain/calendarDate';
 import {PLAN_CATALOG} from '../../../domain/plans/planCatalog';
 import type {PlanProgress} from '../../../domain/plans/planDay';
@@ -28,18 +25,14 @@ import {awaitWrite} from '../awaitWrite';
 type Navigation = TrainingScreenProps<'Training'>['navigation'];
 
 interface Props {
+  plans: PlanProgress[];
   today: CalendarDate;
 }
 
 /** The plans on the calendar, or the way to choose one. */
-export function PlanProgressCard({today}: Props): ReactElement | null {
+export function PlanProgressCard({plans, today}: Props): ReactElement {
   const {t} = useTranslation('training');
   const navigation = useNavigation<Navigation>();
-  const {data: plans} = useListPlanProgressQuery();
-
-  if (plans === undefined) {
-    return null;
-  }
   return (
     <Card>
       <RowGroup>
@@ -62,7 +55,10 @@ export function PlanProgressCard({today}: Props): ReactElement | null {
 function PlanRow({
   progress,
   today,
-}: Props & {progress: PlanProgress}): ReactElement {
+}: {
+  progress: PlanProgress;
+  today: CalendarDate;
+}): ReactElement {
   const {planId, doneCount, dayCount, endDate} = progress;
   const {t} = useTranslation('training');
   const navigation = useNavigation<Navigation>();
