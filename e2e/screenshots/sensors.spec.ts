@@ -107,3 +107,25 @@ test('indoor ride', async ({app}) => {
     'landscape',
   ]);
 });
+
+test('left and right pedals', async ({app}) => {
+  await app.openHome('Pair two pedals');
+  await app.pressButton('Sensors');
+  await app.pressButton(/^Pedal 2207 L /);
+  await app.pressButton('Calibrate');
+  await app.advanceTime(3);
+  await captureScreen(app, 'sensors/pedal', ['small']);
+});
+
+test('end of a scan', async ({app}) => {
+  await app.openHome();
+  await app.pressButton('Sensors');
+  await app.expectText('Scanning…');
+  await app.runControl('Fail the scan');
+  await captureScreen(app, 'sensors/scan-failed', ['small']);
+  await app.pressButton('Scan again');
+  await app.advanceTime(30);
+  await app.expectText('ENGO 2 090112');
+  await app.getButton('Scan again').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'sensors/scan-complete');
+});

@@ -68,6 +68,10 @@ export const SENSOR_CONTROLS: ControlGroup = {
     'Refuse connections': simulation => setConnectionsRefused(simulation, true),
     'Accept connections': simulation =>
       setConnectionsRefused(simulation, false),
+    'Fail the scan': ({device}) => {
+      device.logger.areErrorsExpected = true;
+      device.bluetooth.failScan();
+    },
     'Turn Bluetooth off': ({device}) => device.bluetooth.setPoweredOn(false),
     'Turn Bluetooth on': ({device}) => device.bluetooth.setPoweredOn(true),
   },

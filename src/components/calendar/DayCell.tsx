@@ -49,17 +49,15 @@ export function DayCell({date}: {date?: DateData}): ReactElement | null {
         color={isSelected ? 'onPrimary' : 'text'}>
         {date.day}
       </Text>
-      {calendar.statuses && (
-        <View style={styles.marks}>
-          {statuses.slice(0, MAX_MARK_COUNT).map((status, index) => (
-            <Icon
-              key={index}
-              {...MARKS[status]}
-              color={isSelected ? 'onPrimary' : MARKS[status].color}
-            />
-          ))}
-        </View>
-      )}
+      <View style={styles.marks}>
+        {statuses.slice(0, MAX_MARK_COUNT).map((status, index) => (
+          <Icon
+            key={index}
+            {...MARKS[status]}
+            color={isSelected ? 'onPrimary' : MARKS[status].color}
+          />
+        ))}
+      </View>
     </Touchable>
   );
 }
@@ -74,5 +72,11 @@ const styles = StyleSheet.create({
     marginVertical: -7,
     minHeight: TOUCH_TARGET_SIZE,
   },
-  marks: {alignItems: 'center', flexDirection: 'row', height: 12},
+  marks: {
+    alignItems: 'center',
+    bottom: 1,
+    flexDirection: 'row',
+    height: 12,
+    position: 'absolute',
+  },
 });

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {Text} from '../../components/Text';
@@ -20,43 +19,38 @@ export function ScanFooter({hasDevices}: Props): ReactElement {
   const {pairing} = useRuntime();
   const status = useAppSelector(selectScanStatus);
 
+  const isScanning = status === 'scanning';
   const hasFailed = status === 'failed';
   const hint = hasFailed ? t('scan.failedHint') : t('scan.hint');
-  const hintText = (
-    <Text variant="caption" color="textSecondary" align="center">
-      {hint}
-    </Text>
-  );
   const scanButton = (
     <Button label={t('scan.again')} onPress={() => pairing.startScan()} />
   );
-  if (hasDevices) {
+  if (!hasDevices && !isScanning) {
     return (
-      <Card style={styles.footer}>
-        {hintText}
-        {status !== 'scanning' && scanButton}
-      </Card>
-    );
-  }
-  if (status === 'scanning') {
-    return (
-      <Card>
-        <ListSkeleton rowCount={2} />
-        {hintText}
-      </Card>
+      <View style={styles.emptyState}>
+        <EmptyState
+          icon={hasFailed ? 'alert-circle-outline' : 'access-point-off'}
+          iconColor={hasFailed ? 'danger' : 'textSecondary'}
+          title={hasFailed ? t('scan.failed') : t('scan.nothingFound')}
+          message={hint}>
+          {scanButton}
+        </EmptyState>
+      </View>
     );
   }
   return (
-    <EmptyState
-      icon={hasFailed ? 'alert-circle-outline' : 'access-point-off'}
-      iconColor={hasFailed ? 'danger' : 'textSecondary'}
-      title={hasFailed ? t('scan.failed') : t('scan.nothingFound')}
-      message={hint}>
-      {scanButton}
-    </EmptyState>
+    <View style={styles.footer}>
+      {!hasDevices && <ListSkeleton rowCount={2} />}
+      <Text variant="caption" color="textSecondary" align="center">
+        {hint}
+      </Text>
+      {!isScanning && scanButton}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {marginTop: SPACING.m},
+  footer: {gap: SPACING.m, paddingVertical: SPACING.m},
+  // Cancels the padding of the card around it.
+  emptyState: {marginHorizontal: -SPACING.l},
 });

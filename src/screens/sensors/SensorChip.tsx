@@ -31,6 +31,7 @@ export function SensorChip({sensor, onPress}: Props): ReactElement {
 
   const {icon, color} = SENSOR_ICONS[sensor.type];
   const isConnected = connection === 'connected';
+  const iconColor = isConnected ? color : 'textSecondary';
   const figure = getSensorFigure(sensor, values, units) ?? {
     text: isConnected ? t('common:on') : MISSING_VALUE_TEXT,
   };
@@ -46,7 +47,7 @@ export function SensorChip({sensor, onPress}: Props): ReactElement {
   return (
     <Chip
       icon={icon}
-      iconColor={isConnected ? color : 'textSecondary'}
+      iconColor={warning ? undefined : iconColor}
       label={label}
       accessibilityLabel={`${sensor.name}: ${label}`}
       variant={warning ? 'warning' : 'muted'}

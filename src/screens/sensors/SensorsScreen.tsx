@@ -4,12 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {CardListItem} from '../../components/CardListItem';
 import {Screen} from '../../components/Screen';
-import {SectionHeader} from '../../components/SectionHeader';
 import {selectBluetoothStatus} from '../../core/selectors/sensors';
-import {
-  selectFoundDevices,
-  selectScanStatus,
-} from '../../core/slices/pairing.slice';
+import {selectFoundDevices} from '../../core/slices/pairing.slice';
 import {SENSOR_TYPES} from '../../domain/sensors/sensor';
 import {useSensorStatusWatch} from '../../hooks/useSensorStatusWatch';
 import {useAppSelector} from '../../hooks/useStore';
@@ -20,6 +16,7 @@ import {FoundDeviceRow} from './FoundDeviceRow';
 import {PairedSensorCards} from './PairedSensorCards';
 import {RadarLockedBanner} from './RadarLockedBanner';
 import {ScanFooter} from './ScanFooter';
+import {ScanHeader} from './ScanHeader';
 import {SourcesCard} from './SourcesCard';
 import {useSensorScan} from './useSensorScan';
 
@@ -28,7 +25,6 @@ export function SensorsScreen({
 }: RootScreenProps<'Sensors'>): ReactElement {
   const {t} = useTranslation('sensors');
   const canScan = useAppSelector(selectBluetoothStatus) === 'ready';
-  const isScanning = useAppSelector(selectScanStatus) === 'scanning';
   const foundDevices = useAppSelector(selectFoundDevices);
   useSensorStatusWatch();
   useSensorScan(canScan);
@@ -36,19 +32,27 @@ export function SensorsScreen({
   const devices = sortBy(canScan ? foundDevices : [], ({type}) =>
     SENSOR_TYPES.indexOf(type),
   );
+  // The scan's header, the devices and its footer are the rows of one card.
+  const rowCount = devices.length + 2;
   const header = (
-    <View style={styles.header}>
-      <BluetoothBanner />
-      <RadarLockedBanner />
-      <PairedSensorCards />
-      <SourcesCard />
+    <>
+      <View style={styles.header}>
+        <BluetoothBanner />
+        <RadarLockedBanner />
+        <PairedSensorCards />
+        <SourcesCard />
+      </View>
       {canScan && (
-        <SectionHeader
-          title={t('scan.title')}
-          detail={isScanning ? t('scan.scanning') : undefined}
-        />
+        <CardListItem index={0} itemCount={rowCount}>
+          <ScanHeader />
+        </CardListItem>
       )}
-    </View>
+    </>
+  );
+  const footer = (
+    <CardListItem index={rowCount - 1} itemCount={rowCount}>
+      <ScanFooter hasDevices={devices.length > 0} />
+    </CardListItem>
   );
   return (
     <Screen title={t('title')} onBack={navigation.goBack}>
@@ -57,14 +61,12 @@ export function SensorsScreen({
           {...scrollProps}
           data={devices}
           renderItem={({item, index}) => (
-            <CardListItem index={index} itemCount={devices.length}>
+            <CardListItem index={index + 1} itemCount={rowCount}>
               <FoundDeviceRow device={item} />
             </CardListItem>
           )}
           ListHeaderComponent={header}
-          ListFooterComponent={
-            canScan ? <ScanFooter hasDevices={devices.length > 0} /> : null
-          }
+          ListFooterComponent={canScan ? footer : null}
         />
       )}
     </Screen>

@@ -14,6 +14,8 @@ import {useUnits} from '../../i18n/unitsContext';
 import {createThresholdInputs} from '../zones/createThresholdInputs';
 
 const INPUT_NAMES = {power: 'ftp', hr: 'maxHr', pace: 'pace'} as const;
+/** Typical of a recreational athlete. The pace is in seconds per meter. */
+const EXAMPLE_VALUES = {ftp: 180, maxHr: 185, pace: 0.36};
 
 export interface ThresholdSheetProps {
   isOpen: boolean;
@@ -64,6 +66,9 @@ export function ThresholdSheet({
             name={name}
             label={t(`settings:thresholds.${name}`)}
             hint={t(`settings:thresholds.${name}Hint`)}
+            placeholder={t('thresholds.example', {
+              value: inputs[name].formatText(EXAMPLE_VALUES[name]),
+            })}
             input={inputs[name]}
           />
         ))}
