@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ZONE_COLORS} from '../theme/colors';
 import {RADII} from '../theme/sizes';
@@ -9,9 +10,11 @@ interface Props {
 }
 
 export function ZoneBadge({zoneIndex}: Props): ReactElement {
+  const {t} = useTranslation();
+  const text = t('zoneBadge', {zoneNumber: zoneIndex + 1});
   return (
     <View style={[styles.badge, {backgroundColor: ZONE_COLORS[zoneIndex]}]}>
-      <Figure text={String(zoneIndex + 1)} size={17} color="onZone" />
+      <Figure text={text} size={15} color="onZone" />
     </View>
   );
 }
