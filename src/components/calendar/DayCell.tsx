@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   },
   marks: {
     alignItems: 'center',
-    bottom: 1,
+    bottom: 2,
     flexDirection: 'row',
     height: 12,
     position: 'absolute',

@@ -1,9 +1,12 @@
 import {hasEntitlement} from '../../../contract/entitlements';
-import type {
-  ActiveWorkout,
-  WorkoutSelection,
+import {
+  type ActiveWorkout,
+  getCurrentMessage,
+  getCurrentStep,
+  type WorkoutSelection,
 } from '../../domain/workouts/progress';
 import {listMissingThresholds} from '../../domain/workouts/targets';
+import type {CadenceRange} from '../../domain/workouts/workout';
 import type {RootState} from '../rootReducer';
 import {selectSnapshot} from '../slices/live.slice';
 import {selectProfile} from '../slices/profile.slice';
@@ -31,4 +34,18 @@ export function selectActiveWorkout(
 
 export function selectActiveWorkoutName(state: RootState): string | undefined {
   return selectActiveWorkout(state)?.session.name;
+}
+
+export function selectStepMessage(state: RootState): string | undefined {
+  const workout = selectActiveWorkout(state);
+  return workout && getCurrentMessage(workout);
+}
+
+export function selectStepCadence(state: RootState): CadenceRange | undefined {
+  const workout = selectActiveWorkout(state);
+  return workout && getCurrentStep(workout)?.cadence;
+}
+
+export function selectHasStepNotes(state: RootState): boolean {
+  return (selectStepMessage(state) ?? selectStepCadence(state)) !== undefined;
 }

@@ -79,7 +79,7 @@ it('offers no choice between the two sides of a power meter', async () => {
 it("adjusts the trainer's power", async () => {
   const phone = await renderSensors(['trainer']);
 
-  await selectOption('Fixed power');
+  await selectOption('Watts');
   await pressButton('Increase power');
   await moveRider(phone, 0, 3);
 

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useLayoutSize} from '../../../components/useLayoutSize';
+import {selectHasStepNotes} from '../../../core/selectors/workouts';
 import {selectIntervalScreen} from '../../../core/slices/dataScreens.slice';
 import {useAppSelector} from '../../../hooks/useStore';
 import {TILE_GAP} from '../../../theme/sizes';
@@ -18,53 +19,61 @@ const PANEL_ROW_COUNT = 3.3;
 const MIN_STACKED_HEIGHT = 200;
 /** A lower page omits the workout's name and graph in favor of the figures. */
 const MIN_FULL_HEIGHTS = {portrait: 376, landscape: 228};
+/** A page that lacks more than the graph's height also omits the next step. */
+const MIN_GRAPH_HEIGHT = 30;
+const TYPICAL_NOTES_HEIGHT = 72;
 const MIN_TILES_HEIGHT = 52;
 
 /** The recording page of a workout: fixed panels around the user's own tiles. */
 export function IntervalPage(): ReactElement {
-  return (
-    <View style={styles.column}>
-      <StepNotesPanel />
-      <IntervalPanels />
-    </View>
-  );
-}
-
-/** Measures its own height, because the notes above it vary from step to step. */
-function IntervalPanels(): ReactElement {
   const {width, height} = useWindowDimensions();
   const screen = useAppSelector(selectIntervalScreen);
+  const hasNotes = useAppSelector(selectHasStepNotes);
   const [size, handleLayout] = useLayoutSize();
 
   const orientation = width > height ? 'landscape' : 'portrait';
-  const isCompact =
-    size !== undefined && size.height < MIN_FULL_HEIGHTS[orientation];
+  const fullHeight =
+    MIN_FULL_HEIGHTS[orientation] + (hasNotes ? TYPICAL_NOTES_HEIGHT : 0);
+  const missingHeight = size ? fullHeight - size.height : 0;
+  const isCompact = missingHeight > 0;
+  const header = <IntervalHeader isCompact={isCompact} />;
+  const notes = hasNotes && <StepNotesPanel />;
   const tiles = (
     <View
       style={{flex: countIntervalRows(screen), minHeight: MIN_TILES_HEIGHT}}>
       <TileGrid screen={screen} />
     </View>
   );
+  const progress = (
+    <ProgressPanel
+      showsGraph={!isCompact}
+      showsNextStep={missingHeight <= MIN_GRAPH_HEIGHT}
+    />
+  );
   if (orientation === 'landscape') {
     return (
-      <View onLayout={handleLayout} style={[styles.column, styles.row]}>
-        <View style={styles.column}>
-          <StepPanels />
-        </View>
-        <View style={styles.column}>
-          <IntervalHeader isCompact={isCompact} />
-          {tiles}
-          <ProgressPanel isCompact={isCompact} />
+      <View onLayout={handleLayout} style={styles.column}>
+        {notes}
+        <View style={[styles.column, styles.row]}>
+          <View style={styles.column}>
+            <StepPanels />
+          </View>
+          <View style={styles.column}>
+            {header}
+            {tiles}
+            {progress}
+          </View>
         </View>
       </View>
     );
   }
   return (
     <View onLayout={handleLayout} style={styles.column}>
-      <IntervalHeader isCompact={isCompact} />
+      {header}
+      {notes}
       <StepPanels />
       {tiles}
-      <ProgressPanel isCompact={isCompact} />
+      {progress}
     </View>
   );
 }

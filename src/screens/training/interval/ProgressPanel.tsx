@@ -21,11 +21,14 @@ import {WorkoutControls} from './WorkoutControls';
 const GRAPH_HEIGHT_FRACTION = 0.06;
 
 interface Props {
-  /** Shows only the controls. */
-  isCompact: boolean;
+  showsGraph: boolean;
+  showsNextStep: boolean;
 }
 
-export function ProgressPanel({isCompact}: Props): ReactElement | null {
+export function ProgressPanel({
+  showsGraph,
+  showsNextStep,
+}: Props): ReactElement | null {
   const {t} = useTranslation('training');
   const {height} = useWindowDimensions();
   const units = useUnits();
@@ -45,7 +48,7 @@ export function ProgressPanel({isCompact}: Props): ReactElement | null {
     : t('interval.lastStep');
   return (
     <Card style={styles.panel}>
-      {!isCompact && !isComplete && (
+      {showsNextStep && !isComplete && (
         <View style={styles.texts}>
           <Text
             variant="chip"
@@ -62,7 +65,7 @@ export function ProgressPanel({isCompact}: Props): ReactElement | null {
           </Text>
         </View>
       )}
-      {!isCompact && (
+      {showsGraph && (
         <WorkoutGraph
           steps={session.steps}
           height={height * GRAPH_HEIGHT_FRACTION}

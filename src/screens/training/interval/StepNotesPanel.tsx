@@ -4,11 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Figure} from '../../../components/Figure';
 import {Text} from '../../../components/Text';
-import {selectActiveWorkout} from '../../../core/selectors/workouts';
 import {
-  getCurrentMessage,
-  getCurrentStep,
-} from '../../../domain/workouts/progress';
+  selectStepCadence,
+  selectStepMessage,
+} from '../../../core/selectors/workouts';
 import {useAppSelector} from '../../../hooks/useStore';
 import {
   formatCadenceRange,
@@ -19,15 +18,10 @@ import {RADII, SPACING} from '../../../theme/sizes';
 const MAX_MESSAGE_LINE_COUNT = 4;
 
 /** The message and the cadence target of the current step. */
-export function StepNotesPanel(): ReactElement | null {
+export function StepNotesPanel(): ReactElement {
   const {t} = useTranslation('training');
-  const workout = useAppSelector(selectActiveWorkout);
-
-  const message = workout && getCurrentMessage(workout);
-  const cadence = workout && getCurrentStep(workout)?.cadence;
-  if (message === undefined && cadence === undefined) {
-    return null;
-  }
+  const message = useAppSelector(selectStepMessage);
+  const cadence = useAppSelector(selectStepCadence);
   return (
     <Card style={styles.panel}>
       {message !== undefined && (
@@ -46,11 +40,7 @@ export function StepNotesPanel(): ReactElement | null {
           aria-label={formatCadenceTarget(cadence)}
           style={message === undefined ? styles.cadenceRow : styles.cadence}>
           <Text variant="chip" color="textSecondary" allowFontScaling={false}>
-            {t(
-              message === undefined
-                ? 'interval.targetCadence'
-                : 'interval.cadence',
-            )}
+            {t('interval.targetCadence')}
           </Text>
           <Figure text={formatCadenceRange(cadence)} size={28} />
         </View>
