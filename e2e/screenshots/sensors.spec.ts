@@ -1,5 +1,6 @@
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {test} from '../support/fixtures';
+import {scrollToDevice} from '../support/sensorActions';
 import {replaceTile} from '../support/tileActions';
 
 async function captureDetail(app, sensorName: string, screenName: string) {
@@ -125,7 +126,7 @@ test('end of a scan', async ({app}) => {
   await captureScreen(app, 'sensors/scan-failed', ['small']);
   await app.pressButton('Scan again');
   await app.advanceTime(30);
-  await app.expectText('ENGO 2 090112');
+  await scrollToDevice(app, 'ENGO 2 090112');
   await app.getButton('Scan again').scrollIntoViewIfNeeded();
   await captureScreen(app, 'sensors/scan-complete');
 });
