@@ -21,7 +21,7 @@ export class ConnectionLink implements SensorLink {
   readonly feed: SensorFeed;
   gatt?: GattClient;
   private status: ConnectionStatus = 'searching';
-  /** They end the current attempt or connection, and its timers. */
+  /** The callbacks that end the current attempt or connection, and its timers. */
   private cleanups: Unsubscribe[] = [];
 
   constructor(

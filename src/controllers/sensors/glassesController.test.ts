@@ -2,7 +2,7 @@ import {launchWithSensors} from '../../../__tests__/support/sensorFixtures';
 import {flushMicrotasks} from '../../../dev/simulators/simulation';
 import {updateGlassesSettings} from '../../core/slices/sensors.slice';
 
-async function launchPocketRide(metricKeys = ['speed'], tier = 'tier1') {
+async function launchBackgroundRide(metricKeys = ['speed'], tier = 'tier1') {
   const phone = await launchWithSensors(['glasses', 'heartRate', 'radar'], {
     sport: 'ride',
     tier,
@@ -14,7 +14,7 @@ async function launchPocketRide(metricKeys = ['speed'], tier = 'tier1') {
 }
 
 it('shows the chosen metrics', async () => {
-  const {glasses} = await launchPocketRide([
+  const {glasses} = await launchBackgroundRide([
     'speed',
     'heartRate',
     'movingTime',
@@ -24,13 +24,13 @@ it('shows the chosen metrics', async () => {
 });
 
 it('leaves out a locked metric', async () => {
-  const {glasses} = await launchPocketRide(['passCount', 'speed'], 'free');
+  const {glasses} = await launchBackgroundRide(['passCount', 'speed'], 'free');
 
   expect(glasses.visibleLines).toEqual(['36.0 km/h']);
 });
 
 it('shows a radar alert before the next second', async () => {
-  const {phone, glasses} = await launchPocketRide();
+  const {phone, glasses} = await launchBackgroundRide();
 
   phone.sensors.devices.radar.sendCar();
   await flushMicrotasks();
@@ -39,7 +39,7 @@ it('shows a radar alert before the next second', async () => {
 });
 
 it('wraps a spoken cue into ASCII lines', async () => {
-  const {phone, glasses} = await launchPocketRide([]);
+  const {phone, glasses} = await launchBackgroundRide([]);
 
   phone.runtime.audio.enqueueCue({
     priority: 'turn',
@@ -54,7 +54,7 @@ it('wraps a spoken cue into ASCII lines', async () => {
 });
 
 it('removes a cue after 6 s', async () => {
-  const {phone, glasses} = await launchPocketRide([]);
+  const {phone, glasses} = await launchBackgroundRide([]);
 
   phone.runtime.audio.enqueueCue({priority: 'turn', text: 'Turn left'});
   await phone.advanceTime(6);
@@ -63,7 +63,7 @@ it('removes a cue after 6 s', async () => {
 });
 
 it('writes nothing while the buffer is full', async () => {
-  const {phone, glasses} = await launchPocketRide();
+  const {phone, glasses} = await launchBackgroundRide();
   glasses.operations.length = 0;
 
   glasses.setBufferFull(true);
@@ -73,7 +73,7 @@ it('writes nothing while the buffer is full', async () => {
 });
 
 it('draws the newest screen once the buffer is free', async () => {
-  const {phone, glasses} = await launchPocketRide();
+  const {phone, glasses} = await launchBackgroundRide();
   glasses.setBufferFull(true);
   await phone.moveRider(5, 3);
 
@@ -84,7 +84,7 @@ it('draws the newest screen once the buffer is free', async () => {
 });
 
 it('applies the brightness setting', async () => {
-  const {phone, glasses} = await launchPocketRide();
+  const {phone, glasses} = await launchBackgroundRide();
 
   phone.runtime.store.dispatch(updateGlassesSettings({luminance: 6}));
   await flushMicrotasks();

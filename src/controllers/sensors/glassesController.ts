@@ -98,7 +98,7 @@ export class GlassesController {
   /** Before a recording, each line reads "--" with its unit. */
   private listMetricLines(): string[] {
     const state = this.context.store.getState();
-    // The store's snapshot is not updated while the phone is in a pocket.
+    // The store's snapshot is not updated while the app is in the background.
     const snapshot = this.controllers.snapshots.createSnapshot();
     return selectGlassesSettings(state).metricKeys.flatMap(key => {
       const metric = resolveMetric(key, snapshot?.activity.sport ?? 'ride');

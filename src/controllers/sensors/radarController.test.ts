@@ -27,7 +27,7 @@ it.each(['radar', 'gardiaRadar', 'mageneRadar'])(
   },
 );
 
-it('alerts synchronously in the packet handler of a phone in a pocket', async () => {
+it('alerts synchronously in the packet handler while in the background', async () => {
   const {phone, radar, playedSounds} = await launchRadarRide();
   phone.device.appState.setInForeground(false);
 

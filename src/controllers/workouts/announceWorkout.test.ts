@@ -9,7 +9,7 @@ const GROUP = {
   steps: [createPowerStep(20, 100), createPowerStep(60, 50, {role: 'rest'})],
 };
 
-it('coaches through a workout', async () => {
+it('speaks the cues of a workout in order', async () => {
   const phone = await launchWorkout([GROUP]);
 
   await phone.advanceTime(165);

@@ -79,7 +79,7 @@ export function announceWorkout(
     const cue = findCue(event);
     previousElapsedS = event.workout.progress.totals.elapsedS;
     if (cue) {
-      // Whatever is still being said about the workout is out of date by now.
+      // The new cue supersedes any workout cue that is queued or playing.
       audio.cancelCues('workout');
       audio.enqueueCue({priority: 'workout', key: 'workout', ...cue});
     }

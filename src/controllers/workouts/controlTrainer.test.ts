@@ -95,7 +95,7 @@ it.each([
   expect(trainer.target).toEqual({mode: 'grade', gradePct: 0});
 });
 
-it('leaves the trainer alone on an outdoor ride', async () => {
+it('sends no target on an outdoor ride', async () => {
   const {trainer} = await launchTrainer(STEPS, 'ride');
 
   expect(trainer.target).toBeUndefined();

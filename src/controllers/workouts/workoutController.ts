@@ -52,7 +52,7 @@ export class WorkoutController {
     snapshots.addSource(() => ({workout: this.checkpoint.workout}));
   }
 
-  /** Starts it now, replacing any other, if its sport is being recorded; else with the next such recording. */
+  /** If a recording of its sport is open, it replaces that one's workout. Otherwise it starts with the next one. */
   selectWorkout(selection: WorkoutSelection): void {
     this.context.store.dispatch(setWorkoutSelection(selection));
     this.startSelectedWorkout();
@@ -128,7 +128,7 @@ export class WorkoutController {
 
   private advanceWorkout(): void {
     const {workout} = this.checkpoint;
-    // Read anew, because a listener before this one may have changed the recording.
+    // Read again, because a listener before this one may have changed the recording.
     const state = this.controllers.recorder.getState();
     if (workout && state) {
       const update = advanceWorkout(workout, state.recording);

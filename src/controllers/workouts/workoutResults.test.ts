@@ -11,15 +11,15 @@ const TEST_STEPS = [
   createPowerStep(120, 105, {mode: 'free'}),
 ];
 
-async function pedalAt(phone, powerW, durationS) {
+async function recordPower(phone, powerW, durationS) {
   phone.sensors.effort.powerW = powerW;
   await phone.moveRider(8, durationS);
 }
 
 it('compares the target of each step with what was done', async () => {
   const phone = await launchWorkout(STEPS, {sensors: ['powerMeter']});
-  await pedalAt(phone, 205, 60);
-  await pedalAt(phone, 140, 30);
+  await recordPower(phone, 205, 60);
+  await recordPower(phone, 140, 30);
 
   const [result] = await saveWorkoutResults(phone);
 
@@ -95,8 +95,8 @@ describe('an FTP test', () => {
       ftpFactor: 0.95,
       ...options,
     });
-    await pedalAt(phone, 100, 10);
-    await pedalAt(phone, 300, testS);
+    await recordPower(phone, 100, 10);
+    await recordPower(phone, 300, testS);
     const [result] = await saveWorkoutResults(phone);
     return result.testedFtpW;
   }
@@ -111,7 +111,7 @@ describe('an FTP test', () => {
       {sport: 'ride', sensors: ['powerMeter'], ftpFactor: 0.95},
     );
     const {powerMeter} = phone.sensors.devices;
-    await pedalAt(phone, 300, 100);
+    await recordPower(phone, 300, 100);
     powerMeter.setInRange(false);
     await phone.advanceTime(8);
     powerMeter.setInRange(true);

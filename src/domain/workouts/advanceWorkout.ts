@@ -20,7 +20,7 @@ const RESTART_THRESHOLD_S = 5;
 
 export interface WorkoutUpdate {
   workout: ActiveWorkout;
-  /** Those of the steps that ended. */
+  /** One per step that ended. */
   results: StepResult[];
 }
 

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {QueryFallback} from '../../../components/QueryFallback';
+import {DetailSkeleton} from '../../../components/DetailSkeleton';
+import {ErrorState} from '../../../components/ErrorState';
 import {Screen} from '../../../components/Screen';
 import {useGetWorkoutQuery} from '../../../core/queries/workouts.queries';
 import type {RootScreenProps} from '../../../navigation/types';
@@ -22,7 +23,11 @@ export function WorkoutDetailScreen({
   if (workout === undefined) {
     return (
       <Screen title={t('detail.title')} onBack={navigation.goBack}>
-        <QueryFallback query={query} errorTitle={t('detail.loadFailed')} />
+        {query.isError ? (
+          <ErrorState title={t('detail.loadFailed')} onRetry={query.refetch} />
+        ) : (
+          <DetailSkeleton />
+        )}
       </Screen>
     );
   }

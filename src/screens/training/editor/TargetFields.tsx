@@ -66,6 +66,7 @@ export function TargetFields({
               label={t(
                 `editor.step.${target === 'pace' ? 'paceLimits' : 'limits'}.${name}`,
               )}
+              placeholder={form.values.low}
               input={inputs[name]}
             />
           </View>

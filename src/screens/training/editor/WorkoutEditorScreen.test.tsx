@@ -45,6 +45,19 @@ it('stores a typed pace relative to the threshold', async () => {
   });
 });
 
+it('takes one limit as a single target value', async () => {
+  const phone = await openTraining();
+  await openEditor();
+  await pressButton(/Warm-up/);
+  await fillField('Slowest', '8:20');
+  await fillField('Fastest', '');
+  await pressButton('Done');
+
+  const {steps} = await saveWorkout(phone);
+
+  expect(steps[0]).toMatchObject({low: 50, high: 50});
+});
+
 it('keeps a step open while its duration is invalid', async () => {
   await openTraining();
   await openEditor();

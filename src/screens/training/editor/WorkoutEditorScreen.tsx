@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
@@ -17,6 +17,7 @@ import {FormScreen} from '../../shared/FormScreen';
 import {awaitWrite} from '../awaitWrite';
 import {EditorPreview} from './EditorPreview';
 import {EditorStepsCard} from './EditorStepsCard';
+import type {EditorItem} from './editorItems';
 import {useWorkoutForm} from './useWorkoutForm';
 
 export function WorkoutEditorScreen({
@@ -30,6 +31,11 @@ export function WorkoutEditorScreen({
   // In a short window, a pinned graph and the keyboard would leave no room for a field.
   const isGraphPinned = !useIsShortWindow();
   const form = useWorkoutForm(workout, handleSave);
+  const {values, setFieldValue} = form;
+  const setItems = useCallback(
+    (items: EditorItem[]) => setFieldValue('steps', items),
+    [setFieldValue],
+  );
 
   async function handleSave(editedWorkout: Workout): Promise<void> {
     if (!(await awaitWrite(saveWorkout(editedWorkout)))) {
@@ -62,7 +68,12 @@ export function WorkoutEditorScreen({
                   maxLength={MAX_WORKOUT_NAME_LENGTH}
                 />
               </Card>
-              <EditorStepsCard scrollRef={scrollRef} />
+              <EditorStepsCard
+                sport={values.sport}
+                items={values.steps}
+                scrollRef={scrollRef}
+                onChange={setItems}
+              />
               <Card>
                 <TextField
                   name="description"

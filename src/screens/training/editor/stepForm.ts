@@ -75,7 +75,7 @@ export function createStepSchema(
     duration: values.end === 'duration' ? duration.requiredSchema : string(),
     distance: values.end === 'distance' ? distance.requiredSchema : string(),
     low: low.requiredSchema,
-    high: high.requiredSchema,
+    high: high.optionalSchema,
   });
 }
 
@@ -101,20 +101,22 @@ export function formatStep(step: Step, profile: Profile): StepValues {
   };
 }
 
-/** The limits of the range may be typed in either order. */
+/** The limits of the range may be typed in either order. Without `high`, the target is a single value. */
 export function parseStep(values: StepValues, profile: Profile): Step {
   const {role, target, mode, cadence, messages, end} = values;
   const inputs = createStepInputs(values, profile);
   const parseField = (name: TextFieldName): number =>
     inputs[name].parseText(values[name]);
+  const low = parseField('low');
+  const high = inputs.high.parseOptionalText(values.high) ?? low;
   return {
     role,
     target,
     mode,
     cadence,
     messages,
-    low: Math.min(parseField('low'), parseField('high')),
-    high: Math.max(parseField('low'), parseField('high')),
+    low: Math.min(low, high),
+    high: Math.max(low, high),
     ...(end === 'duration' && {durS: parseField('duration')}),
     ...(end === 'distance' && {distM: Math.round(parseField('distance'))}),
   };

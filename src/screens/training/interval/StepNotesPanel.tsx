@@ -15,7 +15,7 @@ import {
 } from '../../../i18n/formatWorkout';
 import {RADII, SPACING} from '../../../theme/sizes';
 
-const MAX_MESSAGE_LINE_COUNT = 4;
+const MAX_MESSAGE_LINE_COUNT = 5;
 
 /** The message and the cadence target of the current step. */
 export function StepNotesPanel(): ReactElement {
