@@ -3,16 +3,17 @@ import {expect, test} from './support/fixtures';
 const INITIAL_TITLES = ['Warm-up', 'Threshold', 'Rest', 'Cool-down'];
 const STEP_TITLE_PATTERN = new RegExp(`^(${INITIAL_TITLES.join('|')})$`);
 
-/** Handles count in the order of the starter workout: warm-up, repeat, effort, rest, cool-down. */
-async function dragHandle(page, handleIndex, offsetY) {
-  const handle = page.getByLabel('Reorder').nth(handleIndex);
-  await handle.hover();
-  const {x, y, width, height} = await handle.boundingBox();
-  await page.mouse.down();
-  await page.waitForTimeout(300);
-  await page.mouse.move(x + width / 2, y + height / 2 + offsetY, {steps: 12});
-  await page.waitForTimeout(300);
-  await page.mouse.up();
+/** The list ignores a press until it has measured its rows, and enlarges the row that it accepts. */
+async function startDrag(page, handle) {
+  const {width} = await handle.boundingBox();
+  await expect(async () => {
+    await page.mouse.up();
+    await handle.hover();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await handle.boundingBox()).width, {timeout: 2000})
+      .toBeGreaterThan(1.01 * width);
+  }).toPass();
 }
 
 function listTitlesFromTop(app) {
@@ -29,12 +30,15 @@ function listTitlesFromTop(app) {
     );
 }
 
-/** The list ignores a drag until it has measured its rows, so this repeats until one moves. */
+/** Handles count in the order of the starter workout: warm-up, repeat, effort, rest, cool-down. */
 async function reorderStep(app, handleIndex, offsetY) {
-  await expect(async () => {
-    await dragHandle(app.page, handleIndex, offsetY);
-    expect(await listTitlesFromTop(app)).not.toEqual(INITIAL_TITLES);
-  }).toPass();
+  const {mouse} = app.page;
+  const handle = app.page.getByLabel('Reorder').nth(handleIndex);
+  await startDrag(app.page, handle);
+  const {x, y, width, height} = await handle.boundingBox();
+  await mouse.move(x + width / 2, y + height / 2 + offsetY, {steps: 12});
+  await expect.poll(() => listTitlesFromTop(app)).not.toEqual(INITIAL_TITLES);
+  await mouse.up();
 }
 
 async function expectSavedOrder(app, expectedTitles) {
