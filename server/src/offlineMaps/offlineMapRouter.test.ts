@@ -161,3 +161,12 @@ it('refuses a manifest past the rate limit', async () => {
 
   expect((await postArea({})).status).toBe(429);
 });
+
+it('refuses a part past the rate limit', async () => {
+  const {client} = await server.createUser({tier: 'tier1'});
+  const partPath = getOfflinePartPath(TOWN_PART);
+  await client.get(partPath).expect(200);
+  await exhaustRateLimits(server);
+
+  expect((await client.get(partPath)).status).toBe(429);
+});

@@ -33,6 +33,12 @@ const MANIFESTS_PER_ACCOUNT: RateLimit = {
   maxRequestCount: 120,
   windowS: 600,
 };
+/** About one route corridor of `MAX_OFFLINE_AREA_BYTES`. */
+const PARTS_PER_ACCOUNT: RateLimit = {
+  name: 'partsPerAccount',
+  maxRequestCount: 3000,
+  windowS: 600,
+};
 
 const partSchema = tileSchema
   .pick(['theme'])
@@ -102,12 +108,17 @@ export function createOfflineMapRouter(
     },
   );
 
-  router.get(PART_PATH, authenticate, async (request, response) => {
-    const part = parseInput(partSchema, request.params);
-    response
-      .type('tar')
-      .send(await packPart(downloadStore, await getRegion(database), part));
-  });
+  router.get(
+    PART_PATH,
+    authenticate,
+    limitByAccount(dependencies, PARTS_PER_ACCOUNT),
+    async (request, response) => {
+      const part = parseInput(partSchema, request.params);
+      response
+        .type('tar')
+        .send(await packPart(downloadStore, await getRegion(database), part));
+    },
+  );
 
   return router;
 }

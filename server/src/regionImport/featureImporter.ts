@@ -15,7 +15,7 @@ import {
 import type {LayerWriter} from './layerWriter';
 import type {ImportedPlace} from './placeFile';
 
-const UNLABELLED_KINDS: PlaceKind[] = ['food', 'landmark', 'lodging', 'water'];
+const UNLABELED_KINDS: PlaceKind[] = ['food', 'landmark', 'lodging', 'water'];
 
 export function getCenter([west, south, east, north]: BoundingBox): {
   lat: number;
@@ -82,7 +82,7 @@ export class FeatureImporter {
     }
     const {lat, lon} = getCenter(bbox);
     this.places.push({name: tags.name, kind, lat, lon});
-    if (!UNLABELLED_KINDS.includes(kind)) {
+    if (!UNLABELED_KINDS.includes(kind)) {
       const geometry = {type: 'Point', coordinates: [lon, lat]};
       this.layers.addFeature(
         {layer: 'labels', kind},

@@ -262,9 +262,14 @@ describe('importing', () => {
   });
 
   it('keeps the segments if the service sends no list', async () => {
+    await importRecords({error: 'maintenance'});
+
+    expect(await listNearbyNames(owner)).toEqual(['Imported']);
+  });
+
+  it('names a service that sends no list', async () => {
     expect(await importRecords({error: 'maintenance'})).toEqual({
       failedServiceNames: ['Trailbook'],
     });
-    expect(await listNearbyNames(owner)).toEqual(['Imported']);
   });
 });

@@ -12,22 +12,22 @@ export interface MapnikFeature {
   geometry(): {toJSON(): string};
 }
 
-export interface MapnikImage {
-  encodeSync(format: string): Buffer;
-  view(
-    x: number,
-    y: number,
-    width: number,
-    height: number,
-  ): {
-    encode(
-      format: string,
-      callback: (error: Error | null, content: Buffer) => void,
-    ): void;
-  };
+export type MapnikPalette = object;
+
+export interface MapnikView {
+  encode(
+    format: string,
+    options: {palette?: MapnikPalette},
+    callback: (error: Error | null, content: Buffer) => void,
+  ): void;
 }
 
-interface MapnikMap {
+export interface MapnikImage extends MapnikView {
+  encodeSync(format: string): Buffer;
+  view(x: number, y: number, width: number, height: number): MapnikView;
+}
+
+export interface MapnikMap {
   extent: BoundingBox;
   fromStringSync(xml: string, options: {base: string; strict: boolean}): void;
   render(
@@ -46,6 +46,7 @@ interface Mapnik {
     fromBufferSync(width: number, height: number, rgba: Buffer): MapnikImage;
   };
   Map: new (width: number, height: number) => MapnikMap;
+  Palette: new (colors: Buffer, type: 'rgb') => MapnikPalette;
   register_default_fonts(): void;
   register_default_input_plugins(): void;
   register_fonts(directory: string): void;

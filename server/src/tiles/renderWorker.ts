@@ -6,32 +6,50 @@ import workerpool from 'workerpool';
 import {type OfflinePart, listPartTiles} from '../../../contract/offlineMaps';
 import {TILE_SIZE_PX, type TileAddress} from '../../../contract/tiles';
 import type {Region} from '../region/regionRepository';
+import {encodeTile} from './encodeTile';
 import {LAYER_DIRECTORY} from './mapLayers';
-import {type MapnikImage, loadMapnik} from './mapnik';
+import {type MapnikImage, type MapnikMap, loadMapnik} from './mapnik';
 import {createMapStyle} from './style/createMapStyle';
 import {getCachedTilePath} from './tileFiles';
 import {clipRange, createSquareRange, getRangeExtent} from './tileGrid';
 
 const PIXELS_PER_POINT = 2;
-/** An opaque PNG with a palette of 128 colors. */
-const TILE_FORMAT = 'png8:t=0:c=128';
+
+interface MapOptions extends Pick<TileAddress, 'theme' | 'zoom'> {
+  regionDirectory: string;
+  sizePx: number;
+}
 
 /** The garbage collector does not see an image's native memory, so each size is allocated once. */
 const getImage = memoize(
   (sizePx: number) => new (loadMapnik().Image)(sizePx, sizePx),
 );
 
+function createMap({
+  regionDirectory,
+  theme,
+  zoom,
+  sizePx,
+}: MapOptions): MapnikMap {
+  const layerDirectory = path.join(regionDirectory, LAYER_DIRECTORY);
+  const map = new (loadMapnik().Map)(sizePx, sizePx);
+  map.fromStringSync(createMapStyle(theme, zoom, readdirSync(layerDirectory)), {
+    base: layerDirectory,
+    strict: true,
+  });
+  return map;
+}
+
+/** A worker runs one task at a time, so its renders can share a map. */
+const getMap = memoize(createMap, options => JSON.stringify(options));
+
 async function renderSquare(
   region: Region,
   square: OfflinePart,
 ): Promise<MapnikImage> {
-  const base = path.join(region.directory, LAYER_DIRECTORY);
-  const sizePx = (square.maxX - square.minX + 1) * TILE_SIZE_PX;
-  const map = new (loadMapnik().Map)(sizePx, sizePx);
-  map.fromStringSync(
-    createMapStyle(square.theme, square.zoom, readdirSync(base)),
-    {base, strict: true},
-  );
+  const {theme, zoom, minX, maxX} = square;
+  const sizePx = (maxX - minX + 1) * TILE_SIZE_PX;
+  const map = getMap({regionDirectory: region.directory, theme, zoom, sizePx});
   map.extent = getRangeExtent(square, '900913');
   const image = getImage(sizePx);
   await promisify(map.render).call(map, image, {scale: PIXELS_PER_POINT});
@@ -60,21 +78,16 @@ const TASKS = {
         TILE_SIZE_PX,
         TILE_SIZE_PX,
       );
-      // A view's encodeSync would encode the whole image.
-      const png = await promisify(view.encode).call(view, TILE_FORMAT);
-      writeTile(getCachedTilePath(region, tile), png);
+      writeTile(getCachedTilePath(region, tile), await encodeTile(view, tile));
     }
   },
 
-  async measureTileBytes(
-    region: Region,
-    {theme, zoom, x, y}: TileAddress,
-  ): Promise<number> {
+  async measureTileBytes(region: Region, tile: TileAddress): Promise<number> {
     const image = await renderSquare(region, {
-      theme,
-      ...createSquareRange(zoom, x, y, 1),
+      theme: tile.theme,
+      ...createSquareRange(tile.zoom, tile.x, tile.y, 1),
     });
-    return image.encodeSync(TILE_FORMAT).length;
+    return (await encodeTile(image, tile)).length;
   },
 };
 

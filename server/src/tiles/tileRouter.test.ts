@@ -4,7 +4,6 @@ import {MAP_THEMES, type MapTheme, getTilePath} from '../../../contract/tiles';
 import type {GeoPoint} from '../../../src/domain/geo/point';
 import {getTileAt} from '../../../src/domain/map/tile';
 import {PARIS, getJunction} from '../../__tests__/support/demoPositions';
-import {exhaustRateLimits} from '../../__tests__/support/exhaustRateLimits';
 import {listPngColors, readPngSize} from '../../__tests__/support/tileImages';
 import {getRegion} from '../region/regionRepository';
 import {PALETTES} from './style/palettes';
@@ -58,7 +57,7 @@ it.each([
   expect(body.error.code).toBe('invalidRequest');
 });
 
-describe('past the rate limit', () => {
+describe('rate limits', () => {
   const point = getJunction('southEnd');
 
   async function deleteCachedTile() {
@@ -69,18 +68,34 @@ describe('past the rate limit', () => {
     );
   }
 
-  beforeAll(async () => {
+  async function setRequestCount(requestCount: number) {
+    await server.dependencies.database.query(
+      'UPDATE rate_limits SET request_count = $1',
+      [requestCount],
+    );
+  }
+
+  beforeEach(async () => {
+    await setRequestCount(0);
     await deleteCachedTile();
     await getTile(point, 17).expect(200);
-    await exhaustRateLimits(server);
   });
 
-  it('serves a cached tile', async () => {
-    expect((await getTile(LAKE_CENTER, 10)).status).toBe(200);
-  });
-
-  it('refuses to render a tile', async () => {
+  it('refuses to render a tile after 1,500 renders', async () => {
+    await setRequestCount(1500);
     await deleteCachedTile();
+
+    expect((await getTile(point, 17)).status).toBe(429);
+  });
+
+  it('serves a cached tile after 1,500 renders', async () => {
+    await setRequestCount(1500);
+
+    expect((await getTile(point, 17)).status).toBe(200);
+  });
+
+  it('refuses a cached tile after 15,000 requests', async () => {
+    await setRequestCount(15_000);
 
     expect((await getTile(point, 17)).status).toBe(429);
   });

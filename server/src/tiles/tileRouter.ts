@@ -5,6 +5,7 @@ import {parseInput} from '../http/parseInput';
 import {
   enforceRateLimit,
   getNetworkPrefix,
+  limitByIpAddress,
   type RateLimit,
 } from '../http/rateLimit';
 import {getRegion} from '../region/regionRepository';
@@ -14,7 +15,13 @@ import {TileStore} from './tileStore';
 
 const RENDER_WORKER_COUNT = 2;
 const CACHE_DURATION_S = 24 * 3600;
-/** A cached tile costs one file read, so only the others count. */
+/** A screen takes about 30 tiles, and the phones of a mobile network share addresses. */
+const TILES_PER_IP_ADDRESS: RateLimit = {
+  name: 'tilesPerIpAddress',
+  maxRequestCount: 15_000,
+  windowS: 300,
+};
+/** Rendering costs far more than reading a file. */
 const UNCACHED_TILES_PER_IP_ADDRESS: RateLimit = {
   name: 'uncachedTilesPerIpAddress',
   maxRequestCount: 1500,
@@ -27,6 +34,7 @@ export function createTileRouter(dependencies: ServerDependencies): Router {
 
   return Router().get(
     '/tiles/:theme/:zoom/:x/:y.png',
+    limitByIpAddress(dependencies, TILES_PER_IP_ADDRESS),
     async (request, response) => {
       const tile = parseInput(tileSchema, request.params);
       const region = await getRegion(database);

@@ -17,7 +17,7 @@ export const STYLE_VERSION = 1;
 /** Labels this far outside the image are laid out too, so that they continue across its edge. */
 const BUFFER_SIZE = 128;
 /** Shading multiplies a tile's size, and the zooms above this one hold 94% of an offline area's tiles. */
-const MAX_HILLSHADE_ZOOM = 14;
+export const MAX_HILLSHADE_ZOOM = 14;
 const DEGREES_PER_POINT_AT_ZOOM_0 = 360 / 256;
 
 interface LayerDefinition {
