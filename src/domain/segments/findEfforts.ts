@@ -1,7 +1,7 @@
 import type {Segment} from '../../../contract/segments';
 import type {Activity} from '../activity/activity';
 import {decodePolyline} from '../geo/polyline';
-import {type Task, visitItems} from '../task';
+import type {Task} from '../task';
 import {MAX_TIMED_STEP_M} from './attempt';
 import type {Effort} from './effort';
 import {advanceMatcher, INITIAL_MATCHER, type MatcherSample} from './matcher';
@@ -35,11 +35,14 @@ export function* findEfforts(
   const index = new SegmentIndex(segments);
   const efforts: Effort[] = [];
   let matcher = INITIAL_MATCHER;
-  // The last item completes an effort whose finish is the end of the activity.
-  yield* visitItems([...samples, {t: Infinity}], sample => {
+  for (const [sampleIndex, sample] of samples.entries()) {
     const update = advanceMatcher(matcher, index, sample);
     matcher = update.matcher;
     efforts.push(...update.efforts);
-  });
-  return efforts;
+    // The cost of a sample grows with the number of overlapping segments.
+    yield sampleIndex / samples.length;
+  }
+  // This completes an effort whose finish is the end of the activity.
+  const lastUpdate = advanceMatcher(matcher, index, {t: Infinity});
+  return [...efforts, ...lastUpdate.efforts];
 }
