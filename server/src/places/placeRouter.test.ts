@@ -48,6 +48,18 @@ it.each([
   },
 );
 
+it.each(['Chapel Lane, Castüra', 'chapel lane castura'])(
+  'ranks equal names by the settlement in %j',
+  async query => {
+    const [place] = await searchPlaces(query);
+
+    expect(place).toMatchObject({
+      name: 'Chapel Lane',
+      settlementName: 'Castüra',
+    });
+  },
+);
+
 it('lists a street of several ways once', async () => {
   const places = await searchPlaces('Market Street');
 

@@ -26,6 +26,8 @@ const SEARCH_SQL = `
     word_similarity(query, search_name)
     + 0.5 * similarity(query, search_name)
     - 0.3 * typo_count / length(query)
+    -- The settlement follows the name, as in an address.
+    + CASE WHEN strpos(query, ' ' || normalize_place_name(settlement_name)) > 0 THEN 0.25 ELSE 0 END
     + CASE kind WHEN 'city' THEN 0.25 WHEN 'town' THEN 0.2 WHEN 'village' THEN 0.15 ELSE 0 END
     - 0.04 * ln(1 + distance_m / 1000) DESC,
     name
