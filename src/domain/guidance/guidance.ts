@@ -9,7 +9,7 @@ export interface Guidance {
   status: GuidanceStatus;
   /** The distance along the course of the last match. */
   progressM: number;
-  /** The `progressM` of the first match. */
+  /** The `progressM` of the first match, or of one that skipped over half of the course. */
   joinedAtM?: number;
   /** The rider's position at the last match. */
   matchedPosition?: GeoPoint;

@@ -151,6 +151,20 @@ describe('leaving the route', () => {
   });
 });
 
+describe('after the finish', () => {
+  it('starts again for a rider who returned to the start early', () => {
+    const steps = rideTrack(OUT_AND_BACK, '0,0 0,1000 0,0 0,400');
+
+    expect(steps.at(-1).progressM).toBeCloseTo(400, 0);
+  });
+
+  it('stays arrived for a rider who completed the loop', () => {
+    const steps = rideTrack(LOOP, `${LOOP} 0,400`);
+
+    expect(steps.at(-1).status).toBe('arrived');
+  });
+});
+
 it('passes through 1 km of GPS drift in a recorded route', () => {
   const drift = '10,500 0,510 '.repeat(36);
 

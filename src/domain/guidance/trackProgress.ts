@@ -52,14 +52,17 @@ function applyMatch(
   const isWrongWay =
     measureDisplacementM(reversalOrigin, position) >= REVERSAL_CONFIRMATION_M ||
     (guidance.status === 'wrongWay' && !isAligned(match, guidance));
-  const hasArrived =
-    findExitM(course, progressM, ARRIVAL_RADIUS_M) === getPathLengthM(course);
+  const lengthM = getPathLengthM(course);
+  const hasArrived = findExitM(course, progressM, ARRIVAL_RADIUS_M) === lengthM;
+  const isJoining =
+    guidance.joinedAtM === undefined ||
+    progressM - guidance.progressM > lengthM / 2;
   const movingStatus = isWrongWay ? 'wrongWay' : 'onRoute';
   return {
     ...guidance,
     status: hasArrived ? 'arrived' : movingStatus,
-    progressM: hasArrived ? getPathLengthM(course) : progressM,
-    joinedAtM: guidance.joinedAtM ?? progressM,
+    progressM: hasArrived ? lengthM : progressM,
+    joinedAtM: isJoining ? progressM : guidance.joinedAtM,
     matchedPosition: position,
     reversalOrigin,
     deviationStartT: undefined,
