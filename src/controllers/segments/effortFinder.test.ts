@@ -6,7 +6,11 @@ import {
   importTrack,
   ROAD,
 } from '../../../__tests__/support/segmentFixtures';
+import {waitUntil} from '../../../__tests__/support/waitUntil';
 import {launchPhone} from '../../../dev/simulators/simulatedPhone';
+import {segmentsApi} from '../../core/queries/segments.queries';
+
+const LONG = createSegment(createPoints([0, 0], [0, 2000]), {name: 'Long'});
 
 let phone;
 
@@ -87,9 +91,25 @@ it('reads no samples for a distant segment', async () => {
 it('finds the times of a segment that is cached during a recording', async () => {
   phone.runtime.recorder.startRecording('ride');
 
-  await cacheSegments(phone, [
-    createSegment(createPoints([0, 0], [0, 2000]), {name: 'Long'}),
-  ]);
+  await cacheSegments(phone, [LONG]);
 
   expect(await readTimes('Long')).toEqual({bestS: 200, recentS: 250});
+});
+
+it('publishes an effort before older activities are searched', async () => {
+  const {repositories, store} = phone.runtime;
+  const {listActivityEfforts} = segmentsApi.endpoints;
+  await store.dispatch(listActivityEfforts.initiate('slow'));
+  jest
+    .spyOn(repositories.activities, 'listSamples')
+    .mockResolvedValueOnce(createTrackSamples(ROAD, 8, 5))
+    .mockReturnValueOnce(new Promise(() => {}));
+
+  cacheSegments(phone, [LONG]);
+
+  await waitUntil(() =>
+    expect(
+      listActivityEfforts.select('slow')(store.getState()).data,
+    ).toHaveLength(2),
+  );
 });

@@ -1,3 +1,4 @@
+import min from 'lodash/min';
 import {segmentsApi} from '../../core/queries/segments.queries';
 import {runTask} from '../../device/runTask';
 import type {Effort} from '../../domain/segments/effort';
@@ -36,13 +37,19 @@ export class EffortFinder {
       return;
     }
     const segments = await repositories.segments.listSegments();
-    const index = new SegmentIndex(segments);
+    const minSequence = min(searches.map(search => search.lastSequence)) ?? 0;
+    const index = new SegmentIndex(
+      segments.filter(({sequence}) => sequence > minSequence),
+    );
     const lastSequence = segments.at(-1)?.sequence ?? 0;
     for (const search of searches) {
       const efforts = await this.searchActivity(search, index);
       await repositories.efforts.completeSearch(search, lastSequence, efforts);
+      // A long history takes minutes, so its efforts are shown as they are found.
+      if (efforts.length > 0 || search === searches.at(-1)) {
+        store.dispatch(segmentsApi.util.invalidateTags(['Segments']));
+      }
     }
-    store.dispatch(segmentsApi.util.invalidateTags(['Segments']));
   }
 
   private async searchActivity(

@@ -62,16 +62,6 @@ describe('announcements', () => {
     ).toEqual([]);
   });
 
-  it('abandons a segment quietly', async () => {
-    const phone = await startRide(80);
-
-    phone.rider.setTrack(createPoints([0, 300], [1000, 300]));
-    await phone.moveRider(10, 20);
-
-    expect(getShownName(phone)).toBeUndefined();
-    expect(listCues(phone).at(-1)).toBe('Go! Sprint started.');
-  });
-
   it('says nothing to a free user', async () => {
     expect(listCues(await startRide(80, [TIMED_SPRINT], 'free'))).toEqual([]);
   });
@@ -81,6 +71,34 @@ describe('announcements', () => {
       listCues(await startRide(80, [createSegment(SPRINT, {sport: 'run'})])),
     ).toEqual([]);
   });
+});
+
+describe('leaving a segment', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await startRide(80);
+    phone.rider.setTrack(createPoints([0, 300], [1000, 300]));
+    await phone.moveRider(10, 20);
+  });
+
+  it('hides it', () => {
+    expect(getShownName(phone)).toBeUndefined();
+  });
+
+  it('speaks nothing', () => {
+    expect(listCues(phone).at(-1)).toBe('Go! Sprint started.');
+  });
+});
+
+it('shows a best time that arrives during the approach', async () => {
+  const phone = await startRide(30, [createSegment()]);
+
+  await cacheSegments(phone, [TIMED_SPRINT]);
+  await phone.runtime.race.loadSegments();
+  await phone.advanceTime(1);
+
+  expect(phone.readMetric('segmentBestTime')).toBe('2:00');
 });
 
 describe('the gap', () => {

@@ -92,13 +92,16 @@ function updateApproaches(
   index: RaceIndex,
   step: Step,
 ): Approach[] {
-  const continued = approaches.flatMap(({segment, minDistanceM}) => {
-    const distanceM = measureDistanceM(step.to, segment.start);
-    return index.findSegment(segment.id) &&
-      distanceM <= minDistanceM + APPROACH_HYSTERESIS_M
-      ? [{segment, minDistanceM: Math.min(distanceM, minDistanceM)}]
-      : [];
-  });
+  const continued = approaches.flatMap(
+    ({segment: {id, start}, minDistanceM}) => {
+      // The index can have newer times than the approach.
+      const segment = index.findSegment(id);
+      const distanceM = measureDistanceM(step.to, start);
+      return segment && distanceM <= minDistanceM + APPROACH_HYSTERESIS_M
+        ? [{segment, minDistanceM: Math.min(distanceM, minDistanceM)}]
+        : [];
+    },
+  );
   const ahead = index
     .listNearbySegments(step.to, APPROACH_DISTANCE_M, MAX_APPROACH_COUNT)
     .filter(segment => isHeadingToStart(step, segment))
