@@ -67,6 +67,18 @@ test('a double tap zooms in', async ({page}) => {
     .toBeGreaterThan(initialSize * 1.6);
 });
 
+test('Move the map keeps the zoom', async ({app, page}) => {
+  const initialSize = await measureTrackSize(page);
+  const measureScale = async () => (await measureTrackSize(page)) / initialSize;
+  await page.mouse.dblclick(120, 260, {delay: 30});
+  await expect.poll(measureScale).toBeCloseTo(2, 1);
+
+  await app.pressButton('Move the map');
+  await page.mouse.dblclick(120, 260, {delay: 30});
+
+  await expect.poll(measureScale).toBeCloseTo(4, 1);
+});
+
 test('a pinch zooms in', async ({page}) => {
   const initialSize = await measureTrackSize(page);
 

@@ -21,12 +21,16 @@ export type MapCamera = {
   | {mode: 'center'; center: GeoPoint; zoom: number}
   /** Disables panning. `zoom` is only the initial value. */
   | {mode: 'follow'; center: GeoPoint; zoom: number; headingDeg?: number}
+  /** Allows panning after `follow`, at the zoom that the user has set. */
+  | {mode: 'pan'; center: GeoPoint; zoom: number}
 );
 
 export interface CameraTarget extends GeoPoint {
   zoom: number;
   headingDeg: number;
   isFollowing: boolean;
+  /** Whether `zoom` applies only when the map is mounted. */
+  keepsZoom: boolean;
   revision?: number;
 }
 
@@ -62,6 +66,7 @@ export function resolveCamera(
     zoom: clampZoom(zoom),
     headingDeg: camera.mode === 'follow' ? (camera.headingDeg ?? 0) : 0,
     isFollowing: camera.mode === 'follow',
+    keepsZoom: camera.mode === 'follow' || camera.mode === 'pan',
     revision: camera.revision,
   };
 }

@@ -99,7 +99,7 @@ export function useViewport(
       {
         x: x - Math.round(x - current.x),
         y,
-        zoom: isFollowing ? destinationZoom.get() : zoom,
+        zoom: target.keepsZoom ? destinationZoom.get() : zoom,
         headingDeg: unwrapAngleDeg(headingDeg, current.headingDeg),
       },
       CAMERA_ANIMATION,

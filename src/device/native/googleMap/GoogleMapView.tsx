@@ -23,7 +23,7 @@ function ThemedMapView({
   onPress,
   onCenterChange,
 }: MapViewProps): ReactElement {
-  const {lat, lon, zoom, headingDeg, isFollowing, revision} = target;
+  const {lat, lon, zoom, headingDeg, isFollowing, keepsZoom, revision} = target;
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const [visibleZoom, setVisibleZoom] = useState(zoom);
@@ -38,11 +38,11 @@ function ThemedMapView({
     if (isReady) {
       const camera = {center: convertToLatLng({lat, lon}), heading: headingDeg};
       mapRef.current?.animateCamera(
-        isFollowing ? camera : {...camera, zoom},
+        keepsZoom ? camera : {...camera, zoom},
         CAMERA_ANIMATION,
       );
     }
-  }, [isReady, lat, lon, zoom, headingDeg, isFollowing, revision]);
+  }, [isReady, lat, lon, zoom, headingDeg, keepsZoom, revision]);
 
   function handlePress({nativeEvent}: MapPressEvent): void {
     // Android also reports a press on a marker to the map.

@@ -52,7 +52,7 @@ export function MapTile({size}: TileProps): ReactElement {
   const headingDeg = isMapHeadingUp ? rider.headingDeg : undefined;
   const camera: MapCamera = isFollowing
     ? {mode: 'follow', center: rider.position, zoom: INITIAL_ZOOM, headingDeg}
-    : {mode: 'center', center: fixedCenter, zoom: INITIAL_ZOOM};
+    : {mode: 'pan', center: fixedCenter, zoom: INITIAL_ZOOM};
   const hasControls =
     !isFollowing ||
     (size.width >= MIN_SIZE_FOR_CONTROLS.width &&
