@@ -1,8 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {SPACING, TOUCH_TARGET_SIZE} from '../theme/sizes';
-import {IconButton} from './IconButton';
+import {HeaderBar} from './HeaderBar';
 import {Text} from './Text';
 
 export interface ScreenHeaderProps {
@@ -18,17 +17,8 @@ export function ScreenHeader({
   onBack,
   actions,
 }: ScreenHeaderProps): ReactElement {
-  const {t} = useTranslation();
   return (
-    <View style={styles.header}>
-      {onBack && (
-        <IconButton
-          icon="chevron-left"
-          label={t('back')}
-          variant="header"
-          onPress={onBack}
-        />
-      )}
+    <HeaderBar backVariant="header" onBack={onBack} style={styles.header}>
       <Text
         role="heading"
         variant={onBack ? 'heading' : 'title'}
@@ -38,17 +28,11 @@ export function ScreenHeader({
         {title}
       </Text>
       {actions}
-    </View>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: SPACING.s,
-    margin: SPACING.m,
-    minHeight: TOUCH_TARGET_SIZE,
-  },
+  header: {margin: SPACING.m, minHeight: TOUCH_TARGET_SIZE},
   title: {flex: 1, paddingLeft: 6},
 });

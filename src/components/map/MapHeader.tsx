@@ -1,11 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING, TOUCH_TARGET_SIZE} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
-import {IconButton} from '../IconButton';
+import {HeaderBar} from '../HeaderBar';
 import {Text} from '../Text';
 
 /** The height below the status bar. */
@@ -26,24 +25,19 @@ export function MapHeader({
   actions,
   isOpaque,
 }: MapHeaderProps & {isOpaque?: boolean}): ReactElement {
-  const {t} = useTranslation();
   const {colors, isDark} = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <View
+    <HeaderBar
+      backVariant="surface"
+      onBack={onBack}
       style={[
         styles.header,
         {paddingTop: insets.top + SPACING.s},
         isOpaque ? {backgroundColor: colors.background} : styles.floating,
       ]}>
       {isFocused && !isDark && <StatusBar barStyle="dark-content" />}
-      <IconButton
-        icon="chevron-left"
-        label={t('back')}
-        variant="surface"
-        onPress={onBack}
-      />
       <View style={styles.title}>
         {isOpaque && (
           <Text variant="cardTitle" numberOfLines={1}>
@@ -52,15 +46,12 @@ export function MapHeader({
         )}
       </View>
       {actions}
-    </View>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: SPACING.s,
     left: 0,
     paddingBottom: SPACING.s,
     paddingHorizontal: SPACING.m,

@@ -13,12 +13,12 @@ import {PINNED_MAP_HEIGHT, PinnedMap} from './PinnedMap';
 
 /** How far the first card covers the map. */
 const CARD_OVERLAP = RADII.card;
+/** Of the window's height. */
+const MAP_HEIGHT_FRACTION = 0.41;
 
 interface Props extends MapHeaderProps {
   /** Absent while the content loads. */
   map?: Omit<ActivityMapProps, 'insets' | 'isInteractive' | 'style'>;
-  /** The map's share of the window's height. */
-  mapHeightFraction?: number;
   footer?: ReactNode;
   /** Cards. */
   children: ReactNode;
@@ -30,7 +30,6 @@ interface Props extends MapHeaderProps {
  */
 export function MapScreen({
   map,
-  mapHeightFraction = 0.41,
   footer,
   children,
   ...headerProps
@@ -38,7 +37,7 @@ export function MapScreen({
   const {t} = useTranslation('maps');
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const mapHeight = useWindowDimensions().height * mapHeightFraction;
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
   const [isExpanded, setIsExpanded] = useState(false);
   const [isMapScrolledOut, setIsMapScrolledOut] = useState(false);
   const [canPinMap, setCanPinMap] = useState(false);
