@@ -34,3 +34,11 @@ test('connecting a service adds its times', async ({app}) => {
 
   await app.expectText('Best 6:28 · Recent 7:11');
 });
+
+test('connecting the only service removes the offer', async ({app}) => {
+  await app.getButton('Connect account').waitFor();
+
+  await app.runControl('Connect Trailbook directly');
+
+  await expect(app.getButton('Connect account')).toBeHidden();
+});

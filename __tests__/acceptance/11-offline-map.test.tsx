@@ -8,7 +8,7 @@ import {
   startSession,
 } from '../support/setUpPartServer';
 
-// e2e/offline-map.spec.ts repeats this check with rendered tiles in Chromium.
+// e2e/11-offline-map.spec.ts repeats this check with rendered tiles in Chromium.
 
 const server = setUpPartServer();
 

@@ -7,7 +7,9 @@ import {
   waitForDownload,
   waitForTiles,
 } from '../support/mapDriver';
+import {selectImperialUnits} from '../support/screenStates';
 
+const MANIFEST_PATTERN = '**/offline/manifest';
 const LAST_PARTS_PATTERN = '**/offline/parts/dark/16/**';
 
 test('the map tile', async ({app}) => {
@@ -49,9 +51,36 @@ test('downloading the map of a route', async ({app, page}) => {
   await page.unroute(LAST_PARTS_PATTERN);
   await app.pressButton(/^Retry the download/);
   await waitForDownload(app);
+  await captureScreen(app, 'maps/ready');
   await app.runControl('Go offline');
   await app.pressButton('Expand the map');
   await captureScreen(app, 'maps/expanded-offline');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.runControl('Free');
+  await app.openTab('Settings');
+  await app.pressButton('Offline maps');
+  await captureScreen(app, 'maps/list-lapsed');
+});
+
+test('an area that cannot be downloaded in full', async ({app, page}) => {
+  await app.openHome('Sign in with Plus');
+  await selectImperialUnits(app);
+  await app.pressButton('Offline maps');
+  await app.pressButton('Choose an area');
+  await app.selectOption('30 mi');
+  await page.evaluate(() => {
+    window.simulation.device.fileSystem.freeSpaceBytes = 110 * 1024 ** 2;
+  });
+  await page.route(MANIFEST_PATTERN, () => {});
+  await app.pressButton('Continue');
+  await captureScreen(app, 'maps/estimate-loading');
+  await app.closeSheet();
+  await page.unroute(MANIFEST_PATTERN);
+  await app.selectOption('20 mi');
+  await app.pressButton('Continue');
+  await app.expectText('Not enough storage');
+  await captureScreen(app, 'maps/estimate-warnings', ['small']);
 });
 
 test('offline maps in Settings', async ({app, page}) => {

@@ -21,7 +21,7 @@ test('following a route', async ({app}) => {
   await app.pressButton('Allow');
   await app.expectText(/Turns with street names/);
   await startNavigation(app);
-  await captureScreen(app, 'navigation/turn', DENSE_VARIANTS);
+  await captureScreen(app, 'navigation/turn', [...DENSE_VARIANTS, 'landscape']);
   await openMapPage(app);
   await waitForTiles(app);
   await captureScreen(app, 'navigation/profile-ahead');
@@ -34,6 +34,27 @@ test('following a route', async ({app}) => {
   await app.advanceTime(800);
   await app.expectText('You have arrived');
   await captureScreen(app, 'navigation/arrived', ['small']);
+});
+
+test('before following a route', async ({app, page}) => {
+  await app.openHome();
+  await openDemoRoute(app, ROUTE_NAME);
+  await app.pressButton('Navigate');
+  await captureScreen(app, 'navigation/locating');
+  await page.evaluate(
+    points => window.simulation.rider.setTrack(points),
+    createPassClimb().points.slice(0, 50).reverse(),
+  );
+  await app.runControl('Ride');
+  await app.runControl('Move 180 m off the route');
+  await app.advanceTime(5);
+  await app.expectText('To the route');
+  await openMapPage(app);
+  await waitForTiles(app);
+  await captureScreen(app, 'navigation/approaching', ['small']);
+  await app.runControl('Rejoin the route');
+  await app.advanceUntilVisible(app.getText('Wrong way'), 10);
+  await captureScreen(app, 'navigation/wrong-way', ['small']);
 });
 
 test('the way back', async ({app, page}) => {

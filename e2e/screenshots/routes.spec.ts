@@ -5,6 +5,19 @@ import {formatTrack} from '../support/gpxFiles';
 import {importGpxFile} from '../support/routeActions';
 import {stallStorageReads} from '../support/stallStorageReads';
 
+async function addPoint(app, pointNumber: number, [x, y]) {
+  await app.page.mouse.click(x, y);
+  await app.getButton(`Point ${pointNumber}`).waitFor();
+}
+
+/** The routes were already read at start-up. */
+async function clearQueryCache({page}) {
+  await page.evaluate(async () => {
+    const {store} = await window.simulation.loadRuntime();
+    store.dispatch({type: 'localApi/resetApiState'});
+  });
+}
+
 test.beforeEach(async ({app}) => {
   await app.openHome();
   await app.openTab('Routes');
@@ -16,6 +29,9 @@ test('route list and detail', async ({app}) => {
   await captureScreen(app, 'routes/list', DENSE_VARIANTS);
   await app.pressButton(/^Corvo Pass \d/);
   await captureScreen(app, 'routes/detail-consent');
+  await app.pressButton(/Cue sheet/);
+  await captureScreen(app, 'routes/cue-sheet-long', ['small']);
+  await app.closeSheet();
   await app.pressButton('Allow');
   await app.expectText('Turns with street names');
   await captureScreen(app, 'routes/detail', DENSE_VARIANTS);
@@ -28,6 +44,10 @@ test('route list and detail', async ({app}) => {
     await captureScreen(app, `routes/${name}`);
     await app.closeSheet();
   }
+  await app.pressButton(/Options/);
+  await app.pressButton('Delete');
+  await captureScreen(app, 'routes/delete');
+  await app.closeSheet();
   await app.pressButton('Back');
   await app.runControl('Fail storage reads');
   await app.pressButton(/^Lake Miral/);
@@ -43,6 +63,22 @@ test('route list and detail', async ({app}) => {
   await stallStorageReads(app);
   await app.pressButton(/^Lake Miral/);
   await captureScreen(app, 'routes/detail-loading');
+});
+
+test('route picker without routes', async ({app}) => {
+  await app.openTab('Home');
+  await app.recordActivity('Ride', 5);
+  await app.pressButton('Options');
+  await app.pressButton(/^Route/);
+  await app.expectText(/^Import or create one/);
+  await captureScreen(app, 'routes/picker-empty', ['small', 'landscape']);
+  await app.runControl('Fail storage reads');
+  await clearQueryCache(app);
+  await app.getButton('Retry').waitFor();
+  await captureScreen(app, 'routes/picker-error', ['small']);
+  await stallStorageReads(app);
+  await app.pressButton('Retry');
+  await captureScreen(app, 'routes/picker-loading');
 });
 
 test('route import', async ({app, page}) => {
@@ -71,20 +107,19 @@ test('route builder', async ({app, page}) => {
       [...document.images].every(image => image.complete),
   );
   await captureScreen(app, 'routes/builder-empty');
-  for (const [x, y] of [
-    [90, 330],
-    [200, 240],
-    [320, 330],
-  ]) {
-    await page.mouse.click(x, y);
-    await page.waitForTimeout(500);
-  }
+  await addPoint(app, 1, [90, 330]);
+  await addPoint(app, 2, [200, 240]);
+  await addPoint(app, 3, [320, 330]);
   await app.expectLabel('Elevation profile');
   await captureScreen(app, 'routes/builder', DENSE_VARIANTS);
   await app.pressButton('Point 2');
   await captureScreen(app, 'routes/builder-point');
   await app.pressButton('Done');
   await app.pressButton('Search for a place');
+  await captureScreen(app, 'routes/search-hint');
+  await app.fillField('Place', 'Timbuktu');
+  await app.expectText('No places found');
+  await captureScreen(app, 'routes/search-empty');
   await app.fillField('Place', 'corvo');
   await app.expectText('Corvo Hospice');
   await captureScreen(app, 'routes/search');
@@ -92,10 +127,11 @@ test('route builder', async ({app, page}) => {
   await app.fillField('Place', 'miral');
   await captureScreen(app, 'routes/search-offline');
   await app.closeSheet();
-  await page.mouse.click(250, 470);
+  await addPoint(app, 4, [250, 470]);
   await app.expectText('Roads are unavailable');
   await captureScreen(app, 'routes/builder-offline', ['small']);
   await app.pressButton('Save route');
+  await captureScreen(app, 'routes/builder-name');
   await app.pressButton('Save');
   await captureScreen(app, 'routes/detail-unsnapped');
 });

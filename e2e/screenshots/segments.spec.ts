@@ -35,6 +35,29 @@ test('segments that are not available', async ({app}) => {
   await app.advanceTime(1);
   await app.expectText('No segments nearby');
   await captureScreen(app, 'segments/none-nearby');
+  await app.page.route('**/segments/nearby*', route => route.abort());
+  await app.pressButton('Refresh segments');
+  await app.expectText('Segments could not be updated');
+  await captureScreen(app, 'segments/update-failed', ['small']);
+});
+
+test('segment list without content', async ({app}) => {
+  await app.openHome('Sign in with Plus');
+  await openSegments(app);
+  await app.selectOption('Starred');
+  await app.expectText('No starred segments');
+  await captureScreen(app, 'segments/none-starred');
+  await app.selectOption('Mine');
+  await app.expectText('No segments of your own');
+  await captureScreen(app, 'segments/none-own');
+  await app.runControl('Fail storage reads');
+  await app.selectOption('Routes');
+  await app.selectOption('Segments');
+  await app.expectText('Your segments could not be loaded');
+  await captureScreen(app, 'segments/list-error', ['small']);
+  await stallStorageReads(app);
+  await app.pressButton('Retry');
+  await captureScreen(app, 'segments/list-loading', ['small']);
 });
 
 test('browsing segments', async ({app}) => {
@@ -109,11 +132,11 @@ test('racing a segment', async ({app}) => {
   await app.openTab('Home');
   await app.recordActivity('Ride', 80);
   await app.expectText('Starts in');
-  await captureScreen(app, 'segments/approach');
+  await captureScreen(app, 'segments/approach', ['small']);
   await app.page.evaluate(() => (window.simulation.rider.speedMs = 12));
   await app.advanceTime(45);
   await app.expectText('Ahead of best');
-  await captureScreen(app, 'segments/ahead', ['small', 'landscape']);
+  await captureScreen(app, 'segments/ahead', [...DENSE_VARIANTS, 'landscape']);
   await app.advanceTime(58);
   await app.expectText('New best');
   await captureScreen(app, 'segments/result');
@@ -127,4 +150,7 @@ test('racing a segment', async ({app}) => {
   await app.pressButton('Options');
   await app.pressButton(/^Segments/);
   await captureScreen(app, 'segments/choices', DENSE_VARIANTS);
+  await app.selectOption('None');
+  await app.expectText(/switched off/);
+  await captureScreen(app, 'segments/choices-off');
 });

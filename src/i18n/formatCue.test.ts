@@ -1,4 +1,4 @@
-import {formatCue} from './formatCue';
+import {formatCue, formatShortCue} from './formatCue';
 
 it.each([
   [{turn: 'left'}, 'Turn left'],
@@ -10,4 +10,10 @@ it.each([
   [{turn: 'left', text: 'Links abbiegen'}, 'Links abbiegen'],
 ])('formats %j as "%s"', (cue, expected) => {
   expect(formatCue(cue)).toBe(expected);
+});
+
+it('shortens a roundabout to its exit', () => {
+  const cue = {turn: 'roundabout', roundaboutExit: 2, streetName: 'B 87'};
+
+  expect(formatShortCue(cue)).toBe('Exit 2 onto B 87');
 });

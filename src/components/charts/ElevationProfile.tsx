@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import {type ReactElement, useMemo} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import Svg, {Circle, Path, Rect} from 'react-native-svg';
@@ -64,7 +65,7 @@ export function ElevationProfile({
                 opacity={COMPLETED_OVERLAY_OPACITY}
               />
               <Circle
-                cx={marker.x}
+                cx={clamp(marker.x, MARKER_RADIUS, size.width - MARKER_RADIUS)}
                 cy={marker.y}
                 r={MARKER_RADIUS}
                 fill={colors.text}

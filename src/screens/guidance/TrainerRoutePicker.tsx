@@ -10,6 +10,7 @@ import {
   setSelectedRoute,
 } from '../../core/slices/routes.slice';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {PickerFallback} from '../routes/PickerFallback';
 import {useRouteRowProps} from '../routes/useRouteRowProps';
 
 /** Lists the routes inline, because the trainer's controls can be in a sheet already. */
@@ -17,7 +18,7 @@ export function TrainerRoutePicker(): ReactElement {
   const {t} = useTranslation('guidance');
   const dispatch = useAppDispatch();
   const selectedRouteId = useAppSelector(selectSelectedRouteId);
-  const {data: allRoutes} = useListRoutesQuery();
+  const {data: allRoutes, isError, refetch} = useListRoutesQuery();
   const getRowProps = useRouteRowProps();
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -26,12 +27,15 @@ export function TrainerRoutePicker(): ReactElement {
     setIsExpanded(false);
   }
 
-  const routes = allRoutes?.filter(({ascentM}) => ascentM !== undefined);
-  const selectedRoute = routes?.find(({id}) => id === selectedRouteId);
+  if (allRoutes === undefined) {
+    return <PickerFallback isError={isError} onRetry={refetch} />;
+  }
+  const routes = allRoutes.filter(({ascentM}) => ascentM !== undefined);
+  const selectedRoute = routes.find(({id}) => id === selectedRouteId);
   return (
     <>
       <Text variant="caption" color="textSecondary" align="center">
-        {t(routes?.length === 0 ? 'trainer.noRoutes' : 'trainer.hint')}
+        {t(routes.length === 0 ? 'trainer.noRoutes' : 'trainer.hint')}
       </Text>
       {selectedRoute && !isExpanded ? (
         <ListRow
@@ -40,7 +44,7 @@ export function TrainerRoutePicker(): ReactElement {
         />
       ) : (
         <RowGroup>
-          {routes?.map(route => (
+          {routes.map(route => (
             <OptionRow
               key={route.id}
               {...getRowProps(route)}

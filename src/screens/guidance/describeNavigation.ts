@@ -5,7 +5,7 @@ import {findActiveCue, type Navigation} from '../../domain/guidance/navigation';
 import type {WayBack} from '../../domain/guidance/wayBack';
 import type {UnitSystem} from '../../domain/units';
 import {formatCompassPoint} from '../../i18n/formatCompassPoint';
-import {formatCue} from '../../i18n/formatCue';
+import {formatShortCue} from '../../i18n/formatCue';
 import {
   formatDistanceAhead,
   formatRelativeDirection,
@@ -35,7 +35,7 @@ function describeCue(
     const message = i18n.t('guidance:banner.stayOn', {streetName});
     return {icon: TURN_ICONS.straight, title, message};
   }
-  return {icon: TURN_ICONS[cue.turn], title, message: formatCue(cue)};
+  return {icon: TURN_ICONS[cue.turn], title, message: formatShortCue(cue)};
 }
 
 function describeWayBack(wayBack: WayBack, units: UnitSystem): BannerContent {

@@ -47,10 +47,9 @@ export function DownloadEstimate({
   return (
     <>
       <ListRow
-        title={details.name}
+        title={t('offline.estimate.size', {size})}
         subtitle={t(
           `offline.estimate.${details.routeId ? 'corridor' : 'square'}`,
-          {size},
         )}
         leading={<IconBadge icon="map-outline" size={54} />}
       />

@@ -1,10 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
-import {Divider} from '../../components/Divider';
+import {Banner} from '../../components/Banner';
 import {OptionRow} from '../../components/OptionRow';
-import {QueryFallback} from '../../components/QueryFallback';
-import {Sheet} from '../../components/Sheet';
 import {TrackThumbnail} from '../../components/map/TrackThumbnail';
 import {useListRoutesQuery} from '../../core/queries/routes.queries';
 import {
@@ -13,7 +10,11 @@ import {
   setSelectedRoute,
 } from '../../core/slices/routes.slice';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {ListSheet} from './ListSheet';
+import {PickerFallback} from './PickerFallback';
 import {useRouteRowProps} from './useRouteRowProps';
+
+const MAX_FITTED_OPTION_COUNT = 5;
 
 interface Props {
   isOpen: boolean;
@@ -26,7 +27,7 @@ export function RoutePickerSheet(sheetProps: Props): ReactElement {
   const {t} = useTranslation('routes');
   const dispatch = useAppDispatch();
   const selectedRouteId = useAppSelector(selectSelectedRouteId);
-  const query = useListRoutesQuery();
+  const {data: routes, isError, refetch} = useListRoutesQuery();
   const getRowProps = useRouteRowProps();
 
   function handleSelect(routeId?: string): void {
@@ -34,40 +35,44 @@ export function RoutePickerSheet(sheetProps: Props): ReactElement {
     sheetProps.onClose();
   }
 
+  const options = [
+    {
+      routeId: undefined,
+      title: t('picker.none'),
+      subtitle: t('picker.noneHint'),
+      leading: (
+        <TrackThumbnail icon="map-marker-off-outline" color="textSecondary" />
+      ),
+    },
+    ...(routes ?? []).map(route => ({
+      routeId: route.id,
+      ...getRowProps(route),
+    })),
+  ];
   return (
-    <Sheet {...sheetProps} hasList title={t('picker.title')}>
-      <FlatList
-        data={query.data}
-        ListHeaderComponent={
-          <OptionRow
-            title={t('picker.none')}
-            subtitle={t('picker.noneHint')}
-            leading={
-              <TrackThumbnail
-                icon="map-marker-off-outline"
-                color="textSecondary"
-              />
-            }
-            isSelected={selectedRouteId === undefined}
-            onPress={handleSelect}
-          />
-        }
-        ListFooterComponent={
-          query.data ? null : (
-            <QueryFallback query={query} errorTitle={t('loadFailed')} />
-          )
-        }
-        renderItem={({item: route}) => (
-          <>
-            <Divider />
-            <OptionRow
-              {...getRowProps(route)}
-              isSelected={route.id === selectedRouteId}
-              onPress={() => handleSelect(route.id)}
-            />
-          </>
-        )}
-      />
-    </Sheet>
+    <ListSheet
+      {...sheetProps}
+      title={t('picker.title')}
+      items={options}
+      maxFittedCount={MAX_FITTED_OPTION_COUNT}
+      renderItem={({routeId, ...rowProps}) => (
+        <OptionRow
+          {...rowProps}
+          isSelected={routeId === selectedRouteId}
+          onPress={() => handleSelect(routeId)}
+        />
+      )}>
+      {routes === undefined && (
+        <PickerFallback isError={isError} onRetry={refetch} />
+      )}
+      {routes?.length === 0 && (
+        <Banner
+          icon="map-marker-path"
+          variant="info"
+          title={t('empty.title')}
+          message={t('picker.emptyMessage')}
+        />
+      )}
+    </ListSheet>
   );
 }

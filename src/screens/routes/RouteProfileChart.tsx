@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../../components/Text';
+import {AxisLabels} from '../../components/charts/AxisLabels';
 import {ElevationProfile} from '../../components/charts/ElevationProfile';
 import type {DistanceRange} from '../../components/charts/layOutProfile';
 import type {ProfilePoint} from '../../domain/activity/grade';
-import {formatQuantity} from '../../i18n/formatQuantity';
+import {formatDistanceAhead} from '../../i18n/formatGuidance';
 import {useUnits} from '../../i18n/unitsContext';
+
+const AXIS_LABEL_COUNT = 4;
 
 interface Props {
   profile: readonly ProfilePoint[];
@@ -22,7 +24,7 @@ export function RouteProfileChart({
 }: Props): ReactElement {
   const {t} = useTranslation('routes');
   const units = useUnits();
-  const lengthM = range.endM - range.startM;
+  const spacingM = (range.endM - range.startM) / (AXIS_LABEL_COUNT - 1);
   return (
     <View>
       <ElevationProfile
@@ -32,25 +34,17 @@ export function RouteProfileChart({
         style={{height}}
       />
       <View aria-hidden style={styles.axis}>
-        <Text variant="caption" color="textSecondary" style={styles.label}>
-          0
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {formatQuantity('distance', lengthM / 2, units)}
-        </Text>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          align="right"
-          style={styles.label}>
-          {formatQuantity('distance', lengthM, units)}
-        </Text>
+        <AxisLabels
+          itemCount={AXIS_LABEL_COUNT}
+          formatLabel={index =>
+            index === 0 ? '0' : formatDistanceAhead(index * spacingM, units)
+          }
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  axis: {flexDirection: 'row', marginTop: 2},
-  label: {flex: 1},
+  axis: {marginTop: 2},
 });

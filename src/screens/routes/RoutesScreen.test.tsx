@@ -90,7 +90,7 @@ it('shows the route chosen on Home', async () => {
 
 it.each([
   [/Day 2/, '0.50 km'],
-  [/All 2 tracks/, '8.50 km'],
+  [/All tracks/, '8.50 km'],
 ])(
   'imports %s of a file with distant tracks',
   async (option, expectedDistance) => {

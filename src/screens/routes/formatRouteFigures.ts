@@ -1,7 +1,8 @@
 import type {RouteSummary} from '../../domain/routes/route';
 import type {UnitSystem} from '../../domain/units';
 import {formatAscent} from '../../i18n/formatAscent';
-import {formatQuantity} from '../../i18n/formatQuantity';
+import {formatQuantity, formatValue} from '../../i18n/formatQuantity';
+import {i18n} from '../../i18n/i18n';
 import {joinDetails} from '../../i18n/joinDetails';
 
 /** Returns a line such as "17.9 km · 690 m up". */
@@ -13,4 +14,16 @@ export function formatRouteFigures(
     formatQuantity('distance', distanceM, units),
     ascentM !== undefined && formatAscent(ascentM, units),
   ]);
+}
+
+/** Returns a phrase such as "9.00 km at 7.5%". */
+export function formatClimbSize(
+  distanceM: number,
+  gradePct: number,
+  units: UnitSystem,
+): string {
+  return i18n.t('routes:climbs.size', {
+    length: formatQuantity('distance', distanceM, units),
+    grade: formatValue('grade', gradePct, units),
+  });
 }

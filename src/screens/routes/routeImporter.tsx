@@ -32,7 +32,7 @@ async function chooseTracks(
     ),
   }));
   const allTracksOption = {
-    title: i18n.t('routes:tracks.all', {trackCount: gpx.tracks.length}),
+    title: i18n.t('routes:tracks.all'),
     subtitle: i18n.t('routes:tracks.allHint'),
     leading: <TrackThumbnail icon="vector-polyline" />,
   };

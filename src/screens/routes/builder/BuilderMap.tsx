@@ -30,14 +30,12 @@ export function BuilderMap({editor, points, onEdit}: Props): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const source = useMapSource();
-  const {camera, userPosition, centerCamera, freezeCamera} = useBuilderCamera(
-    waypoints.length > 0 ? waypoints : undefined,
-  );
+  const {camera, userPosition, showPoints, freezeCamera} =
+    useBuilderCamera(waypoints);
   const [mapCenter, setMapCenter] = useState<GeoPoint>();
   const {openSheet, sheetProps} = useSheet();
   const polylines = useMemo(
-    (): MapPolyline[] =>
-      points.length > 1 ? [{id: 'route', points, color: 'primary'}] : [],
+    (): MapPolyline[] => [{id: 'route', points, color: 'primary'}],
     [points],
   );
 
@@ -52,7 +50,7 @@ export function BuilderMap({editor, points, onEdit}: Props): ReactElement {
 
   function handlePlace(place: GeoPoint): void {
     handlePoint(place);
-    centerCamera(place);
+    showPoints([...waypoints, place]);
   }
 
   const markers = waypoints.map((waypoint, index): MapMarker => ({
@@ -96,7 +94,7 @@ export function BuilderMap({editor, points, onEdit}: Props): ReactElement {
                 icon="crosshairs-gps"
                 label={t('builder.locate')}
                 variant="surface"
-                onPress={() => centerCamera(userPosition)}
+                onPress={() => showPoints([userPosition])}
               />
             )}
             <IconButton

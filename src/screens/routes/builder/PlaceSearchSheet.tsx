@@ -1,4 +1,3 @@
-import round from 'lodash/round';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
@@ -11,21 +10,22 @@ import {
 import {Divider} from '../../../components/Divider';
 import {EmptyState} from '../../../components/EmptyState';
 import {ErrorState} from '../../../components/ErrorState';
+import {Figure} from '../../../components/Figure';
 import type {IconName} from '../../../components/Icon';
 import {IconBadge} from '../../../components/IconBadge';
 import {ListRow} from '../../../components/ListRow';
 import {ListSkeleton} from '../../../components/ListSkeleton';
-import {QuantityFigure} from '../../../components/QuantityFigure';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {SearchInput} from '../../../components/form/SearchInput';
-import type {GeoPoint} from '../../../domain/geo/point';
+import {type GeoPoint, measureDistanceM} from '../../../domain/geo/point';
+import {roundPosition} from '../../../domain/geo/roundPosition';
+import {formatDistanceFigure} from '../../../i18n/formatGuidance';
 import {joinDetails} from '../../../i18n/joinDetails';
+import {useUnits} from '../../../i18n/unitsContext';
 import {useSearchPlacesQuery} from '../../../services/routing.api';
 
 const DEBOUNCE_DELAY_MS = 250;
-/** About 1 km: enough for ranking, and the map is often centered on the user. */
-const CENTER_DECIMAL_COUNT = 2;
 
 const PLACE_ICONS: Record<PlaceKind, IconName> = {
   city: 'city-variant-outline',
@@ -77,14 +77,12 @@ function PlaceSearch({
   onSelect,
 }: Pick<Props, 'center' | 'onSelect'>): ReactElement {
   const {t} = useTranslation('routes');
+  const units = useUnits();
   const [text, setText] = useState('');
   const [query, setQuery] = useState('');
   const {currentData, isError, isUninitialized, refetch} = useSearchPlacesQuery(
-    {
-      query,
-      lat: center && round(center.lat, CENTER_DECIMAL_COUNT),
-      lon: center && round(center.lon, CENTER_DECIMAL_COUNT),
-    },
+    // The map is often centered on the user.
+    {query, ...(center && roundPosition(center))},
     {skip: query.length < MIN_PLACE_QUERY_LENGTH},
   );
 
@@ -92,6 +90,11 @@ function PlaceSearch({
     const timerId = setTimeout(() => setQuery(text.trim()), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timerId);
   }, [text]);
+
+  /** The response measures from the rounded position. */
+  function getDistanceM(place: Place): number {
+    return center ? measureDistanceM(center, place) : place.distanceM;
+  }
 
   function renderStatus(): ReactElement {
     if (isUninitialized) {
@@ -145,9 +148,8 @@ function PlaceSearch({
             ])}
             leading={<IconBadge icon={PLACE_ICONS[place.kind]} size={40} />}
             trailing={
-              <QuantityFigure
-                quantity="totalDistance"
-                value={place.distanceM}
+              <Figure
+                {...formatDistanceFigure(getDistanceM(place), units)}
                 size={20}
               />
             }

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
   fillField,
+  moveRider,
   openTab,
   pressButton,
   renderApp,
@@ -8,6 +9,7 @@ import {
 import {createPoint} from '../../../../__tests__/support/routeFixtures';
 import {setUpRoutingServer} from '../../../../__tests__/support/setUpRoutingServer';
 import type {SimulatedPhone} from '../../../../dev/simulators/simulatedPhone';
+import {ActivityMap} from '../../../components/map/ActivityMap';
 
 const server = setUpRoutingServer();
 let phone: SimulatedPhone;
@@ -143,6 +145,18 @@ it('adds a place from the search', async () => {
   await pressButton(/Old Mill/);
 
   await expectDistance('7.00 km');
+});
+
+it('moves from an old position to the current one', async () => {
+  await moveRider(phone, 0, 1);
+  await pressButton('Back');
+  phone.rider.setTrack([createPoint(0, 0), createPoint(0, 100)]);
+
+  await pressButton('Create');
+  await moveRider(phone, 0, 1);
+
+  const {center} = screen.UNSAFE_getByType(ActivityMap).props.camera;
+  expect(center.lat).toBeCloseTo(0);
 });
 
 it('explains a point outside the region', async () => {

@@ -1,44 +1,42 @@
 import {useState} from 'react';
 import type {GeoPoint} from '../../../domain/geo/point';
 import type {MapCamera} from '../../../domain/map/camera';
+import {useInitialMapCenter} from '../../../hooks/useInitialMapCenter';
 import {useLocationWatch} from '../../../hooks/useLocationWatch';
-import {useRuntime} from '../../../hooks/useRuntime';
-import {useGetMapRegionQuery} from '../../../services/region.api';
 
 const ZOOM = 14;
 
 interface BuilderCamera {
   camera: MapCamera;
-  /** Where the user was when the builder opened. */
+  /** The first fix since the builder opened. */
   userPosition?: GeoPoint;
-  centerCamera(center: GeoPoint): void;
+  showPoints(points: GeoPoint[]): void;
   /** Stops a late fix or response from moving the map while the user draws. */
   freezeCamera(): void;
 }
 
-/** Opens on the edited route, else on the user's position, else on the backend's region. */
-export function useBuilderCamera(editedWaypoints?: GeoPoint[]): BuilderCamera {
-  const {location} = useRuntime();
-  const {data: region} = useGetMapRegionQuery();
-  const [userPosition, setUserPosition] = useState<GeoPoint | undefined>(
-    location.getLastFix(),
-  );
-  const [chosenCamera, setChosenCamera] = useState<MapCamera | undefined>(
-    editedWaypoints && {mode: 'fit', points: editedWaypoints},
+function createCamera(points: GeoPoint[]): MapCamera {
+  return points.length === 1
+    ? {mode: 'center', center: points[0], zoom: ZOOM}
+    : {mode: 'fit', points};
+}
+
+/** Opens on `initialWaypoints`, else on the user's position, else on the backend's region. */
+export function useBuilderCamera(initialWaypoints: GeoPoint[]): BuilderCamera {
+  const initialCenter = useInitialMapCenter();
+  const [userPosition, setUserPosition] = useState<GeoPoint>();
+  const [chosenCamera, setChosenCamera] = useState(
+    initialWaypoints.length > 0 ? createCamera(initialWaypoints) : undefined,
   );
   useLocationWatch(userPosition === undefined, setUserPosition);
 
-  const defaultCenter = userPosition ?? region?.center;
-  const defaultCamera: MapCamera = defaultCenter
-    ? {mode: 'center', center: defaultCenter, zoom: ZOOM}
-    : {mode: 'fit', points: []};
-  const camera = chosenCamera ?? defaultCamera;
+  const center = userPosition ?? initialCenter;
+  const camera = chosenCamera ?? createCamera(center ? [center] : []);
   const revision = (camera.revision ?? 0) + 1;
   return {
     camera,
     userPosition,
-    centerCamera: center =>
-      setChosenCamera({mode: 'center', center, zoom: ZOOM, revision}),
+    showPoints: points => setChosenCamera({...createCamera(points), revision}),
     freezeCamera: () => setChosenCamera(camera),
   };
 }

@@ -1,21 +1,23 @@
 import maxBy from 'lodash/maxBy';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
-import {Divider} from '../../../components/Divider';
 import {IconBadge} from '../../../components/IconBadge';
 import {ListRow} from '../../../components/ListRow';
-import {Sheet} from '../../../components/Sheet';
 import type {Climb} from '../../../domain/routes/climbs';
 import type {Route} from '../../../domain/routes/route';
 import {useSheet} from '../../../hooks/useSheet';
 import {formatAscent} from '../../../i18n/formatAscent';
-import {formatQuantity, formatValue} from '../../../i18n/formatQuantity';
+import {formatQuantity} from '../../../i18n/formatQuantity';
 import {useUnits} from '../../../i18n/unitsContext';
 import {SPACING} from '../../../theme/sizes';
+import {ListSheet} from '../ListSheet';
 import {RouteProfileChart} from '../RouteProfileChart';
+import {formatClimbSize} from '../formatRouteFigures';
 import {GradeLegend} from './GradeLegend';
+
+const MAX_FITTED_CLIMB_COUNT = 2;
 
 /** `route` has at least one climb. The row opens a sheet with the profile of each. */
 export function ClimbsRow({route}: {route: Route}): ReactElement {
@@ -25,10 +27,7 @@ export function ClimbsRow({route}: {route: Route}): ReactElement {
   const {climbs, profile} = route;
 
   function formatSize({startM, endM, avgGradePct}: Climb): string {
-    return t('climbs.size', {
-      length: formatQuantity('distance', endM - startM, units),
-      grade: formatValue('grade', avgGradePct, units),
-    });
+    return formatClimbSize(endM - startM, avgGradePct, units);
   }
 
   function describeClimb(index: number): {title: string; subtitle: string} {
@@ -45,8 +44,7 @@ export function ClimbsRow({route}: {route: Route}): ReactElement {
     };
   }
 
-  function renderClimb(index: number): ReactElement {
-    const climb = climbs[index];
+  function renderClimb(climb: Climb, index: number): ReactElement {
     return (
       <View style={styles.climb}>
         <ListRow
@@ -58,7 +56,6 @@ export function ClimbsRow({route}: {route: Route}): ReactElement {
     );
   }
 
-  const hasSeveralClimbs = climbs.length > 1;
   const overview = {
     title: t('climbs.count', {climbCount: climbs.length}),
     subtitle: t('climbs.biggest', {
@@ -68,25 +65,18 @@ export function ClimbsRow({route}: {route: Route}): ReactElement {
   return (
     <>
       <ListRow
-        {...(hasSeveralClimbs ? overview : describeClimb(0))}
+        {...(climbs.length > 1 ? overview : describeClimb(0))}
         leading={<IconBadge icon="slope-uphill" color="cadence" />}
         onPress={openSheet}
       />
-      <Sheet
+      <ListSheet
         {...sheetProps}
         title={t('climbs.title')}
-        hasList={hasSeveralClimbs}>
-        {hasSeveralClimbs ? (
-          <FlatList
-            data={climbs}
-            ItemSeparatorComponent={Divider}
-            renderItem={({index}) => renderClimb(index)}
-          />
-        ) : (
-          renderClimb(0)
-        )}
+        items={climbs}
+        maxFittedCount={MAX_FITTED_CLIMB_COUNT}
+        renderItem={renderClimb}>
         <GradeLegend />
-      </Sheet>
+      </ListSheet>
     </>
   );
 }

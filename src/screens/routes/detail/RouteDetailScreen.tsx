@@ -1,82 +1,46 @@
-import {type ReactElement, useMemo} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {Card} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
 import {RowGroup} from '../../../components/RowGroup';
-import {Screen} from '../../../components/Screen';
-import type {ActivityMapProps} from '../../../components/map/ActivityMap';
-import {MapScreen} from '../../../components/map/MapScreen';
 import {listEndpointMarkers} from '../../../components/map/mapContent';
 import {useGetRouteQuery} from '../../../core/queries/routes.queries';
-import type {Route} from '../../../domain/routes/route';
-import {useMapSource} from '../../../hooks/useMapSource';
 import type {RootScreenProps} from '../../../navigation/types';
 import {OfflineAreaRow} from '../../offlineMaps/OfflineAreaRow';
-import {TrackFallback} from '../../shared/TrackFallback';
+import {TrackScreen} from '../../shared/TrackScreen';
 import {RouteMenuButton} from '../RouteMenuButton';
 import {useRouteActions} from '../useRouteActions';
 import {ClimbsRow} from './ClimbsRow';
 import {CueSheetRow} from './CueSheetRow';
+import {DetailFallback} from './DetailFallback';
 import {NavigateButton} from './NavigateButton';
 import {RouteSummaryCard} from './RouteSummaryCard';
 import {RoutingConsentCard} from './RoutingConsentCard';
-
-function createMapContent({points}: Route): Omit<ActivityMapProps, 'source'> {
-  return {
-    camera: {mode: 'fit', points},
-    polylines: [{id: 'route', points, color: 'primary'}],
-    markers: listEndpointMarkers(points),
-  };
-}
 
 export function RouteDetailScreen({
   navigation,
   route: {params},
 }: RootScreenProps<'RouteDetail'>): ReactElement {
   const {t} = useTranslation('routes');
-  const source = useMapSource();
-  const {
-    currentData: route,
-    isError,
-    refetch,
-  } = useGetRouteQuery(params.routeId);
+  const query = useGetRouteQuery(params.routeId);
   const {editRoute} = useRouteActions(params.routeId);
-  const mapContent = useMemo(() => route && createMapContent(route), [route]);
 
-  if (route === null) {
-    return (
-      <Screen title={t('detail.title')} onBack={navigation.goBack}>
-        <EmptyState
-          icon="map-marker-off-outline"
-          title={t('detail.deletedTitle')}
-          message={t('detail.deletedMessage')}
-        />
-      </Screen>
-    );
-  }
-  if (isError || !route || !mapContent) {
-    return (
-      <TrackFallback
-        title={t('detail.title')}
-        errorTitle={t('detail.loadFailed')}
-        isError={isError}
-        onRetry={refetch}
-      />
-    );
+  const route = query.currentData;
+  if (query.isError || !route) {
+    return <DetailFallback namespace="routes" query={query} />;
   }
   return (
-    <MapScreen
+    <TrackScreen
       title={route.name}
-      map={{...mapContent, source}}
-      onBack={navigation.goBack}
-      actions={
+      polylines={[{id: 'route', points: route.points, color: 'primary'}]}
+      markers={listEndpointMarkers(route.points)}
+      renderActions={variant => (
         <RouteMenuButton
           route={route}
-          variant="surface"
+          variant={variant}
           onDeleted={navigation.goBack}
         />
-      }
+      )}
       footer={<NavigateButton route={route} />}>
       <RouteSummaryCard route={route} />
       {route.plan?.isSnapped === false && (
@@ -95,6 +59,6 @@ export function RouteDetailScreen({
           <CueSheetRow route={route} />
         </RowGroup>
       </Card>
-    </MapScreen>
+    </TrackScreen>
   );
 }

@@ -43,7 +43,7 @@ export function EffortHistoryCard({segment, efforts}: Props): ReactElement {
               value: recent?.elapsedS,
             },
             {
-              label: t('detail.effortCount'),
+              label: t('detail.effortCount', {count: efforts.length}),
               quantity: 'count',
               value: efforts.length,
             },

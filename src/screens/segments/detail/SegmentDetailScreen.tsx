@@ -1,12 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../../components/EmptyState';
-import {Screen} from '../../../components/Screen';
 import {listEndpointMarkers} from '../../../components/map/mapContent';
 import {useGetSegmentQuery} from '../../../core/queries/segments.queries';
 import {getSegmentPath} from '../../../domain/segments/segmentPath';
 import type {RootScreenProps} from '../../../navigation/types';
-import {TrackFallback} from '../../shared/TrackFallback';
+import {DetailFallback} from '../../routes/detail/DetailFallback';
 import {TrackScreen} from '../../shared/TrackScreen';
 import {SegmentMenuButton} from '../SegmentMenuButton';
 import {SEGMENT_COLORS} from '../segmentAppearance';
@@ -17,35 +14,12 @@ export function SegmentDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'SegmentDetail'>): ReactElement {
-  const {t} = useTranslation('segments');
-  const {
-    currentData: review,
-    isError,
-    refetch,
-  } = useGetSegmentQuery(route.params.segmentId);
+  const query = useGetSegmentQuery(route.params.segmentId);
 
-  if (isError || review === undefined) {
-    return (
-      <TrackFallback
-        title={t('detail.title')}
-        errorTitle={t('detail.loadFailed')}
-        isError={isError}
-        onRetry={refetch}
-      />
-    );
+  if (query.isError || !query.currentData) {
+    return <DetailFallback namespace="segments" query={query} />;
   }
-  if (review === null) {
-    return (
-      <Screen title={t('detail.title')} onBack={navigation.goBack}>
-        <EmptyState
-          icon="flag-off-outline"
-          title={t('detail.deletedTitle')}
-          message={t('detail.deletedMessage')}
-        />
-      </Screen>
-    );
-  }
-  const {segment, efforts} = review;
+  const {segment, efforts} = query.currentData;
   const {points} = getSegmentPath(segment);
   return (
     <TrackScreen

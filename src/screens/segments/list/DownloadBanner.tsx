@@ -26,7 +26,7 @@ export function DownloadBanner(): ReactElement | null {
     return (
       <Banner
         icon="cloud-off-outline"
-        title={t('offline.title')}
+        title={t(isOnline ? 'updateFailed' : 'offline.title')}
         message={t('offline.message')}
       />
     );

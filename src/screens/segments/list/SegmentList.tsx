@@ -2,17 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {CardListItem} from '../../../components/CardListItem';
 import {ErrorState} from '../../../components/ErrorState';
 import type {ScreenScrollProps} from '../../../components/Screen';
 import {SegmentedControl} from '../../../components/SegmentedControl';
-import {Text} from '../../../components/Text';
 import {useListSegmentsQuery} from '../../../core/queries/segments.queries';
 import {selectStarredIds} from '../../../core/slices/segments.slice';
 import {useAppSelector} from '../../../hooks/useStore';
 import {SPACING} from '../../../theme/sizes';
+import {ConnectAccountCard} from './ConnectAccountCard';
 import {DownloadBanner} from './DownloadBanner';
 import {EmptySegmentList} from './EmptySegmentList';
 import {SegmentMap} from './SegmentMap';
@@ -35,6 +34,7 @@ export function SegmentList({scrollProps}: Props): ReactElement {
     data: cachedSegments,
     isError,
     isFetching,
+    isLoading,
     refetch,
   } = useListSegmentsQuery();
   const starredIds = useAppSelector(selectStarredIds);
@@ -92,20 +92,10 @@ export function SegmentList({scrollProps}: Props): ReactElement {
         <EmptySegmentList
           filter={filter}
           hasPosition={position !== undefined}
-          isLoading={isFetching}
+          isLoading={filter === 'nearby' ? isFetching : isLoading}
         />
       }
-      ListFooterComponent={
-        <Card title={t('connect.title')} style={styles.footer}>
-          <Text color="textSecondary">{t('connect.message')}</Text>
-          <Button
-            icon="link-variant"
-            label={t('connect.action')}
-            variant="tinted"
-            onPress={() => navigation.navigate('ConnectedServices')}
-          />
-        </Card>
-      }
+      ListFooterComponent={ConnectAccountCard}
     />
   );
 }
@@ -113,5 +103,4 @@ export function SegmentList({scrollProps}: Props): ReactElement {
 const styles = StyleSheet.create({
   header: {gap: SPACING.m, marginBottom: SPACING.m},
   mapCard: {gap: SPACING.s, padding: SPACING.s},
-  footer: {marginTop: SPACING.m},
 });

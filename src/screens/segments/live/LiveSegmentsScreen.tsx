@@ -17,7 +17,7 @@ import {COMPARISONS} from '../../../domain/segments/effort';
 import {isTimed, type LiveSegment} from '../../../domain/segments/liveSegments';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
-import {formatQuantity} from '../../../i18n/formatQuantity';
+import {formatDistanceAhead} from '../../../i18n/formatGuidance';
 import {useUnits} from '../../../i18n/unitsContext';
 import type {RootScreenProps} from '../../../navigation/types';
 import {SegmentThumbnail} from '../SegmentThumbnail';
@@ -37,7 +37,7 @@ export function LiveSegmentsScreen({
     return isTimed(live)
       ? t(`live.phases.${live.phase}`)
       : t('away', {
-          distance: formatQuantity('distance', live.distanceToStartM, units),
+          distance: formatDistanceAhead(live.distanceToStartM, units),
         });
   }
 

@@ -46,13 +46,15 @@ function listStatistics({live, comparison}: Props): Statistic[] {
     ];
   }
   if (live.phase === 'finished') {
+    const isBestUnbeaten =
+      comparison === 'best' && live.elapsedS >= (reference.value ?? Infinity);
     return [
       {
         label: t('live.phases.finished'),
         quantity: 'duration',
         value: live.elapsedS,
       },
-      {...reference, label: t('live.previous')},
+      isBestUnbeaten ? reference : {...reference, label: t('live.previous')},
       length,
     ];
   }

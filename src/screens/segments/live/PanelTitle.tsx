@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Chip} from '../../../components/Chip';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
 import type {LiveSegment} from '../../../domain/segments/liveSegments';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {SPACING, TOUCH_TARGET_SIZE} from '../../../theme/sizes';
@@ -20,7 +20,7 @@ export function PanelTitle({choices, current}: Props): ReactElement {
   const index = choices.indexOf(current);
   const next = choices[(index + 1) % choices.length];
   return (
-    <View style={styles.row}>
+    <View style={styles.title}>
       <Icon name="flag-checkered" color="track" size={20} />
       <Text
         variant="cardTitle"
@@ -30,29 +30,28 @@ export function PanelTitle({choices, current}: Props): ReactElement {
         {current.segment.name}
       </Text>
       {choices.length > 1 && (
-        <Touchable
-          aria-label={t('live.switch')}
+        <Chip
+          label={t('common:pagePosition', {
+            pageNumber: index + 1,
+            pageCount: choices.length,
+          })}
+          accessibilityLabel={t('live.switch')}
+          trailingIcon="swap-horizontal"
+          variant="action"
           onPress={() => race.chooseSegment(next.segment.id)}
-          style={styles.row}>
-          <Text variant="chip" color="primary" allowFontScaling={false}>
-            {t('common:pagePosition', {
-              pageNumber: index + 1,
-              pageCount: choices.length,
-            })}
-          </Text>
-          <Icon name="swap-horizontal" color="primary" size={20} />
-        </Touchable>
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  // The row's own height replaces the top padding of the panel.
+  title: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: SPACING.s,
     height: TOUCH_TARGET_SIZE,
+    marginTop: -SPACING.xs,
   },
-  name: {flex: 1},
+  name: {flex: 1, marginHorizontal: SPACING.s},
 });

@@ -63,7 +63,7 @@ export function SegmentPanel(): ReactElement | null {
 
 const styles = StyleSheet.create({
   panel: {borderRadius: RADII.tile, gap: SPACING.s, padding: SPACING.xs},
-  title: {marginTop: -SPACING.xs, paddingHorizontal: SPACING.s},
+  title: {paddingHorizontal: SPACING.s},
   row: {alignItems: 'center', flexDirection: 'row', gap: SPACING.s},
   inlineTitle: {flex: 3},
   landscapeFigures: {flex: 3},

@@ -8,7 +8,7 @@ import {getSegmentPath} from '../../../domain/segments/segmentPath';
 import {useAppSelector} from '../../../hooks/useStore';
 
 /** Narrower than the route and the ridden track, which stay visible beneath it. */
-const LINE_STYLE = {color: 'highlight', width: 3} as const;
+const LINE_STYLE = {color: 'power', width: 3} as const;
 
 interface SegmentOverlays {
   polylines: MapPolyline[];
