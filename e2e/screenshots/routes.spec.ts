@@ -29,9 +29,6 @@ test('route list and detail', async ({app}) => {
   await captureScreen(app, 'routes/list', DENSE_VARIANTS);
   await app.pressButton(/^Corvo Pass \d/);
   await captureScreen(app, 'routes/detail-consent');
-  await app.pressButton(/Cue sheet/);
-  await captureScreen(app, 'routes/cue-sheet-long', ['small']);
-  await app.closeSheet();
   await app.pressButton('Allow');
   await app.expectText('Turns with street names');
   await captureScreen(app, 'routes/detail', DENSE_VARIANTS);
@@ -134,4 +131,6 @@ test('route builder', async ({app, page}) => {
   await captureScreen(app, 'routes/builder-name');
   await app.pressButton('Save');
   await captureScreen(app, 'routes/detail-unsnapped');
+  await app.pressButton(/Cue sheet/);
+  await captureScreen(app, 'routes/cue-sheet-long', ['small']);
 });

@@ -3,12 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AxisLabels} from '../../components/charts/AxisLabels';
 import {ElevationProfile} from '../../components/charts/ElevationProfile';
+import {listDistanceTicks} from '../../components/charts/axisTicks';
 import type {DistanceRange} from '../../components/charts/layOutProfile';
 import type {ProfilePoint} from '../../domain/activity/grade';
-import {formatDistanceAhead} from '../../i18n/formatGuidance';
 import {useUnits} from '../../i18n/unitsContext';
-
-const AXIS_LABEL_COUNT = 4;
 
 interface Props {
   profile: readonly ProfilePoint[];
@@ -24,7 +22,6 @@ export function RouteProfileChart({
 }: Props): ReactElement {
   const {t} = useTranslation('routes');
   const units = useUnits();
-  const spacingM = (range.endM - range.startM) / (AXIS_LABEL_COUNT - 1);
   return (
     <View>
       <ElevationProfile
@@ -35,10 +32,7 @@ export function RouteProfileChart({
       />
       <View aria-hidden style={styles.axis}>
         <AxisLabels
-          itemCount={AXIS_LABEL_COUNT}
-          formatLabel={index =>
-            index === 0 ? '0' : formatDistanceAhead(index * spacingM, units)
-          }
+          ticks={listDistanceTicks(range.endM - range.startM, units)}
         />
       </View>
     </View>
