@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import {Platform} from 'react-native';
 import Sound from 'react-native-sound';
 import {nativeSoundPlayer} from './soundPlayer';
@@ -10,11 +11,17 @@ jest.mock('react-native-sound', () =>
   Object.assign(jest.fn(), {MAIN_BUNDLE: '/app', setActive: jest.fn()}),
 );
 
-function playLapSound(platform, loadError = null) {
+jest.useFakeTimers();
+beforeEach(() => jest.clearAllMocks());
+
+function playLapSound(
+  platform,
+  {loadError = null, play = onEnd => onEnd(true)} = {},
+) {
   jest.replaceProperty(Platform, 'OS', platform);
   Sound.mockImplementation((_fileName, _directory, onLoad) => {
-    queueMicrotask(() => onLoad(loadError));
-    return {play: onEnd => onEnd(true), release() {}};
+    Promise.resolve(loadError).then(onLoad);
+    return {getDuration: () => 0.5, play, release: noop};
   });
   return nativeSoundPlayer.playSound('lap');
 }
@@ -38,8 +45,17 @@ it('stops ducking music after a sound', async () => {
   expect(Sound.setActive).toHaveBeenLastCalledWith(false);
 });
 
-it('rejects if the sound does not load', async () => {
-  const error = {message: 'resource not found'};
+it('resolves soon after an interrupted sound would have ended', async () => {
+  const onResolve = jest.fn();
+  playLapSound('ios', {play: noop}).then(onResolve);
 
-  await expect(playLapSound('android', error)).rejects.toBe(error);
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(onResolve).toHaveBeenCalled();
+});
+
+it('rejects if the sound does not load', async () => {
+  const loadError = {message: 'resource not found'};
+
+  await expect(playLapSound('android', {loadError})).rejects.toBe(loadError);
 });

@@ -1,9 +1,11 @@
+import {Platform} from 'react-native';
 import Tts from 'react-native-tts';
 import {flushMicrotasks} from '../../../dev/simulators/simulation';
 import {nativeSpeech} from './speech';
 
 jest.mock('react-native-tts', () => ({
   getInitStatus: jest.fn(),
+  setDefaultLanguage: jest.fn(async () => 'success'),
   setDucking: jest.fn(),
   speak: jest.fn(),
   addListener: jest.fn(() => ({remove() {}})),
@@ -28,6 +30,18 @@ it('ducks other audio', async () => {
 
 it.each(['tts-finish', 'tts-cancel'])('resolves on %s', async eventName => {
   await expect(speakUntil(eventName)).resolves.toBeUndefined();
+});
+
+it("speaks English whatever the phone's language is", async () => {
+  await speakUntil('tts-finish');
+
+  expect(Tts.setDefaultLanguage).toHaveBeenCalledWith('en-US');
+});
+
+it('rejects when the Android engine fails during an utterance', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await expect(speakUntil('tts-error')).rejects.toThrow('tts-error');
 });
 
 it('rejects when audio focus is refused', async () => {
