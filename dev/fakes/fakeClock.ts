@@ -34,7 +34,7 @@ export class FakeClock implements Clock {
   }
 
   getUtcOffsetMin(timeMs = this.getTimeMs()): number {
-    return this.utcOffsetMin ?? -new Date(timeMs).getTimezoneOffset();
+    return this.utcOffsetMin ?? nativeClock.getUtcOffsetMin(timeMs);
   }
 
   setTimeout(callback: () => void, delayMs: number): CancelTimer {

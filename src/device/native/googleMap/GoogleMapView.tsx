@@ -51,7 +51,7 @@ function ThemedMapView({
     }
   }
 
-  function handleRest(region: Region): void {
+  function handleRegionChange(region: Region): void {
     onCenterChange?.(convertFromLatLng(region));
     mapRef.current?.getCamera().then(
       camera => setVisibleZoom(camera.zoom ?? zoom),
@@ -73,7 +73,7 @@ function ThemedMapView({
         onPress?.(convertFromLatLng(event.nativeEvent.coordinate))
       }
       onPress={handlePress}
-      onRegionChangeComplete={handleRest}
+      onRegionChangeComplete={handleRegionChange}
       paddingAdjustmentBehavior="never"
       pitchEnabled={false}
       provider={PROVIDER_GOOGLE}
