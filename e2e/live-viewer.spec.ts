@@ -26,6 +26,18 @@ test('a field that is switched off mid-ride leaves the open page', async ({
   await expect(viewer.getText('Speed')).toHaveCount(0);
 });
 
+test('a finished ride shows totals without a current speed', async ({app}) => {
+  const viewer = await startSharedRide(app, 10);
+  await app.pressButton('Back');
+
+  await app.holdButton('Finish');
+
+  await expect(viewer.page.getByRole('term')).toHaveText([
+    'Distance',
+    'Moving time',
+  ]);
+});
+
 test('the viewer page loads everything, tiles included, from its own origin', async ({
   app,
 }) => {

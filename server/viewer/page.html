@@ -39,6 +39,7 @@
         <button id="recenter" type="button" hidden>Re-center</button>
       </section>
       <section id="summary" class="card">
+        <img src="viewer/icon/logo.svg" width="64" height="64" alt="" />
         <div class="status">
           <h1 id="title" aria-live="polite">Connecting</h1>
           <p id="age"></p>

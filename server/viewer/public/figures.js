@@ -6,7 +6,7 @@
  * @typedef {FigureFormat & {key: Exclude<keyof LivePoint, 'status'>}} Figure
  */
 
-const MISSING_VALUE_TEXT = '--';
+export const MISSING_VALUE_TEXT = '--';
 const MIN_PACE_SPEED_MS = 0.5;
 
 const UNIT_SYSTEMS = {
@@ -92,13 +92,17 @@ function defineFigures(units, isRun) {
 }
 
 /**
+ * Before the start and after the finish, a missing value is omitted: none will arrive.
+ *
  * @param {Pick<ViewerUpdate, 'fields' | 'latestPoint' | 'sport' | 'units'>} update
  * @returns {{label: string, value: string, unit: string}[]} In the rider's units.
  */
 export function listFigures({fields, latestPoint, sport, units}) {
   const unitSystem = UNIT_SYSTEMS[units ?? 'metric'];
+  const isInProgress = latestPoint && latestPoint.status !== 'finished';
   return Object.entries(defineFigures(unitSystem, sport === 'run'))
     .filter(([field]) => fields.some(sharedField => sharedField === field))
+    .filter(([, {key}]) => isInProgress || latestPoint?.[key] !== undefined)
     .map(([, {key, label, unit = '', formatValue = formatInteger}]) => {
       const value = latestPoint?.[key];
       return {

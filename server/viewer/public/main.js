@@ -1,4 +1,4 @@
-import {listFigures} from './figures.js';
+import {listFigures, MISSING_VALUE_TEXT} from './figures.js';
 import {getElement} from './getElement.js';
 import {ShareMap} from './shareMap.js';
 import {describeStatus} from './status.js';
@@ -28,6 +28,10 @@ function renderFigures(figures) {
     setText('dt', label, element);
     setText('span', value, element);
     setText('small', unit, element);
+    getElement('dd', element).classList.toggle(
+      'missing',
+      value === MISSING_VALUE_TEXT,
+    );
     return element;
   });
   getElement('#figures').replaceChildren(...elements);

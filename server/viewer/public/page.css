@@ -6,6 +6,8 @@
 [hidden],
 p:empty,
 dl:empty,
+.missing small,
+#map-card:not([hidden]) + #summary img,
 [data-state='ended'] .card:not(#ended),
 body:not([data-state='ended']) #ended {
   display: none !important;
@@ -109,42 +111,71 @@ dt {
 #figures div {
   background: var(--surface-muted);
   border-radius: 16px;
-  flex: 1 0 30%;
-  padding: 8px 12px;
+  flex: 1 0 26%;
+  padding: 8px clamp(8px, 2.5vw, 12px);
   white-space: nowrap;
 }
 
 dd {
   font:
-    600 1.625rem/1.2 Barlow,
+    600 clamp(1.25rem, 6.6vw, 1.625rem) / 1.2 Barlow,
     sans-serif;
   font-variant-numeric: tabular-nums;
 }
 
 small {
-  font-size: 0.875rem;
+  font-size: 0.8125rem;
 }
 
-#ended {
-  justify-items: center;
-  padding: 40px 24px;
+/* Without spacing, the two hyphens merge into one dash. */
+.missing {
+  color: var(--text-secondary);
+  letter-spacing: 0.08em;
+}
+
+.card > img {
+  border-radius: 16px;
+  margin: 0 auto 8px;
+}
+
+/* Without a map, one card fills the page. */
+#ended,
+#map-card[hidden] + #summary {
+  align-content: center;
+  align-self: stretch;
+  flex: 1;
+  grid-template-columns: minmax(0, 420px);
+  justify-content: center;
+  padding: 24px;
   text-align: center;
 }
 
-#ended img {
-  border-radius: 16px;
-  margin-bottom: 8px;
+#map-card[hidden] + #summary .status {
+  display: block;
+}
+
+#summary:has(dd) > img {
+  display: none;
+}
+
+@media (orientation: portrait) {
+  #map-card[hidden] + #summary #figures div {
+    flex-basis: 40%;
+    padding-block: 2vh;
+  }
+
+  #map-card[hidden] + #summary dd {
+    font-size: 2rem;
+  }
 }
 
 @media (min-width: 720px) {
   main {
     align-items: flex-start;
     flex-direction: row;
-    justify-content: center;
   }
 
-  #summary,
-  #ended {
+  #summary {
     width: 380px;
   }
 }

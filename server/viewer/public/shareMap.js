@@ -44,12 +44,17 @@ export class ShareMap {
   /** @type {number | undefined} */
   #lastLon;
   #hasCenteredPosition = false;
+  #isFinished = false;
 
   /** @param {HTMLElement} card Hidden while there is nothing to draw. */
   constructor(card) {
     this.card = card;
     this.recenterButton = getElement('#recenter', card);
-    this.map = L.map(getElement('#map', card), {trackResize: false});
+    this.map = L.map(getElement('#map', card), {
+      // Lines are drawn one map size beyond each edge, so that a pan does not reveal their ends.
+      renderer: L.svg({padding: 1}),
+      trackResize: false,
+    });
     addBaseLayers(this.map);
     this.routeLine = this.#addLine('route');
     this.trackLine = this.#addLine('track');
@@ -66,8 +71,10 @@ export class ShareMap {
     new ResizeObserver(() => this.map.invalidateSize()).observe(card);
   }
 
-  /** @param {Pick<ViewerUpdate, 'isSnapshot' | 'track' | 'route'>} update */
-  applyUpdate({isSnapshot, track, route}) {
+  /** @param {Pick<ViewerUpdate, 'isSnapshot' | 'track' | 'route' | 'latestPoint'>} update */
+  applyUpdate({isSnapshot, track, route, latestPoint}) {
+    const wasFinished = this.#isFinished;
+    this.#isFinished = latestPoint?.status === 'finished';
     if (isSnapshot) {
       this.#sections = [];
       this.#lastTimeMs = -Infinity;
@@ -87,7 +94,7 @@ export class ShareMap {
     }
     this.card.hidden = !position && this.routeLine.isEmpty();
     if (!this.card.hidden && this.recenterButton.hidden) {
-      this.#moveCamera(isSnapshot);
+      this.#moveCamera(isSnapshot || this.#isFinished !== wasFinished);
     }
   }
 
@@ -117,17 +124,19 @@ export class ShareMap {
     return this.#sections.at(-1)?.at(-1);
   }
 
-  /** @param {boolean} canFitRoute */
-  #moveCamera(canFitRoute) {
+  /** @param {boolean} canFitLine Whether to fit the route before the start, or the track after the finish. */
+  #moveCamera(canFitLine) {
     const position = this.#getPosition();
     this.map.invalidateSize();
-    if (position) {
+    if (position && !this.#isFinished) {
       const zoom = this.#hasCenteredPosition ? this.map.getZoom() : FOLLOW_ZOOM;
       this.map.setView(position, zoom, {animate: this.#hasCenteredPosition});
       this.#hasCenteredPosition = true;
-    } else if (canFitRoute) {
-      this.map.fitBounds(this.routeLine.getBounds().pad(0.05), {
+    } else if (canFitLine) {
+      const line = position ? this.trackLine : this.routeLine;
+      this.map.fitBounds(line.getBounds().pad(0.05), {
         animate: false,
+        maxZoom: FOLLOW_ZOOM,
       });
     }
   }

@@ -3,6 +3,8 @@
 /** @typedef {{update?: ViewerUpdate, receivedAtMs: number, isLost: boolean}} Connection */
 
 const SIGNAL_TIMEOUT_S = 30;
+/** Two point intervals, so that the text stays the same while points arrive. */
+const MIN_DISPLAYED_AGE_S = 10;
 
 const STATE_TEXTS = {
   loading: {title: 'Connecting', message: ''},
@@ -12,7 +14,7 @@ const STATE_TEXTS = {
   },
   stopped: {
     title: 'Sharing is off',
-    message: 'If it is switched back on, this page updates by itself.',
+    message: 'This page updates if it is switched back on.',
   },
   waiting: {
     title: 'Waiting for the start',
@@ -34,11 +36,11 @@ const STATE_TEXTS = {
 function formatAge(ageS) {
   const minutes = Math.floor(ageS / 60);
   if (minutes === 0) {
-    return `${ageS} s`;
+    return ageS < MIN_DISPLAYED_AGE_S ? 'just now' : `${ageS} s ago`;
   }
   return minutes < 60
-    ? `${minutes} min`
-    : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+    ? `${minutes} min ago`
+    : `${Math.floor(minutes / 60)} h ${minutes % 60} min ago`;
 }
 
 /** @type {(update: ViewerUpdate | undefined, ageS: number) => keyof typeof STATE_TEXTS} */
@@ -78,8 +80,8 @@ export function describeStatus({update, receivedAtMs, isLost}, timeMs) {
     state,
     ...STATE_TEXTS[state],
     ...(isPositionMissing && {
-      message: 'The current position is not available.',
+      message: 'No current position. The phone is still connected.',
     }),
-    age: point ? `Updated ${formatAge(ageS)} ago` : '',
+    age: point ? `Updated ${formatAge(ageS)}` : '',
   };
 }
