@@ -17,7 +17,6 @@ export function BacklogBanners(): ReactElement {
       {hasRevocation && (
         <Banner
           icon="link-variant-off"
-          variant="warning"
           title={t('queue.revocationTitle')}
           message={t('queue.revocationMessage')}
         />
@@ -25,7 +24,6 @@ export function BacklogBanners(): ReactElement {
       {hasSettings && (
         <Banner
           icon="cloud-sync-outline"
-          variant="warning"
           title={t('queue.settingsTitle')}
           message={t('queue.settingsMessage')}
         />
@@ -33,7 +31,6 @@ export function BacklogBanners(): ReactElement {
       {pointCount > 0 && (
         <Banner
           icon="cloud-off-outline"
-          variant="warning"
           title={t('queue.pointsTitle', {count: pointCount})}
           message={t('queue.pointsMessage')}
         />

@@ -15,7 +15,7 @@ export function LiveTrackingButton({isDisabled}: Props): ReactElement {
   const isOn = useAppSelector(selectCurrentShare)?.isActive;
   return (
     <IconButton
-      icon="access-point"
+      icon={isOn ? 'access-point-check' : 'access-point'}
       label={t(isOn ? 'activeLabel' : 'title')}
       variant={isOn ? 'tinted' : 'plain'}
       isDisabled={isDisabled}

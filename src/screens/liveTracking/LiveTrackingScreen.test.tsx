@@ -13,6 +13,7 @@ import {
 import {setUpTestServer} from '../../../__tests__/support/setUpTestServer';
 import {completeSignIn} from '../../../__tests__/support/signInSteps';
 import {launchPhone} from '../../../dev/simulators/simulatedPhone';
+import {savePrivacyZone} from '../../core/slices/privacyZones.slice';
 
 const server = setUpTestServer();
 
@@ -76,6 +77,24 @@ it('counts the points that are queued offline', async () => {
   await openScreen(phone);
 
   expect(await screen.findByText(/3 points queued/)).toBeOnTheScreen();
+});
+
+it('says that a privacy zone hides the rider', async () => {
+  const {phone} = await launchSharingPhone(server);
+  await recordRide(phone, 2);
+  phone.runtime.store.dispatch(
+    savePrivacyZone({
+      id: 'home',
+      center: phone.runtime.location.getLastFix(),
+      radiusM: 400,
+      offset: {distanceM: 0, bearingDeg: 0},
+    }),
+  );
+  await phone.moveRider(10, 2);
+
+  await openScreen(phone);
+
+  expect(screen.getByText('On, hidden in a privacy zone')).toBeOnTheScreen();
 });
 
 it('shows an offline revocation as pending', async () => {

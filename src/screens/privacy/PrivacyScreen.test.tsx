@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {
+  fillField,
   mountApp,
   moveRider,
   openTab,
@@ -52,11 +53,20 @@ it('keeps the offset when the radius changes', async () => {
 
   await selectOption('800 m');
   await pressButton('Save zone');
-  await pressButton('Save');
 
   expect(selectPrivacyZones(phone.runtime.store.getState())).toEqual([
     {...ZONE, radiusM: 800},
   ]);
+});
+
+it('renames a zone', async () => {
+  await openSavedZone();
+
+  await pressButton('Rename');
+  await fillField('Name', 'Work');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Work')).toBeOnTheScreen();
 });
 
 it('asks before discarding a changed radius', async () => {

@@ -7,13 +7,13 @@ import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
 import {selectPrivacyZones} from '../../core/slices/privacyZones.slice';
 import {useAppSelector} from '../../hooks/useStore';
 import {useUnits} from '../../i18n/unitsContext';
 import type {RootScreenProps} from '../../navigation/types';
 import {RoutingConsentRow} from '../routes/RoutingConsentRow';
 import {ExposedSegmentsBanner} from './ExposedSegmentsBanner';
+import {ZoneEffectsCard} from './ZoneEffectsCard';
 
 export function PrivacyScreen({
   navigation,
@@ -36,14 +36,11 @@ export function PrivacyScreen({
         <EmptyState
           icon="shield-home-outline"
           title={t('zones.emptyTitle')}
-          message={t('zones.hint')}>
+          message={t('zones.emptyMessage')}>
           {addButton}
         </EmptyState>
       ) : (
         <Card title={t('zones.title')}>
-          <Text variant="caption" color="textSecondary">
-            {t('zones.hint')}
-          </Text>
           <RowGroup>
             {zones.map(zone => (
               <ListRow
@@ -62,6 +59,7 @@ export function PrivacyScreen({
           {addButton}
         </Card>
       )}
+      <ZoneEffectsCard />
       <Card>
         <RowGroup>
           <RoutingConsentRow />

@@ -28,7 +28,7 @@ export function PrivacyZoneEditorScreen({
   navigation,
   route,
 }: RootScreenProps<'PrivacyZoneEditor'>): ReactElement {
-  const {t} = useTranslation('privacy');
+  const {t} = useTranslation(['privacy', 'common']);
   const dispatch = useAppDispatch();
   const units = useUnits();
   const zones = useAppSelector(selectPrivacyZones);
@@ -67,7 +67,15 @@ export function PrivacyZoneEditorScreen({
             onPress={searchSheet.openSheet}
           />
           {savedZone && (
-            <DeleteZoneButton zone={savedZone} onDeleted={closeEditor} />
+            <>
+              <IconButton
+                icon="pencil-outline"
+                label={t('common:rename')}
+                variant="surface"
+                onPress={nameSheet.openSheet}
+              />
+              <DeleteZoneButton zone={savedZone} onDeleted={closeEditor} />
+            </>
           )}
         </>
       }>
@@ -83,7 +91,9 @@ export function PrivacyZoneEditorScreen({
       <Button
         label={t('editor.save')}
         isDisabled={zone === undefined}
-        onPress={nameSheet.openSheet}
+        onPress={
+          savedZone ? () => handleSave(savedZone.name) : nameSheet.openSheet
+        }
       />
       <PlaceSearchSheet
         {...searchSheet.sheetProps}

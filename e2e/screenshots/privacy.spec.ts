@@ -1,0 +1,76 @@
+import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
+import {expect, test} from '../support/fixtures';
+import {openViewerPage, startSharing} from '../support/liveTrackingActions';
+import {LONG_NAME} from '../support/screenStates';
+
+test('privacy', async ({app}) => {
+  await app.openHome();
+  await app.advanceTime(2);
+  await app.openTab('Settings');
+  await app.pressButton('Privacy');
+  await captureScreen(app, 'privacy/empty');
+  await app.pressButton('Add a zone');
+  await captureScreen(app, 'privacy/editor', DENSE_VARIANTS);
+  await app.pressButton('Save zone');
+  await app.pressButton('Save');
+  await app.expectText('400 m radius');
+  await captureScreen(app, 'privacy/zones', DENSE_VARIANTS);
+  await app.pressButton(/^Home/);
+  await app.pressButton('Rename');
+  await app.fillField('Name', LONG_NAME);
+  await captureScreen(app, 'privacy/rename');
+  await app.pressButton('Save');
+  await app.pressButton(/400 m radius/);
+  await captureScreen(app, 'privacy/editor-saved', ['small']);
+  await app.pressButton('Delete zone');
+  await captureScreen(app, 'privacy/delete');
+});
+
+test('a shared ride that starts in a zone', async ({app}) => {
+  await app.openHome('Sign in with Plus');
+  await app.advanceTime(2);
+  const viewer = await openViewerPage(app, await startSharing(app));
+  await app.pressButton(/^Privacy zones/);
+  await app.pressButton('Add a zone');
+  await app.pressButton('Save zone');
+  await app.pressButton('Save');
+  await app.expectText('400 m radius');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.recordActivity('Ride', 20);
+  await app.pressButton('Live tracking, on');
+  await app.expectText('On, hidden in a privacy zone');
+  await captureScreen(app, 'privacy/live-hidden');
+  await viewer.expectText('Waiting for the start');
+  await captureScreen(viewer, 'privacy/viewer-hidden');
+  await app.advanceUntilVisible(viewer.getText('Live'), 120);
+  await captureScreen(viewer, 'privacy/viewer-outside');
+});
+
+test('a zone on a published segment while offline', async ({app}) => {
+  await app.openHome('Sign in with Plus');
+  await app.runControl('Load a demo week');
+  await app.advanceTime(2);
+  await app.openTab('History');
+  await app.pressButton(/^Lunch ride/);
+  await app.pressButton('Activity options');
+  await app.pressButton('Create segment');
+  await app.pressButton('Continue');
+  await app.fillField('Name', 'From my door');
+  await app.page.getByRole('switch', {name: 'Publish'}).click();
+  await app.pressButton('Save segment');
+  await app.expectText('Ride · Published by you');
+  await app.runControl('Go offline');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.openTab('Settings');
+  await app.pressButton('Privacy');
+  await app.pressButton('Add a zone');
+  await app.selectOption('1.6 km');
+  await app.pressButton('Save zone');
+  await app.pressButton('Save');
+  await app.expectText('1 segment is still public');
+  await captureScreen(app, 'privacy/exposed-segment', ['small']);
+  await app.runControl('Go online');
+  await expect(app.getText('1 segment is still public')).toBeHidden();
+});
