@@ -2,7 +2,6 @@ import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {createAccountRouter} from './accounts/accountRouter';
 import {createBillingRouter} from './billing/billingRouter';
-import {deleteExpiredRows} from './database/deleteExpiredRows';
 import type {ServerDependencies} from './dependencies';
 import {createFileRouter} from './files/fileRouter';
 import {createErrorHandler, rejectUnknownRoute} from './http/errorHandler';
@@ -14,7 +13,6 @@ import {createOfflineMapRouter} from './offlineMaps/offlineMapRouter';
 import {createPlaceRouter} from './places/placeRouter';
 import {createRegionRouter} from './region/regionRouter';
 import {createRoutingRouter} from './routing/routingRouter';
-import {scheduleJob} from './scheduleJob';
 import {createSegmentRouter} from './segments/segmentRouter';
 import {createAuthorizationRouter} from './services/authorizationRouter';
 import {createServiceRouter} from './services/serviceRouter';
@@ -22,18 +20,12 @@ import {createTileRouter} from './tiles/tileRouter';
 import {createWeatherRouter} from './weather/weatherRouter';
 
 const MAX_JSON_BODY_SIZE = '2mb';
-const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;
 
 /** Routers declare their full paths, so that the log has the whole route pattern. */
 export function createApp(dependencies: ServerDependencies): Express {
   const {configuration, logger} = dependencies;
   const app = express();
   app.set('trust proxy', configuration.TRUSTED_PROXY_COUNT);
-  scheduleJob(dependencies, {
-    name: 'deletion of expired rows',
-    intervalMs: CLEANUP_INTERVAL_MS,
-    runJob: () => deleteExpiredRows(dependencies),
-  });
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.use(express.json({limit: MAX_JSON_BODY_SIZE}));

@@ -3,6 +3,7 @@ import {createServer, type RequestListener, type Server} from 'node:http';
 import {createApp} from './createApp';
 import {openDatabase} from './database/openDatabase';
 import type {ServerDependencies, ServerOptions} from './dependencies';
+import {scheduleMaintenance} from './scheduleMaintenance';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
@@ -47,6 +48,7 @@ export async function startServer(
     createListener(dependencies),
   );
   await once(server.listen(PORT, HOST), 'listening');
+  scheduleMaintenance(dependencies);
   return {
     dependencies,
     async stopServer() {

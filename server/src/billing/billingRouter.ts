@@ -10,10 +10,8 @@ import {
 import type {ServerDependencies} from '../dependencies';
 import {parseInput} from '../http/parseInput';
 import {limitByIpAddress, type RateLimit} from '../http/rateLimit';
-import {scheduleJob} from '../scheduleJob';
 import {SubscriptionService} from './subscriptionService';
 
-const REFRESH_INTERVAL_MS = 5 * 60 * 1000;
 const RECEIPTS_PER_ACCOUNT: RateLimit = {
   name: 'receiptsPerAccount',
   maxRequestCount: 30,
@@ -34,12 +32,6 @@ export function createBillingRouter(dependencies: ServerDependencies): Router {
     appStore: new SubscriptionService(dependencies, 'appStore'),
     googlePlay: new SubscriptionService(dependencies, 'googlePlay'),
   };
-  // Google sends notifications only through its hosted Pub/Sub, so the server polls.
-  scheduleJob(dependencies, {
-    name: 'refresh of Google Play subscriptions',
-    intervalMs: REFRESH_INTERVAL_MS,
-    runJob: () => services.googlePlay.refreshDueSubscriptions(),
-  });
 
   router.post(
     '/billing/verify',
