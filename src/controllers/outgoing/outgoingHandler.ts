@@ -5,7 +5,7 @@ import type {BackendError} from '../../services/backendError';
 export interface OutgoingBatch<Payload> {
   activityId: string;
   payloads: Payload[];
-  /** Sends as the account that queued the items, and aborts if they are cancelled. */
+  /** Sends as the account that queued the items, and aborts if they are canceled. */
   sendRequest<Result>(request: BackendRequest): Promise<Result>;
 }
 
