@@ -12,6 +12,7 @@ export const PRODUCT_IDS: Record<PaidTier, string> = {
 
 export const receiptSchema = object({
   store: string().oneOf(['appStore', 'googlePlay']).required(),
+  /** A signed App Store transaction or a Google Play purchase token. */
   receipt: string().max(MAX_RECEIPT_LENGTH).required(),
 });
 

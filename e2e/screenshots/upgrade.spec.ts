@@ -12,7 +12,10 @@ test('upgrade sheet', async ({app}) => {
   await openSubscription(app);
   await captureScreen(app, 'upgrade/subscription-free', DENSE_VARIANTS);
   await app.pressButton('See plans');
-  await captureScreen(app, 'upgrade/offer', DENSE_VARIANTS);
+  await captureScreen(app, 'upgrade/offer', [...DENSE_VARIANTS, 'landscape']);
+  await app.selectOption(/^Pro/);
+  await captureScreen(app, 'upgrade/offer-pro', DENSE_VARIANTS);
+  await app.selectOption(/^Plus/);
   await app.runControl('Sign in with Free');
   await app.pressButton('Continue with Plus');
   await app.expectText('Switchback Plus');
@@ -21,6 +24,14 @@ test('upgrade sheet', async ({app}) => {
   await app.pressButton('Restore purchases');
   await app.expectText('Used by another account');
   await captureScreen(app, 'upgrade/receipt-in-use');
+});
+
+test('a restore without purchases', async ({app}) => {
+  await openSubscription(app);
+  await app.runControl('Sign in with Free');
+  await app.pressButton('Restore purchases');
+  await app.expectText('Nothing to restore');
+  await captureScreen(app, 'upgrade/nothing-to-restore');
 });
 
 for (const [name, control] of [
@@ -41,7 +52,7 @@ for (const [name, control] of [
 test('no store', async ({app}) => {
   await openSubscription(app, 'No store');
   await app.pressButton('See plans');
-  await captureScreen(app, 'upgrade/unavailable');
+  await captureScreen(app, 'upgrade/unavailable', ['small']);
 });
 
 test('a store that is slow, then fails', async ({app, page}) => {

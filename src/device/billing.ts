@@ -1,3 +1,4 @@
+import type {Receipt} from '../../contract/billing';
 import type {PaidTier} from '../../contract/entitlements';
 
 export interface Product {
@@ -7,16 +8,13 @@ export interface Product {
   priceText: string;
 }
 
-export interface Purchase {
+export interface Purchase extends Receipt {
   productId: string;
-  store: 'appStore' | 'googlePlay';
-  /** A signed App Store transaction or a Google Play purchase token. */
-  receipt: string;
 }
 
 export type PurchaseResult =
   | {status: 'purchased'; purchase: Purchase}
-  | {status: 'pending' | 'cancelled' | 'failed'};
+  | {status: 'pending' | 'canceled' | 'failed'};
 
 export interface Billing {
   getProducts(): Promise<Product[]>;

@@ -22,7 +22,7 @@ export async function runTask<Result>(
       slice = await clock.requestTimeSlice();
     }
     if (signal?.aborted) {
-      throw new CancellationError('The task was cancelled through signal');
+      throw new CancellationError('The task was canceled through signal');
     }
     step = task.next();
   }

@@ -31,8 +31,8 @@ export const SUBSCRIPTION_CONTROLS: ControlGroup = {
     Pro: simulation => setTier(simulation, 'tier2'),
     'Purchases succeed': ({device}) =>
       (device.billing.nextStatus = 'purchased'),
-    'Purchases are cancelled': ({device}) =>
-      (device.billing.nextStatus = 'cancelled'),
+    'Purchases are canceled': ({device}) =>
+      (device.billing.nextStatus = 'canceled'),
     'Purchases fail': ({device}) => (device.billing.nextStatus = 'failed'),
     'Purchases stay pending': ({device}) =>
       (device.billing.nextStatus = 'pending'),

@@ -10,7 +10,7 @@ import {
 
 const TIMEOUT_MS = 8000;
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
-/** A cancelled subscription lasts until its expiry. */
+/** A canceled subscription lasts until its expiry. */
 const ENTITLED_STATES = [
   'SUBSCRIPTION_STATE_ACTIVE',
   'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',

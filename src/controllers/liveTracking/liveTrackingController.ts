@@ -164,7 +164,7 @@ export class LiveTrackingController {
     return this.channels[channelName]
       .cancelItems(activityId)
       .catch(error =>
-        logger.logError(`Cancelling live ${channelName} failed`, error),
+        logger.logError(`Canceling live ${channelName} failed`, error),
       );
   }
 }

@@ -29,7 +29,7 @@ function getTier() {
 
 it.each([
   ['purchased', 'tier1'],
-  ['cancelled', 'free'],
+  ['canceled', 'free'],
   ['failed', 'free'],
   ['pending', 'free'],
 ])('follows a %s purchase with the tier %s', async (status, expected) => {

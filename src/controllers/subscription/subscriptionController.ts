@@ -29,7 +29,7 @@ const VERIFICATION_OUTCOMES = [
 type VerificationOutcome = (typeof VERIFICATION_OUTCOMES)[number];
 
 export type PurchaseOutcome =
-  VerificationOutcome | 'cancelled' | 'failed' | 'signInRequired';
+  VerificationOutcome | 'canceled' | 'failed' | 'signInRequired';
 
 const OUTCOMES_BY_ERROR_CODE: Record<string, VerificationOutcome> = {
   purchasePending: 'pending',

@@ -1,24 +1,38 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {PaidTier} from '../../../contract/entitlements';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {SPACING} from '../../theme/sizes';
 
-const BENEFITS = [
-  {feature: 'radar', icon: 'radar'},
-  {feature: 'workouts', icon: 'chart-bar'},
-  {feature: 'estimatedPower', icon: 'lightning-bolt'},
-  {feature: 'liveSegments', icon: 'flag-checkered'},
-  {feature: 'offlineMaps', icon: 'map-check'},
-  {feature: 'liveTracking', icon: 'access-point'},
-] as const;
+const BENEFITS = {
+  tier1: [
+    {feature: 'radar', icon: 'radar'},
+    {feature: 'workouts', icon: 'chart-bar'},
+    {feature: 'estimatedPower', icon: 'lightning-bolt'},
+    {feature: 'liveSegments', icon: 'flag-checkered'},
+    {feature: 'offlineMaps', icon: 'map-check'},
+    {feature: 'liveTracking', icon: 'access-point'},
+  ],
+  tier2: [
+    {feature: 'fitnessTrends', icon: 'chart-line'},
+    {feature: 'seasonCurves', icon: 'chart-bell-curve-cumulative'},
+    {feature: 'wPrimeBalance', icon: 'battery-charging-60'},
+    {feature: 'routeSimulation', icon: 'home-lightning-bolt-outline'},
+    {feature: 'tier1', icon: 'check-all'},
+  ],
+} as const;
 
-export function BenefitList(): ReactElement {
+interface Props {
+  tier: PaidTier;
+}
+
+export function BenefitList({tier}: Props): ReactElement {
   const {t} = useTranslation('upgrade');
   return (
     <View style={styles.list}>
-      {BENEFITS.map(({feature, icon}) => (
+      {BENEFITS[tier].map(({feature, icon}) => (
         <View key={feature} style={styles.benefit}>
           <Icon name={icon} size={20} color="primary" />
           <Text variant="chip" style={styles.label}>

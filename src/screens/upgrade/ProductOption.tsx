@@ -35,7 +35,7 @@ export function ProductOption({
       ]}>
       <ListRow
         title={t(`common:tiers.${product.tier}`)}
-        subtitle={t(`products.${product.tier}`)}
+        subtitle={t(`products.${isSelected ? 'selected' : product.tier}`)}
         leading={<SelectionMark isSelected={isSelected} />}
         trailing={
           <Figure text={product.priceText} unit={t('perYear')} size={22} />

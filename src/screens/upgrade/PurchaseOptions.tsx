@@ -4,13 +4,13 @@ import {View} from 'react-native';
 import {includesTier, type PaidTier} from '../../../contract/entitlements';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {ListSkeleton} from '../../components/ListSkeleton';
 import {Text} from '../../components/Text';
 import {useListProductsQuery} from '../../core/queries/billing.queries';
 import {selectIsSignedIn} from '../../core/slices/account.slice';
 import {selectTier} from '../../core/slices/subscription.slice';
 import {useAppSelector} from '../../hooks/useStore';
 import {ProductOption} from './ProductOption';
+import {ProductSkeleton} from './ProductSkeleton';
 import {PurchaseBanner} from './PurchaseBanner';
 import {isAwaitingConfirmation, type PurchaseFlow} from './usePurchase';
 
@@ -25,7 +25,7 @@ export function PurchaseOptions({
   tier,
   onTierChange,
 }: Props): ReactElement {
-  const {t} = useTranslation(['upgrade', 'common']);
+  const {t} = useTranslation(['upgrade', 'account', 'common']);
   const currentTier = useAppSelector(selectTier);
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const {data: products, isError, refetch} = useListProductsQuery();
@@ -41,7 +41,7 @@ export function PurchaseOptions({
     );
   }
   if (products === undefined) {
-    return <ListSkeleton rowCount={2} />;
+    return <ProductSkeleton />;
   }
   const selectedProduct = products.find(product => product.tier === tier);
   if (selectedProduct === undefined) {
@@ -49,7 +49,14 @@ export function PurchaseOptions({
       <Banner
         icon="store-off-outline"
         title={t('unavailable.title')}
-        message={t('unavailable.message')}
+        message={t(
+          isSignedIn ? 'unavailable.message' : 'unavailable.messageSignedOut',
+        )}
+        action={
+          isSignedIn
+            ? undefined
+            : {label: t('account:signIn.title'), onPress: restorePurchases}
+        }
       />
     );
   }

@@ -62,6 +62,26 @@ it('says that purchases are unavailable when the store has no products', async (
   ).toBeOnTheScreen();
 });
 
+it("unlocks an account's tier through sign-in when the store has no products", async () => {
+  const {account} = await server.createUser({tier: 'tier1'});
+  const phone = await renderApp({serverUrl: server.url});
+  phone.device.billing.products = [];
+  await toggleSwitch('Live tracking');
+
+  await pressButton('Sign in');
+  await completeSignIn(server, account.email);
+
+  expect(await screen.findByText('Your link')).toBeOnTheScreen();
+});
+
+it('lists the benefits of the selected plan', async () => {
+  await renderSheet('radar');
+
+  await selectOption(/Pro/);
+
+  expect(screen.getByText('W′ balance')).toBeOnTheScreen();
+});
+
 describe('while signed out', () => {
   let phone;
 

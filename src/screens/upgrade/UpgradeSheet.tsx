@@ -58,7 +58,7 @@ function OfferSheet({feature}: {feature?: PaidFeature}): ReactElement {
           </View>
         </>
       )}
-      <BenefitList />
+      <BenefitList tier={tier} />
       <PurchaseOptions purchase={purchase} tier={tier} onTierChange={setTier} />
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {includesTier} from '../../../contract/entitlements';
 import {showToast} from '../../components/Toast';
 import type {PurchaseOutcome} from '../../controllers/subscription/subscriptionController';
 import {
@@ -25,15 +26,16 @@ export function isAwaitingConfirmation(status: PurchaseStatus): boolean {
   return status === 'pending' || status === 'unconfirmed';
 }
 
-/** Updates a status that awaits confirmation, once the controller has the server's answer. */
+/** Accounts for a tier that arrives with a later confirmation, or with the sign-in before a restore. */
 function useConfirmedStatus(status: PurchaseStatus): PurchaseStatus {
   const tier = useAppSelector(selectTier);
   const unconfirmedPurchase = useAppSelector(selectUnconfirmedPurchase);
   const [initialTier] = useState(tier);
+  const isUpgraded = !includesTier(initialTier, tier);
   if (isAwaitingConfirmation(status) && !unconfirmedPurchase) {
-    return tier === initialTier ? 'idle' : 'purchased';
+    return isUpgraded ? 'purchased' : 'idle';
   }
-  return status;
+  return status === 'nothingToRestore' && isUpgraded ? 'purchased' : status;
 }
 
 export function usePurchase(): PurchaseFlow {
