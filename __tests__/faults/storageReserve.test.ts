@@ -1,4 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
+import {launchPhone} from '../../dev/simulators/simulatedPhone';
 import {selectHasWarning} from '../../src/core/selectors/warnings';
 import {launchRecording, saveSamples} from '../support/recordingFixtures';
 import {launchWithSensors} from '../support/sensorFixtures';
@@ -71,13 +72,28 @@ it('says once that storage is almost full', async () => {
 });
 
 it('warns at Start if there is no room for the reserve', async () => {
-  const phone = await launchWithSensors([]);
+  const phone = await launchPhone();
   phone.device.fileSystem.freeSpaceBytes = 1024 * 1024;
 
   phone.runtime.recorder.startRecording('ride');
   await phone.advanceTime(2);
 
   expect(phone.device.speech.listTexts()).toEqual([LOW_STORAGE_WARNING]);
+});
+
+it('leaves no partial reserve if the free space was overstated', async () => {
+  const phone = await launchPhone();
+  const {fileSystem, logger} = phone.device;
+  logger.areErrorsExpected = true;
+  fileSystem.writeFile = async (path, bytes) => {
+    fileSystem.files.set(path, bytes.slice(0, 1024));
+    throw new Error(`ENOSPC: no space left for path ${path}`);
+  };
+
+  phone.runtime.recorder.startRecording('ride');
+  await phone.advanceTime(1);
+
+  expect(fileSystem.files.size).toBe(0);
 });
 
 describe('after the user has freed space', () => {

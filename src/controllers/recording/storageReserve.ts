@@ -26,7 +26,16 @@ async function ensureReserveFile(fileSystem: FileSystem): Promise<boolean> {
   await fileSystem.createDirectory(RESERVE_DIRECTORY, {
     isExcludedFromBackup: true,
   });
-  await fileSystem.writeFile(RESERVE_PATH, new Uint8Array(RESERVE_SIZE_BYTES));
+  try {
+    await fileSystem.writeFile(
+      RESERVE_PATH,
+      new Uint8Array(RESERVE_SIZE_BYTES),
+    );
+  } catch (error) {
+    // Android's free space includes blocks that apps cannot use, so a partial file can fill the disk.
+    await fileSystem.deletePath(RESERVE_PATH);
+    throw error;
+  }
   return true;
 }
 
