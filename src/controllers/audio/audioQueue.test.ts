@@ -43,7 +43,7 @@ it('replaces a waiting cue that has the same key', async () => {
   expect(phone.device.speech.listTexts()).toEqual(['first', 'third']);
 });
 
-it('releases the music after one of two overlapping cues is cancelled', async () => {
+it('releases the music after one of two overlapping cues is canceled', async () => {
   const phone = await enqueueCues([
     {priority: 'split', key: 'lap', text: 'lap'},
     {priority: 'split', text: 'split'},

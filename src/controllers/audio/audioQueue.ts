@@ -38,7 +38,7 @@ export interface AudioCue {
 interface QueueEntry {
   cue: AudioCue;
   expiresAtMs: number;
-  isCancelled: boolean;
+  isCanceled: boolean;
 }
 
 function getRank({cue}: QueueEntry): number {
@@ -58,11 +58,11 @@ export class AudioQueue {
   enqueueCue(cue: AudioCue): void {
     const expiresAtMs =
       this.context.device.clock.getMonotonicMs() + MAX_WAIT_MS;
-    const entry = {cue, expiresAtMs, isCancelled: false};
+    const entry = {cue, expiresAtMs, isCanceled: false};
     const current = this.currentEntry;
     if (
       current?.cue.text &&
-      !current.isCancelled &&
+      !current.isCanceled &&
       getRank(entry) < getRank(current)
     ) {
       this.waitingEntries.unshift({
@@ -97,10 +97,10 @@ export class AudioQueue {
 
   private cancelEntry(entry: QueueEntry): void {
     const {speech, logger} = this.context.device;
-    if (entry.isCancelled) {
+    if (entry.isCanceled) {
       return;
     }
-    entry.isCancelled = true;
+    entry.isCanceled = true;
     this.setPlaybackTimeout(() => this.playNextEntry(), STOP_TIMEOUT_MS);
     speech
       .stopSpeaking()
@@ -140,7 +140,7 @@ export class AudioQueue {
       await this.playSound(sound);
     }
     const {isVoiceEnabled} = selectSettings(this.context.store.getState());
-    if (!text || !isVoiceEnabled || entry.isCancelled) {
+    if (!text || !isVoiceEnabled || entry.isCanceled) {
       return;
     }
     const wasSpoken = await this.speakText(text);

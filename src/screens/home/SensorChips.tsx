@@ -67,5 +67,10 @@ export function SensorChips(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s},
+  row: {
+    columnGap: SPACING.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.s,
+  },
 });

@@ -3,8 +3,8 @@ import isEqual from 'lodash/isEqual';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type AnySchema, array, object} from 'yup';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {QuantityField} from '../../components/form/QuantityField';
 import {
@@ -73,9 +73,9 @@ export function ZoneEditorScreen({
       form={form}
       actions={
         derivedBounds && (
-          <Button
+          <IconButton
+            icon="restore"
             label={t('zones.reset')}
-            size="small"
             variant="header"
             onPress={() =>
               form.setFieldValue('bounds', derivedBounds.map(input.formatText))
