@@ -1,12 +1,22 @@
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
-import {scaleSize} from '../theme/sizes';
 import {useTheme} from '../theme/theme';
+
+const WIDTH = 210;
+const HEIGHT = 160;
+/** In a shorter window it shrinks, so that the actions below it stay in view. */
+const FULL_SIZE_WINDOW_HEIGHT = 844;
 
 export function SummitIllustration(): ReactElement {
   const {colors} = useTheme();
+  const {height} = useWindowDimensions();
+  const scale = Math.min(height / FULL_SIZE_WINDOW_HEIGHT, 1);
   return (
-    <Svg width={scaleSize(202)} height={scaleSize(154)} viewBox="0 0 210 160">
+    <Svg
+      width={WIDTH * scale}
+      height={HEIGHT * scale}
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
       <Circle cx={104} cy={80} r={80} fill={colors.primaryTint} />
       <Circle cx={60} cy={46} r={11} fill={colors.highlight} />
       <Path
