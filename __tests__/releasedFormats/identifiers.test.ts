@@ -3,7 +3,7 @@ import difference from 'lodash/difference';
 import map from 'lodash/map';
 import {METRIC_CATALOG} from '../../src/domain/metrics/catalog';
 import {PLAN_CATALOG} from '../../src/domain/plans/planCatalog';
-import {listBuiltInWorkouts} from '../../src/i18n/libraryText';
+import {listBuiltInWorkouts} from '../../src/domain/workouts/library';
 import {readReleasedFile} from './releasedData';
 
 it.each([

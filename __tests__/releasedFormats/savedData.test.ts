@@ -127,7 +127,7 @@ describe.each(['an app update', 'an archive restore'])('after %s', source => {
   });
 
   it('has the workout', async () => {
-    const {steps} = await repositories.workouts.findOwnWorkout('own-workout');
+    const {steps} = await repositories.workouts.getWorkout('own-workout');
 
     expect(steps).toEqual([
       createPowerStep(20, 60),

@@ -1,6 +1,7 @@
 import type {Database, SqlRow, SqlStatement} from '../device/database';
 import type {ActivityHeader} from '../domain/activity/activity';
 import {getLocalDate} from '../domain/calendarDate';
+import {findBuiltInWorkout} from '../domain/workouts/library';
 import type {WorkoutResult} from '../domain/workouts/result';
 import type {Workout} from '../domain/workouts/workout';
 import {createRowsDelete} from './activityRows';
@@ -60,12 +61,17 @@ export class WorkoutRepository {
     return rows.map(parseWorkoutRow);
   }
 
-  async findOwnWorkout(workoutId: string): Promise<Workout | undefined> {
+  /** Finds an own or a built-in workout. */
+  async getWorkout(workoutId: string): Promise<Workout> {
     const [row] = await this.database.execute(
       'SELECT * FROM workouts WHERE id = ?',
       [workoutId],
     );
-    return row && parseWorkoutRow(row);
+    const workout = row ? parseWorkoutRow(row) : findBuiltInWorkout(workoutId);
+    if (workout === undefined) {
+      throw new RangeError(`No workout has workoutId ${workoutId}`);
+    }
+    return workout;
   }
 
   saveWorkout(workout: Workout): Promise<void> {

@@ -9,7 +9,6 @@ import {
 } from '../../domain/plans/planDay';
 import type {Workout} from '../../domain/workouts/workout';
 import {createLocalMutation, createLocalQuery, localApi} from './localApi';
-import {loadWorkout} from './workouts.queries';
 
 export interface ScheduledWorkout extends PlanDay {
   workout: Workout;
@@ -33,7 +32,7 @@ const plansApi = localApi
           return Promise.all(
             days.map(async day => ({
               ...day,
-              workout: await loadWorkout(repositories.workouts, day.workoutId),
+              workout: await repositories.workouts.getWorkout(day.workoutId),
             })),
           );
         }),

@@ -1,17 +1,6 @@
 import type {WorkoutResult} from '../../domain/workouts/result';
 import type {Workout} from '../../domain/workouts/workout';
-import {getBuiltInWorkout} from '../../i18n/libraryText';
-import type {WorkoutRepository} from '../../storage/workoutRepository';
 import {createLocalMutation, createLocalQuery, localApi} from './localApi';
-
-/** Returns an own or a built-in workout. */
-export async function loadWorkout(
-  repository: WorkoutRepository,
-  workoutId: string,
-): Promise<Workout> {
-  const ownWorkout = await repository.findOwnWorkout(workoutId);
-  return ownWorkout ?? getBuiltInWorkout(workoutId);
-}
 
 export const workoutsApi = localApi
   .enhanceEndpoints({
@@ -27,7 +16,7 @@ export const workoutsApi = localApi
       }),
       getWorkout: build.query<Workout, string>({
         queryFn: createLocalQuery((workoutId, {repositories}) =>
-          loadWorkout(repositories.workouts, workoutId),
+          repositories.workouts.getWorkout(workoutId),
         ),
         providesTags: (_workout, _error, id) => [{type: 'Workout', id}],
       }),

@@ -1,41 +1,50 @@
 import sumBy from 'lodash/sumBy';
-import {getWorkoutDefinition} from '../workouts/library';
-import type {WorkoutDefinition} from '../workouts/series/series';
+import {findBuiltInWorkout} from '../workouts/library';
+import {createBuiltInId} from '../workouts/series/series';
 import {createTimeline, summarizeTimeline} from '../workouts/timeline';
-import type {WorkoutSport} from '../workouts/workout';
+import type {Workout, WorkoutSport} from '../workouts/workout';
 
 export const WEEK_PHASES = ['build', 'recovery', 'taper'] as const;
 
 type WeekPhase = (typeof WEEK_PHASES)[number];
 
 /** The longest session comes last. Every week of a plan has the same length. */
-type WeekRow = [phase: WeekPhase, ...workoutIds: string[]];
+type WeekRow = [phase: WeekPhase, ...workoutNames: string[]];
 
 export interface Plan {
-  /** Stored in the calendar. Also its key under `plans` in `i18n/en/library.json`. */
   id: string;
+  name: string;
+  description: string;
   sport: WorkoutSport;
   weeks: WeekRow[];
 }
 
 export interface PlanWeek {
   phase: WeekPhase;
-  workouts: WorkoutDefinition[];
+  workouts: Workout[];
   durationS: number;
   load: number;
 }
 
+function getWorkoutByName(name: string): Workout {
+  const workout = findBuiltInWorkout(createBuiltInId(name));
+  if (workout === undefined) {
+    throw new RangeError(`name must be a built-in workout, received ${name}`);
+  }
+  return workout;
+}
+
 export function countWeeklySessions(plan: Plan): number {
-  const [, ...workoutIds] = plan.weeks[0];
-  return workoutIds.length;
+  const [, ...workoutNames] = plan.weeks[0];
+  return workoutNames.length;
 }
 
 export function listPlanWeeks(
   plan: Plan,
   thresholdSpeedMs?: number,
 ): PlanWeek[] {
-  return plan.weeks.map(([phase, ...workoutIds]) => {
-    const workouts = workoutIds.map(getWorkoutDefinition);
+  return plan.weeks.map(([phase, ...workoutNames]) => {
+    const workouts = workoutNames.map(getWorkoutByName);
     const summaries = workouts.map(workout =>
       summarizeTimeline(createTimeline(workout, thresholdSpeedMs), plan.sport),
     );

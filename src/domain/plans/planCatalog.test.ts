@@ -13,7 +13,7 @@ it('has at least 10 plans', () => {
   expect(PLAN_CATALOG.length).toBeGreaterThanOrEqual(10);
 });
 
-describe.each(PLAN_CATALOG)('$id', plan => {
+describe.each(PLAN_CATALOG)('$name', plan => {
   const weeks = listPlanWeeks(plan);
 
   it('lasts 4 to 16 weeks', () => {

@@ -1,9 +1,9 @@
 import uniqBy from 'lodash/uniqBy';
-import {listWorkoutDefinitions} from './library';
+import {listBuiltInWorkouts} from './library';
 import {createTimeline} from './timeline';
 import {listTargetTypes, WORKOUT_GOALS} from './workout';
 
-const workouts = listWorkoutDefinitions();
+const workouts = listBuiltInWorkouts();
 
 function listWorkouts(sport, target) {
   return workouts.filter(
@@ -13,10 +13,10 @@ function listWorkouts(sport, target) {
   );
 }
 
-function listIds(isMatch, candidates = workouts) {
+function listNames(isMatch, candidates = workouts) {
   return candidates
     .filter(workout => isMatch(createTimeline(workout)))
-    .map(({id}) => id);
+    .map(({name}) => name);
 }
 
 /** Integrates Skiba's differential model second by second, for CP 250 W and W′ 20 kJ. */
@@ -56,8 +56,8 @@ it.each([
   expect(new Set(goals)).toEqual(new Set(WORKOUT_GOALS[sport]));
 });
 
-it('gives each workout its own id', () => {
-  expect(uniqBy(workouts, 'id')).toHaveLength(workouts.length);
+it.each(['id', 'name'])('gives each workout its own %s', field => {
+  expect(uniqBy(workouts, field)).toHaveLength(workouts.length);
 });
 
 it('gives each workout its own step list', () => {
@@ -77,15 +77,15 @@ it('gives each workout its own step list', () => {
 });
 
 it('starts each workout with a warm-up', () => {
-  expect(listIds(steps => steps[0].role !== 'warmup')).toEqual([]);
+  expect(listNames(steps => steps[0].role !== 'warmup')).toEqual([]);
 });
 
 it('ends each workout with a cool-down', () => {
-  expect(listIds(steps => steps.at(-1).role !== 'cooldown')).toEqual([]);
+  expect(listNames(steps => steps.at(-1).role !== 'cooldown')).toEqual([]);
 });
 
 it('has no step shorter than 10 s', () => {
-  expect(listIds(steps => !steps.every(step => step.plannedS >= 10))).toEqual(
+  expect(listNames(steps => !steps.every(step => step.plannedS >= 10))).toEqual(
     [],
   );
 });
@@ -97,12 +97,15 @@ it('sets no heart rate target for less than two minutes', () => {
     step.mode !== 'free' &&
     step.plannedS < 120;
 
-  expect(listIds(steps => steps.some(isTooShort))).toEqual([]);
+  expect(listNames(steps => steps.some(isTooShort))).toEqual([]);
 });
 
 it('keeps W′ balance above 0 in every ride by power', () => {
   expect(
-    listIds(steps => findMinWPrimeJ(steps) <= 0, listWorkouts('ride', 'power')),
+    listNames(
+      steps => findMinWPrimeJ(steps) <= 0,
+      listWorkouts('ride', 'power'),
+    ),
   ).toEqual([]);
 });
 

@@ -19,7 +19,8 @@ import {TEMPO_RUNS} from './families/tempoRuns';
 import {THRESHOLD_RIDES} from './families/thresholdRides';
 import {TRACK_RUNS} from './families/trackRuns';
 import {VO2_MAX_RIDES} from './families/vo2MaxRides';
-import {buildFamily, type WorkoutDefinition} from './series/series';
+import {buildFamily} from './series/series';
+import type {Workout} from './workout';
 
 const FAMILIES = [
   THRESHOLD_RIDES,
@@ -43,20 +44,14 @@ const FAMILIES = [
 ];
 
 /** Builds the library on the first call. Families alternate, so that the top of the list shows each. */
-export const listWorkoutDefinitions = once((): readonly WorkoutDefinition[] =>
+export const listBuiltInWorkouts = once((): readonly Workout[] =>
   compact(zip(...FAMILIES.map(buildFamily)).flat()),
 );
 
-const getDefinitionsById = once(
-  () => new Map(listWorkoutDefinitions().map(workout => [workout.id, workout])),
+const getWorkoutsById = once(
+  () => new Map(listBuiltInWorkouts().map(workout => [workout.id, workout])),
 );
 
-export function getWorkoutDefinition(workoutId: string): WorkoutDefinition {
-  const definition = getDefinitionsById().get(workoutId);
-  if (definition === undefined) {
-    throw new RangeError(
-      `workoutId must be in the library, received ${workoutId}`,
-    );
-  }
-  return definition;
+export function findBuiltInWorkout(workoutId: string): Workout | undefined {
+  return getWorkoutsById().get(workoutId);
 }

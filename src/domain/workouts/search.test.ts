@@ -1,4 +1,4 @@
-import {listBuiltInWorkouts} from '../../i18n/libraryText';
+import {listBuiltInWorkouts} from './library';
 import {createWorkoutEntry, searchWorkouts} from './search';
 
 const entries = listBuiltInWorkouts().map(workout =>

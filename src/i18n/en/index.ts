@@ -6,7 +6,6 @@ import files from './files.json';
 import guidance from './guidance.json';
 import history from './history.json';
 import home from './home.json';
-import library from './library.json';
 import liveTracking from './liveTracking.json';
 import maps from './maps.json';
 import {metrics} from './metrics';
@@ -35,7 +34,6 @@ export const en = {
   guidance,
   history,
   home,
-  library,
   liveTracking,
   maps,
   metrics,

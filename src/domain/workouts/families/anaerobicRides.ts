@@ -8,8 +8,9 @@ export const ANAEROBIC_RIDES: Family = {
   goal: 'anaerobic',
   series: [
     defineShortIntervals({
-      key: 'anaerobic',
-      idPattern: 'anaerobic-*',
+      title: 'Anaerobic',
+      description:
+        'Enlarges the reserve you draw on for short, steep hills. Stop when you can no longer reach the range.',
       template: HARD_POWER_RIDE,
       work: POWER.anaerobic,
       rows: [
@@ -25,8 +26,9 @@ export const ANAEROBIC_RIDES: Family = {
       ],
     }),
     defineShortIntervals({
-      key: 'punches',
-      idPattern: 'punches-*',
+      title: 'Punches',
+      description:
+        'Trains you to accelerate again and again, as out of the corners of a circuit race.',
       template: HARD_POWER_RIDE,
       work: POWER.shortAnaerobic,
       rows: [
@@ -39,8 +41,9 @@ export const ANAEROBIC_RIDES: Family = {
       ],
     }),
     defineShortIntervals({
-      key: 'longAnaerobic',
-      idPattern: 'long-anaerobic-*',
+      title: 'Long anaerobic',
+      description:
+        'Builds the tolerance to close a gap or crest a hill with burning legs. Recover fully in between.',
       template: HARD_POWER_RIDE,
       work: POWER.longAnaerobic,
       rows: [
@@ -53,8 +56,9 @@ export const ANAEROBIC_RIDES: Family = {
       ],
     }),
     defineHardStarts({
-      key: 'attacks',
-      idPattern: 'attacks-*',
+      title: 'Attacks',
+      description:
+        'Rehearses a race move: jump out of the saddle for 30 seconds, then sit down and hold the gap.',
       template: HARD_POWER_RIDE,
       start: POWER.shortAnaerobic,
       startS: 30,
@@ -68,8 +72,9 @@ export const ANAEROBIC_RIDES: Family = {
       ],
     }),
     defineShortIntervals({
-      key: 'anaerobicByHr',
-      idPattern: 'anaerobic-*-by-heart-rate',
+      title: 'Anaerobic',
+      description:
+        'Builds power for short hills. The efforts are too short for heart rate, so ride them at nine out of ten and use it to pace the rests.',
       template: HARD_HR_RIDE,
       work: RIDE_HR.freeMaximum,
       rows: [

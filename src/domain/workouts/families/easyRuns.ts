@@ -9,10 +9,11 @@ export const EASY_RUNS: Family = {
   goal: 'easy',
   series: [
     {
-      key: 'strides',
-      idPattern: 'easy-*-strides',
+      description:
+        'Keeps your stride quick on an easy day. Run each 20-second stride fast and relaxed, not as a sprint.',
       template: EASY_PACE_RUN,
-      formatVariant: (easyMin, repeat) => `${easyMin} min + ${repeat}`,
+      formatName: (easyMin, repeat) =>
+        `Easy ${easyMin} min and ${repeat} strides`,
       createMainSet: (easyMin, repeat) => [
         createWork(easyMin, PACE.easy),
         {
@@ -34,15 +35,17 @@ export const EASY_RUNS: Family = {
       ],
     },
     defineContinuous({
-      key: 'easyRun',
-      idPattern: 'easy-run-*',
+      title: 'Easy run',
+      description:
+        'Builds your aerobic base and lets you absorb the hard days. You should be able to talk in full sentences.',
       template: EASY_PACE_RUN,
       work: PACE.easy,
       totalsMin: [20, 25, 30, 35, 40, 45, 50, 55, 60],
     }),
     defineIntervals({
-      key: 'runWalk',
-      idPattern: 'run-walk-*',
+      title: 'Run-walk',
+      description:
+        'Gets your legs used to running, or back to it after a break. Walk briskly between the runs.',
       template: {
         warmup: [createTimedStep('warmup', 5, PACE.walk)],
         rest: PACE.walk,
@@ -64,8 +67,9 @@ export const EASY_RUNS: Family = {
       ],
     }),
     defineContinuous({
-      key: 'easyRunByHr',
-      idPattern: 'easy-run-*-by-heart-rate',
+      title: 'Easy run',
+      description:
+        'Keeps an easy day easy whatever the heat or terrain. Walk the hills if your heart rate leaves the range.',
       template: EASY_HR_RUN,
       work: RUN_HR.easy,
       totalsMin: [20, 25, 30, 35, 40, 45, 50, 60],

@@ -18,8 +18,9 @@ export const ENDURANCE_RIDES: Family = {
   goal: 'endurance',
   series: [
     defineIntervals({
-      key: 'aerobicBlocks',
-      idPattern: 'aerobic-blocks-*',
+      title: 'Aerobic blocks',
+      description:
+        'Gets more from a base ride with time at the top of the endurance zone. Breathing stays deep and even.',
       template: EASY_POWER_RIDE,
       work: POWER.upperEndurance,
       rows: [
@@ -34,8 +35,9 @@ export const ENDURANCE_RIDES: Family = {
       ],
     }),
     defineContinuous({
-      key: 'endurance',
-      idPattern: 'endurance-*',
+      title: 'Endurance',
+      description:
+        'Builds the aerobic base that all other training rests on. You should be able to talk in full sentences. Eat and drink on rides over 90 minutes.',
       template: EASY_POWER_RIDE,
       work: POWER.endurance,
       totalsMin: [
@@ -44,8 +46,9 @@ export const ENDURANCE_RIDES: Family = {
       ],
     }),
     defineFastFinish({
-      key: 'enduranceWithTempoFinish',
-      idPattern: 'endurance-with-tempo-finish-*',
+      title: 'Endurance with tempo finish',
+      description:
+        'Teaches you to push on tired legs. Hold back early and eat well, so that the last block is your strongest.',
       template: EASY_POWER_RIDE,
       work: POWER.endurance,
       finish: POWER.tempo,
@@ -61,8 +64,9 @@ export const ENDURANCE_RIDES: Family = {
       ],
     }),
     defineShortIntervals({
-      key: 'enduranceWithBursts',
-      idPattern: 'endurance-with-bursts-*',
+      title: 'Endurance with bursts',
+      description:
+        'Keeps some speed in your legs during base training. Spin up for each burst, then settle straight back.',
       template: STEADY_POWER_RIDE,
       work: POWER.shortAnaerobic,
       rest: POWER.endurance,
@@ -76,8 +80,9 @@ export const ENDURANCE_RIDES: Family = {
       ],
     }),
     defineStages({
-      key: 'aerobicBuild',
-      idPattern: 'aerobic-build-*',
+      title: 'Aerobic build',
+      description:
+        'Practices pacing: three stages without a break, each a little harder than the last.',
       template: EASY_POWER_RIDE,
       efforts: [POWER.endurance, POWER.upperEndurance, POWER.tempo],
       rows: [
@@ -88,15 +93,17 @@ export const ENDURANCE_RIDES: Family = {
       ],
     }),
     defineContinuous({
-      key: 'enduranceByHr',
-      idPattern: 'endurance-*-by-heart-rate',
+      title: 'Endurance',
+      description:
+        'Builds your aerobic base at a talking pace. Ease off on climbs to keep your heart rate in the range.',
       template: EASY_HR_RIDE,
       work: RIDE_HR.endurance,
       totalsMin: [40, 55, 65, 80, 100, 115, 130, 145, 160, 175, 200, 220],
     }),
     defineIntervals({
-      key: 'aerobicBlocksByHr',
-      idPattern: 'aerobic-blocks-*-by-heart-rate',
+      title: 'Aerobic blocks',
+      description:
+        'Lifts parts of a base ride to the top of the endurance range. Take two minutes to reach it each time.',
       template: EASY_HR_RIDE,
       work: RIDE_HR.upperEndurance,
       rest: RIDE_HR.endurance,

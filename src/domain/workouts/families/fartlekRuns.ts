@@ -12,8 +12,9 @@ export const FARTLEK_RUNS: Family = {
   goal: 'fartlek',
   series: [
     defineLadder({
-      key: 'fartlekLadder',
-      idPattern: 'fartlek-ladder-*',
+      title: 'Fartlek ladder',
+      description:
+        'Practices changes of pace on any route, with surges at 10 km race pace that vary in length.',
       template: STEADY_PACE_RUN,
       work: PACE.tenKilometer,
       restMin: 2,
@@ -27,8 +28,9 @@ export const FARTLEK_RUNS: Family = {
       ],
     }),
     defineShortIntervals({
-      key: 'fartlek',
-      idPattern: 'fartlek-*',
+      title: 'Fartlek',
+      description:
+        'Introduces speed without a track: short surges at 5 km race pace, with easy running in between.',
       template: STEADY_PACE_RUN,
       work: PACE.fiveKilometer,
       rest: PACE.easy,
@@ -44,8 +46,9 @@ export const FARTLEK_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      key: 'floatFartlek',
-      idPattern: 'float-fartlek-*',
+      title: 'Float fartlek',
+      description:
+        'Teaches you to recover at speed. The running between the surges stays steady instead of dropping to a jog.',
       template: STEADY_PACE_RUN,
       work: PACE.tenKilometer,
       rest: PACE.steady,
@@ -57,8 +60,9 @@ export const FARTLEK_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      key: 'fartlekByHr',
-      idPattern: 'fartlek-*-by-heart-rate',
+      title: 'Fartlek',
+      description:
+        'Surges to threshold effort on any terrain. Let your heart rate come down before the next one.',
       template: HARD_HR_RUN,
       work: RUN_HR.threshold,
       rows: [

@@ -9,10 +9,10 @@ export const FTP_TESTS: Family = {
   goal: 'ftpTest',
   series: [
     {
-      key: 'ftpTest',
-      idPattern: 'ftp-test-*',
+      description:
+        'Measures your FTP as 95% of your best 20 minutes. A hard five minutes first takes the edge off your legs. Then ride as hard as you can hold evenly.',
       template: HARD_POWER_RIDE,
-      formatVariant: testMin => `${testMin} min`,
+      formatName: testMin => `FTP test ${testMin} min`,
       createMainSet: testMin => [
         createWork(5, POWER.longVo2Max),
         createRest(10, POWER.recovery),
@@ -24,8 +24,9 @@ export const FTP_TESTS: Family = {
     },
     {
       ...defineIntervals({
-        key: 'shortFtpTest',
-        idPattern: 'ftp-test-*',
+        title: 'FTP test',
+        description:
+          'Measures your FTP as 90% of the average of two all-out efforts. They are easier to pace than one long one, and fit on a shorter hill.',
         template: HARD_POWER_RIDE,
         work: POWER.freeVo2Max,
         rows: [[2, 8, 10]],
@@ -34,8 +35,9 @@ export const FTP_TESTS: Family = {
     },
     {
       ...defineIntervals({
-        key: 'longFtpTest',
-        idPattern: 'ftp-test-*',
+        title: 'FTP test',
+        description:
+          'Measures your FTP directly, as the average power of a long time trial. Come rested, and hold back for the first ten minutes.',
         template: HARD_POWER_RIDE,
         work: POWER.freeThreshold,
         rows: [
@@ -47,8 +49,9 @@ export const FTP_TESTS: Family = {
     },
     {
       ...defineIntervals({
-        key: 'firstFtpTestByHr',
-        idPattern: 'first-ftp-test-*-by-heart-rate',
+        title: 'First FTP test',
+        description:
+          'Finds your FTP when you have no figure to start from: warm up by heart rate, then ride as hard as you can hold evenly. The result needs a power meter or a trainer.',
         template: HARD_HR_RIDE,
         work: RIDE_HR.freeThreshold,
         rows: [[1, 20]],

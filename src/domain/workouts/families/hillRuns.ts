@@ -8,8 +8,9 @@ export const HILL_RUNS: Family = {
   goal: 'hills',
   series: [
     defineShortIntervals({
-      key: 'hillRepeats',
-      idPattern: 'hill-repeats-*',
+      title: 'Hill repeats',
+      description:
+        'Builds leg strength with less impact than flat speed work. Run hard up a slope of 5 to 8%, and jog back down.',
       template: HARD_PACE_RUN,
       work: PACE.shortHill,
       rows: [
@@ -24,8 +25,9 @@ export const HILL_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      key: 'longHills',
-      idPattern: 'long-hills-*',
+      title: 'Long hills',
+      description:
+        'Builds climbing endurance. Hold a 5 km race effort up a slope of 4 to 6%, and jog back down.',
       template: HARD_PACE_RUN,
       work: PACE.longHill,
       rows: [
@@ -37,8 +39,9 @@ export const HILL_RUNS: Family = {
       ],
     }),
     defineShortIntervals({
-      key: 'hillSprints',
-      idPattern: 'hill-sprints-*',
+      title: 'Hill sprints',
+      description:
+        'Develops power and a springy stride. Sprint up a steep slope, then walk until you have fully recovered.',
       template: HARD_PACE_RUN,
       work: PACE.hillSprint,
       rest: PACE.walk,
@@ -49,8 +52,9 @@ export const HILL_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      key: 'longHillsByHr',
-      idPattern: 'long-hills-*-by-heart-rate',
+      title: 'Long hills',
+      description:
+        'Builds climbing endurance. Your heart rate should reach the range near the top and settle on the way down.',
       template: HARD_HR_RUN,
       work: RUN_HR.vo2Max,
       rows: [
@@ -61,8 +65,9 @@ export const HILL_RUNS: Family = {
       ],
     }),
     defineShortIntervals({
-      key: 'hillRepeatsByHr',
-      idPattern: 'hill-repeats-*-by-heart-rate',
+      title: 'Hill repeats',
+      description:
+        'Builds leg strength. Run up hard by feel, and use your heart rate to keep the way down easy.',
       template: HARD_HR_RUN,
       work: RUN_HR.freeMaximum,
       rows: [

@@ -9,8 +9,9 @@ export const LONG_RUNS: Family = {
   goal: 'long',
   series: [
     defineFastFinish({
-      key: 'fastFinishLongRun',
-      idPattern: 'fast-finish-long-run-*',
+      title: 'Fast-finish long run',
+      description:
+        'Teaches you to hold marathon pace on tired legs. Keep the first part truly easy.',
       template: EASY_PACE_RUN,
       work: PACE.easy,
       finish: PACE.marathon,
@@ -24,17 +25,18 @@ export const LONG_RUNS: Family = {
       ],
     }),
     defineContinuous({
-      key: 'longRun',
-      idPattern: 'long-run-*',
+      title: 'Long run',
+      description:
+        'Builds endurance and toughens your legs. Keep it conversational, and practice eating and drinking beyond 75 minutes.',
       template: EASY_PACE_RUN,
       work: PACE.easy,
       totalsMin: [65, 70, 75, 80, 90, 100, 110, 120, 135, 150, 165, 180],
     }),
     {
-      key: 'marathonPace',
-      idPattern: 'marathon-pace-*',
+      description:
+        'Rehearses marathon pace, and your race-day food and shoes, inside a long run.',
       template: EASY_PACE_RUN,
-      formatVariant: (repeat, workKm) => `${repeat} × ${workKm} km`,
+      formatName: (repeat, workKm) => `Marathon pace ${repeat} × ${workKm} km`,
       createMainSet: (repeat, workKm) => [
         createWork(20, PACE.easy),
         {
@@ -55,15 +57,17 @@ export const LONG_RUNS: Family = {
       ],
     },
     defineContinuous({
-      key: 'longRunByHr',
-      idPattern: 'long-run-*-by-heart-rate',
+      title: 'Long run',
+      description:
+        'Builds endurance at an even effort. Heart rate drifts up late in a long run, so start at the bottom of the range.',
       template: EASY_HR_RUN,
       work: RUN_HR.easy,
       totalsMin: [65, 70, 75, 80, 90, 105, 120, 150],
     }),
     defineFastFinish({
-      key: 'fastFinishLongRunByHr',
-      idPattern: 'fast-finish-long-run-*-by-heart-rate',
+      title: 'Fast-finish long run',
+      description:
+        'Teaches you to lift your effort when you are already tired.',
       template: EASY_HR_RUN,
       work: RUN_HR.easy,
       finish: RUN_HR.tempo,

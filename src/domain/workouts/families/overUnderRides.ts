@@ -1,36 +1,30 @@
 import {POWER, RIDE_HR} from '../series/efforts';
-import type {Family, Series} from '../series/series';
+import type {Family} from '../series/series';
 import {createRest, createWork, repeatSet} from '../series/steps';
 import {HARD_HR_RIDE, HARD_POWER_RIDE} from '../series/templates';
-import type {Effort, Step} from '../workout';
-
-/** Rows: sets, repetitions per set, minutes under, minutes over. */
-function defineSets(
-  under: Effort,
-  over: Effort,
-  rest: Step,
-): Series['createMainSet'] {
-  return (setCount, repeat, underMin, overMin) => {
-    const steps = [createWork(underMin, under), createWork(overMin, over)];
-    return repeatSet(setCount, {repeat, steps}, rest);
-  };
-}
 
 export const OVER_UNDER_RIDES: Family = {
   sport: 'ride',
   goal: 'overUnders',
   series: [
     {
-      key: 'overUnders',
-      idPattern: 'over-unders-*',
+      description:
+        'Teaches you to recover while still riding hard, by alternating just under and just over FTP without a break.',
       template: HARD_POWER_RIDE,
-      formatVariant: (setCount, repeat, underMin, overMin) =>
-        `${setCount} × ${repeat * (underMin + overMin)} (${underMin}/${overMin})`,
-      createMainSet: defineSets(
-        POWER.under,
-        POWER.over,
-        createRest(6, POWER.recovery),
-      ),
+      formatName: (setCount, repeat, underMin, overMin) =>
+        `Over-unders ${setCount} × ${repeat * (underMin + overMin)} (${underMin}/${overMin})`,
+      createMainSet: (setCount, repeat, underMin, overMin) =>
+        repeatSet(
+          setCount,
+          {
+            repeat,
+            steps: [
+              createWork(underMin, POWER.under),
+              createWork(overMin, POWER.over),
+            ],
+          },
+          createRest(6, POWER.recovery),
+        ),
       rows: [
         [2, 3, 2, 1],
         [3, 3, 2, 1],
@@ -53,11 +47,11 @@ export const OVER_UNDER_RIDES: Family = {
       ],
     },
     {
-      key: 'sawtooth',
-      idPattern: 'sawtooth-*',
+      description:
+        'Imitates rolling roads at race pace. Power climbs through your FTP, drops back and climbs again.',
       template: HARD_POWER_RIDE,
-      formatVariant: (setCount, repeat, rampMin) =>
-        `${setCount} × ${repeat * rampMin}`,
+      formatName: (setCount, repeat, rampMin) =>
+        `Sawtooth ${setCount} × ${repeat * rampMin}`,
       createMainSet: (setCount, repeat, rampMin) =>
         repeatSet(
           setCount,
@@ -74,16 +68,23 @@ export const OVER_UNDER_RIDES: Family = {
       ],
     },
     {
-      key: 'overUndersByHr',
-      idPattern: 'over-unders-*-by-heart-rate',
+      description:
+        'Alternates just under and just over threshold, in blocks long enough for your heart rate to follow.',
       template: HARD_HR_RIDE,
-      formatVariant: (setCount, repeat, underMin, overMin) =>
-        `${setCount} × ${repeat * (underMin + overMin)}`,
-      createMainSet: defineSets(
-        RIDE_HR.sweetSpot,
-        RIDE_HR.over,
-        createRest(7, RIDE_HR.recovery),
-      ),
+      formatName: (setCount, repeat, underMin, overMin) =>
+        `Over-unders ${setCount} × ${repeat * (underMin + overMin)}`,
+      createMainSet: (setCount, repeat, underMin, overMin) =>
+        repeatSet(
+          setCount,
+          {
+            repeat,
+            steps: [
+              createWork(underMin, RIDE_HR.sweetSpot),
+              createWork(overMin, RIDE_HR.over),
+            ],
+          },
+          createRest(7, RIDE_HR.recovery),
+        ),
       rows: [
         [2, 2, 3, 2],
         [2, 2, 4, 2],

@@ -8,8 +8,9 @@ export const PROGRESSION_RUNS: Family = {
   goal: 'progression',
   series: [
     defineStages({
-      key: 'progressionRun',
-      idPattern: 'progression-run-*',
+      title: 'Progression run',
+      description:
+        'Practices starting slowly and finishing fast: easy, then steady, then half-marathon pace.',
       template: EASY_PACE_RUN,
       efforts: [PACE.easy, PACE.steady, PACE.halfMarathon],
       rows: [
@@ -24,8 +25,9 @@ export const PROGRESSION_RUNS: Family = {
       ],
     }),
     defineStages({
-      key: 'cutDownRun',
-      idPattern: 'cut-down-run-*',
+      title: 'Cut-down run',
+      description:
+        'Takes you through your race paces without a break: marathon, half marathon, threshold and 10 km.',
       template: STEADY_PACE_RUN,
       efforts: [
         PACE.marathon,
@@ -41,15 +43,17 @@ export const PROGRESSION_RUNS: Family = {
       ],
     }),
     defineContinuous({
-      key: 'gradualBuild',
-      idPattern: 'gradual-build-*',
+      title: 'Gradual build',
+      description:
+        'Sharpens your sense of pace with one smooth acceleration from easy to threshold.',
       template: EASY_PACE_RUN,
       work: PACE.progression,
       totalsMin: [30, 40, 50, 60],
     }),
     defineStages({
-      key: 'progressionRunByHr',
-      idPattern: 'progression-run-*-by-heart-rate',
+      title: 'Progression run',
+      description:
+        'Practices finishing stronger than you start: easy, then steady, then tempo.',
       template: EASY_HR_RUN,
       efforts: [RUN_HR.easy, RUN_HR.steady, RUN_HR.tempo],
       rows: [

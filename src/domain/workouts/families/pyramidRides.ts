@@ -12,8 +12,9 @@ export const PYRAMID_RIDES: Family = {
   goal: 'pyramids',
   series: [
     defineStages({
-      key: 'powerPyramid',
-      idPattern: 'power-pyramid-*',
+      title: 'Power pyramid',
+      description:
+        'Develops your feel for each zone: step up from tempo to above threshold and back down, without a break.',
       template: STEADY_POWER_RIDE,
       efforts: [POWER.tempo, POWER.under, POWER.over, POWER.under, POWER.tempo],
       rows: [
@@ -25,8 +26,9 @@ export const PYRAMID_RIDES: Family = {
       ],
     }),
     defineLadder({
-      key: 'sweetSpotPyramid',
-      idPattern: 'sweet-spot-pyramid-*',
+      title: 'Sweet spot pyramid',
+      description:
+        'Collects a lot of time just under threshold, with intervals that shorten as you tire.',
       template: STEADY_POWER_RIDE,
       work: POWER.sweetSpot,
       restMin: 3,
@@ -39,8 +41,9 @@ export const PYRAMID_RIDES: Family = {
       ],
     }),
     defineLadder({
-      key: 'thresholdPyramid',
-      idPattern: 'threshold-pyramid-*',
+      title: 'Threshold pyramid',
+      description:
+        'Adds up time at FTP with the longest interval in the middle, so that the second half feels downhill.',
       template: HARD_POWER_RIDE,
       work: POWER.threshold,
       restMin: 3,
@@ -53,8 +56,9 @@ export const PYRAMID_RIDES: Family = {
       ],
     }),
     defineLadder({
-      key: 'vo2MaxPyramid',
-      idPattern: 'vo-2-max-pyramid-*',
+      title: 'VO₂ max pyramid',
+      description:
+        'Trains your aerobic ceiling over changing lengths, like the hills of a real course.',
       template: HARD_POWER_RIDE,
       work: POWER.vo2Max,
       restMin: 3,
@@ -66,8 +70,9 @@ export const PYRAMID_RIDES: Family = {
       ],
     }),
     defineStages({
-      key: 'pyramidByHr',
-      idPattern: 'pyramid-*-by-heart-rate',
+      title: 'Pyramid',
+      description:
+        'Develops your feel for each zone: step up from tempo to threshold and back down, without a break.',
       template: STEADY_HR_RIDE,
       efforts: [
         RIDE_HR.tempo,

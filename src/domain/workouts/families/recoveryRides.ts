@@ -12,15 +12,17 @@ export const RECOVERY_RIDES: Family = {
   goal: 'recovery',
   series: [
     defineContinuous({
-      key: 'recoverySpin',
-      idPattern: 'recovery-spin-*',
+      title: 'Recovery spin',
+      description:
+        'Moves the legs without adding fatigue. Use a light gear, and finish fresher than you started.',
       template: EASY_POWER_RIDE,
       work: POWER.recovery,
       totalsMin: [20, 30, 40, 45, 60],
     }),
     defineShortIntervals({
-      key: 'spinUps',
-      idPattern: 'spin-ups-*',
+      title: 'Spin-ups',
+      description:
+        'Smooths your pedal stroke on an easy day. In each effort, raise your cadence as far as you can without bouncing.',
       template: EASY_POWER_RIDE,
       work: POWER.endurance,
       rows: [
@@ -32,8 +34,9 @@ export const RECOVERY_RIDES: Family = {
       ],
     }),
     defineShortIntervals({
-      key: 'openers',
-      idPattern: 'openers-*',
+      title: 'Openers',
+      description:
+        'Wakes the legs a day or two before an event, with efforts too short to leave fatigue.',
       template: STEADY_POWER_RIDE,
       work: POWER.vo2Max,
       rows: [
@@ -44,8 +47,9 @@ export const RECOVERY_RIDES: Family = {
       ],
     }),
     defineContinuous({
-      key: 'recoverySpinByHr',
-      idPattern: 'recovery-spin-*-by-heart-rate',
+      title: 'Recovery spin',
+      description:
+        'An easy spin on flat roads. If your heart rate climbs out of the range, shift down.',
       template: EASY_HR_RIDE,
       work: RIDE_HR.recovery,
       totalsMin: [25, 35, 50, 70],

@@ -9,8 +9,9 @@ export const SPRINT_RIDES: Family = {
   goal: 'sprints',
   series: [
     defineShortIntervals({
-      key: 'sprints',
-      idPattern: 'sprints-*',
+      title: 'Sprints',
+      description:
+        'Raises your peak power. Go all out from a rolling start on a clear road, and rest until you feel ready again.',
       template: HARD_POWER_RIDE,
       work: POWER.sprint,
       rows: [
@@ -28,8 +29,9 @@ export const SPRINT_RIDES: Family = {
       ],
     }),
     defineShortIntervals({
-      key: 'standingStarts',
-      idPattern: 'standing-starts-*',
+      title: 'Standing starts',
+      description:
+        'Builds the force for a sharp jump. Slow to walking pace in a big gear, then drive it up to speed out of the saddle.',
       template: HARD_POWER_RIDE,
       work: POWER.sprint,
       rows: [
@@ -39,10 +41,11 @@ export const SPRINT_RIDES: Family = {
       ],
     }),
     {
-      key: 'leadOutSprints',
-      idPattern: 'lead-out-sprints-*',
+      description:
+        'Rehearses the end of a race: a hard lead-out, then a 15-second sprint on tired legs.',
       template: HARD_POWER_RIDE,
-      formatVariant: (repeat, leadOutMin) => `${repeat} × ${leadOutMin}`,
+      formatName: (repeat, leadOutMin) =>
+        `Lead-out sprints ${repeat} × ${leadOutMin}`,
       createMainSet: (repeat, leadOutMin) => [
         {
           repeat,
@@ -62,8 +65,9 @@ export const SPRINT_RIDES: Family = {
       ],
     },
     defineShortIntervals({
-      key: 'sprintsByHr',
-      idPattern: 'sprints-*-by-heart-rate',
+      title: 'Sprints',
+      description:
+        'Raises your top speed. Sprint all out, then let your heart rate settle before the next one.',
       template: HARD_HR_RIDE,
       work: RIDE_HR.freeMaximum,
       rows: [

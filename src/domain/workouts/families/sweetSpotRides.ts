@@ -13,8 +13,9 @@ export const SWEET_SPOT_RIDES: Family = {
   goal: 'sweetSpot',
   series: [
     defineIntervals({
-      key: 'sweetSpot',
-      idPattern: 'sweet-spot-*',
+      title: 'Sweet spot',
+      description:
+        'Raises your FTP from just below it, at a cost in fatigue that lets you train again tomorrow.',
       template: STEADY_POWER_RIDE,
       work: POWER.sweetSpot,
       rows: [
@@ -44,10 +45,11 @@ export const SWEET_SPOT_RIDES: Family = {
       ],
     }),
     {
-      key: 'sweetSpotWithKicks',
-      idPattern: 'sweet-spot-with-kicks-*',
+      description:
+        'Prepares you for climbs with hairpins: a 15-second kick every four minutes, then straight back to a strong rhythm.',
       template: HARD_POWER_RIDE,
-      formatVariant: (setCount, setMin) => `${setCount} × ${setMin}`,
+      formatName: (setCount, setMin) =>
+        `Sweet spot with kicks ${setCount} × ${setMin}`,
       createMainSet: (setCount, setMin) =>
         repeatSet(
           setCount,
@@ -72,8 +74,9 @@ export const SWEET_SPOT_RIDES: Family = {
       ],
     },
     defineIntervals({
-      key: 'sweetSpotRamps',
-      idPattern: 'sweet-spot-ramps-*',
+      title: 'Sweet spot ramps',
+      description:
+        'Imitates a climb that steepens toward the top. Each interval starts at tempo and ends near threshold.',
       template: STEADY_POWER_RIDE,
       work: POWER.sweetSpotRamp,
       rows: [
@@ -86,8 +89,9 @@ export const SWEET_SPOT_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      key: 'sweetSpotByHr',
-      idPattern: 'sweet-spot-*-by-heart-rate',
+      title: 'Sweet spot',
+      description:
+        'Strong, sustained riding a few beats under threshold. You can speak a few words at a time.',
       template: STEADY_HR_RIDE,
       work: RIDE_HR.sweetSpot,
       rows: [

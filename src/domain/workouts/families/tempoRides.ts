@@ -9,8 +9,9 @@ export const TEMPO_RIDES: Family = {
   goal: 'tempo',
   series: [
     defineIntervals({
-      key: 'tempo',
-      idPattern: 'tempo-*',
+      title: 'Tempo',
+      description:
+        'Builds the stamina to hold a brisk pace for hours. It takes concentration, but your legs should not burn.',
       template: STEADY_POWER_RIDE,
       work: POWER.tempo,
       rows: [
@@ -37,8 +38,9 @@ export const TEMPO_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      key: 'bigGearTempo',
-      idPattern: 'big-gear-tempo-*',
+      title: 'Big-gear tempo',
+      description:
+        'Prepares you for steep roads. Stay seated at 55 to 65 rpm with a still upper body, and shift down if your knees hurt.',
       template: STEADY_POWER_RIDE,
       work: POWER.tempo,
       rows: [
@@ -52,10 +54,11 @@ export const TEMPO_RIDES: Family = {
       ],
     }),
     {
-      key: 'tempoWithSurges',
-      idPattern: 'tempo-with-surges-*',
+      description:
+        'Imitates a group ride: a 30-second surge every five minutes, with only tempo to recover in.',
       template: STEADY_POWER_RIDE,
-      formatVariant: (setCount, setMin) => `${setCount} × ${setMin}`,
+      formatName: (setCount, setMin) =>
+        `Tempo with surges ${setCount} × ${setMin}`,
       createMainSet: (setCount, setMin) =>
         repeatSet(
           setCount,
@@ -79,8 +82,9 @@ export const TEMPO_RIDES: Family = {
       ],
     },
     defineIntervals({
-      key: 'tempoByHr',
-      idPattern: 'tempo-*-by-heart-rate',
+      title: 'Tempo',
+      description:
+        'Builds stamina at a brisk, even effort. Let your heart rate rise into the range over the first three minutes.',
       template: STEADY_HR_RIDE,
       work: RIDE_HR.tempo,
       rows: [

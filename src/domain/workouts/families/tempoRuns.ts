@@ -8,8 +8,9 @@ export const TEMPO_RUNS: Family = {
   goal: 'tempo',
   series: [
     defineIntervals({
-      key: 'thresholdRepeats',
-      idPattern: 'threshold-repeats-*',
+      title: 'Threshold repeats',
+      description:
+        'Raises the pace you can hold for an hour. Short jogs let you collect more time at it than one long effort would.',
       template: HARD_PACE_RUN,
       work: PACE.threshold,
       rows: [
@@ -26,8 +27,9 @@ export const TEMPO_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      key: 'tempoRun',
-      idPattern: 'tempo-run-*',
+      title: 'Tempo run',
+      description:
+        'Builds the stamina and focus to hold a comfortably hard pace, close to that of a half marathon.',
       template: STEADY_PACE_RUN,
       work: PACE.halfMarathon,
       rows: [
@@ -43,8 +45,9 @@ export const TEMPO_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      key: 'tempoRunByHr',
-      idPattern: 'tempo-run-*-by-heart-rate',
+      title: 'Tempo run',
+      description:
+        'Builds stamina at a comfortably hard effort. Take three minutes to reach the range.',
       template: HARD_HR_RUN,
       work: RUN_HR.tempo,
       rows: [
@@ -57,8 +60,9 @@ export const TEMPO_RUNS: Family = {
       ],
     }),
     defineIntervals({
-      key: 'thresholdRepeatsByHr',
-      idPattern: 'threshold-repeats-*-by-heart-rate',
+      title: 'Threshold repeats',
+      description:
+        'Raises your threshold on trails or in heat, where pace misleads. Run evenly and let your heart rate catch up.',
       template: HARD_HR_RUN,
       work: RUN_HR.threshold,
       rows: [

@@ -8,8 +8,9 @@ export const THRESHOLD_RIDES: Family = {
   goal: 'threshold',
   series: [
     defineIntervals({
-      key: 'threshold',
-      idPattern: 'threshold-*',
+      title: 'Threshold',
+      description:
+        'Raises the power you can hold for an hour. Ride the first interval no harder than the last.',
       template: HARD_POWER_RIDE,
       work: POWER.threshold,
       rows: [
@@ -30,8 +31,9 @@ export const THRESHOLD_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      key: 'sustainedThreshold',
-      idPattern: 'sustained-threshold-*',
+      title: 'Sustained threshold',
+      description:
+        'Extends how long you last near FTP, as on a time trial or a mountain pass. Start at the bottom of the range.',
       template: HARD_POWER_RIDE,
       work: POWER.longThreshold,
       rows: [
@@ -47,8 +49,9 @@ export const THRESHOLD_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      key: 'aboveThreshold',
-      idPattern: 'above-threshold-*',
+      title: 'Above threshold',
+      description:
+        'Pulls your FTP up from just above it. The rests are long so that every interval is a good one.',
       template: HARD_POWER_RIDE,
       work: POWER.over,
       rows: [
@@ -63,8 +66,9 @@ export const THRESHOLD_RIDES: Family = {
       ],
     }),
     defineHardStarts({
-      key: 'hardStartThreshold',
-      idPattern: 'hard-start-threshold-*',
+      title: 'Hard-start threshold',
+      description:
+        'Rehearses getting away and staying away: 30 hard seconds, then settle at threshold while your breathing recovers.',
       template: HARD_POWER_RIDE,
       start: POWER.anaerobic,
       startS: 30,
@@ -79,8 +83,9 @@ export const THRESHOLD_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      key: 'thresholdByHr',
-      idPattern: 'threshold-*-by-heart-rate',
+      title: 'Threshold',
+      description:
+        'Raises the effort you can hold for an hour. Heart rate lags, so take three minutes to reach the range instead of sprinting to it.',
       template: HARD_HR_RIDE,
       work: RIDE_HR.threshold,
       rows: [

@@ -1,10 +1,13 @@
 import {PACE, RUN_HR} from '../series/efforts';
-import type {Family, Series, SeriesHeader} from '../series/series';
+import type {Family, Series} from '../series/series';
 import {joinWithRest} from '../series/steps';
 import {HARD_HR_RUN, HARD_PACE_RUN} from '../series/templates';
 import type {Effort} from '../workout';
 
-interface RepeatPattern extends SeriesHeader, Pick<Series, 'rows'> {
+interface RepeatPattern extends Pick<
+  Series,
+  'description' | 'template' | 'rows'
+> {
   work: Effort;
 }
 
@@ -12,7 +15,7 @@ interface RepeatPattern extends SeriesHeader, Pick<Series, 'rows'> {
 function defineRepeats({work, ...series}: RepeatPattern): Series {
   return {
     ...series,
-    formatVariant: (repeat, workM) => `${repeat} × ${workM} m`,
+    formatName: (repeat, workM) => `Track ${repeat} × ${workM} m`,
     createMainSet: (repeat, workM, restM) => [
       {
         repeat,
@@ -30,8 +33,8 @@ export const TRACK_RUNS: Family = {
   goal: 'track',
   series: [
     defineRepeats({
-      key: 'track',
-      idPattern: 'track-*',
+      description:
+        'Raises your aerobic ceiling at about 5 km race pace. Aim for the same time on every repeat.',
       template: HARD_PACE_RUN,
       work: PACE.fiveKilometer,
       rows: [
@@ -52,8 +55,8 @@ export const TRACK_RUNS: Family = {
       ],
     }),
     defineRepeats({
-      key: 'shortTrack',
-      idPattern: 'track-*',
+      description:
+        'Improves speed and running economy at about mile race pace. Stay tall and relaxed, and jog slowly in between.',
       template: HARD_PACE_RUN,
       work: PACE.mile,
       rows: [
@@ -65,8 +68,8 @@ export const TRACK_RUNS: Family = {
       ],
     }),
     defineRepeats({
-      key: 'longTrack',
-      idPattern: 'track-*',
+      description:
+        'Makes 10 km race pace familiar, in long repeats with short jogs.',
       template: HARD_PACE_RUN,
       work: PACE.tenKilometer,
       rows: [
@@ -79,10 +82,10 @@ export const TRACK_RUNS: Family = {
       ],
     }),
     {
-      key: 'trackLadder',
-      idPattern: 'track-ladder-*',
+      description:
+        'Trains you to hold 5 km race pace while the distance keeps changing.',
       template: HARD_PACE_RUN,
-      formatVariant: (...distancesM) => distancesM.join('-'),
+      formatName: (...distancesM) => `Track ladder ${distancesM.join('-')}`,
       createMainSet: (...distancesM) =>
         joinWithRest(
           distancesM.map(distM => ({
@@ -100,8 +103,8 @@ export const TRACK_RUNS: Family = {
       ],
     },
     defineRepeats({
-      key: 'trackByHr',
-      idPattern: 'track-*-by-heart-rate',
+      description:
+        'Long repeats at threshold effort. Run evenly: your heart rate should reach the range by halfway.',
       template: HARD_HR_RUN,
       work: RUN_HR.threshold,
       rows: [

@@ -9,8 +9,9 @@ export const VO2_MAX_RIDES: Family = {
   goal: 'vo2Max',
   series: [
     defineIntervals({
-      key: 'vo2Max',
-      idPattern: 'vo-2-max-*',
+      title: 'VO₂ max',
+      description:
+        'Raises your aerobic ceiling. Keep your cadence high, and expect to breathe very hard by the end of each interval.',
       template: HARD_POWER_RIDE,
       work: POWER.vo2Max,
       rows: [
@@ -27,8 +28,9 @@ export const VO2_MAX_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      key: 'longVo2Max',
-      idPattern: 'long-vo-2-max-*',
+      title: 'Long VO₂ max',
+      description:
+        'Gives you the most time near peak oxygen uptake, and the legs for climbs of about five minutes.',
       template: HARD_POWER_RIDE,
       work: POWER.longVo2Max,
       rows: [
@@ -44,11 +46,11 @@ export const VO2_MAX_RIDES: Family = {
       ],
     }),
     {
-      key: 'shortVo2Max',
-      idPattern: 'vo-2-max-*',
+      description:
+        'Short efforts with shorter rests keep your oxygen uptake high while your legs get a moment of relief.',
       template: HARD_POWER_RIDE,
-      formatVariant: (setCount, repeat, workS, restS) =>
-        `${workS}/${restS}, ${setCount} × ${repeat}`,
+      formatName: (setCount, repeat, workS, restS) =>
+        `VO₂ max ${workS}/${restS}, ${setCount} × ${repeat}`,
       createMainSet: (setCount, repeat, workS, restS) =>
         repeatSet(
           setCount,
@@ -79,8 +81,9 @@ export const VO2_MAX_RIDES: Family = {
       ],
     },
     defineIntervals({
-      key: 'fadingVo2Max',
-      idPattern: 'fading-vo-2-max-*',
+      title: 'Fading VO₂ max',
+      description:
+        'Each interval starts hard to bring your breathing up fast, then eases just enough for you to finish it.',
       template: HARD_POWER_RIDE,
       work: POWER.fadingVo2Max,
       rows: [
@@ -92,8 +95,9 @@ export const VO2_MAX_RIDES: Family = {
       ],
     }),
     defineIntervals({
-      key: 'vo2MaxByHr',
-      idPattern: 'vo-2-max-*-by-heart-rate',
+      title: 'VO₂ max',
+      description:
+        'Raises your aerobic ceiling. Ride hard and evenly: your heart rate should reach the range in the second half of each interval.',
       template: HARD_HR_RIDE,
       work: RIDE_HR.vo2Max,
       rows: [

@@ -1,11 +1,15 @@
 import type {Effort} from '../workout';
-import type {Series, SeriesHeader} from './series';
+import type {Series} from './series';
 import {createRest, createWork, joinWithRest} from './steps';
 
 /** The warm-up and cool-down of each easy template. */
 const EASY_TEMPLATE_MIN = 10;
 
-interface IntervalPattern extends SeriesHeader, Pick<Series, 'rows'> {
+interface Pattern extends Pick<Series, 'description' | 'template'> {
+  title: string;
+}
+
+interface IntervalPattern extends Pattern, Pick<Series, 'rows'> {
   work: Effort;
   /** Defaults to the template's. */
   rest?: Effort;
@@ -22,27 +26,29 @@ function formatMinutes(durationMin: number): string {
 
 /** One effort inside an easy template. `totalsMin` includes the template. */
 export function defineContinuous({
+  title,
   work,
   totalsMin,
   ...series
-}: SeriesHeader & {work: Effort; totalsMin: number[]}): Series {
+}: Pattern & {work: Effort; totalsMin: number[]}): Series {
   return {
     ...series,
     rows: totalsMin.map(totalMin => [totalMin]),
-    formatVariant: formatMinutes,
+    formatName: totalMin => `${title} ${formatMinutes(totalMin)}`,
     createMainSet: totalMin => [createWork(totalMin - EASY_TEMPLATE_MIN, work)],
   };
 }
 
 /** Rows: total minutes including an easy template, minutes at `finish`. */
 export function defineFastFinish({
+  title,
   work,
   finish,
   ...series
 }: IntervalPattern & {finish: Effort}): Series {
   return {
     ...series,
-    formatVariant: formatMinutes,
+    formatName: totalMin => `${title} ${formatMinutes(totalMin)}`,
     createMainSet: (totalMin, finishMin) => [
       createWork(totalMin - finishMin - EASY_TEMPLATE_MIN, work),
       createWork(finishMin, finish),
@@ -52,6 +58,7 @@ export function defineFastFinish({
 
 /** Rows: repetitions, work minutes, rest minutes. A single repetition has no rest. */
 export function defineIntervals({
+  title,
   work,
   template,
   rest = template.rest,
@@ -60,8 +67,10 @@ export function defineIntervals({
   return {
     ...series,
     template,
-    formatVariant: (repeat, workMin) =>
-      repeat === 1 ? `${workMin} min` : `${repeat} × ${workMin}`,
+    formatName: (repeat, workMin) =>
+      repeat === 1
+        ? `${title} ${workMin} min`
+        : `${title} ${repeat} × ${workMin}`,
     createMainSet(repeat, workMin, restMin) {
       const step = createWork(workMin, work);
       return repeat === 1
@@ -76,7 +85,7 @@ export function defineShortIntervals(pattern: IntervalPattern): Series {
   const series = defineIntervals(pattern);
   return {
     ...series,
-    formatVariant: (repeat, workS) => `${repeat} × ${workS} s`,
+    formatName: (repeat, workS) => `${pattern.title} ${repeat} × ${workS} s`,
     createMainSet: (repeat, workS, restS) =>
       series.createMainSet(repeat, workS / 60, restS / 60),
   };
@@ -105,13 +114,14 @@ export function defineHardStarts({
 
 /** Rows: the minutes of each interval. */
 export function defineLadder({
+  title,
   work,
   restMin,
   ...series
 }: IntervalPattern & {restMin: number}): Series {
   return {
     ...series,
-    formatVariant: (...durationsMin) => durationsMin.join('-'),
+    formatName: (...durationsMin) => `${title} ${durationsMin.join('-')}`,
     createMainSet: (...durationsMin) =>
       joinWithRest(
         durationsMin.map(workMin => createWork(workMin, work)),
@@ -122,12 +132,13 @@ export function defineLadder({
 
 /** Consecutive efforts without rest. Rows: the minutes at each of `efforts`. */
 export function defineStages({
+  title,
   efforts,
   ...series
-}: SeriesHeader & Pick<Series, 'rows'> & {efforts: Effort[]}): Series {
+}: Pattern & Pick<Series, 'rows'> & {efforts: Effort[]}): Series {
   return {
     ...series,
-    formatVariant: (...durationsMin) => durationsMin.join('-'),
+    formatName: (...durationsMin) => `${title} ${durationsMin.join('-')}`,
     createMainSet: (...durationsMin) =>
       efforts.map((effort, index) => createWork(durationsMin[index], effort)),
   };

@@ -1,20 +1,19 @@
 import kebabCase from 'lodash/kebabCase';
-import type {Workout, WorkoutGoal, WorkoutItem, WorkoutSport} from '../workout';
+import {
+  listTargetTypes,
+  type Workout,
+  type WorkoutGoal,
+  type WorkoutItem,
+  type WorkoutSport,
+} from '../workout';
 import type {Template} from './templates';
 
-export interface SeriesHeader {
-  /** Its key under `series` in `i18n/en/library.json`. */
-  key: string;
-  /** The id of each workout, with `*` for its variant. Ids are stored, so it must not change. */
-  idPattern: string;
-  template: Template;
-}
-
 /** One kind of session. Each row of its progression table becomes a workout. */
-export interface Series extends SeriesHeader {
+export interface Series {
+  description: string;
+  template: Template;
   rows: number[][];
-  /** Returns the figures that identify a row, such as "4 × 8". */
-  formatVariant(...row: number[]): string;
+  formatName(...row: number[]): string;
   createMainSet(...row: number[]): WorkoutItem[];
   ftpFactor?: number;
 }
@@ -25,38 +24,30 @@ export interface Family {
   series: Series[];
 }
 
-/** A built-in workout without its text. */
-export interface WorkoutDefinition extends Omit<
-  Workout,
-  'name' | 'description' | 'builtIn'
-> {
-  seriesKey: string;
-  variant: string;
+/** Favorites and plan days store this id, so a released workout must keep its name. */
+export function createBuiltInId(name: string): string {
+  return kebabCase(name.normalize('NFKC').replace('×', 'x'));
 }
 
-function createWorkoutId({idPattern}: Series, variant: string): string {
-  const slug = kebabCase(variant.replace('×', 'x').replace('+', 'and'));
-  return idPattern.replace('*', slug);
-}
-
-function buildDefinition(
+function buildWorkout(
   {sport, goal}: Family,
   series: Series,
   row: number[],
-): WorkoutDefinition {
-  const {key: seriesKey, template, ftpFactor} = series;
-  const variant = series.formatVariant(...row);
-  const id = createWorkoutId(series, variant);
+): Workout {
+  const {description, template, ftpFactor} = series;
   const steps = [
     ...template.warmup,
     ...series.createMainSet(...row),
     ...template.cooldown,
   ];
-  return {id, seriesKey, variant, sport, goal, steps, ftpFactor};
+  const suffix = listTargetTypes(steps).includes('hr') ? ' by heart rate' : '';
+  const name = series.formatName(...row) + suffix;
+  const id = createBuiltInId(name);
+  return {id, name, description, builtIn: true, sport, goal, steps, ftpFactor};
 }
 
-export function buildFamily(family: Family): WorkoutDefinition[] {
+export function buildFamily(family: Family): Workout[] {
   return family.series.flatMap(series =>
-    series.rows.map(row => buildDefinition(family, series, row)),
+    series.rows.map(row => buildWorkout(family, series, row)),
   );
 }

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {useListScheduledWorkoutsQuery} from '../../../core/queries/plans.queries';
 import {selectStartableSelection} from '../../../core/selectors/workouts';
 import {addDays, DAYS_PER_WEEK} from '../../../domain/calendarDate';
+import {getPlan} from '../../../domain/plans/planCatalog';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useToday} from '../../../hooks/useToday';
 import {formatRelativeDate} from '../../../i18n/formatCalendarDate';
 import {joinDetails} from '../../../i18n/joinDetails';
-import {getPlanName} from '../../../i18n/libraryText';
 import {SelectableWorkoutCard} from './SelectableWorkoutCard';
 
 /** Shows the selected workout, or else the next open one within a week. */
@@ -32,7 +32,7 @@ export function NextWorkoutCard(): ReactElement | null {
     day ? formatRelativeDate(day.date, today) : t('home.workout'),
     day?.planId &&
       t('plans.planWeek', {
-        name: getPlanName(day.planId),
+        name: getPlan(day.planId).name,
         weekNumber: day.weekNumber,
       }),
   ]);

@@ -7,7 +7,6 @@ import {countWeeklySessions, type Plan} from '../../../domain/plans/plan';
 import {SECONDS_PER_HOUR} from '../../../domain/units';
 import {listTargetTypes} from '../../../domain/workouts/workout';
 import {joinDetails} from '../../../i18n/joinDetails';
-import {getPlanDescription, getPlanName} from '../../../i18n/libraryText';
 import {WeeklyLoadChart} from './WeeklyLoadChart';
 import {usePlanWeeks} from './usePlanWeeks';
 
@@ -20,7 +19,7 @@ export function PlanCard({plan}: {plan: Plan}): ReactElement {
   return (
     <Card>
       <Heading
-        title={getPlanName(plan.id)}
+        title={plan.name}
         variant="cardTitle"
         caption={joinDetails([
           t('plans.weekCount', {weekCount: weeks.length}),
@@ -34,7 +33,7 @@ export function PlanCard({plan}: {plan: Plan}): ReactElement {
         ])}
       />
       <WeeklyLoadChart weeks={weeks} />
-      <Text>{getPlanDescription(plan.id)}</Text>
+      <Text>{plan.description}</Text>
     </Card>
   );
 }

@@ -12,12 +12,11 @@ import {ProgressBar} from '../../../components/ProgressBar';
 import {RowGroup} from '../../../components/RowGroup';
 import {useEndPlanMutation} from '../../../core/queries/plans.queries';
 import type {CalendarDate} from '../../../domain/calendarDate';
-import {PLAN_CATALOG} from '../../../domain/plans/planCatalog';
+import {getPlan, PLAN_CATALOG} from '../../../domain/plans/planCatalog';
 import type {PlanProgress} from '../../../domain/plans/planDay';
 import {useSheet} from '../../../hooks/useSheet';
 import {formatCalendarDate} from '../../../i18n/formatCalendarDate';
 import {joinDetails} from '../../../i18n/joinDetails';
-import {getPlanName} from '../../../i18n/libraryText';
 import type {TrainingScreenProps} from '../../../navigation/types';
 import {SPACING} from '../../../theme/sizes';
 import {awaitWrite} from '../awaitWrite';
@@ -66,7 +65,7 @@ function PlanRow({
   const menuSheet = useSheet();
   const endSheet = useSheet();
 
-  const name = getPlanName(planId);
+  const {name} = getPlan(planId);
   const date = formatCalendarDate(endDate);
   return (
     <View style={styles.plan}>

@@ -9,7 +9,6 @@ import type {PlanWeek} from '../../../domain/plans/plan';
 import type {Workout} from '../../../domain/workouts/workout';
 import {formatWorkoutSummary} from '../../../i18n/formatWorkout';
 import {joinDetails} from '../../../i18n/joinDetails';
-import {translateWorkout} from '../../../i18n/libraryText';
 import {useWorkoutEntry} from '../useWorkoutEntry';
 
 interface Props {
@@ -32,7 +31,7 @@ export const WeekCard = memo(({week, weekNumber}: Props): ReactElement => {
       }>
       <RowGroup>
         {week.workouts.map((workout, index) => (
-          <WorkoutRow key={index} workout={translateWorkout(workout)} />
+          <WorkoutRow key={index} workout={workout} />
         ))}
       </RowGroup>
     </Card>
