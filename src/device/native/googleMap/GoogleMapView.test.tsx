@@ -55,8 +55,8 @@ describe('the camera', () => {
   it.each([
     [false, {center: COORDINATE, heading: 90, zoom: 15}],
     [true, {center: COORDINATE, heading: 90}],
-  ])('with isFollowing %s moves to %j', (isFollowing, expected) => {
-    renderMap({target: {...TARGET, isFollowing}});
+  ])('with keepsZoom %s moves to %j', (keepsZoom, expected) => {
+    renderMap({target: {...TARGET, keepsZoom}});
 
     expect(map.animateCamera.mock.lastCall[0]).toEqual(expected);
   });
