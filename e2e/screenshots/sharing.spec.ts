@@ -50,7 +50,8 @@ test('sharing with a privacy zone', async ({app}) => {
   await app.pressButton(/Lunch ride/);
   await app.pressButton('Share');
   await app.pressButton('Add a privacy zone');
-  await app.pressButton(/^Save/);
+  await app.pressButton('Save zone');
+  await app.pressButton('Save');
   await app.pressButton('Share');
   await app.expectText('Privacy zones are hidden.');
   await captureScreen(app, 'sharing/share-with-zone', ['small']);

@@ -3,6 +3,7 @@ import {curveMonotoneX, line} from 'd3-shape';
 import {Fragment, memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Line, Path, Text} from 'react-native-svg';
+import {formatDecimal} from '../../i18n/formatNumber';
 import type {ColorName} from '../../theme/colors';
 import {useTheme} from '../../theme/theme';
 import {FONTS} from '../../theme/typography';
@@ -38,9 +39,17 @@ export interface LineChartProps {
   formatTick?(value: number): string;
 }
 
+function formatWholeTick(value: number): string {
+  return formatDecimal(value, 0);
+}
+
 /** Lines on a shared value axis. It is redrawn only when a prop changes. */
 export const LineChart = memo(
-  ({lines, height, formatTick = String}: LineChartProps): ReactElement => {
+  ({
+    lines,
+    height,
+    formatTick = formatWholeTick,
+  }: LineChartProps): ReactElement => {
     const {colors} = useTheme();
     const [size, handleLayout] = useLayoutSize();
     const width = size?.width ?? 0;

@@ -1,9 +1,11 @@
 import {type ReactElement, useEffect, useState} from 'react';
+import {Rect} from 'react-content-loader/native';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {ErrorState} from '../../../components/ErrorState';
-import {ListSkeleton} from '../../../components/ListSkeleton';
+import {Skeleton} from '../../../components/Skeleton';
 import {useRuntime} from '../../../hooks/useRuntime';
+import {RADII} from '../../../theme/sizes';
 
 /** Replaces the analysis of a saved activity until it has been calculated. */
 export function PendingAnalysis(): ReactElement {
@@ -30,7 +32,11 @@ export function PendingAnalysis(): ReactElement {
   }
   return (
     <Card title={t('detail.analyzing')}>
-      <ListSkeleton rowCount={3} />
+      <Skeleton height={240}>
+        {[0, 84, 168].map(y => (
+          <Rect key={y} y={y} width="100%" height={72} rx={RADII.tile} />
+        ))}
+      </Skeleton>
     </Card>
   );
 }

@@ -83,7 +83,11 @@ export function SplitRow<Row>({
           </View>
         ))}
       </View>
-      <FractionBar fraction={barFraction} color={colors.speed} height={4} />
+      <FractionBar
+        fraction={barFraction}
+        color={colors.primarySoft}
+        height={4}
+      />
     </View>
   );
 }
