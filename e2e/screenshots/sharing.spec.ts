@@ -1,3 +1,4 @@
+import {gzipSync} from 'node:zlib';
 import type {Route} from '@playwright/test';
 import {
   formatActivityGpx,
@@ -7,6 +8,7 @@ import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {pickFiles, receiveFile} from '../support/fileActions';
 import {test} from '../support/fixtures';
 import {openDemoHistory} from '../support/historyActions';
+import {LONG_NAME} from '../support/screenStates';
 
 const NOTES_FILE = {name: 'notes.txt', buffer: Buffer.from('Buy inner tubes')};
 
@@ -94,6 +96,7 @@ test('importing activities', async ({app}) => {
     {name: 'Park loop copy.gpx', buffer},
     {name: 'Sunday.gpx', buffer: buffer.subarray(0, 500)},
     NOTES_FILE,
+    {name: `${LONG_NAME}.fit.gz`, buffer: gzipSync(buffer)},
   ]);
   await app.expectText('Ride or run?');
   await captureScreen(app, 'sharing/import-sport');

@@ -42,7 +42,7 @@ it('rejects a larger file whose size was not reported', async () => {
   );
 });
 
-it('stops when it is cancelled', async () => {
+it('stops when it is canceled', async () => {
   const file = fileSystem.addExternalFile('a.gpx', 'text');
 
   await expect(

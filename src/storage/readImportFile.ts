@@ -18,7 +18,7 @@ async function readChunks(
   const bytes = new Uint8Array(sizeBytes);
   for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
     if (signal?.aborted) {
-      throw new CancellationError('Reading was cancelled through signal');
+      throw new CancellationError('Reading was canceled through signal');
     }
     const byteCount = Math.min(CHUNK_BYTES, sizeBytes - offset);
     bytes.set(await fileSystem.readRange(path, offset, byteCount), offset);

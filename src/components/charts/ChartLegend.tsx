@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.l,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    marginBottom: SPACING.xs,
   },
   entry: {alignItems: 'center', flexDirection: 'row', gap: 6},
 });

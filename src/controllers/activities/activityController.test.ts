@@ -123,7 +123,7 @@ describe('trimming the drive home', () => {
     );
   });
 
-  it('changes nothing if it is cancelled', async () => {
+  it('changes nothing if it is canceled', async () => {
     const {activities, repositories, activityId} = await launchWithActivity();
 
     await expect(

@@ -28,7 +28,7 @@ interface ActivityEvent {
 
 /**
  * Makes every change to saved activities, one at a time. A method that rejects,
- * or is cancelled through its `TaskOptions`, has changed nothing.
+ * or is canceled through its `TaskOptions`, has changed nothing.
  */
 export class ActivityController {
   private readonly events = new Emitter<ActivityEvent>();

@@ -115,6 +115,18 @@ describe('GPX', () => {
     expect(activity.sport).toBe('run');
   });
 
+  it('asks for the sport once for all tracks of a file', async () => {
+    const tracks = [0, 600].map(
+      startT =>
+        `<trk><trkseg>${formatTimedPoints({startT, speedMs: 3})}</trkseg></trk>`,
+    );
+    const chooseSport = jest.fn(async () => 'run');
+
+    await importOnNewPhone(`<gpx>${tracks.join('')}</gpx>`, chooseSport);
+
+    expect(chooseSport).toHaveBeenCalledTimes(1);
+  });
+
   it.each([
     '2026-09-10T08:00:00',
     '2026-09-10T10:00:00+02:00',

@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import truncate from 'lodash/truncate';
 import {v4 as createUuid} from 'uuid';
 import {selectProfile} from '../../core/slices/profile.slice';
@@ -27,7 +28,7 @@ import type {ActivityContext} from './activityContext';
 const READING_FRACTION = 0.5;
 
 interface ImportOptions extends TaskOptions {
-  /** Called if neither the file nor its speed tells the sport. */
+  /** Called at most once per file, if neither a track nor its speed tells the sport. */
   chooseSport(): Promise<Sport>;
 }
 
@@ -93,11 +94,12 @@ export async function importActivityFile(
     createStepOptions(options, 0, READING_FRACTION),
   );
   const storingOptions = createStepOptions(options, READING_FRACTION, 1);
+  const chooseSport = once(() => options.chooseSport());
   const results: ImportedActivity[] = [];
   for (const [index, draft] of drafts.entries()) {
     const itemOptions = createItemOptions(storingOptions, index, drafts.length);
     results.push(
-      await importDraft(context, draft, {...options, ...itemOptions}),
+      await importDraft(context, draft, {...itemOptions, chooseSport}),
     );
   }
   return results;

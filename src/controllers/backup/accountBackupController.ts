@@ -97,7 +97,7 @@ export class AccountBackupController {
     const files = await this.listFiles();
     for (const [index, {activityId}] of files.entries()) {
       if (signal?.aborted) {
-        throw new CancellationError('Deleting was cancelled through signal');
+        throw new CancellationError('Deleting was canceled through signal');
       }
       onProgress?.(index / files.length);
       await backend.sendRequest({
@@ -157,7 +157,7 @@ export class AccountBackupController {
         return 'failed';
       }
       throw options.signal?.aborted
-        ? new CancellationError('Restoring was cancelled through signal')
+        ? new CancellationError('Restoring was canceled through signal')
         : error;
     }
   }

@@ -34,7 +34,7 @@ export function createFitUpload(
 }
 
 /**
- * Opens a channel whose items are cancelled with their activity. Encoding a file
+ * Opens a channel whose items are canceled with their activity. Encoding a file
  * is costly, so the channel waits while the phone records or is offline.
  */
 export function openUploadChannel<Payload>(
@@ -59,7 +59,7 @@ export function openUploadChannel<Payload>(
       channel
         .cancelItems(activityId)
         .catch(error =>
-          device.logger.logError('Cancelling uploads failed', error),
+          device.logger.logError('Canceling uploads failed', error),
         );
     }
   });

@@ -32,7 +32,10 @@ export function ImportReportSheet({
   const {t} = useTranslation();
   const hasFailures = failures.length > 0;
   return (
-    <Sheet isOpen onClose={onClose}>
+    <Sheet
+      isOpen
+      onClose={onClose}
+      footer={<Button label={t('done')} onPress={onClose} />}>
       <ImportSummary
         icon={hasFailures ? 'tray-alert' : 'check'}
         color={hasFailures ? 'primary' : 'success'}>
@@ -59,7 +62,6 @@ export function ImportReportSheet({
           ))}
         </RowGroup>
       )}
-      <Button label={t('done')} onPress={onClose} />
     </Sheet>
   );
 }

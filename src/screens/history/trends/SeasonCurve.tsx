@@ -23,6 +23,8 @@ import {formatEffortSpan, formatEffortTick} from '../formatEffort';
 import {TrendChart} from './TrendChart';
 
 const QUANTITIES = {power: 'power', runSpeed: 'pace'} as const;
+/** In tenths of a minute, decimal ticks fall on 6, 12, 30 or 60 seconds. */
+const PACE_UNIT_S = 6;
 
 export type CurveKind = keyof typeof QUANTITIES;
 
@@ -33,16 +35,18 @@ interface Props {
   points: CurvePoint[];
 }
 
-/** A pace is plotted as negative seconds per kilometer or mile, so that faster is higher and ticks are round. */
+/** A pace is negated, so that faster is higher. */
 function getPlottedValue(
   {kind, value}: SeasonEffort,
   units: UnitSystem,
 ): number {
-  return kind === 'power' ? value : -getDistanceUnitM(units) / value;
+  return kind === 'power'
+    ? value
+    : -getDistanceUnitM(units) / value / PACE_UNIT_S;
 }
 
 function formatPaceTick(plottedValue: number): string {
-  return formatDuration(-plottedValue);
+  return formatDuration(-plottedValue * PACE_UNIT_S);
 }
 
 /** The best efforts of a season against those of all time. */
