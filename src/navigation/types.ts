@@ -55,7 +55,7 @@ export type TabParams = {
 
 /** Holds the screens that open from more than one tab or during a recording. */
 export type RootStackParams = {
-  Onboarding: undefined;
+  Onboarding: {step: 'permissions'} | undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Recording: undefined;
   SaveActivity: undefined;

@@ -35,6 +35,14 @@ it('names the valid range in the chosen units', async () => {
   ).toBeOnTheScreen();
 });
 
+it('returns from the permissions to the typed weight', async () => {
+  await submitProfile('Metric', '70');
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('70');
+});
+
 it('requests the permissions in order', async () => {
   const {device} = await submitProfile('Metric', '70');
 

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import {Heading} from '../../components/Heading';
 import {PageDots} from '../../components/PageDots';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useSettings} from '../../hooks/useSettings';
+import type {RootScreenProps} from '../../navigation/types';
 import {RADII, SPACING} from '../../theme/sizes';
 import {useTheme} from '../../theme/theme';
 import {useArchiveRestore} from '../backup/useArchiveRestore';
@@ -17,19 +18,20 @@ import {ProfileStep} from './ProfileStep';
 const STEPS = ['profile', 'permissions'] as const;
 const GRADIENT_HEIGHT = 640;
 
-export function OnboardingScreen(): ReactElement {
+export function OnboardingScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Onboarding'>): ReactElement {
   const {t} = useTranslation('onboarding');
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const isShortWindow = useIsShortWindow();
   const [, updateSettings] = useSettings();
-  const [step, setStep] = useState<(typeof STEPS)[number]>('profile');
-  const {pickArchive, restoreSheet} = useArchiveRestore(showPermissions);
+  const {pickArchive, restoreSheet} = useArchiveRestore(() =>
+    navigation.setParams({step: 'permissions'}),
+  );
 
-  function showPermissions(): void {
-    setStep('permissions');
-  }
-
+  const step = route.params?.step ?? 'profile';
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -52,10 +54,16 @@ export function OnboardingScreen(): ReactElement {
           <PageDots pageCount={STEPS.length} pageIndex={STEPS.indexOf(step)} />
           <Heading title={t(`${step}.title`)} message={t(`${step}.subtitle`)} />
           {step === 'profile' ? (
-            <ProfileStep onDone={showPermissions} onRestore={pickArchive} />
+            <ProfileStep
+              onDone={() =>
+                navigation.push('Onboarding', {step: 'permissions'})
+              }
+              onRestore={pickArchive}
+            />
           ) : (
             <PermissionsStep
               onDone={() => updateSettings({isOnboarded: true})}
+              onBack={navigation.canGoBack() ? navigation.goBack : undefined}
             />
           )}
         </View>

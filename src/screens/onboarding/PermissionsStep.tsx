@@ -20,9 +20,11 @@ const ICONS = {
 
 interface Props {
   onDone(): void;
+  /** Absent after a restore, which has replaced the profile step. */
+  onBack?(): void;
 }
 
-export function PermissionsStep({onDone}: Props): ReactElement {
+export function PermissionsStep({onDone, onBack}: Props): ReactElement {
   const {t} = useTranslation(['onboarding', 'common']);
   const {permissions, device} = useRuntime();
   const [status, setStatus] = useState<'idle' | 'requesting' | 'denied'>(
@@ -66,11 +68,21 @@ export function PermissionsStep({onDone}: Props): ReactElement {
           <Button label={t('permissions.finish')} onPress={onDone} />
         </>
       ) : (
-        <Button
-          label={t('continue')}
-          isLoading={status === 'requesting'}
-          onPress={requestPermissions}
-        />
+        <View style={styles.buttons}>
+          <Button
+            label={t('continue')}
+            isLoading={status === 'requesting'}
+            onPress={requestPermissions}
+          />
+          {onBack && (
+            <Button
+              label={t('common:back')}
+              size="small"
+              variant="link"
+              onPress={onBack}
+            />
+          )}
+        </View>
       )}
     </>
   );
@@ -105,4 +117,5 @@ function PermissionRow({name, isRequested}: PermissionRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   rows: {marginVertical: SPACING.xs},
+  buttons: {gap: SPACING.xs},
 });
