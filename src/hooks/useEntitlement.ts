@@ -1,13 +1,9 @@
 import {hasEntitlement, type PaidFeature} from '../../contract/entitlements';
-import {observeStore} from '../core/observeStore';
-import type {RootState} from '../core/rootReducer';
+import {runIfEntitled} from '../core/runIfEntitled';
 import {selectTier} from '../core/slices/subscription.slice';
-import {
-  openUpgradeSheet,
-  selectUpgradeSheet,
-} from '../core/slices/upgrade.slice';
+import {openUpgradeSheet} from '../core/slices/upgrade.slice';
 import {useRuntime} from './useRuntime';
-import {useAppDispatch, useAppSelector} from './useStore';
+import {useAppSelector} from './useStore';
 
 interface Entitlement {
   isEntitled: boolean;
@@ -16,39 +12,14 @@ interface Entitlement {
   openUpgrade(): void;
 }
 
-function selectIsEntitled(state: RootState, feature: PaidFeature): boolean {
-  return hasEntitlement(selectTier(state), feature);
-}
-
-/** Returns `runIfEntitled` for a component whose feature is known only in a handler. */
-export function useEntitlementGuard(): (
-  feature: PaidFeature,
-  action: () => void,
-) => void {
-  const {store} = useRuntime();
-  return (feature, action) => {
-    if (selectIsEntitled(store.getState(), feature)) {
-      action();
-      return;
-    }
-    store.dispatch(openUpgradeSheet(feature));
-    // Not an effect, because a caller in a menu unmounts before the sheet closes.
-    const unsubscribe = observeStore(store, selectUpgradeSheet, () => {
-      unsubscribe();
-      if (selectIsEntitled(store.getState(), feature)) {
-        action();
-      }
-    });
-  };
-}
-
 /** Close your own sheet before opening the upgrade sheet: iOS shows one modal at a time. */
 export function useEntitlement(feature: PaidFeature): Entitlement {
-  const dispatch = useAppDispatch();
-  const runIfEntitled = useEntitlementGuard();
+  const {store} = useRuntime();
   return {
-    isEntitled: useAppSelector(state => selectIsEntitled(state, feature)),
-    runIfEntitled: action => runIfEntitled(feature, action),
-    openUpgrade: () => dispatch(openUpgradeSheet(feature)),
+    isEntitled: useAppSelector(state =>
+      hasEntitlement(selectTier(state), feature),
+    ),
+    runIfEntitled: action => runIfEntitled(store, feature, action),
+    openUpgrade: () => store.dispatch(openUpgradeSheet(feature)),
   };
 }

@@ -1,4 +1,5 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {openExternalFile} from '../../../__tests__/support/openExternalFile';
 import {
   fillField,
   openTab,
@@ -10,7 +11,12 @@ import {
   openTraining,
   openWorkout,
 } from '../../../__tests__/support/trainingSteps';
-import {selectUpgradeSheet} from '../../core/slices/upgrade.slice';
+import {createZwo} from '../../../__tests__/support/workoutFiles';
+import {setSubscription} from '../../core/slices/subscription.slice';
+import {
+  closeUpgradeSheet,
+  selectUpgradeSheet,
+} from '../../core/slices/upgrade.slice';
 
 async function openPlan() {
   await selectOption('Plan');
@@ -112,6 +118,20 @@ it('opens an imported workout', async () => {
   const phone = await openTraining();
 
   await importZwo(phone, '<SteadyState Duration="600" Power="0.9"/>');
+
+  expect(await screen.findByText('180 W')).toBeOnTheScreen();
+});
+
+it('imports a file from another app once workouts are unlocked', async () => {
+  const phone = await openTraining({tier: 'free'});
+  const zwo = createZwo('<SteadyState Duration="600" Power="0.9"/>');
+  await openExternalFile(phone, 'Club session.zwo', zwo);
+  await screen.findByRole('button', {name: 'Continue with Plus'});
+
+  await act(async () => {
+    phone.runtime.store.dispatch(setSubscription({tier: 'tier1'}));
+    phone.runtime.store.dispatch(closeUpgradeSheet());
+  });
 
   expect(await screen.findByText('180 W')).toBeOnTheScreen();
 });

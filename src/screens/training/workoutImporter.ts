@@ -1,10 +1,8 @@
 import {v4 as createUuid} from 'uuid';
-import {hasEntitlement} from '../../../contract/entitlements';
 import {showToast} from '../../components/Toast';
 import {workoutsApi} from '../../core/queries/workouts.queries';
+import {runIfEntitled} from '../../core/runIfEntitled';
 import {selectProfile} from '../../core/slices/profile.slice';
-import {selectTier} from '../../core/slices/subscription.slice';
-import {openUpgradeSheet} from '../../core/slices/upgrade.slice';
 import {runTask} from '../../device/runTask';
 import {
   readWorkoutFile,
@@ -12,15 +10,11 @@ import {
 } from '../../domain/formats/workout/readWorkoutFile';
 import {i18n} from '../../i18n/i18n';
 import type {FileImporter} from '../fileImport/fileImporter';
+import {awaitWrite} from './awaitWrite';
 
 export const WORKOUT_IMPORTER: FileImporter = {
   format: WORKOUT_FORMAT,
   async importFile(file, {runtime: {device, store}, navigation, taskOptions}) {
-    // Another app can open a file here without passing the locked menu.
-    if (!hasEntitlement(selectTier(store.getState()), 'workouts')) {
-      store.dispatch(openUpgradeSheet('workouts'));
-      return;
-    }
     const {ftpW} = selectProfile(store.getState());
     const {hasOmissions, ...content} = await runTask(
       readWorkoutFile(file, ftpW),
@@ -33,14 +27,18 @@ export const WORKOUT_IMPORTER: FileImporter = {
       name: content.name || i18n.t('training:own.importedName'),
       builtIn: false,
     };
-    await store
-      .dispatch(
-        workoutsApi.endpoints.saveWorkout.initiate(workout, {track: false}),
-      )
-      .unwrap();
-    navigation.navigate('WorkoutDetail', {workoutId: workout.id});
-    if (hasOmissions) {
-      showToast('error', i18n.t('training:own.importOmissions'));
+
+    async function saveWorkout(): Promise<void> {
+      const {initiate} = workoutsApi.endpoints.saveWorkout;
+      if (await awaitWrite(store.dispatch(initiate(workout, {track: false})))) {
+        navigation.navigate('WorkoutDetail', {workoutId: workout.id});
+        if (hasOmissions) {
+          showToast('error', i18n.t('training:own.importOmissions'));
+        }
+      }
     }
+
+    // Another app can open a file here without passing the locked menu.
+    runIfEntitled(store, 'workouts', saveWorkout);
   },
 };

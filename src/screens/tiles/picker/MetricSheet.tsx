@@ -6,6 +6,7 @@ import {Divider} from '../../../components/Divider';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {SearchInput} from '../../../components/form/SearchInput';
+import {runIfEntitled} from '../../../core/runIfEntitled';
 import {selectTier} from '../../../core/slices/subscription.slice';
 import type {TileSize} from '../../../domain/dataScreens/dataScreen';
 import {getMetric, METRIC_CATALOG} from '../../../domain/metrics/catalog';
@@ -15,7 +16,7 @@ import {
   isMetricLocked,
 } from '../../../domain/metrics/metricAccess';
 import type {Sport} from '../../../domain/sport';
-import {useEntitlementGuard} from '../../../hooks/useEntitlement';
+import {useRuntime} from '../../../hooks/useRuntime';
 import {useAppSelector} from '../../../hooks/useStore';
 import {searchMetrics} from '../../../i18n/searchMetrics';
 import {SPACING} from '../../../theme/sizes';
@@ -55,7 +56,7 @@ export function MetricSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation(['dataScreens', 'common']);
-  const runIfEntitled = useEntitlementGuard();
+  const {store} = useRuntime();
   const tier = useAppSelector(selectTier);
   const {width, height} = useWindowDimensions();
   const [query, setQuery] = useState('');
@@ -67,7 +68,7 @@ export function MetricSheet({
     onClose();
     const feature = getPaidFeature(metric);
     if (feature && isMetricLocked(metric, tier)) {
-      runIfEntitled(feature, () => onSelect(metric.key));
+      runIfEntitled(store, feature, () => onSelect(metric.key));
     } else {
       onSelect(metric.key);
     }
