@@ -25,7 +25,8 @@ export function listSummaryStatistics(
       ? createStatistic('avgPace', 'pace', convertSpeedToPace(avgSpeedMs))
       : createStatistic('avgSpeed', 'speed', avgSpeedMs),
     createStatistic('avgPower', 'power', summary.avgPowerW),
-    createStatistic('calories', 'calories', summary.calories),
+    // Without any reading, there is nothing to estimate calories from.
+    createStatistic('calories', 'calories', summary.calories || undefined),
     createStatistic('avgHr', 'heartRate', summary.avgHr),
     createStatistic('descent', 'elevation', summary.descentM),
   ]
