@@ -4,6 +4,7 @@ import {App} from '../../src/App';
 import {SimulatorPanel} from './SimulatorPanel';
 import {CONTROL_GROUPS} from './controls';
 import {createBrowserDevice} from './createBrowserDevice';
+import {setFontScale} from './fontScale';
 import {PreviewSimulation} from './previewSimulation';
 
 async function runControl(
@@ -26,6 +27,7 @@ async function startPreview(): Promise<void> {
   Object.assign(window, {
     simulation,
     hideToast: Toast.hide,
+    setFontScale,
     runControl: (label: string) => runControl(simulation, label),
   });
   for (const label of new URLSearchParams(window.location.search).getAll(

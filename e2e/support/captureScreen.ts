@@ -69,6 +69,8 @@ async function applyVariant(page: Page, name: VariantName) {
   await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
   await page.setViewportSize(viewport);
   await page.emulateMedia({colorScheme});
+  await page.evaluate(scale => window.setFontScale?.(scale), fontScale);
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.evaluate(scaleText, fontScale);
 }
 
