@@ -1,14 +1,9 @@
 import type {ReactElement} from 'react';
-import {FlatList} from 'react-native';
-import {Divider} from '../../components/Divider';
 import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
-import {Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
+import {ListSheet} from '../../components/ListSheet';
 import type {ImportQuestion} from './fileImporter';
 
-/** More options are shown in a virtualized list of fixed height. */
-const MAX_INLINE_OPTION_COUNT = 6;
+const MAX_FITTED_OPTION_COUNT = 6;
 
 export interface QuestionSheetProps extends ImportQuestion {
   onSelect(optionIndex: number): void;
@@ -16,28 +11,19 @@ export interface QuestionSheetProps extends ImportQuestion {
 }
 
 export function QuestionSheet({
-  title,
-  message,
   options,
   onSelect,
-  onClose,
+  ...sheetProps
 }: QuestionSheetProps): ReactElement {
-  const hasList = options.length > MAX_INLINE_OPTION_COUNT;
-  const rows = options.map((option, index) => (
-    <ListRow key={index} {...option} onPress={() => onSelect(index)} />
-  ));
   return (
-    <Sheet isOpen hasList={hasList} title={title} onClose={onClose}>
-      <Text color="textSecondary">{message}</Text>
-      {hasList ? (
-        <FlatList
-          data={rows}
-          ItemSeparatorComponent={Divider}
-          renderItem={({item}) => item}
-        />
-      ) : (
-        <RowGroup>{rows}</RowGroup>
+    <ListSheet
+      {...sheetProps}
+      isOpen
+      items={options}
+      maxFittedCount={MAX_FITTED_OPTION_COUNT}
+      renderItem={(option, index) => (
+        <ListRow {...option} onPress={() => onSelect(index)} />
       )}
-    </Sheet>
+    />
   );
 }

@@ -9,7 +9,6 @@ import {ListRow} from '../../components/ListRow';
 import {QueryFallback} from '../../components/QueryFallback';
 import type {ScreenScrollProps} from '../../components/Screen';
 import {useListRoutesQuery} from '../../core/queries/routes.queries';
-import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {SPACING} from '../../theme/sizes';
 import {RouteMenuButton} from './RouteMenuButton';
 import {useRouteRowProps} from './useRouteRowProps';
@@ -29,7 +28,6 @@ export function RouteList({
   const navigation = useNavigation();
   const query = useListRoutesQuery();
   const getRowProps = useRouteRowProps();
-  const isShortWindow = useIsShortWindow();
 
   const routes = query.data;
   if (query.isError || routes === undefined) {
@@ -54,10 +52,7 @@ export function RouteList({
         </CardListItem>
       )}
       ListEmptyComponent={
-        <EmptyState
-          icon={isShortWindow ? 'map-marker-path' : undefined}
-          title={t('empty.title')}
-          message={t('empty.message')}>
+        <EmptyState title={t('empty.title')} message={t('empty.message')}>
           <Button label={t('empty.create')} onPress={onCreate} />
           <Button
             label={t('empty.import')}

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
+import {ListSheet} from '../../components/ListSheet';
 import {OptionRow} from '../../components/OptionRow';
 import {TrackThumbnail} from '../../components/map/TrackThumbnail';
 import {useListRoutesQuery} from '../../core/queries/routes.queries';
@@ -10,7 +11,6 @@ import {
   setSelectedRoute,
 } from '../../core/slices/routes.slice';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {ListSheet} from './ListSheet';
 import {PickerFallback} from './PickerFallback';
 import {useRouteRowProps} from './useRouteRowProps';
 

@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconBadge} from '../../../components/IconBadge';
 import {ListRow} from '../../../components/ListRow';
+import {ListSheet} from '../../../components/ListSheet';
 import {QuantityFigure} from '../../../components/QuantityFigure';
 import {TURN_ICONS} from '../../../components/turnIcons';
 import type {Route} from '../../../domain/routes/route';
 import {useSheet} from '../../../hooks/useSheet';
 import {formatCue} from '../../../i18n/formatCue';
-import {ListSheet} from '../ListSheet';
 
 const MAX_FITTED_CUE_COUNT = 6;
 

@@ -3,7 +3,7 @@ import {listEndpointMarkers} from '../../../components/map/mapContent';
 import {useGetSegmentQuery} from '../../../core/queries/segments.queries';
 import {getSegmentPath} from '../../../domain/segments/segmentPath';
 import type {RootScreenProps} from '../../../navigation/types';
-import {DetailFallback} from '../../routes/detail/DetailFallback';
+import {DetailFallback} from '../../shared/DetailFallback';
 import {TrackScreen} from '../../shared/TrackScreen';
 import {SegmentMenuButton} from '../SegmentMenuButton';
 import {SEGMENT_COLORS} from '../segmentAppearance';

@@ -1,12 +1,9 @@
-import {FormikProvider} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {DiscardSheet} from '../../../components/DiscardSheet';
-import {Sheet} from '../../../components/Sheet';
+import {FormSheet} from '../../../components/FormSheet';
 import type {Step, WorkoutSport} from '../../../domain/workouts/workout';
-import {useSheet} from '../../../hooks/useSheet';
 import {SPACING} from '../../../theme/sizes';
 import {StepFields} from './StepFields';
 import {useStepForm} from './useStepForm';
@@ -19,7 +16,7 @@ interface Props {
   onClose(): void;
 }
 
-/** Edits a step while it is mounted, and asks before a dismissal discards the edits. */
+/** Open while it is mounted. */
 export function StepSheet({
   step,
   sport,
@@ -29,33 +26,29 @@ export function StepSheet({
 }: Props): ReactElement {
   const {t} = useTranslation(['training', 'common']);
   const formState = useStepForm(step, onSave);
-  const discardSheet = useSheet();
 
   const {form} = formState;
   return (
-    <FormikProvider value={form}>
-      <Sheet
-        isOpen={!discardSheet.sheetProps.isOpen}
-        title={t('editor.step.title')}
-        footer={
-          <View style={styles.buttons}>
-            <Button
-              label={t('editor.step.remove')}
-              variant="danger"
-              onPress={onRemove}
-            />
-            <Button
-              label={t('common:done')}
-              style={styles.doneButton}
-              onPress={form.submitForm}
-            />
-          </View>
-        }
-        onClose={form.dirty ? discardSheet.openSheet : onClose}>
-        <StepFields sport={sport} {...formState} />
-      </Sheet>
-      <DiscardSheet {...discardSheet.sheetProps} onConfirm={onClose} />
-    </FormikProvider>
+    <FormSheet
+      form={form}
+      title={t('editor.step.title')}
+      footer={
+        <View style={styles.buttons}>
+          <Button
+            label={t('editor.step.remove')}
+            variant="danger"
+            onPress={onRemove}
+          />
+          <Button
+            label={t('common:done')}
+            style={styles.doneButton}
+            onPress={form.submitForm}
+          />
+        </View>
+      }
+      onClose={onClose}>
+      <StepFields sport={sport} {...formState} />
+    </FormSheet>
   );
 }
 

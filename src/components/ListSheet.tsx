@@ -1,23 +1,25 @@
 import {Fragment, type ReactElement, type ReactNode} from 'react';
 import {FlatList} from 'react-native';
-import {Divider} from '../../components/Divider';
-import {RowGroup} from '../../components/RowGroup';
-import {Sheet} from '../../components/Sheet';
+import {Divider} from './Divider';
+import {RowGroup} from './RowGroup';
+import {Sheet} from './Sheet';
+import {Text} from './Text';
 
 interface Props<Item> {
   isOpen: boolean;
   title: string;
+  message?: string;
   items: readonly Item[];
   /** Up to this many items, the sheet is as high as its content. A longer list is virtualized. */
   maxFittedCount: number;
   renderItem(item: Item, index: number): ReactElement;
-  footer?: ReactNode;
   onClose(): void;
   /** Shown below the items. */
   children?: ReactNode;
 }
 
 export function ListSheet<Item>({
+  message,
   items,
   maxFittedCount,
   renderItem,
@@ -27,6 +29,7 @@ export function ListSheet<Item>({
   const isVirtualized = items.length > maxFittedCount;
   return (
     <Sheet {...sheetProps} hasList={isVirtualized}>
+      {message !== undefined && <Text color="textSecondary">{message}</Text>}
       {isVirtualized ? (
         <FlatList
           data={items}

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../../components/EmptyState';
-import {Screen} from '../../../components/Screen';
-import {TrackFallback} from '../../shared/TrackFallback';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {TrackFallback} from './TrackFallback';
 
 const DELETED_ICONS = {
   routes: 'map-marker-off-outline',
