@@ -123,7 +123,7 @@ it('opens an imported workout', async () => {
 });
 
 it('imports a file from another app once workouts are unlocked', async () => {
-  const phone = await openTraining({tier: 'free'});
+  const phone = await openTraining({tier: 'free', profile: {ftpW: 200}});
   const zwo = createZwo('<SteadyState Duration="600" Power="0.9"/>');
   await openExternalFile(phone, 'Club session.zwo', zwo);
   await screen.findByRole('button', {name: 'Continue with Plus'});
