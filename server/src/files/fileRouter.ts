@@ -15,9 +15,9 @@ import {
 } from '../accounts/authentication';
 import type {ServerDependencies} from '../dependencies';
 import {ApiError} from '../http/apiError';
+import {getFileContent, readFileBody} from '../http/fileBody';
 import {parseInput} from '../http/parseInput';
 import type {RateLimit} from '../http/rateLimit';
-import {getFileContent, readFileBody} from './fileBody';
 import {type FileKey, FileRepository} from './fileRepository';
 
 const FILE_PATH = '/activities/:id/file';

@@ -9,7 +9,7 @@ import {
   requireAccount,
 } from '../accounts/authentication';
 import type {ServerDependencies} from '../dependencies';
-import {getFileContent, readFileBody} from '../files/fileBody';
+import {getFileContent, readFileBody} from '../http/fileBody';
 import {parseInput} from '../http/parseInput';
 import {getConnection} from './getConnection';
 import {listConnectedServices} from './serviceConnection';

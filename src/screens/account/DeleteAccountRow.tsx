@@ -4,9 +4,9 @@ import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
 import {showToast} from '../../components/Toast';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSheet} from '../../hooks/useSheet';
-import {useErrorMessage} from './useErrorMessage';
 
 interface Props {
   onDeleted(): void;

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {showToast} from '../../components/Toast';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useRequestCodeMutation} from '../../services/accounts.api';
-import {useErrorMessage} from './useErrorMessage';
 
 const RESEND_DELAY_S = 30;
 

@@ -11,11 +11,11 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/form/TextField';
 import {selectAccount} from '../../core/slices/account.slice';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useAppSelector} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/types';
 import {useRequestCodeMutation} from '../../services/accounts.api';
 import {SessionExpiredBanner} from './SessionExpiredBanner';
-import {useErrorMessage} from './useErrorMessage';
 
 export function SignInScreen({
   navigation,

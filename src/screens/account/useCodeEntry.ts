@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CODE_LENGTH} from '../../../contract/accounts';
 import {extractSignInCode} from '../../domain/extractSignInCode';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useRuntime} from '../../hooks/useRuntime';
 import {BackendError} from '../../services/backendError';
-import {useErrorMessage} from './useErrorMessage';
 
 interface CodeEntry {
   code: string;

@@ -5,10 +5,10 @@ import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
 import {ProgressSheet} from '../../components/ProgressSheet';
 import {showToast} from '../../components/Toast';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useProgress} from '../../hooks/useProgress';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSheet} from '../../hooks/useSheet';
-import {useErrorMessage} from '../account/useErrorMessage';
 
 interface Props {
   onFinished(): void;

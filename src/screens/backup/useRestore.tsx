@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {ProgressSheet} from '../../components/ProgressSheet';
 import type {RestoreResult} from '../../controllers/backup/accountBackupController';
 import type {TaskOptions} from '../../device/runTask';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useProgress} from '../../hooks/useProgress';
 import {useRuntime} from '../../hooks/useRuntime';
 import {i18n} from '../../i18n/i18n';
 import {BackendError} from '../../services/backendError';
-import {useErrorMessage} from '../account/useErrorMessage';
 import {
   type ImportReport,
   ImportReportSheet,

@@ -10,9 +10,9 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {selectActiveBike, selectBikes} from '../../core/slices/bikes.slice';
 import {useAppSelector} from '../../hooks/useStore';
+import {formatBikeDetails} from '../../i18n/formatBikeDetails';
 import {useUnits} from '../../i18n/unitsContext';
 import type {SettingsScreenProps} from '../../navigation/types';
-import {formatBikeDetails} from './formatBikeDetails';
 
 export function BikesScreen({
   navigation,

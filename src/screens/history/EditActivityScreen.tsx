@@ -6,13 +6,13 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {useGetActivityQuery} from '../../core/queries/activities.queries';
 import type {Activity, ActivityDetails} from '../../domain/activity/activity';
+import {useActivityChange} from '../../hooks/useActivityChange';
 import {useRuntime} from '../../hooks/useRuntime';
 import {formatDefaultActivityName} from '../../i18n/formatDate';
 import type {RootScreenProps} from '../../navigation/types';
+import {ActivityFallback} from '../shared/ActivityFallback';
 import {ActivityFields} from '../shared/ActivityFields';
 import {FormScreen} from '../shared/FormScreen';
-import {ActivityFallback} from './ActivityFallback';
-import {useActivityChange} from './useActivityChange';
 
 export function EditActivityScreen({
   route,

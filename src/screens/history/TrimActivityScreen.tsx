@@ -15,15 +15,15 @@ import {
   type RangeTotals,
   type Track,
 } from '../../domain/activity/sampleRange';
+import {useActivityChange} from '../../hooks/useActivityChange';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSheet} from '../../hooks/useSheet';
 import {formatQuantity} from '../../i18n/formatQuantity';
 import {useUnits} from '../../i18n/unitsContext';
 import type {RootScreenProps} from '../../navigation/types';
+import {ActivityFallback} from '../shared/ActivityFallback';
 import {DiscardGuard} from '../shared/DiscardGuard';
 import {TrackRangeScreen} from '../shared/trackRange/TrackRangeScreen';
-import {ActivityFallback} from './ActivityFallback';
-import {useActivityChange} from './useActivityChange';
 
 export function TrimActivityScreen({
   navigation,

@@ -15,8 +15,8 @@ import {
 } from '../../core/slices/bikes.slice';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {formatBikeDetails} from '../../i18n/formatBikeDetails';
 import {useUnits} from '../../i18n/unitsContext';
-import {formatBikeDetails} from '../bikes/formatBikeDetails';
 import {StatusLabel} from './StatusLabel';
 
 export function BikeSelector(): ReactElement {

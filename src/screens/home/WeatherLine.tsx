@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {getWeatherCondition} from '../../components/weatherConditions';
 import {selectCurrentWeather} from '../../core/slices/weather.slice';
 import {useLocationWatch} from '../../hooks/useLocationWatch';
 import {useRuntime} from '../../hooks/useRuntime';
@@ -17,7 +18,6 @@ import {
 import {useUnits} from '../../i18n/unitsContext';
 import {SPACING, TOUCH_TARGET_SIZE} from '../../theme/sizes';
 import {WeatherSheet} from './WeatherSheet';
-import {getWeatherCondition} from './weatherConditions';
 
 export function WeatherLine(): ReactElement {
   const {t} = useTranslation(['weather', 'home']);

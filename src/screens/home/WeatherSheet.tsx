@@ -6,10 +6,10 @@ import {QuantityFigure} from '../../components/QuantityFigure';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
+import {getWeatherCondition} from '../../components/weatherConditions';
 import type {Weather} from '../../domain/weather';
 import {formatQuantity, formatValue} from '../../i18n/formatQuantity';
 import {useUnits} from '../../i18n/unitsContext';
-import {getWeatherCondition} from './weatherConditions';
 
 const FIGURE_SIZE = 26;
 

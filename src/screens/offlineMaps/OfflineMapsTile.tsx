@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {SettingsTile} from '../../components/SettingsTile';
 import {selectOfflineAreas} from '../../core/slices/offlineAreas.slice';
 import {useAppSelector} from '../../hooks/useStore';
 import type {SettingsScreenProps} from '../../navigation/types';
-import {SettingsTile} from '../settings/SettingsTile';
 import {formatSize} from './formatSize';
 
 export function OfflineMapsTile(): ReactElement {

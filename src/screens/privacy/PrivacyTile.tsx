@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {SettingsTile} from '../../components/SettingsTile';
 import {selectPrivacyZones} from '../../core/slices/privacyZones.slice';
 import {useAppSelector} from '../../hooks/useStore';
-import {SettingsTile} from '../settings/SettingsTile';
 
 export function PrivacyTile(): ReactElement {
   const {t} = useTranslation('privacy');

@@ -16,9 +16,9 @@ import {useSheet} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useUnits} from '../../i18n/unitsContext';
 import type {RootScreenProps} from '../../navigation/types';
-import {PlaceSearchSheet} from '../routes/builder/PlaceSearchSheet';
 import {DiscardGuard} from '../shared/DiscardGuard';
 import {MapPickerScreen} from '../shared/MapPickerScreen';
+import {PlaceSearchSheet} from '../shared/PlaceSearchSheet';
 import {DeleteZoneButton} from './DeleteZoneButton';
 import {useZoneDraft} from './useZoneDraft';
 

@@ -9,7 +9,7 @@ import {RouteMenuRow} from '../guidance/RouteMenuRow';
 import {RoutePickerSheet} from '../routes/RoutePickerSheet';
 import {SegmentsMenuRow} from '../segments/live/SegmentsMenuRow';
 import {SensorsMenuRow} from '../sensors/SensorsMenuRow';
-import {SettingToggleRow} from '../settings/SettingToggleRow';
+import {SettingToggleRow} from '../shared/SettingToggleRow';
 import {WorkoutMenuRow} from '../training/interval/WorkoutMenuRow';
 
 interface Props {

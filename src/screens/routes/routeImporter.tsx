@@ -10,9 +10,9 @@ import {
 import {GPX_FORMAT} from '../../domain/formats/gpx/gpxFormat';
 import {type GpxDocument, readGpx} from '../../domain/formats/gpx/readGpx';
 import {removeExtension} from '../../domain/formats/importFile';
+import {formatRouteFigures} from '../../i18n/formatRouteFigures';
 import {i18n} from '../../i18n/i18n';
 import type {FileImporter, ImportContext} from '../fileImport/fileImporter';
-import {formatRouteFigures} from './formatRouteFigures';
 
 async function chooseTracks(
   gpx: GpxDocument,

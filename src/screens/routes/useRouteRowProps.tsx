@@ -6,9 +6,9 @@ import type {RootState} from '../../core/rootReducer';
 import {selectOfflineAreas} from '../../core/slices/offlineAreas.slice';
 import type {RouteSummary} from '../../domain/routes/route';
 import {useAppSelector} from '../../hooks/useStore';
+import {formatRouteFigures} from '../../i18n/formatRouteFigures';
 import {joinDetails} from '../../i18n/joinDetails';
 import {useUnits} from '../../i18n/unitsContext';
-import {formatRouteFigures} from './formatRouteFigures';
 
 type RouteRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'leading'>;
 

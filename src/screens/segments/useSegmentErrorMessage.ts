@@ -5,11 +5,11 @@ import {
 } from '../../../contract/segments';
 import {PrivacyZoneError} from '../../controllers/segments/segmentController';
 import type {UnitSystem} from '../../domain/units';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {formatQuantity} from '../../i18n/formatQuantity';
 import {i18n} from '../../i18n/i18n';
 import {useUnits} from '../../i18n/unitsContext';
 import {BackendError} from '../../services/backendError';
-import {useErrorMessage} from '../account/useErrorMessage';
 
 export function formatLengthError(units: UnitSystem): string {
   return i18n.t('segments:errors.invalidSegmentLength', {

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {SettingsTile} from '../../components/SettingsTile';
 import {selectSensors} from '../../core/slices/sensors.slice';
 import {useAppSelector} from '../../hooks/useStore';
-import {SettingsTile} from '../settings/SettingsTile';
 
 export function SensorsTile(): ReactElement {
   const {t} = useTranslation('sensors');

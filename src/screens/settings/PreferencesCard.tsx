@@ -12,7 +12,7 @@ import {useSettings} from '../../hooks/useSettings';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useUnits} from '../../i18n/unitsContext';
 import type {SettingsScreenProps} from '../../navigation/types';
-import {SettingToggleRow} from './SettingToggleRow';
+import {SettingToggleRow} from '../shared/SettingToggleRow';
 
 export function PreferencesCard(): ReactElement {
   const {t} = useTranslation(['settings', 'common']);

@@ -5,8 +5,8 @@ import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
 import {useSettings} from '../../hooks/useSettings';
 import type {SettingsScreenProps} from '../../navigation/types';
+import {SettingToggleRow} from '../shared/SettingToggleRow';
 import {DistanceIntervalCard} from './DistanceIntervalCard';
-import {SettingToggleRow} from './SettingToggleRow';
 
 export function RecordingSettingsScreen({
   navigation,

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
+import {SettingsTile} from '../../components/SettingsTile';
 import {selectBikes} from '../../core/slices/bikes.slice';
 import {selectProfile} from '../../core/slices/profile.slice';
 import {useSettings} from '../../hooks/useSettings';
@@ -14,7 +15,6 @@ import {LiveTrackingTile} from '../liveTracking/LiveTrackingTile';
 import {OfflineMapsTile} from '../offlineMaps/OfflineMapsTile';
 import {PrivacyTile} from '../privacy/PrivacyTile';
 import {SensorsTile} from '../sensors/SensorsTile';
-import {SettingsTile} from './SettingsTile';
 
 export function SettingsGrid(): ReactElement {
   const {t} = useTranslation(['settings', 'common']);

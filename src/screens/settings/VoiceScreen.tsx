@@ -7,8 +7,8 @@ import {Screen} from '../../components/Screen';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSettings} from '../../hooks/useSettings';
 import type {SettingsScreenProps} from '../../navigation/types';
+import {SettingToggleRow} from '../shared/SettingToggleRow';
 import {DistanceIntervalCard} from './DistanceIntervalCard';
-import {SettingToggleRow} from './SettingToggleRow';
 import {SpeechFailureBanner} from './SpeechFailureBanner';
 
 export function VoiceScreen({

@@ -11,7 +11,7 @@ import {THRESHOLD_FIELDS} from '../../domain/workouts/targets';
 import type {TargetType} from '../../domain/workouts/workout';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useUnits} from '../../i18n/unitsContext';
-import {createThresholdInputs} from '../zones/createThresholdInputs';
+import {createThresholdInputs} from '../shared/createThresholdInputs';
 
 const INPUT_NAMES = {power: 'ftp', hr: 'maxHr', pace: 'pace'} as const;
 /** Typical of a recreational athlete. The pace is in seconds per meter. */

@@ -9,7 +9,7 @@ import {convertSpeedToPace} from '../../domain/units';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/types';
 import {FormScreen} from '../shared/FormScreen';
-import {createThresholdInputs} from './createThresholdInputs';
+import {createThresholdInputs} from '../shared/createThresholdInputs';
 
 const FIELD_NAMES = ['ftp', 'maxHr', 'pace', 'wPrime'] as const;
 

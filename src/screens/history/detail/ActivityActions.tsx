@@ -6,13 +6,13 @@ import type {ButtonVariant} from '../../../components/Button';
 import {type MenuItem} from '../../../components/MenuSheet';
 import {showToast} from '../../../components/Toast';
 import type {Activity} from '../../../domain/activity/activity';
+import {useActivityChange} from '../../../hooks/useActivityChange';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {useSheet} from '../../../hooks/useSheet';
 import {useCreateSegmentItem} from '../../segments/create/useCreateSegmentItem';
 import {MenuButton} from '../../shared/MenuButton';
 import {ActivityFileSheet} from '../sharing/ActivityFileSheet';
 import {ShareButton} from '../sharing/ShareButton';
-import {useActivityChange} from '../useActivityChange';
 import {SaveRouteSheet} from './SaveRouteSheet';
 
 interface Props {

@@ -9,14 +9,14 @@ import {Text} from '../../../components/Text';
 import {showToast} from '../../../components/Toast';
 import type {Activity} from '../../../domain/activity/activity';
 import type {Bike} from '../../../domain/bike';
+import {useActivityChange} from '../../../hooks/useActivityChange';
 import {useEntitlement} from '../../../hooks/useEntitlement';
 import {useRuntime} from '../../../hooks/useRuntime';
 import {useSheet} from '../../../hooks/useSheet';
+import {formatBikeDetails} from '../../../i18n/formatBikeDetails';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {useUnits} from '../../../i18n/unitsContext';
 import {SPACING} from '../../../theme/sizes';
-import {formatBikeDetails} from '../../bikes/formatBikeDetails';
-import {useActivityChange} from '../useActivityChange';
 import {EstimateSheet} from './EstimateSheet';
 
 interface Props {

@@ -7,8 +7,8 @@ import {runTask} from '../../../device/runTask';
 import type {Activity} from '../../../domain/activity/activity';
 import {convertActivityToRoute} from '../../../domain/activity/convertActivityToRoute';
 import {MAX_ROUTE_NAME_LENGTH} from '../../../domain/routes/route';
+import {useActivityChange} from '../../../hooks/useActivityChange';
 import {useRuntime} from '../../../hooks/useRuntime';
-import {useActivityChange} from '../useActivityChange';
 
 interface Props {
   activity: Activity;

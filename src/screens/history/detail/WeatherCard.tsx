@@ -4,9 +4,9 @@ import {Card} from '../../../components/Card';
 import {Chip} from '../../../components/Chip';
 import {StatisticGrid} from '../../../components/StatisticGrid';
 import {Text} from '../../../components/Text';
+import {getWeatherCondition} from '../../../components/weatherConditions';
 import type {WeatherRecord} from '../../../domain/weather';
 import {formatCompassPoint} from '../../../i18n/formatCompassPoint';
-import {getWeatherCondition} from '../../home/weatherConditions';
 
 interface Props {
   /** At least one. */

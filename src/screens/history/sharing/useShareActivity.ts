@@ -1,6 +1,6 @@
+import {useActivityChange} from '../../../hooks/useActivityChange';
 import {useRuntime} from '../../../hooks/useRuntime';
 import type {ShareTarget} from '../../../storage/uploadRepository';
-import {useActivityChange} from '../useActivityChange';
 
 /** Returns a function that queues a share, and shows a failure to store it. */
 export function useShareActivity(

@@ -15,7 +15,7 @@ import type {
 import {useMapSource} from '../../../hooks/useMapSource';
 import {useSheet} from '../../../hooks/useSheet';
 import {RADII} from '../../../theme/sizes';
-import {PlaceSearchSheet} from './PlaceSearchSheet';
+import {PlaceSearchSheet} from '../../shared/PlaceSearchSheet';
 import {useBuilderCamera} from './useBuilderCamera';
 
 interface Props {

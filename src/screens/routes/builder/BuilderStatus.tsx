@@ -4,12 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import {IconBadge} from '../../../components/IconBadge';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
+import {RouteProfileChart} from '../../../components/charts/RouteProfileChart';
 import type {
   WaypointEdit,
   WaypointEditor,
 } from '../../../domain/routes/waypointEditor';
 import {SPACING} from '../../../theme/sizes';
-import {RouteProfileChart} from '../RouteProfileChart';
 import {SnapNotice} from './SnapNotice';
 import type {PlannedRoute} from './usePlannedRoute';
 

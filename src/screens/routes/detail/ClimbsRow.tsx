@@ -6,15 +6,15 @@ import {Chip} from '../../../components/Chip';
 import {IconBadge} from '../../../components/IconBadge';
 import {ListRow} from '../../../components/ListRow';
 import {ListSheet} from '../../../components/ListSheet';
+import {RouteProfileChart} from '../../../components/charts/RouteProfileChart';
 import type {Climb} from '../../../domain/routes/climbs';
 import type {Route} from '../../../domain/routes/route';
 import {useSheet} from '../../../hooks/useSheet';
 import {formatAscent} from '../../../i18n/formatAscent';
 import {formatQuantity} from '../../../i18n/formatQuantity';
+import {formatClimbSize} from '../../../i18n/formatRouteFigures';
 import {useUnits} from '../../../i18n/unitsContext';
 import {SPACING} from '../../../theme/sizes';
-import {RouteProfileChart} from '../RouteProfileChart';
-import {formatClimbSize} from '../formatRouteFigures';
 import {GradeLegend} from './GradeLegend';
 
 const MAX_FITTED_CLIMB_COUNT = 2;

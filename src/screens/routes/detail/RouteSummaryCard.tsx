@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {Heading} from '../../../components/Heading';
+import {RouteProfileChart} from '../../../components/charts/RouteProfileChart';
 import {countTurns, type Route} from '../../../domain/routes/route';
 import {joinDetails} from '../../../i18n/joinDetails';
-import {RouteProfileChart} from '../RouteProfileChart';
 import {RouteStatistics} from '../RouteStatistics';
 import {useRouteSport} from './useRouteSport';
 

@@ -18,7 +18,7 @@ import {useSheet} from '../../../hooks/useSheet';
 import {formatQuantity} from '../../../i18n/formatQuantity';
 import {useUnits} from '../../../i18n/unitsContext';
 import type {RootScreenProps} from '../../../navigation/types';
-import {ActivityFallback} from '../../history/ActivityFallback';
+import {ActivityFallback} from '../../shared/ActivityFallback';
 import {DiscardGuard} from '../../shared/DiscardGuard';
 import {TrackRangeScreen} from '../../shared/trackRange/TrackRangeScreen';
 import {formatLengthError} from '../useSegmentErrorMessage';

@@ -4,13 +4,13 @@ import type {Segment} from '../../../../contract/segments';
 import {Card} from '../../../components/Card';
 import {Heading} from '../../../components/Heading';
 import {StatisticGrid} from '../../../components/StatisticGrid';
+import {RouteProfileChart} from '../../../components/charts/RouteProfileChart';
 import {
   getAverageGradePct,
   getElevationChangeM,
   getSegmentProfile,
 } from '../../../domain/segments/segment';
 import {joinDetails} from '../../../i18n/joinDetails';
-import {RouteProfileChart} from '../../routes/RouteProfileChart';
 import {StarButton} from '../StarButton';
 
 export function SegmentSummaryCard({

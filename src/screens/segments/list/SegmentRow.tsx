@@ -10,10 +10,10 @@ import {
 } from '../../../domain/segments/segment';
 import {formatDistanceAhead} from '../../../i18n/formatGuidance';
 import {formatQuantity} from '../../../i18n/formatQuantity';
+import {formatClimbSize} from '../../../i18n/formatRouteFigures';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {useUnits} from '../../../i18n/unitsContext';
 import {SPACING} from '../../../theme/sizes';
-import {formatClimbSize} from '../../routes/formatRouteFigures';
 import {SegmentThumbnail} from '../SegmentThumbnail';
 import {StarButton} from '../StarButton';
 import {formatReferenceTimes} from '../segmentAppearance';

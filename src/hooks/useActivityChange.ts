@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {showToast} from '../../components/Toast';
-import type {TaskOptions} from '../../device/runTask';
-import {type ProgressProps, useProgress} from '../../hooks/useProgress';
-import {useRuntime} from '../../hooks/useRuntime';
+import {showToast} from '../components/Toast';
+import type {TaskOptions} from '../device/runTask';
+import {type ProgressProps, useProgress} from './useProgress';
+import {useRuntime} from './useRuntime';
 
 interface ActivityChange {
   /** Runs `change` and shows its failure. The user can cancel it through `options`. */

@@ -1,6 +1,6 @@
 import express, {type NextFunction, type Request, type Response} from 'express';
 import {MAX_FILE_SIZE_BYTES} from '../../../contract/files';
-import {ApiError, PayloadTooLargeError} from '../http/apiError';
+import {ApiError, PayloadTooLargeError} from './apiError';
 
 const parseRawBody = express.raw({
   type: () => true,

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AxisLabels} from '../../components/charts/AxisLabels';
-import {ElevationProfile} from '../../components/charts/ElevationProfile';
-import {listDistanceTicks} from '../../components/charts/axisTicks';
-import type {DistanceRange} from '../../components/charts/layOutProfile';
 import type {ProfilePoint} from '../../domain/activity/grade';
 import {useUnits} from '../../i18n/unitsContext';
+import {AxisLabels} from './AxisLabels';
+import {ElevationProfile} from './ElevationProfile';
+import {listDistanceTicks} from './axisTicks';
+import type {DistanceRange} from './layOutProfile';
 
 interface Props {
   profile: readonly ProfilePoint[];

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, type IconName} from '../../components/Icon';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {RADII, scaleSize, SPACING} from '../../theme/sizes';
-import {useTheme} from '../../theme/theme';
+import {RADII, scaleSize, SPACING} from '../theme/sizes';
+import {useTheme} from '../theme/theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 interface Props {
   icon: IconName;

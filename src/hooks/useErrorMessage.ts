@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useRuntime} from '../../hooks/useRuntime';
-import {BackendError} from '../../services/backendError';
+import {BackendError} from '../services/backendError';
+import {useRuntime} from './useRuntime';
 
 const EXPLAINED_CODES = ['invalidCode', 'mailFailed', 'unreachable'] as const;
 

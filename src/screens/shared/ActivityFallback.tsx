@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TrackFallback} from '../shared/TrackFallback';
+import {TrackFallback} from './TrackFallback';
 
 interface Props {
   isError: boolean;

@@ -1,9 +1,9 @@
-import type {RouteSummary} from '../../domain/routes/route';
-import type {UnitSystem} from '../../domain/units';
-import {formatAscent} from '../../i18n/formatAscent';
-import {formatQuantity, formatValue} from '../../i18n/formatQuantity';
-import {i18n} from '../../i18n/i18n';
-import {joinDetails} from '../../i18n/joinDetails';
+import type {RouteSummary} from '../domain/routes/route';
+import type {UnitSystem} from '../domain/units';
+import {formatAscent} from './formatAscent';
+import {formatQuantity, formatValue} from './formatQuantity';
+import {i18n} from './i18n';
+import {joinDetails} from './joinDetails';
 
 /** Returns a line such as "17.9 km · 690 m up". */
 export function formatRouteFigures(

@@ -1,8 +1,8 @@
-import type {Bike} from '../../domain/bike';
-import type {UnitSystem} from '../../domain/units';
-import {formatQuantity} from '../../i18n/formatQuantity';
-import {i18n} from '../../i18n/i18n';
-import {joinDetails} from '../../i18n/joinDetails';
+import type {Bike} from '../domain/bike';
+import type {UnitSystem} from '../domain/units';
+import {formatQuantity} from './formatQuantity';
+import {i18n} from './i18n';
+import {joinDetails} from './joinDetails';
 
 export function formatBikeDetails(bike: Bike, units: UnitSystem): string {
   return joinDetails([

@@ -6,24 +6,24 @@ import {
   MIN_PLACE_QUERY_LENGTH,
   type Place,
   type PlaceKind,
-} from '../../../../contract/geo';
-import {Divider} from '../../../components/Divider';
-import {EmptyState} from '../../../components/EmptyState';
-import {ErrorState} from '../../../components/ErrorState';
-import {Figure} from '../../../components/Figure';
-import type {IconName} from '../../../components/Icon';
-import {IconBadge} from '../../../components/IconBadge';
-import {ListRow} from '../../../components/ListRow';
-import {ListSkeleton} from '../../../components/ListSkeleton';
-import {Sheet} from '../../../components/Sheet';
-import {Text} from '../../../components/Text';
-import {SearchInput} from '../../../components/form/SearchInput';
-import {type GeoPoint, measureDistanceM} from '../../../domain/geo/point';
-import {roundPosition} from '../../../domain/geo/roundPosition';
-import {formatDistanceFigure} from '../../../i18n/formatGuidance';
-import {joinDetails} from '../../../i18n/joinDetails';
-import {useUnits} from '../../../i18n/unitsContext';
-import {useSearchPlacesQuery} from '../../../services/routing.api';
+} from '../../../contract/geo';
+import {Divider} from '../../components/Divider';
+import {EmptyState} from '../../components/EmptyState';
+import {ErrorState} from '../../components/ErrorState';
+import {Figure} from '../../components/Figure';
+import type {IconName} from '../../components/Icon';
+import {IconBadge} from '../../components/IconBadge';
+import {ListRow} from '../../components/ListRow';
+import {ListSkeleton} from '../../components/ListSkeleton';
+import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
+import {SearchInput} from '../../components/form/SearchInput';
+import {type GeoPoint, measureDistanceM} from '../../domain/geo/point';
+import {roundPosition} from '../../domain/geo/roundPosition';
+import {formatDistanceFigure} from '../../i18n/formatGuidance';
+import {joinDetails} from '../../i18n/joinDetails';
+import {useUnits} from '../../i18n/unitsContext';
+import {useSearchPlacesQuery} from '../../services/routing.api';
 
 const DEBOUNCE_DELAY_MS = 250;
 
