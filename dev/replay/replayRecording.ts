@@ -13,7 +13,7 @@ import {pairReplaySensors} from './replaySensors';
 const MAX_ROW_INTERVAL_S = 5;
 const ACCURACY_M = 5;
 
-export interface ReplayOptions {
+interface ReplayOptions {
   sport: Sport;
   weightKg: number;
   isAutoPauseEnabled: boolean;

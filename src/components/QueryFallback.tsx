@@ -6,20 +6,15 @@ import {ListSkeleton} from './ListSkeleton';
 interface Props {
   query: {isError: boolean; refetch(): void};
   errorTitle: string;
-  rowCount?: number;
 }
 
 /** Replaces the content of a query that has no data with its error or a skeleton. */
-export function QueryFallback({
-  query,
-  errorTitle,
-  rowCount,
-}: Props): ReactElement {
+export function QueryFallback({query, errorTitle}: Props): ReactElement {
   return query.isError ? (
     <ErrorState title={errorTitle} onRetry={query.refetch} />
   ) : (
     <Card>
-      <ListSkeleton rowCount={rowCount} />
+      <ListSkeleton />
     </Card>
   );
 }

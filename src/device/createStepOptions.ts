@@ -1,3 +1,4 @@
+import {interpolateValue} from '../domain/interpolateValue';
 import type {TaskOptions} from './runTask';
 
 /** Returns the options for a step that covers the progress from `start` to `end`. */
@@ -8,7 +9,8 @@ export function createStepOptions(
 ): TaskOptions {
   return {
     signal,
-    onProgress: fraction => onProgress?.(start + fraction * (end - start)),
+    onProgress: fraction =>
+      onProgress?.(interpolateValue(start, end, fraction)),
   };
 }
 

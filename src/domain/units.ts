@@ -47,6 +47,7 @@ export const PASCALS_PER_BAR = 100_000;
 export const PASCALS_PER_PSI = 6894.757;
 export const SECONDS_PER_HOUR = 3600;
 export const KMH_PER_MS = 3.6;
+export const BYTES_PER_MB = 1024 * 1024;
 export const HALF_MARATHON_M = 21_097.5;
 export const MARATHON_M = 42_195;
 

@@ -34,7 +34,7 @@ function encodeAntPage(page: number, cars: Car[]): number[] {
   ];
 }
 
-export abstract class RadarSimulator extends SensorSimulator {
+abstract class RadarSimulator extends SensorSimulator {
   protected cars: Car[] = [];
   private carCount = 0;
 

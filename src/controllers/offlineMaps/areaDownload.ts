@@ -8,10 +8,10 @@ import {
   type PartContent,
 } from '../../domain/offlineMaps/extractPart';
 import {
-  BYTES_PER_MB,
   type DownloadFailure,
   type OfflineArea,
 } from '../../domain/offlineMaps/offlineArea';
+import {BYTES_PER_MB} from '../../domain/units';
 import {BackendError} from '../../services/backendError';
 import {
   classifyRequestFailure,

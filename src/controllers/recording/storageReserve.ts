@@ -3,6 +3,7 @@ import {
   updateDeviceStatus,
 } from '../../core/slices/deviceStatus.slice';
 import type {FileSystem} from '../../device/fileSystem';
+import {BYTES_PER_MB} from '../../domain/units';
 import type {ControllerContext} from '../controllerContext';
 import {OperationQueue} from '../operationQueue';
 import type {RecorderListener} from './recorderEvent';
@@ -10,7 +11,7 @@ import type {RecorderListener} from './recorderEvent';
 const RESERVE_DIRECTORY = 'documents/reserve';
 const RESERVE_PATH = `${RESERVE_DIRECTORY}/recording.bin`;
 /** 24 hours of samples take about 11 MB, and SQLite's write-ahead log takes up to 4 MB. */
-const RESERVE_SIZE_BYTES = 16 * 1024 * 1024;
+const RESERVE_SIZE_BYTES = 16 * BYTES_PER_MB;
 /** Writing the reserve must not itself fill the disk. */
 const MIN_FREE_SPACE_BYTES = 2 * RESERVE_SIZE_BYTES;
 

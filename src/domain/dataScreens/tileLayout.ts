@@ -1,6 +1,7 @@
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import type {Size} from '../geo/projection';
+import {interpolateValue} from '../interpolateValue';
 import {getMetric} from '../metrics/catalog';
 import type {GraphicKind} from '../metrics/metric';
 import type {
@@ -112,7 +113,7 @@ function raiseLowRows(rows: TileRow[], height: number): TileRow[] {
     deficit > 0 ? deficit / Math.max(deficit, meanWeight - minWeight) : 0;
   return rows.map(({spans, weight}) => ({
     spans,
-    weight: weight + fraction * (meanWeight - weight),
+    weight: interpolateValue(weight, meanWeight, fraction),
   }));
 }
 

@@ -1,7 +1,8 @@
+import {BYTES_PER_MB} from '../units';
 import {ImportError} from './importError';
 
 const MAX_IMPORT_SIZE_MB = 20;
-const MAX_IMPORT_SIZE_BYTES = MAX_IMPORT_SIZE_MB * 1024 * 1024;
+const MAX_IMPORT_SIZE_BYTES = MAX_IMPORT_SIZE_MB * BYTES_PER_MB;
 
 export interface ImportFile {
   /** With its extension. Empty if unknown. */

@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
+import {interpolateValue} from '../interpolateValue';
 import type {Climb} from '../routes/climbs';
 import {interpolateElevationM} from '../routes/elevationProfile';
 import type {Route} from '../routes/route';
@@ -19,8 +20,11 @@ function interpolateAscentM({profile}: Route, progressM: number): number {
   const lastIndex = profile.length - 1;
   const offset = clamp(progressM / profile[1].distanceM, 0, lastIndex);
   const index = Math.min(Math.floor(offset), lastIndex - 1);
-  const {ascentM} = profile[index];
-  return ascentM + (offset - index) * (profile[index + 1].ascentM - ascentM);
+  return interpolateValue(
+    profile[index].ascentM,
+    profile[index + 1].ascentM,
+    offset - index,
+  );
 }
 
 /** Returns the sum of the rises from the rider to `endM`. */

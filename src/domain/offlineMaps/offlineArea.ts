@@ -1,7 +1,7 @@
 import type {BoundingBox} from '../../../contract/geo';
 import type {OfflineManifest} from '../../../contract/offlineMaps';
+import {BYTES_PER_MB} from '../units';
 
-export const BYTES_PER_MB = 1024 * 1024;
 /** A download leaves this much free, so that rides can still be recorded. */
 const RESERVED_SPACE_BYTES = 100 * BYTES_PER_MB;
 

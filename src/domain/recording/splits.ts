@@ -1,4 +1,5 @@
 import type {Statistics} from '../activity/statistics';
+import {interpolateValue} from '../interpolateValue';
 
 /** The point at which the current split started. */
 export interface SplitStart {
@@ -29,8 +30,7 @@ export function findCompletedSplit(
   }
   const fraction =
     (distanceM - previous.distanceM) / (current.distanceM - previous.distanceM);
-  const movingS =
-    previous.movingS + fraction * (current.movingS - previous.movingS);
+  const movingS = interpolateValue(previous.movingS, current.movingS, fraction);
   return {
     end: {distanceM, movingS},
     avgSpeedMs: (distanceM - start.distanceM) / (movingS - start.movingS),

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import type {Segment} from '../../../contract/segments';
+import {interpolateValue} from '../interpolateValue';
 
 /** An effort stores its time at the start and at the end of this many equal parts. */
 export const SPLIT_COUNT = 200;
@@ -31,9 +32,7 @@ export function interpolateTimeS(
 ): number {
   const position = fraction * (splitsS.length - 1);
   const index = clamp(Math.floor(position), 0, splitsS.length - 2);
-  return (
-    splitsS[index] + (position - index) * (splitsS[index + 1] - splitsS[index])
-  );
+  return interpolateValue(splitsS[index], splitsS[index + 1], position - index);
 }
 
 /** Returns the references once `effort` has been completed. */

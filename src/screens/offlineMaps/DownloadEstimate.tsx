@@ -7,9 +7,9 @@ import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
 import {
   type AreaDetails,
-  BYTES_PER_MB,
   calculateMissingBytes,
 } from '../../domain/offlineMaps/offlineArea';
+import {BYTES_PER_MB} from '../../domain/units';
 import {useRuntime} from '../../hooks/useRuntime';
 import {formatSize} from './formatSize';
 

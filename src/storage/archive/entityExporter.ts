@@ -2,7 +2,7 @@ import type {Database, SqlValue} from '../../device/database';
 import type {Table} from './listArchivedTables';
 import type {LineWriter} from './writeArchive';
 
-const ROWS_PER_LINE = 1000;
+export const ROWS_PER_LINE = 1000;
 
 interface EntityKey {
   tableName: string;

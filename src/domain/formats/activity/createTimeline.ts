@@ -13,7 +13,7 @@ export interface TimelineRecord extends FileRecord {
   pauseTrigger?: Pause['trigger'];
 }
 
-export interface Timeline {
+interface Timeline {
   /** In Unix seconds. The times of `records` and `pauses` count from it. */
   originT: number;
   records: TimelineRecord[];

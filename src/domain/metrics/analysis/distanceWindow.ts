@@ -1,3 +1,5 @@
+import {interpolateValue} from '../../interpolateValue';
+
 interface DistancePoint {
   distanceM: number;
   timeS: number;
@@ -36,6 +38,6 @@ export class DistanceWindow {
     const [before, after] = this.points;
     const fraction =
       (startM - before.distanceM) / (after.distanceM - before.distanceM);
-    return before.timeS + fraction * (after.timeS - before.timeS);
+    return interpolateValue(before.timeS, after.timeS, fraction);
   }
 }
