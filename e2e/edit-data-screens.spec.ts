@@ -1,6 +1,6 @@
 import {
   dragElement,
-  liftRow,
+  startRowDrag,
   movePointerTo,
   openDataScreens,
 } from './support/dataScreenActions';
@@ -37,7 +37,7 @@ test('reorders screens by dragging one', async ({app}) => {
 
   const source = app.getButton(/^Laps and totals/);
   const target = app.getButton(/^Overview/);
-  await liftRow(source);
+  await startRowDrag(source);
   await movePointerTo(target);
   await expectAbove(source, target);
   await app.page.mouse.up();
@@ -58,7 +58,7 @@ test('scrolls a long list while a screen is dragged to its end', async ({
   }
   const firstRow = app.getButton(/^Overview/);
 
-  await liftRow(firstRow);
+  await startRowDrag(firstRow);
   await movePointerTo(app.getButton('Add screen'));
   await expectAbove(app.getButton(/^Map and charts/), firstRow);
   await app.page.mouse.up();

@@ -1,6 +1,6 @@
 // Tracks along the demo region's roads. This module also runs in the browser.
 import type {GeoPoint} from '../../src/domain/geo/point';
-import {type ElevatedPosition, toGeoPoint, traceCourse} from './plane';
+import {type ElevatedPosition, convertToGeoPoint, traceCourse} from './plane';
 import {ROADS, type Road} from './roads';
 
 export interface DemoTrack {
@@ -19,7 +19,7 @@ function joinRoads(name: string, roads: Road[]): DemoTrack {
     junction = isForward ? road.to : road.from;
   }
   const points = positions.map(position => ({
-    ...toGeoPoint(position),
+    ...convertToGeoPoint(position),
     ele: position[2],
   }));
   return {name, points};

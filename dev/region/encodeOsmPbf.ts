@@ -3,7 +3,7 @@ import {deflateSync} from 'node:zlib';
 import chunk from 'lodash/chunk';
 import Pbf from 'pbf';
 import type {OsmFeature, Tags} from './osmFeature';
-import {type Position, toGeoPoint} from './plane';
+import {type Position, convertToGeoPoint} from './plane';
 
 const ELEMENTS_PER_BLOCK = 8000;
 const UNITS_PER_DEGREE = 1e7;
@@ -91,7 +91,7 @@ function writeNodes(
   nodes: OsmNode[],
   getIndex: StringIndexer,
 ): void {
-  const points = nodes.map(node => toGeoPoint(node.position));
+  const points = nodes.map(node => convertToGeoPoint(node.position));
   const encodeAxis = (axis: 'lat' | 'lon'): number[] =>
     encodeDeltas(
       points.map(point => Math.round(point[axis] * UNITS_PER_DEGREE)),

@@ -19,7 +19,7 @@ import {LAKE_SHORE, RIVERS} from './waters';
 
 const FIELD_WIDTH_M = 130;
 const FIELD_LENGTH_M = 210;
-const MAX_FIELD_REMOTENESS_M = 620;
+const MAX_FIELD_ANCHOR_DISTANCE_M = 620;
 const MAX_FIELD_ELEVATION_M = 1150;
 const VERTICES_PER_FARM = 17;
 const FARM_LANE_LENGTH_M = 110;
@@ -35,7 +35,8 @@ function createFields(terrain: Terrain): OsmFeature[] {
     )
     .filter(
       center =>
-        sampleGrid(terrain.remotenessM, center) < MAX_FIELD_REMOTENESS_M &&
+        sampleGrid(terrain.anchorDistancesM, center) <
+          MAX_FIELD_ANCHOR_DISTANCE_M &&
         sampleGrid(terrain.elevationsM, center) < MAX_FIELD_ELEVATION_M &&
         measureSettlementRadii(center) > 1.05 &&
         getForestDepth(terrain, center) < -0.1 &&

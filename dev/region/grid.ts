@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import {interpolateValue} from '../../src/domain/interpolateValue';
 import type {Position} from './plane';
 
 /** The terrain extends this far from the center in each direction. */
@@ -16,14 +17,14 @@ const NEIGHBOR_OFFSETS = [
   COLUMN_COUNT + 1,
 ].flatMap(offset => [offset, -offset]);
 
-function toGridCoordinate(valueM: number): number {
+function convertToGridCoordinate(valueM: number): number {
   return clamp((valueM + REGION_RADIUS_M) / CELL_SIZE_M, 0, COLUMN_COUNT - 2);
 }
 
 export function getCell([x, y]: Position): number {
   return (
-    Math.round(toGridCoordinate(y)) * COLUMN_COUNT +
-    Math.round(toGridCoordinate(x))
+    Math.round(convertToGridCoordinate(y)) * COLUMN_COUNT +
+    Math.round(convertToGridCoordinate(x))
   );
 }
 
@@ -42,13 +43,12 @@ export function listNeighbors(cell: number): number[] {
   return isOnBorder ? [] : NEIGHBOR_OFFSETS.map(offset => cell + offset);
 }
 
-function interpolateValue(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
-}
-
 /** Interpolates bilinearly between the `values` of the surrounding cells. */
 export function sampleGrid(values: Float32Array, [x, y]: Position): number {
-  const [column, row] = [toGridCoordinate(x), toGridCoordinate(y)];
+  const [column, row] = [
+    convertToGridCoordinate(x),
+    convertToGridCoordinate(y),
+  ];
   const cell = Math.floor(row) * COLUMN_COUNT + Math.floor(column);
   const northCell = cell + COLUMN_COUNT;
   return interpolateValue(

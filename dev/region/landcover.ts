@@ -24,20 +24,20 @@ function traceAreas(
 ): OsmFeature[] {
   const generator = contours().size([BLOCK_SAMPLE_COUNT, BLOCK_SAMPLE_COUNT]);
   const traceBlock = (west: number, south: number): Position[][][] => {
-    const toBlockPosition = ([column, row]: number[]): Position => [
+    const convertToBlockPosition = ([column, row]: number[]): Position => [
       west + column * SAMPLE_SPACING_M,
       south + row * SAMPLE_SPACING_M,
     ];
     const centers = range(0.5, BLOCK_SAMPLE_COUNT);
     const depths = centers.flatMap(row =>
-      centers.map(column => getDepth(toBlockPosition([column, row]))),
+      centers.map(column => getDepth(convertToBlockPosition([column, row]))),
     );
     return generator
       .contour(depths, 0)
       .coordinates.map(rings =>
         rings
           .filter(ring => ring.length >= MIN_RING_VERTEX_COUNT)
-          .map(ring => ring.map(toBlockPosition)),
+          .map(ring => ring.map(convertToBlockPosition)),
       );
   };
   const origins = range(-REGION_RADIUS_M, REGION_RADIUS_M, BLOCK_SIZE_M);
@@ -61,10 +61,11 @@ export function getForestDepth(terrain: Terrain, position: Position): number {
   const noise = getClearingNoise(position);
   const heightAboveFields =
     sampleGrid(terrain.elevationsM, position) / 330 - 2.5;
-  const remoteness = sampleGrid(terrain.remotenessM, position) / 500;
+  const anchorDistanceTerm =
+    sampleGrid(terrain.anchorDistancesM, position) / 500;
   return Math.min(
     (TREE_LINE_M - getRoughElevationM(terrain, position)) / 300,
-    noise + Math.min(0.36, heightAboveFields + remoteness),
+    noise + Math.min(0.36, heightAboveFields + anchorDistanceTerm),
     measureSettlementRadii(position) - 1.4 + noise / 2,
   );
 }

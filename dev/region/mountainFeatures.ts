@@ -19,7 +19,7 @@ import {LAKE_SHORE, RIVERS} from './waters';
 
 const STREAM_COUNT = 480;
 const TRAIL_CANDIDATE_COUNT = 3400;
-const MIN_REMOTENESS_M = 500;
+const MIN_ANCHOR_DISTANCE_M = 500;
 /** Above the lake and the valley floor. */
 const MIN_ELEVATION_M = 860;
 const MIN_TRAILHEAD_SPACING_M = 500;
@@ -54,7 +54,7 @@ function sampleMountainCells(
     .map(() => Math.floor(getRandom() * CELL_COUNT))
     .filter(
       cell =>
-        terrain.remotenessM[cell] > MIN_REMOTENESS_M &&
+        terrain.anchorDistancesM[cell] > MIN_ANCHOR_DISTANCE_M &&
         terrain.elevationsM[cell] > MIN_ELEVATION_M &&
         listNeighbors(cell).length > 0,
     );

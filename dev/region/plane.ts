@@ -12,14 +12,14 @@ export const REGION_CENTER: GeoPoint = {lat: 46.5, lon: 10.5};
 const RULER = new CheapRuler(REGION_CENTER.lat, 'meters');
 const MAX_VERTEX_SPACING_M = 35;
 
-export function toGeoPoint([x, y]: AnyPosition): GeoPoint {
+export function convertToGeoPoint([x, y]: AnyPosition): GeoPoint {
   return {
     lat: REGION_CENTER.lat + y / RULER.ky,
     lon: REGION_CENTER.lon + x / RULER.kx,
   };
 }
 
-export function toPosition({lat, lon}: GeoPoint): Position {
+export function convertToPosition({lat, lon}: GeoPoint): Position {
   return [
     (lon - REGION_CENTER.lon) * RULER.kx,
     (lat - REGION_CENTER.lat) * RULER.ky,

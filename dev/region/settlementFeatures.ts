@@ -70,14 +70,14 @@ export function createHouses(
   line: Position[],
   getRandom: () => number,
 ): OsmFeature[] {
-  const lots = line
+  const sites = line
     .slice(1)
     .flatMap((to, index) =>
       HOUSE_FRACTIONS.flatMap(fraction =>
         [-1, 1].map(side => ({from: line[index], to, fraction, side})),
       ),
     );
-  return lots
+  return sites
     .filter(() => getRandom() < 0.72)
     .map(({from, to, fraction, side}) => {
       const halfWidth = 0.05 + 0.045 * getRandom();

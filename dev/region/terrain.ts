@@ -4,7 +4,12 @@ import {
 } from '../../server/src/regionImport/elevationGrid';
 import {CELL_COUNT, getCellCenter, sampleGrid} from './grid';
 import {createFractalNoise} from './noise';
-import {REGION_CENTER, type Position, toPosition, traceCourse} from './plane';
+import {
+  REGION_CENTER,
+  type Position,
+  convertToPosition,
+  traceCourse,
+} from './plane';
 import {ROADS} from './roads';
 import {measureSettlementRadii} from './settlements';
 import {LAKE_SHORE, RIVERS} from './waters';
@@ -18,7 +23,7 @@ const VERTICES_PER_ANCHOR = 7;
 export interface Terrain {
   elevationsM: Float32Array;
   /** From the nearest main road, river or shore. */
-  remotenessM: Float32Array;
+  anchorDistancesM: Float32Array;
 }
 
 /** Weights the anchors (x, y and elevation in sequence) by inverse distance. */
@@ -56,7 +61,7 @@ export function createTerrain(): Terrain {
   );
   const getRidgeNoise = createFractalNoise('ridges', 5200, 4);
   const elevationsM = new Float32Array(CELL_COUNT);
-  const remotenessM = new Float32Array(CELL_COUNT);
+  const anchorDistancesM = new Float32Array(CELL_COUNT);
   for (let cell = 0; cell < CELL_COUNT; cell++) {
     const position = getCellCenter(cell);
     const {elevationM, distanceM} = interpolateAnchors(anchors, position);
@@ -69,9 +74,9 @@ export function createTerrain(): Terrain {
     const rise = 1 - Math.exp(-((slopeLengthM / RELIEF_DISTANCE_M) ** 1.4));
     const ridge = 1 - 0.5 * Math.abs(getRidgeNoise(position));
     elevationsM[cell] = elevationM + MAX_RELIEF_M * rise * ridge;
-    remotenessM[cell] = distanceM;
+    anchorDistancesM[cell] = distanceM;
   }
-  return {elevationsM, remotenessM};
+  return {elevationsM, anchorDistancesM};
 }
 
 /** Returns the SRTM file of the square degree around the region. */
@@ -82,7 +87,7 @@ export function createElevationFile(terrain: Terrain): {
   const [south, west] = [REGION_CENTER.lat, REGION_CENTER.lon].map(Math.floor);
   const size = COARSE_GRID_SIZE;
   const samples = new Int16Array(size ** 2).map((_, index) => {
-    const position = toPosition({
+    const position = convertToPosition({
       lat: south + 1 - Math.floor(index / size) / (size - 1),
       lon: west + (index % size) / (size - 1),
     });

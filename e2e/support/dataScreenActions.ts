@@ -2,7 +2,7 @@ import {expect, type Locator} from '@playwright/test';
 import type {AppDriver} from './appDriver';
 
 /** A lifted row is 3% wider. */
-const MIN_LIFT_SCALE = 1.029;
+const MIN_DRAG_SCALE = 1.029;
 
 export async function openDataScreens(app: AppDriver) {
   await app.openTab('Settings');
@@ -23,7 +23,7 @@ export async function dragElement(source: Locator, target: Locator) {
 }
 
 /** Holds a row of the data screen list until it is lifted. The pointer stays down. */
-export async function liftRow(row: Locator) {
+export async function startRowDrag(row: Locator) {
   // The list ignores a drag until it has measured its rows and positioned them absolutely.
   await expect(
     row.locator(
@@ -35,5 +35,5 @@ export async function liftRow(row: Locator) {
   await row.page().mouse.down();
   await expect
     .poll(async () => (await row.boundingBox()).width / width)
-    .toBeGreaterThan(MIN_LIFT_SCALE);
+    .toBeGreaterThan(MIN_DRAG_SCALE);
 }

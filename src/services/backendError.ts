@@ -9,7 +9,7 @@ function readErrorCode({
   status,
 }: AxiosResponse): string | undefined {
   if (!String(headers['content-type']).startsWith('application/json')) {
-    // A proxy answered. Only its size limit is a verdict on the request itself.
+    // A proxy answered. Only its size limit rejects the request itself.
     return status === 413 ? 'payloadTooLarge' : undefined;
   }
   const body: Partial<ErrorResponse> | undefined =

@@ -1,6 +1,6 @@
 import {ZONE_COLORS} from './colors';
 
-const GENTLE_GRADE_COLOR = '#8FC7F2';
+const LOW_GRADE_COLOR = '#8FC7F2';
 
 /** In ascending order of `minGradePct`. */
 export const GRADE_BANDS = [
@@ -12,5 +12,5 @@ export const GRADE_BANDS = [
 
 export function getGradeColor(gradePct: number): string {
   const band = GRADE_BANDS.findLast(({minGradePct}) => gradePct >= minGradePct);
-  return band?.color ?? GENTLE_GRADE_COLOR;
+  return band?.color ?? LOW_GRADE_COLOR;
 }

@@ -22,7 +22,7 @@ export class FaultInjector {
     this.collectSamples();
   }
 
-  async rideUntil(timeS: number) {
+  async rideUntilTime(timeS: number) {
     const {phone} = this;
     const getRemainingS = () =>
       timeS - phone.device.clock.getMonotonicMs() / 1000;

@@ -60,10 +60,10 @@ async function main(seed: string) {
   const phone = await launchLongRide();
   const injector = new FaultInjector(phone);
   for (const event of createFaultSchedule(seed, LAST_FAULT_S)) {
-    await injector.rideUntil(event.timeS);
+    await injector.rideUntilTime(event.timeS);
     await injector.applyEvent(event);
   }
-  await injector.rideUntil(DURATION_S);
+  await injector.rideUntilTime(DURATION_S);
   console.log(JSON.stringify(await createReport(phone, injector)));
 }
 

@@ -6,7 +6,7 @@ const MAX_PLACE_COUNT = 10;
 /** The share of the query's trigrams that a name must contain. */
 const STRICT_SIMILARITY = 0.66;
 /** Two swapped letters can leave only 2 of a six-letter name's 7 trigrams. */
-const LOOSE_SIMILARITY = 0.15;
+const FALLBACK_SIMILARITY = 0.15;
 /** levenshtein accepts 255 characters, and unaccent can lengthen a query. */
 const MAX_COMPARED_LENGTH = 100;
 
@@ -62,5 +62,5 @@ export async function searchPlaces(
   const places = await queryPlaces(database, search, STRICT_SIMILARITY);
   return places.length > 0
     ? places
-    : queryPlaces(database, search, LOOSE_SIMILARITY);
+    : queryPlaces(database, search, FALLBACK_SIMILARITY);
 }

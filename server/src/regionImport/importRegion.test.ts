@@ -6,7 +6,7 @@ import {GEO_PATHS} from '../../../contract/geo';
 import {getTilePath} from '../../../contract/tiles';
 import {encodeOsmPbf} from '../../../dev/region/encodeOsmPbf';
 import {createWay} from '../../../dev/region/osmFeature';
-import {type Position, toGeoPoint} from '../../../dev/region/plane';
+import {type Position, convertToGeoPoint} from '../../../dev/region/plane';
 import {getTileAt} from '../../../src/domain/map/tile';
 import {listPngColors} from '../../__tests__/support/tileImages';
 import {PALETTES} from '../tiles/style/palettes';
@@ -63,7 +63,7 @@ function importSource(source: RegionSource, onStep = (_step: string) => {}) {
 function postRoute(positions: Position[]) {
   return server.client
     .post(GEO_PATHS.route)
-    .send({profile: 'road', waypoints: positions.map(toGeoPoint)});
+    .send({profile: 'road', waypoints: positions.map(convertToGeoPoint)});
 }
 
 beforeAll(async () => {

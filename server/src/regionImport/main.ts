@@ -67,13 +67,13 @@ async function runImport(): Promise<void> {
 }
 
 // Ctrl-C ends the child processes, whose failure makes this one remove the partial files.
-let isCancelled = false;
-process.on('SIGINT', () => (isCancelled = true));
+let isCanceled = false;
+process.on('SIGINT', () => (isCanceled = true));
 
 runImport().catch(error => {
   console.error(
-    isCancelled
-      ? 'The import was cancelled.'
+    isCanceled
+      ? 'The import was canceled.'
       : `The import failed. ${error.message || error.code}`,
   );
   process.exitCode = 1;

@@ -12,12 +12,12 @@ import {SegmentRepository} from './segmentRepository';
 
 const server = setUpTestServer();
 let owner;
-let stranger;
+let otherUser;
 
 beforeEach(async () => {
   await server.dependencies.database.query('DELETE FROM segments');
   owner = await server.createUser({tier: 'tier1'});
-  stranger = await server.createUser({tier: 'tier1'});
+  otherUser = await server.createUser({tier: 'tier1'});
 });
 
 function postSegment(values = {}, points = SPRINT) {
@@ -49,7 +49,7 @@ describe('creating', () => {
   it('keeps a segment private by default', async () => {
     await postSegment({visibility: undefined}).expect(201);
 
-    expect(await listNearbyNames(stranger)).toEqual([]);
+    expect(await listNearbyNames(otherUser)).toEqual([]);
   });
 
   it.each([
@@ -103,7 +103,7 @@ describe('finding nearby segments', () => {
         ]);
       }
 
-      expect(await listNearbyNames(stranger, center)).toEqual([
+      expect(await listNearbyNames(otherUser, center)).toEqual([
         '8 km',
         '10 km',
         '24 km',
@@ -145,7 +145,7 @@ describe('changing', () => {
   it('renames a segment', async () => {
     await owner.client.patch(path).send({name: " Côte d'Azur "});
 
-    expect(await listNearbyNames(stranger)).toEqual(["Côte d'Azur"]);
+    expect(await listNearbyNames(otherUser)).toEqual(["Côte d'Azur"]);
   });
 
   it('deletes a segment', async () => {
@@ -158,7 +158,7 @@ describe('changing', () => {
     'refuses %s by another account',
     async method => {
       expect(
-        (await stranger.client[method](path).send({name: 'Mine'})).status,
+        (await otherUser.client[method](path).send({name: 'Mine'})).status,
       ).toBe(404);
     },
   );
@@ -166,7 +166,7 @@ describe('changing', () => {
   it('deletes the segments of a deleted account', async () => {
     await owner.client.delete('/me');
 
-    expect(await listNearbyNames(stranger)).toEqual([]);
+    expect(await listNearbyNames(otherUser)).toEqual([]);
   });
 });
 
@@ -206,7 +206,7 @@ describe('importing', () => {
   });
 
   it('hides the segments from other accounts', async () => {
-    expect(await listNearbyNames(stranger)).toEqual([]);
+    expect(await listNearbyNames(otherUser)).toEqual([]);
   });
 
   it('refuses to publish an imported segment', async () => {

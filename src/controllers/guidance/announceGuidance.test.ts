@@ -5,7 +5,12 @@ import {
 } from '../../../__tests__/support/routeFixtures';
 
 /** A right turn after 500 m, and a left turn 60 m later. */
-const DOGLEG_POINTS = createPoints([0, 0], [0, 500], [60, 500], [60, 1500]);
+const DOUBLE_TURN_POINTS = createPoints(
+  [0, 0],
+  [0, 500],
+  [60, 500],
+  [60, 1500],
+);
 
 function listTurns({device}) {
   return device.speech.listTexts().filter(text => /turn/i.test(text));
@@ -43,7 +48,7 @@ it.each([
 );
 
 it('combines close turns', async () => {
-  const phone = await launchNavigation(DOGLEG_POINTS);
+  const phone = await launchNavigation(DOUBLE_TURN_POINTS);
 
   await phone.moveRider(10, 70);
 
@@ -55,7 +60,7 @@ it('combines close turns', async () => {
 });
 
 it('speaks none of the turns that a detour skips', async () => {
-  const phone = await launchNavigation(DOGLEG_POINTS);
+  const phone = await launchNavigation(DOUBLE_TURN_POINTS);
   phone.rider.setTrack(
     createPoints([0, 0], [-300, 100], [-300, 800], [60, 900], [60, 1500]),
   );

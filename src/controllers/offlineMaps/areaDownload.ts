@@ -32,7 +32,7 @@ class DownloadError extends Error {
 /** One attempt to download the parts that an area still lacks. */
 export class AreaDownload {
   readonly areaId: string;
-  /** Resolves when the area is ready, has failed or was cancelled. It never rejects. */
+  /** Resolves when the area is ready, has failed or was canceled. It never rejects. */
   readonly completion: Promise<void>;
   private readonly cancellation = new AbortController();
 

@@ -183,7 +183,7 @@ describe('after a restart', () => {
 });
 
 describe('deleting', () => {
-  it('leaves no files of a cancelled download', async () => {
+  it('leaves no files of a canceled download', async () => {
     await startStalledDownload();
 
     await deleteFirstArea();

@@ -61,7 +61,7 @@ export class OutgoingChannel<Payload> {
   }
 
   /** Sends without waiting for the backoff. */
-  retryNow(): void {
+  retryItems(): void {
     this.retryTimer.resetBackoff();
     this.sendItems();
   }

@@ -17,7 +17,7 @@ export interface OutgoingHandler<Payload> {
   isUrgent?: boolean;
   /** Defaults to 1. */
   maxBatchSize?: number;
-  /** Items wait while this is true. Call the channel's `retryNow` when that ends. */
+  /** Items wait while this is true. Call the channel's `retryItems` when that ends. */
   isPaused?(): boolean;
   /** Must be idempotent: items are sent again if the response was lost, possibly in a larger batch. */
   sendBatch(batch: OutgoingBatch<Payload>): Promise<unknown>;

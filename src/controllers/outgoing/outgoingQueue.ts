@@ -16,11 +16,11 @@ export class OutgoingQueue {
     account: AccountController,
   ) {
     context.device.connectivity.subscribe(
-      isOnline => isOnline && this.retryNow(),
+      isOnline => isOnline && this.retryItems(),
     );
     account.subscribe(event => {
       if (event.type === 'sessionStarted') {
-        this.retryNow();
+        this.retryItems();
       } else if (event.type === 'accountDeleted') {
         this.deleteAccountItems(event.accountId);
       }
@@ -49,8 +49,8 @@ export class OutgoingQueue {
     return channel;
   }
 
-  private retryNow(): void {
-    this.channels.forEach(channel => channel.retryNow());
+  private retryItems(): void {
+    this.channels.forEach(channel => channel.retryItems());
   }
 
   private deleteAccountItems(accountId: string): void {

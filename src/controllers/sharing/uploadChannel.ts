@@ -53,7 +53,7 @@ export function openUploadChannel<Payload>(
       }
     },
   });
-  observeStore(store, selectHasOpenActivity, () => channel.retryNow());
+  observeStore(store, selectHasOpenActivity, () => channel.retryItems());
   activities.subscribe(({type, activityId}) => {
     if (type === 'deleted') {
       channel

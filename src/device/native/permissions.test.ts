@@ -17,13 +17,13 @@ function setUpSystem(platform, {statuses = {}, answer = 'granted'} = {}) {
     statuses[permission] = answer;
     return answer;
   };
-  const applyToEach = call => permissions =>
+  const createBatchMock = call => permissions =>
     Object.fromEntries(permissions.map(name => [name, call(name)]));
   jest.replaceProperty(Platform, 'OS', platform);
   library.check.mockImplementation(check);
-  library.checkMultiple.mockImplementation(applyToEach(check));
+  library.checkMultiple.mockImplementation(createBatchMock(check));
   library.request.mockImplementation(request);
-  library.requestMultiple.mockImplementation(applyToEach(request));
+  library.requestMultiple.mockImplementation(createBatchMock(request));
   return requests;
 }
 

@@ -11,7 +11,7 @@ jest.mock('react-native-tts', () => ({
   addListener: jest.fn(() => ({remove() {}})),
 }));
 
-async function speakUntil(eventName) {
+async function speakUntilEvent(eventName) {
   Tts.addListener.mockClear();
   const utterance = nativeSpeech.speakText('Turn left');
   await flushMicrotasks();
@@ -23,17 +23,17 @@ async function speakUntil(eventName) {
 }
 
 it('ducks other audio', async () => {
-  await speakUntil('tts-finish');
+  await speakUntilEvent('tts-finish');
 
   expect(Tts.setDucking).toHaveBeenCalledWith(true);
 });
 
 it.each(['tts-finish', 'tts-cancel'])('resolves on %s', async eventName => {
-  await expect(speakUntil(eventName)).resolves.toBeUndefined();
+  await expect(speakUntilEvent(eventName)).resolves.toBeUndefined();
 });
 
 it("speaks English whatever the phone's language is", async () => {
-  await speakUntil('tts-finish');
+  await speakUntilEvent('tts-finish');
 
   expect(Tts.setDefaultLanguage).toHaveBeenCalledWith('en-US');
 });
@@ -41,7 +41,7 @@ it("speaks English whatever the phone's language is", async () => {
 it('rejects when the Android engine fails during an utterance', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
 
-  await expect(speakUntil('tts-error')).rejects.toThrow('tts-error');
+  await expect(speakUntilEvent('tts-error')).rejects.toThrow('tts-error');
 });
 
 it('rejects when audio focus is refused', async () => {

@@ -31,7 +31,7 @@ export function measureDisplacementM(
 }
 
 /** An unknown heading agrees with every direction. */
-function measureAngleDeg(
+function measureHeadingErrorDeg(
   {bearingDeg}: Projection,
   {headingDeg = bearingDeg}: Guidance,
 ): number {
@@ -39,11 +39,11 @@ function measureAngleDeg(
 }
 
 export function isAligned(projection: Projection, guidance: Guidance): boolean {
-  return measureAngleDeg(projection, guidance) <= MAX_ALIGNED_ANGLE_DEG;
+  return measureHeadingErrorDeg(projection, guidance) <= MAX_ALIGNED_ANGLE_DEG;
 }
 
 export function isOpposed(projection: Projection, guidance: Guidance): boolean {
-  return measureAngleDeg(projection, guidance) >= MIN_OPPOSED_ANGLE_DEG;
+  return measureHeadingErrorDeg(projection, guidance) >= MIN_OPPOSED_ANGLE_DEG;
 }
 
 /** Excludes the end of a loop while the rider is still at its start. */
@@ -90,7 +90,8 @@ export function findContinuation(
     projections,
     projection =>
       projection.offsetM +
-      OPPOSED_COST_M * (measureAngleDeg(projection, guidance) / 180) ** 2 +
+      OPPOSED_COST_M *
+        (measureHeadingErrorDeg(projection, guidance) / 180) ** 2 +
       JUMP_COST_FACTOR * Math.sqrt(Math.abs(projection.progressM - expectedM)),
   );
 }

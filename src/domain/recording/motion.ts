@@ -109,8 +109,8 @@ export function measureMotion(
 
   const durationS = readings.t - previous.t;
   const stepM = measureSensorStepM(sensorOdometer, reading, durationS);
-  const isDisputed = comparison === 'disagrees';
-  const isSynchronized = gps.isMeasured && stepM > 0 && !isDisputed;
+  const isMismatch = comparison === 'disagrees';
+  const isSynchronized = gps.isMeasured && stepM > 0 && !isMismatch;
   const leadM = sensorOdometer.gpsLeadM + gps.addedDistanceM - stepM;
   const gpsLeadM = isSynchronized ? 0 : leadM;
   // After a suspension or a restart, only GPS knows the distance in between.
@@ -119,12 +119,12 @@ export function measureMotion(
     leadM > MIN_MISSED_DISTANCE_M &&
     getCurrentFix(previous.odometer, readings.t) === undefined;
   // A slipped magnet must not auto-pause the ride before GPS has taken over.
-  const isStopDisputed = isDisputed && reading.speedMs === 0;
+  const isStopMismatch = isMismatch && reading.speedMs === 0;
   return {
     ...gps,
     sensorOdometer: {trust, gpsLeadM, totalDistanceM: reading.totalDistanceM},
     addedDistanceM: hasMissedDistance ? stepM + leadM : stepM,
-    speedMs: isStopDisputed ? gps.speedMs : reading.speedMs,
-    isMeasured: !isStopDisputed,
+    speedMs: isStopMismatch ? gps.speedMs : reading.speedMs,
+    isMeasured: !isStopMismatch,
   };
 }

@@ -1,6 +1,6 @@
 import type {Fix} from './fix';
 
-const GOOD_FIX_ACCURACY_M = 15;
+const MAX_REFERENCE_ACCURACY_M = 15;
 const MIN_TOLERANCE_MS = 1.5;
 const RELATIVE_TOLERANCE = 0.3;
 /** GPS speed lags by a few seconds, so a shorter disagreement is normal. */
@@ -43,7 +43,11 @@ export function compareSpeeds(
   reading: SpeedReading,
   {fix, speedMs}: {fix?: Fix; speedMs?: number},
 ): SpeedComparison {
-  if (!fix || fix.accuracyM > GOOD_FIX_ACCURACY_M || speedMs === undefined) {
+  if (
+    !fix ||
+    fix.accuracyM > MAX_REFERENCE_ACCURACY_M ||
+    speedMs === undefined
+  ) {
     return 'unknown';
   }
   const toleranceMs = Math.max(MIN_TOLERANCE_MS, RELATIVE_TOLERANCE * speedMs);

@@ -15,7 +15,7 @@ export interface RouteProfilePoint extends ProfilePoint {
   ascentM: number;
 }
 
-function interpolateBetween(
+function interpolateBetweenPoints(
   from: ProfilePoint,
   to: ProfilePoint,
   distanceM: number,
@@ -42,7 +42,9 @@ function* sampleElevations(
       previous ??= current;
       while (elevationsM.length * spacingM <= current.distanceM) {
         const distanceM = elevationsM.length * spacingM;
-        elevationsM.push(interpolateBetween(previous, current, distanceM));
+        elevationsM.push(
+          interpolateBetweenPoints(previous, current, distanceM),
+        );
       }
       previous = current;
       knownCount++;
@@ -111,7 +113,7 @@ export function interpolateElevationM(
   );
   const from = profile[index - 1];
   const to = profile[index];
-  return interpolateBetween(
+  return interpolateBetweenPoints(
     from,
     to,
     clamp(distanceM, from.distanceM, to.distanceM),

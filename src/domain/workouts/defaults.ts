@@ -31,7 +31,7 @@ export function createDefaultGroup(sport: WorkoutSport): RepeatGroup {
   return {repeat: 3, steps: [createDefaultStep(sport), rest]};
 }
 
-export function createStarterWorkout(id: string, sport: WorkoutSport): Workout {
+export function createDefaultWorkout(id: string, sport: WorkoutSport): Workout {
   const {rest} = getDefaultEfforts(sport);
   const steps = [
     createTimedStep('warmup', 10, rest),

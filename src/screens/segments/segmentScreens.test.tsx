@@ -22,7 +22,7 @@ import {launchPhone} from '../../../dev/simulators/simulatedPhone';
 
 const server = setUpTestServer();
 
-async function launchSignedIn(tier = 'tier1') {
+async function launchSignedInPhone(tier = 'tier1') {
   const phone = await launchPhone({serverUrl: server.url});
   phone.rider.setTrack(ROAD);
   await phone.signIn({tier});
@@ -30,7 +30,7 @@ async function launchSignedIn(tier = 'tier1') {
 }
 
 async function launchWithEffort() {
-  const phone = await launchSignedIn();
+  const phone = await launchSignedInPhone();
   await phone.runtime.segments.createSegment(createSegmentDraft());
   await importTrack(phone, createTrackSamples(ROAD, 10, 5));
   return phone;
@@ -51,7 +51,7 @@ describe('the list', () => {
   });
 
   it('is locked for a free account', async () => {
-    await openSegments(await launchSignedIn('free'));
+    await openSegments(await launchSignedInPhone('free'));
 
     expect(await screen.findByText('Race your best times')).toBeVisible();
   });
@@ -72,7 +72,7 @@ describe('the list', () => {
   });
 
   it('asks for the location permission', async () => {
-    const phone = await launchSignedIn();
+    const phone = await launchSignedInPhone();
     phone.device.permissions.statuses.location = 'denied';
     await phone.runtime.permissions.refreshStatuses();
 
@@ -84,7 +84,7 @@ describe('the list', () => {
   });
 
   it('says that no segment is nearby', async () => {
-    await openSegments(await launchSignedIn());
+    await openSegments(await launchSignedInPhone());
 
     expect(await screen.findByText('No segments nearby')).toBeVisible();
   });
@@ -122,13 +122,13 @@ describe('creating a segment', () => {
   }
 
   it('opens it with the effort of its activity', async () => {
-    await submitSegment(await launchSignedIn());
+    await submitSegment(await launchSignedInPhone());
 
     expect(await screen.findByLabelText('Best: 5:50')).toBeVisible();
   });
 
   it('keeps the name after a failed save', async () => {
-    const phone = await launchSignedIn();
+    const phone = await launchSignedInPhone();
     phone.device.connectivity.setOnline(false);
 
     await submitSegment(phone);

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import {MenuSheet} from '../../components/MenuSheet';
-import {createStarterWorkout} from '../../domain/workouts/defaults';
+import {createDefaultWorkout} from '../../domain/workouts/defaults';
 import type {WorkoutSport} from '../../domain/workouts/workout';
 import {ImportSheets} from '../fileImport/ImportSheets';
 import {useFileImport} from '../fileImport/useFileImport';
@@ -20,7 +20,7 @@ export function AddWorkoutMenu(sheetProps: Props): ReactElement {
   const {pickFile, sheetsProps} = useFileImport([WORKOUT_IMPORTER]);
 
   function openEditor(sport: WorkoutSport): void {
-    const workout = createStarterWorkout(createUuid(), sport);
+    const workout = createDefaultWorkout(createUuid(), sport);
     navigation.navigate('WorkoutEditor', {workout, isNew: true});
   }
 

@@ -33,7 +33,7 @@ export function TileMapView(props: Props): ReactElement {
   );
   const control = useViewport(props, frame);
   const gesture = useMapGestures(props, control);
-  const {jumpTo, animateTo, ...layerProps} = control;
+  const {setViewport, animateViewport, ...layerProps} = control;
 
   return (
     <>

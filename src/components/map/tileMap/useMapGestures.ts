@@ -27,7 +27,7 @@ const DOUBLE_TAP_MAX_DELAY_MS = 220;
 /** Pan, pinch and double tap run on the UI thread; only a press reaches JavaScript. */
 export function useMapGestures(
   {target: {isFollowing}, lines, isInteractive, onPress}: MapViewProps,
-  {frame, viewport, jumpTo, animateTo}: ViewportControl,
+  {frame, viewport, setViewport, animateViewport}: ViewportControl,
 ): ReturnType<typeof useSimultaneousGestures> {
   function handlePress(screenPoint: PlanePoint): void {
     const current = viewport.get();
@@ -49,7 +49,7 @@ export function useMapGestures(
     minDistance: TAP_MAX_DISTANCE,
     onUpdate: ({changeX, changeY}) => {
       'worklet';
-      jumpTo(panViewport(viewport.get(), {x: changeX, y: changeY}, frame));
+      setViewport(panViewport(viewport.get(), {x: changeX, y: changeY}, frame));
     },
     onDeactivate: ({velocityX, velocityY}) => {
       'worklet';
@@ -57,7 +57,7 @@ export function useMapGestures(
         x: velocityX * FLING_DURATION_S,
         y: velocityY * FLING_DURATION_S,
       };
-      animateTo(
+      animateViewport(
         panViewport(viewport.get(), translation, frame),
         FLING_ANIMATION,
       );
@@ -69,11 +69,13 @@ export function useMapGestures(
     onUpdate: ({scaleChange, focalX, focalY}) => {
       'worklet';
       const pivot = isFollowing ? frame.focus : {x: focalX, y: focalY};
-      jumpTo(zoomViewport(viewport.get(), {scale: scaleChange, pivot}, frame));
+      setViewport(
+        zoomViewport(viewport.get(), {scale: scaleChange, pivot}, frame),
+      );
     },
     onDeactivate: () => {
       'worklet';
-      animateTo({...viewport.get()}, {duration: 0});
+      animateViewport({...viewport.get()}, {duration: 0});
     },
   });
 
@@ -85,7 +87,7 @@ export function useMapGestures(
     onActivate: ({x, y}) => {
       'worklet';
       const pivot = isFollowing ? frame.focus : {x, y};
-      animateTo(
+      animateViewport(
         zoomViewport(viewport.get(), {scale: 2, pivot}, frame),
         CAMERA_ANIMATION,
       );

@@ -33,8 +33,8 @@ export interface RenderedLayerProps extends LayerProps {
 
 /** Its functions are worklets. */
 export interface ViewportControl extends RenderedLayerProps {
-  jumpTo(destination: Viewport): void;
-  animateTo(destination: Viewport, config: WithTimingConfig): void;
+  setViewport(destination: Viewport): void;
+  animateViewport(destination: Viewport, config: WithTimingConfig): void;
 }
 
 /** Keeps the viewport on the UI thread, and renders again only when it has moved far or stopped. */
@@ -58,13 +58,16 @@ export function useViewport(
     onCenterChange?.(unprojectPoint(current));
   }
 
-  const jumpTo = (destination: Viewport): void => {
+  const setViewport = (destination: Viewport): void => {
     'worklet';
     destinationZoom.set(destination.zoom);
     viewport.set(destination);
   };
 
-  const animateTo = (destination: Viewport, config: WithTimingConfig): void => {
+  const animateViewport = (
+    destination: Viewport,
+    config: WithTimingConfig,
+  ): void => {
     'worklet';
     destinationZoom.set(destination.zoom);
     viewport.set(
@@ -95,7 +98,7 @@ export function useViewport(
   const moveToTarget = useEffectEvent(() => {
     const current = viewport.get();
     const {x, y} = projectPoint(target);
-    animateTo(
+    animateViewport(
       {
         x: x - Math.round(x - current.x),
         y,
@@ -110,5 +113,5 @@ export function useViewport(
     [lat, lon, zoom, headingDeg, isFollowing, revision],
   );
 
-  return {frame, viewport, renderedViewport, jumpTo, animateTo};
+  return {frame, viewport, renderedViewport, setViewport, animateViewport};
 }

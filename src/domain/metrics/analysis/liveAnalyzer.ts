@@ -76,7 +76,7 @@ export class LiveAnalyzer {
       this.decoupling.appendReading(output, sample.hr, durationS);
     }
     if (this.isRun) {
-      this.timeDistances(interval);
+      this.updateDistanceWindows(interval);
     }
   }
 
@@ -96,7 +96,10 @@ export class LiveAnalyzer {
   }
 
   /** A best time includes pauses, as in the saved activity. The rolling pace does not. */
-  private timeDistances({sample: {t, distanceM}, durationS}: Interval): void {
+  private updateDistanceWindows({
+    sample: {t, distanceM},
+    durationS,
+  }: Interval): void {
     this.movingWindow1k.appendPoint(
       {distanceM, timeS: this.movingS},
       durationS,

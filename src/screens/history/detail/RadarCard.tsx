@@ -32,7 +32,7 @@ export function RadarCard({
   const carCount = sumBy(passes, 'carCount');
   const sectionCounts = countCarsBySection(passes, distanceM);
   const sectionM = distanceM / sectionCounts.length;
-  const busiestIndex = sectionCounts.indexOf(Math.max(...sectionCounts));
+  const maxCountIndex = sectionCounts.indexOf(Math.max(...sectionCounts));
   return (
     <Card title={t('radar.title')}>
       <StatisticGrid
@@ -48,15 +48,15 @@ export function RadarCard({
       {carCount > 0 && distanceM > 0 && (
         <>
           <View>
-            <BarChart values={sectionCounts} selectedIndex={busiestIndex} />
+            <BarChart values={sectionCounts} selectedIndex={maxCountIndex} />
             <AxisLabels ticks={listDistanceTicks(distanceM, units)} />
           </View>
           <Text variant="caption" color="textSecondary">
             {t('radar.busiestSection', {
-              start: formatValue('distance', busiestIndex * sectionM, units),
+              start: formatValue('distance', maxCountIndex * sectionM, units),
               end: formatQuantity(
                 'distance',
-                (busiestIndex + 1) * sectionM,
+                (maxCountIndex + 1) * sectionM,
                 units,
               ),
             })}

@@ -46,7 +46,7 @@ function listStatistics({live, comparison}: Props): Statistic[] {
     ];
   }
   if (live.phase === 'finished') {
-    const isBestUnbeaten =
+    const isBestUnchanged =
       comparison === 'best' && live.elapsedS >= (reference.value ?? Infinity);
     return [
       {
@@ -54,7 +54,7 @@ function listStatistics({live, comparison}: Props): Statistic[] {
         quantity: 'duration',
         value: live.elapsedS,
       },
-      isBestUnbeaten ? reference : {...reference, label: t('live.previous')},
+      isBestUnchanged ? reference : {...reference, label: t('live.previous')},
       length,
     ];
   }

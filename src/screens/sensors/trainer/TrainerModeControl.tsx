@@ -51,7 +51,7 @@ export function TrainerModeControl({
   const modes: readonly Mode[] = capabilities.modes.includes('grade')
     ? [...capabilities.modes, 'route']
     : capabilities.modes;
-  const isCrowded =
+  const needsShortLabels =
     modes.length > TRAINER_MODES.length &&
     width / fontScale < MIN_WIDTH_FOR_FULL_LABELS;
   return (
@@ -59,7 +59,9 @@ export function TrainerModeControl({
       label={t('trainer.mode')}
       options={modes.map(value => ({
         value,
-        label: t(`trainer.${isCrowded ? 'shortModes' : 'modes'}.${value}`),
+        label: t(
+          `trainer.${needsShortLabels ? 'shortModes' : 'modes'}.${value}`,
+        ),
       }))}
       value={isRouteMode ? 'route' : (target?.mode ?? '')}
       onChange={mode => mode && handleChange(mode)}

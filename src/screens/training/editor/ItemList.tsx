@@ -33,7 +33,7 @@ export function ItemList<Item extends {key: string}>({
   function createControls(item: Item): ItemControls<Item> {
     const index = items.indexOf(item);
     const otherItems = items.filter(other => other !== item);
-    const insertAt = (newIndex: number, newItem: Item): void =>
+    const insertAtIndex = (newIndex: number, newItem: Item): void =>
       onChange([
         ...otherItems.slice(0, newIndex),
         newItem,
@@ -42,10 +42,10 @@ export function ItemList<Item extends {key: string}>({
     return {
       dragHandle: (
         <DragHandle
-          onMove={offset => insertAt(Math.max(0, index + offset), item)}
+          onMove={offset => insertAtIndex(Math.max(0, index + offset), item)}
         />
       ),
-      onChange: newItem => insertAt(index, newItem),
+      onChange: newItem => insertAtIndex(index, newItem),
       onRemove: () => onChange(otherItems),
     };
   }
