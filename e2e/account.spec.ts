@@ -1,7 +1,7 @@
 import {expect, test} from './support/fixtures';
 import {requestSignInCode} from './support/signIn';
 
-test('a locked action goes ahead after a purchase that needs a sign-in', async ({
+test('a locked action runs after a purchase that needs a sign-in', async ({
   app,
 }) => {
   await app.openHome();

@@ -3,7 +3,7 @@ import {advancePageClock, startSharedRide} from './support/liveTrackingActions';
 
 test.beforeEach(({app}) => app.openHome('Sign in with Plus'));
 
-test('the viewer tells a pause from a lost signal', async ({app}) => {
+test('the viewer distinguishes a pause from a lost signal', async ({app}) => {
   const viewer = await startSharedRide(app, 10);
   await app.pressButton('Back');
 

@@ -1,12 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import {launchPhone} from '../../dev/simulators/simulatedPhone';
+import {startFakeSession} from '../../dev/simulators/startFakeSession';
 import {mountApp, moveRider, openTab, pressButton} from '../support/renderApp';
 import {CORNER_POINTS, createRouteDraft} from '../support/routeFixtures';
-import {
-  createManifest,
-  setUpPartServer,
-  startSession,
-} from '../support/setUpPartServer';
+import {createManifest, setUpPartServer} from '../support/setUpPartServer';
 
 // e2e/11-offline-map.spec.ts repeats this check with rendered tiles in Chromium.
 
@@ -17,7 +14,7 @@ async function navigateInAirplaneMode() {
   server.manifest = createManifest(1, {zoom: 15, x: 17294, y: 16382});
   const phone = await launchPhone({serverUrl: server.url});
   const {runtime, device, rider} = phone;
-  await startSession(phone, 'tier1');
+  await startFakeSession(phone, {tier: 'tier1'});
   await runtime.routes.addRoute(createRouteDraft());
   rider.setTrack(CORNER_POINTS);
   await mountApp(phone);

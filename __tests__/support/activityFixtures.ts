@@ -2,8 +2,8 @@ import {savePrivacyZone} from '../../src/core/slices/privacyZones.slice';
 import {analyzeActivity} from '../../src/domain/analysis/analysis';
 import {movePoint} from '../../src/domain/geo/point';
 import {completeTask} from '../../src/domain/task';
+import {ORIGIN} from './origin';
 
-const ORIGIN = {lat: 48, lon: 11};
 
 /**
  * Returns the `ActivityData` of a track that heads north at one sample a second.

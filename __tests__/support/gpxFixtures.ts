@@ -1,6 +1,6 @@
 import {movePoint} from '../../src/domain/geo/point';
+import {ORIGIN} from './origin';
 
-const ORIGIN = {lat: 48, lon: 11};
 const START_MS = Date.parse('2026-09-10T08:00:00Z');
 
 /** Returns a `trkpt` that lies `northM` from the origin, `t` seconds after 08:00 UTC. */

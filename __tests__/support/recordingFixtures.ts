@@ -12,8 +12,8 @@ import {
   type RecordingOptions,
 } from '../../src/domain/recording/recording';
 import type {Sport} from '../../src/domain/sport';
+import {ORIGIN} from './origin';
 
-export const ORIGIN = {lat: 48, lon: 11};
 
 /** Returns a fix `northM` meters north of `ORIGIN`. */
 export function createFix(northM: number, values: Partial<Fix> = {}): Fix {

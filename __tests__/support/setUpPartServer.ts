@@ -75,9 +75,3 @@ export function setUpPartServer() {
   afterAll(() => server.stopServer());
   return server;
 }
-
-/** The part server accepts any token. */
-export function startSession({runtime}, tier: string) {
-  const account = {id: '1', email: 'rider@example.com', tier};
-  return runtime.account.startSession({token: 'token', account});
-}

@@ -94,7 +94,7 @@ describe('a limit of one request per IP address', () => {
     },
   );
 
-  it('holds across a restart', async () => {
+  it('persists across a restart', async () => {
     await sendFromAddress('192.0.2.1');
 
     await server.stopServer();

@@ -46,7 +46,7 @@ it('totals an activity in the month of its local start', async () => {
   expect(totals).toMatchObject({activityCount: 1, distanceM: 50, movingS: 10});
 });
 
-it('leaves a record that is only equaled with the earlier activity', async () => {
+it('assigns a tied record to the earlier activity', async () => {
   const {analyses} = await launchWithActivities([
     {id: 'later', startedAt: '2026-09-02T08:00:00.000Z'},
     {id: 'earlier', startedAt: '2026-09-01T08:00:00.000Z'},

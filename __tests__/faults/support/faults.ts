@@ -1,12 +1,9 @@
 import {setImmediate} from 'node:timers/promises';
+import {startFakeSession} from '../../../dev/simulators/startFakeSession';
 import {launchWithSensors} from '../../support/sensorFixtures';
 import {ACCOUNT, SimulatedBackend} from './simulatedBackend';
 
 const CLOCK_SHIFT_MS = 3 * 3600 * 1000;
-
-function startSession({runtime}) {
-  return runtime.account.startSession({token: 'token', account: ACCOUNT});
-}
 
 /** Each function injects its fault if `isActive` is true, and otherwise removes it. */
 export const PHONE_FAULTS = {
@@ -62,7 +59,7 @@ export const BACKEND_FAULTS = {
   async status401(phone, isActive) {
     phone.backend.errorStatus = isActive ? 401 : undefined;
     if (!isActive) {
-      await startSession(phone);
+      await startFakeSession(phone, ACCOUNT);
     }
   },
   status429({backend}, isActive) {
@@ -90,7 +87,7 @@ export async function setFault(phone, faultName: string, isActive: boolean) {
 export async function launchConnectedPhone(sensors = ['heartRate'], options?) {
   const phone = await launchWithSensors(sensors, options);
   phone.backend = new SimulatedBackend(phone.device);
-  await startSession(phone);
+  await startFakeSession(phone, ACCOUNT);
   await phone.runtime.liveTracking.startSharing();
   return phone;
 }

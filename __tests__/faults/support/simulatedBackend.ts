@@ -2,7 +2,7 @@ import {AxiosError} from 'axios';
 import {WINDY_WEATHER} from '../../../dev/simulators/windyWeather';
 
 export const RETRY_AFTER_S = 120;
-export const ACCOUNT = {id: '1', email: 'rider@example.com', tier: 'tier2'};
+export const ACCOUNT = {id: 'rider', email: 'rider@example.com', tier: 'tier2'};
 
 const ERROR_CODES = {401: 'unauthorized', 429: 'rateLimited', 500: 'internal'};
 

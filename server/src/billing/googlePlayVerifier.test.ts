@@ -162,7 +162,7 @@ it("rejects another account's token", async () => {
   expect((await postReceipt(token)).body.error.code).toBe('receiptInUse');
 });
 
-it('retires the token that a change of plan replaced', async () => {
+it('invalidates the token that a change of plan replaced', async () => {
   const proToken = addPurchase({lineItems: [createLineItem(PRO_ID)]});
   await postReceipt(proToken);
 
@@ -180,7 +180,7 @@ it('keeps the current plan until a deferred change', async () => {
   expect(await getTier()).toBe('tier2');
 });
 
-it('learns of a renewal without the app', async () => {
+it('detects a renewal without the app', async () => {
   const token = addPurchase();
   await postReceipt(token);
   purchases.get(token).lineItems = [createLineItem(PLUS_ID, 60)];
@@ -190,7 +190,7 @@ it('learns of a renewal without the app', async () => {
   expect(await getTier()).toBe('tier1');
 });
 
-it('learns of a refund within a day', async () => {
+it('detects a refund within a day', async () => {
   const token = addPurchase();
   await postReceipt(token).expect(200);
   purchases.get(token).subscriptionState = 'SUBSCRIPTION_STATE_EXPIRED';

@@ -127,7 +127,7 @@ describe('posting points', () => {
 });
 
 describe('ending a share', () => {
-  it('tells an open viewer of a revocation', async () => {
+  it('notifies an open viewer of a revocation', async () => {
     const viewer = await openViewer(share.url);
 
     await share.owner.client.delete(share.path);
@@ -135,7 +135,7 @@ describe('ending a share', () => {
     await waitForEnd(viewer);
   });
 
-  it('tells an open viewer when the account is deleted', async () => {
+  it('notifies an open viewer when the account is deleted', async () => {
     const viewer = await openViewer(share.url);
 
     await share.owner.client.delete('/me');

@@ -23,16 +23,24 @@ async function launchIndoorRoute(options = {}) {
   return {phone, trainer: phone.sensors.devices.trainer};
 }
 
-it('sends the grades of the route, then a flat road', async () => {
+it('sends the grades of the route', async () => {
   const {phone, trainer} = await launchIndoorRoute();
   const gradesPct = [];
 
-  for (let section = 0; section < 3; section++) {
+  for (let section = 0; section < 2; section++) {
     gradesPct.push(trainer.target.gradePct);
     await phone.advanceTime(40);
   }
 
-  expect(gradesPct).toEqual([6, -3, 0]);
+  expect(gradesPct).toEqual([6, -3]);
+});
+
+it('sends a grade of 0 after the end of the route', async () => {
+  const {phone, trainer} = await launchIndoorRoute();
+
+  await phone.advanceTime(80);
+
+  expect(trainer.target.gradePct).toBe(0);
 });
 
 it('follows no route without Pro', async () => {

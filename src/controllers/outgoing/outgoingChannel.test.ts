@@ -5,6 +5,7 @@ import {
   launchPhone,
   type SimulatedPhone,
 } from '../../../dev/simulators/simulatedPhone';
+import {startFakeSession} from '../../../dev/simulators/startFakeSession';
 import {BackendError} from '../../services/backendError';
 
 let phone: SimulatedPhone;
@@ -16,22 +17,10 @@ function setOnline(isOnline: boolean) {
 
 let deliveredPayloads: unknown[];
 
-function startSession(id: string) {
-  return phone.runtime.account.startSession({
-    token: `token-${id}`,
-    account: {
-      id,
-      email: `${id}@example.com`,
-      tier: 'free',
-      tierExpiresAt: null,
-    },
-  });
-}
-
 async function launchSignedInPhone() {
   deliveredPayloads = [];
   phone = await launchPhone();
-  await startSession('first');
+  await startFakeSession(phone, {id: 'first'});
 }
 
 /** `getError` decides whether an attempt made online fails. */
@@ -199,16 +188,16 @@ describe('after a change of account', () => {
     await setOnline(false);
     await openChannel().enqueueItem('ride', 'point');
     await phone.runtime.account.signOut();
-    await startSession('second');
+    await startFakeSession(phone, {id: 'second'});
     await setOnline(true);
   });
 
-  it("holds back the first account's items", () => {
+  it("defers the first account's items", () => {
     expect(deliveredPayloads).toEqual([]);
   });
 
   it('sends them when the first account returns', async () => {
-    await startSession('first');
+    await startFakeSession(phone, {id: 'first'});
     await flushPromises();
 
     expect(deliveredPayloads).toEqual(['point']);

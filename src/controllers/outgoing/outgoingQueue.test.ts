@@ -37,7 +37,7 @@ beforeEach(async () => {
   phone = await launchPhone({serverUrl: server.url});
 });
 
-it('delivers an item that met a 401 after the next sign-in', async () => {
+it('delivers an item that received a 401 after the next sign-in', async () => {
   const {account, token} = await phone.signIn();
   await server.client.delete('/auth/session').auth(token, {type: 'bearer'});
   await enqueueUpload();

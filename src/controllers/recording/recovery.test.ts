@@ -147,7 +147,7 @@ describe('an activity left unfinished for six days', () => {
     });
   });
 
-  it('does not lend its date to the next activity', async () => {
+  it('does not affect the date of the next activity', async () => {
     const phone = await launchAbandonedRecording();
     await phone.runtime.recorder.discardActivity();
 

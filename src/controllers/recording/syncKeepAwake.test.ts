@@ -11,7 +11,7 @@ it.each([true, false])(
   },
 );
 
-it('lets the screen sleep after Finish', async () => {
+it('ends keep-awake after Finish', async () => {
   const phone = await launchRecording();
 
   phone.runtime.recorder.finishRecording();

@@ -64,7 +64,7 @@ it('drops an effort that a trim cuts', async () => {
   expect(await readTimes()).toEqual({bestS: 125, recentS: 125});
 });
 
-it('keeps one copy of an effort that a trim spares', async () => {
+it('keeps one copy of an effort inside the trimmed range', async () => {
   const {activities, effortFinder, repositories} = phone.runtime;
 
   await activities.trimActivity('fast', {startIndex: 5, endIndex: 40});

@@ -3,7 +3,7 @@ import {
   addPrivacyZoneAtStart,
   storeActivity,
 } from '../../../__tests__/support/activityFixtures';
-import {ORIGIN} from '../../../__tests__/support/recordingFixtures';
+import {ORIGIN} from '../../../__tests__/support/origin';
 import {setUpTestServer} from '../../../__tests__/support/setUpTestServer';
 import {waitUntil} from '../../../__tests__/support/waitUntil';
 import {connectTestService} from '../../../dev/simulators/connectTestService';

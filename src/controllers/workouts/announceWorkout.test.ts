@@ -65,7 +65,7 @@ it('speaks a track repeat in meters at a pace per mile', async () => {
   ]);
 });
 
-it('corrects a lasting miss of the target once', async () => {
+it('speaks one correction for a sustained deviation from the target', async () => {
   const phone = await launchWorkout([createPowerStep(300, 120)], {
     sensors: ['powerMeter'],
   });

@@ -21,16 +21,24 @@ async function launchTrainer(steps = STEPS, sport = 'indoorRide') {
   return {phone, trainer: phone.sensors.devices.trainer};
 }
 
-it('sends the target of each step, then releases the trainer', async () => {
+it('sends the target of each step', async () => {
   const {phone, trainer} = await launchTrainer();
   const targetsW = [];
 
-  for (let minute = 0; minute < 7; minute++) {
+  for (let minute = 0; minute < 6; minute++) {
     targetsW.push(trainer.target.powerW);
     await phone.advanceTime(60);
   }
 
-  expect(targetsW).toEqual([100, 230, 110, 230, 110, 80, undefined]);
+  expect(targetsW).toEqual([100, 230, 110, 230, 110, 80]);
+});
+
+it('releases the trainer after the last step', async () => {
+  const {phone, trainer} = await launchTrainer();
+
+  await phone.advanceTime(6 * 60);
+
+  expect(trainer.target.powerW).toBeUndefined();
 });
 
 it('changes the target within a second of the step', async () => {

@@ -13,7 +13,7 @@ const DATA = createActivityData([
   {durationS: 20, speedMs: 5},
 ]);
 
-it('keeps one second and one step for each sample of the range', () => {
+it('has the totals of exactly the samples in the range', () => {
   fc.assert(
     fc.property(fc.nat(39), fc.nat(39), (first, second) => {
       const range = {

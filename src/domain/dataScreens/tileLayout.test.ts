@@ -61,7 +61,7 @@ it('returns one frame per tile', () => {
   );
 });
 
-it('leaves no hole', () => {
+it('covers the whole grid', () => {
   assertForAllLayouts((frames, size) =>
     expect(sumBy(frames, ({width, height}) => width * height)).toBeCloseTo(
       size.width * size.height,

@@ -1,6 +1,6 @@
 import {unwrapAngleDeg, wrapAngleDeg} from './angle';
 
-it('turns the short way through north', () => {
+it('unwraps an angle across north', () => {
   expect(unwrapAngleDeg(10, 350)).toBe(370);
 });
 

@@ -6,6 +6,7 @@ import {
   renderApp,
 } from '../../../__tests__/support/renderApp';
 import {launchPhone} from '../../../dev/simulators/simulatedPhone';
+import {startFakeSession} from '../../../dev/simulators/startFakeSession';
 import {selectProfile} from '../../core/slices/profile.slice';
 
 let phone;
@@ -64,9 +65,8 @@ it('restores a backup with the same weight without a question', async () => {
 });
 
 it('retries a backup status that could not be read', async () => {
-  const {device, runtime} = phone;
-  const account = {id: 'account', email: 'rider@example.com', tier: 'free'};
-  await act(() => runtime.account.startSession({token: 'token', account}));
+  const {device} = phone;
+  await act(() => startFakeSession(phone));
   device.logger.areErrorsExpected = true;
   device.database.hasReadFailure = true;
   await openBackupScreen();

@@ -4,17 +4,15 @@ import {
   openTab,
   pressButton,
 } from '../../../__tests__/support/renderApp';
-import {
-  setUpPartServer,
-  startSession,
-} from '../../../__tests__/support/setUpPartServer';
+import {setUpPartServer} from '../../../__tests__/support/setUpPartServer';
 import {launchPhone} from '../../../dev/simulators/simulatedPhone';
+import {startFakeSession} from '../../../dev/simulators/startFakeSession';
 
 const server = setUpPartServer();
 
 async function openOfflineMaps(tier = 'tier1') {
   const phone = await launchPhone({serverUrl: server.url});
-  await startSession(phone, tier);
+  await startFakeSession(phone, {tier});
   server.handlers['/region'] = response =>
     response.json({center: {lat: 42.5, lon: 1.5}});
   await mountApp(phone);

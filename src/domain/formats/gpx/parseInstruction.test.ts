@@ -23,7 +23,7 @@ it.each([
 });
 
 it.each(['Left Hand Canyon', 'Water on the right', 'Roundabout Café'])(
-  'does not take the waypoint "%s" for an instruction',
+  'does not parse the waypoint "%s" as an instruction',
   name => {
     expect(parseInstruction({name})).toBeUndefined();
   },

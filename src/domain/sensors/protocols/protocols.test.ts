@@ -130,7 +130,7 @@ it('adds no distance when the wheel count is reset', () => {
   expect(values.wheelDistanceM).toBeUndefined();
 });
 
-it('counts on from a reset wheel count', () => {
+it('continues the distance after a reset of the wheel count', () => {
   const values = decodeLastPacket(
     SPEED_AND_CADENCE,
     '01 50460000 0004',

@@ -18,20 +18,23 @@ async function importFiles(contentsByName) {
   await pressButton('Import FIT or GPX files');
 }
 
-it('reports the result of each picked file', async () => {
-  const gpx = formatActivityGpx();
-
-  await importFiles({
-    'cut.gpx': gpx.slice(0, -20),
-    'ride.gpx': gpx,
-    'copy.gpx': gpx,
+describe('the report of several picked files', () => {
+  beforeEach(async () => {
+    const gpx = formatActivityGpx();
+    await importFiles({'cut.gpx': gpx.slice(0, -20), 'ride.gpx': gpx, 'copy.gpx': gpx});
   });
 
-  expect(await screen.findByText('1 activity imported')).toBeOnTheScreen();
-  expect(
-    screen.getByText('1 duplicate skipped · 1 file failed'),
-  ).toBeOnTheScreen();
-  expect(screen.getByText('cut.gpx')).toBeOnTheScreen();
+  it('counts the imported activities', async () => {
+    expect(await screen.findByText('1 activity imported')).toBeOnTheScreen();
+  });
+
+  it('counts the other files by their cause', async () => {
+    expect(await screen.findByText('1 duplicate skipped · 1 file failed')).toBeOnTheScreen();
+  });
+
+  it('names the file that failed', async () => {
+    expect(await screen.findByText('cut.gpx')).toBeOnTheScreen();
+  });
 });
 
 it('uses the sport that the user chooses', async () => {
