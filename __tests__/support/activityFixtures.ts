@@ -4,7 +4,6 @@ import {movePoint} from '../../src/domain/geo/point';
 import {completeTask} from '../../src/domain/task';
 import {ORIGIN} from './origin';
 
-
 /**
  * Returns the `ActivityData` of a track that heads north at one sample a second.
  * Each section is `{pauseS}`, or `{durationS, speedMs, gradePct, ...readings}`.

@@ -29,4 +29,3 @@ export async function launchWithActivity(sections = SECTIONS, activity?) {
 export async function exportSections(format, sections?, activity?) {
   return exportBytes(await launchWithActivity(sections, activity), format);
 }
-

@@ -14,7 +14,6 @@ import {
 import type {Sport} from '../../src/domain/sport';
 import {ORIGIN} from './origin';
 
-
 /** Returns a fix `northM` meters north of `ORIGIN`. */
 export function createFix(northM: number, values: Partial<Fix> = {}): Fix {
   return {...movePoint(ORIGIN, northM, 0), accuracyM: 5, ...values};

@@ -1,6 +1,7 @@
 import {setUpDemoRegionServer} from '../../../__tests__/support/setUpDemoRegionServer';
 import {setUpTestServer} from '../../../__tests__/support/setUpTestServer';
 import {GEO_PATHS} from '../../../contract/geo';
+import {exhaustRateLimits} from '../../__tests__/support/exhaustRateLimits';
 
 describe('with a region', () => {
   const server = setUpDemoRegionServer();
@@ -16,6 +17,13 @@ describe('with a region', () => {
       center: {lat: expect.closeTo(46.5), lon: expect.closeTo(10.5)},
       hasElevation: true,
     });
+  });
+
+  it('refuses a request past the rate limit', async () => {
+    await server.client.get(GEO_PATHS.region);
+    await exhaustRateLimits(server);
+
+    expect((await server.client.get(GEO_PATHS.region)).status).toBe(429);
   });
 });
 

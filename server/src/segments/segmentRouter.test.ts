@@ -7,6 +7,7 @@ import {
 import {setUpTestServer} from '../../../__tests__/support/setUpTestServer';
 import {movePoint} from '../../../src/domain/geo/point';
 import {connectService} from '../../__tests__/support/connectService';
+import {exhaustRateLimits} from '../../__tests__/support/exhaustRateLimits';
 import {measureSegment} from './measureSegment';
 import {SegmentRepository} from './segmentRepository';
 
@@ -152,6 +153,26 @@ describe('changing', () => {
     await owner.client.delete(path);
 
     expect(await listNearbyNames(owner)).toEqual([]);
+  });
+
+  it.each(['patch', 'delete'])(
+    'refuses %s past the rate limit',
+    async method => {
+      await owner.client.patch(path).send({name: 'First'});
+      await exhaustRateLimits(server);
+
+      expect(
+        (await owner.client[method](path).send({name: 'Second'})).status,
+      ).toBe(429);
+    },
+  );
+
+  it('unpublishes a segment past the rate limit of creations', async () => {
+    await exhaustRateLimits(server);
+
+    expect(
+      (await owner.client.patch(path).send({visibility: 'private'})).status,
+    ).toBe(200);
   });
 
   it.each(['patch', 'delete'])(

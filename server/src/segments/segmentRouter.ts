@@ -31,6 +31,12 @@ const WRITES_PER_ACCOUNT: RateLimit = {
   maxRequestCount: 60,
   windowS: 600,
 };
+/** Separate from the writes, so that imports cannot block unpublishing. */
+const CHANGES_PER_ACCOUNT: RateLimit = {
+  name: 'segmentChangesPerAccount',
+  maxRequestCount: 600,
+  windowS: 600,
+};
 
 // yup's uuid() would refuse the ids of imported segments, which have no version.
 const pathSchema = object({
@@ -57,6 +63,7 @@ export function createSegmentRouter(dependencies: ServerDependencies): Router {
   const requireTier = requireAccount(dependencies, 'liveSegments');
   const limitReads = limitByAccount(dependencies, READS_PER_ACCOUNT);
   const limitWrites = limitByAccount(dependencies, WRITES_PER_ACCOUNT);
+  const limitChanges = limitByAccount(dependencies, CHANGES_PER_ACCOUNT);
 
   function getRepository(response: Response): SegmentRepository {
     return new SegmentRepository(
@@ -112,18 +119,28 @@ export function createSegmentRouter(dependencies: ServerDependencies): Router {
     },
   );
 
-  router.patch('/segments/:id', authenticate, async (request, response) => {
-    const {id} = parseInput(pathSchema, request.params);
-    const changes = parseInput(segmentChangesSchema, request.body);
-    const segment = await getRepository(response).updateSegment(id, changes);
-    response.json(requireSegment(segment, id));
-  });
+  router.patch(
+    '/segments/:id',
+    authenticate,
+    limitChanges,
+    async (request, response) => {
+      const {id} = parseInput(pathSchema, request.params);
+      const changes = parseInput(segmentChangesSchema, request.body);
+      const segment = await getRepository(response).updateSegment(id, changes);
+      response.json(requireSegment(segment, id));
+    },
+  );
 
-  router.delete('/segments/:id', authenticate, async (request, response) => {
-    const {id} = parseInput(pathSchema, request.params);
-    requireSegment(await getRepository(response).deleteSegment(id), id);
-    response.status(204).end();
-  });
+  router.delete(
+    '/segments/:id',
+    authenticate,
+    limitChanges,
+    async (request, response) => {
+      const {id} = parseInput(pathSchema, request.params);
+      requireSegment(await getRepository(response).deleteSegment(id), id);
+      response.status(204).end();
+    },
+  );
 
   return router;
 }

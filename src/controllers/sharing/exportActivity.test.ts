@@ -1,7 +1,14 @@
 import {XMLValidator} from 'fast-xml-parser';
 import FitParser, {readFitMessages} from 'fit-file-parser';
-import {exportBytes, importOnNewPhone} from '../../../__tests__/support/activityFiles';
-import {exportSections, launchWithActivity, SECTIONS} from '../../../__tests__/support/exportFixtures';
+import {
+  exportBytes,
+  importOnNewPhone,
+} from '../../../__tests__/support/activityFiles';
+import {
+  exportSections,
+  launchWithActivity,
+  SECTIONS,
+} from '../../../__tests__/support/exportFixtures';
 import {exportActivity} from './exportActivity';
 
 function decodeFit(bytes) {

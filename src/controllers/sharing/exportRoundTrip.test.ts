@@ -1,7 +1,17 @@
 import fc from 'fast-check';
-import {exportBytes, importOnNewPhone} from '../../../__tests__/support/activityFiles';
-import {addPrivacyZoneAtStart, createActivityData} from '../../../__tests__/support/activityFixtures';
-import {exportSections, launchWithActivity, SECTIONS} from '../../../__tests__/support/exportFixtures';
+import {
+  exportBytes,
+  importOnNewPhone,
+} from '../../../__tests__/support/activityFiles';
+import {
+  addPrivacyZoneAtStart,
+  createActivityData,
+} from '../../../__tests__/support/activityFixtures';
+import {
+  exportSections,
+  launchWithActivity,
+  SECTIONS,
+} from '../../../__tests__/support/exportFixtures';
 import {ORIGIN} from '../../../__tests__/support/origin';
 import {launchRecording} from '../../../__tests__/support/recordingFixtures';
 import {hasPosition, measureDistanceM} from '../../domain/geo/point';
@@ -163,4 +173,3 @@ describe.each(['fit', 'gpx'])('%s export followed by import', format => {
     });
   });
 });
-

@@ -21,7 +21,11 @@ async function importFiles(contentsByName) {
 describe('the report of several picked files', () => {
   beforeEach(async () => {
     const gpx = formatActivityGpx();
-    await importFiles({'cut.gpx': gpx.slice(0, -20), 'ride.gpx': gpx, 'copy.gpx': gpx});
+    await importFiles({
+      'cut.gpx': gpx.slice(0, -20),
+      'ride.gpx': gpx,
+      'copy.gpx': gpx,
+    });
   });
 
   it('counts the imported activities', async () => {
@@ -29,7 +33,9 @@ describe('the report of several picked files', () => {
   });
 
   it('counts the other files by their cause', async () => {
-    expect(await screen.findByText('1 duplicate skipped · 1 file failed')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('1 duplicate skipped · 1 file failed'),
+    ).toBeOnTheScreen();
   });
 
   it('names the file that failed', async () => {
