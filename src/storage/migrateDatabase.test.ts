@@ -2,6 +2,8 @@ import {launchPhone} from '../../dev/simulators/simulatedPhone';
 import {migrateDatabase} from './migrateDatabase';
 import {MIGRATIONS} from './migrations';
 
+const TEMP_STORE_MEMORY = 2;
+
 it('applies only the migrations that are new', async () => {
   const {database} = (await launchPhone()).device;
 
@@ -31,4 +33,12 @@ it('refuses a database from a newer version of the app', async () => {
   await expect(migrateDatabase(database, [])).rejects.toThrow(
     'user_version must be at most 0',
   );
+});
+
+it('keeps temporary data in memory', async () => {
+  const {database} = (await launchPhone()).device;
+
+  expect(await database.execute('PRAGMA temp_store')).toEqual([
+    {temp_store: TEMP_STORE_MEMORY},
+  ]);
 });

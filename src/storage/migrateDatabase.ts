@@ -8,6 +8,9 @@ export async function migrateDatabase(
   // A commit must survive an empty battery, not only a terminated process.
   await database.execute('PRAGMA synchronous = FULL');
   await database.execute('PRAGMA foreign_keys = ON');
+  // Android 12 and earlier give SQLite no temporary directory, so a statement
+  // whose journal exceeds 64 KiB, such as deleting an activity, would fail.
+  await database.execute('PRAGMA temp_store = MEMORY');
 
   const [{user_version: version}] = await database.execute<{
     user_version: number;
