@@ -63,11 +63,14 @@ it.each([
 });
 
 it.each([
-  [1, 'Location permission not granted.', 'permissionDenied'],
-  [2, 'Location service is turned off', 'disabled'],
-  [2, 'Unable to retrieve location', 'unavailable'],
-  [5, 'Location settings are not satisfied.', 'disabled'],
-])('reports error %d "%s" as %s', (code, message, cause) => {
+  ['android', 1, 'Location permission not granted.', 'permissionDenied'],
+  ['android', 2, 'No location provider available.', 'disabled'],
+  ['android', 2, 'Unable to retrieve location.', 'disabled'],
+  ['android', 5, 'Location settings are not satisfied.', 'disabled'],
+  ['ios', 2, 'Location service is turned off', 'disabled'],
+  ['ios', 2, 'Unable to retrieve location', 'unavailable'],
+])('reports the %s error %d "%s" as %s', (platform, code, message, cause) => {
+  jest.replaceProperty(Platform, 'OS', platform);
   const {events, reportError} = startWatch();
 
   reportError({code, message});

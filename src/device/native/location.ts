@@ -20,9 +20,8 @@ const WATCH_OPTIONS: GeoWatchOptions = {
 };
 
 const PERMISSION_DENIED = 1;
+const POSITION_UNAVAILABLE = 2;
 const SETTINGS_NOT_SATISFIED = 5;
-/** Both platforms use one code for no signal and for location switched off. */
-const DISABLED_MESSAGE_PATTERN = /turned off|no location provider/i;
 
 /** iOS, and Android with our patch, report an unknown value as negative. */
 function omitNegative(value: number | null): number | undefined {
@@ -56,13 +55,19 @@ function convertCoordinates(coordinates: GeoCoordinates): Fix {
   };
 }
 
-function convertError({code, message}: GeoError): LocationEvent {
-  if (code === PERMISSION_DENIED) {
+/** Android reports no error for a lost signal. iOS gives it the same code as location switched off. */
+function isLocationDisabled({code, message}: GeoError): boolean {
+  return Platform.OS === 'android'
+    ? code === POSITION_UNAVAILABLE || code === SETTINGS_NOT_SATISFIED
+    : message.includes('turned off');
+}
+
+function convertError(error: GeoError): LocationEvent {
+  if (error.code === PERMISSION_DENIED) {
     return {type: 'error', cause: 'permissionDenied'};
   }
-  const isDisabled =
-    code === SETTINGS_NOT_SATISFIED || DISABLED_MESSAGE_PATTERN.test(message);
-  return {type: 'error', cause: isDisabled ? 'disabled' : 'unavailable'};
+  const cause = isLocationDisabled(error) ? 'disabled' : 'unavailable';
+  return {type: 'error', cause};
 }
 
 export const nativeLocation: LocationReceiver = {
