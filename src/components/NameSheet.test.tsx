@@ -1,4 +1,4 @@
-import {renderAsync, screen} from '@testing-library/react-native';
+import {act, renderAsync, screen} from '@testing-library/react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -8,6 +8,21 @@ import {NameSheet} from './NameSheet';
 
 let onSave;
 let onClose;
+
+async function dragHandleDown() {
+  const handle = await screen.findByTestId('DraggableView');
+  const touch = {
+    touchActive: true,
+    currentTimeStamp: 1,
+    previousPageY: 400,
+    currentPageY: 600,
+  };
+  const event = {touchHistory: {mostRecentTimeStamp: 1, touchBank: [touch]}};
+  await act(async () => {
+    handle.props.onResponderMove(event);
+    handle.props.onResponderRelease(event);
+  });
+}
 
 beforeEach(async () => {
   onSave = jest.fn();
@@ -44,6 +59,14 @@ it('closes at once if the name is unchanged', async () => {
   await pressButton('Close');
 
   expect(onClose).toHaveBeenCalled();
+});
+
+it('asks before a downward drag discards an edited name', async () => {
+  await fillField('Name', 'Commute');
+
+  await dragHandleDown();
+
+  expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
 });
 
 describe('dismissed with an edited name', () => {

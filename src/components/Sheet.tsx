@@ -53,9 +53,15 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
+  const onCloseRef = useRef(onClose);
   const [offset] = useState(
     () => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE),
   );
+
+  // After a drag, the library calls the `onClose` of its first render.
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  }, [onClose]);
 
   useEffect(() => {
     // The library animates to a fixed height, so the slide is our own. Its
@@ -88,7 +94,7 @@ function OpenSheet({
       closeOnPressBack
       openDuration={0}
       closeDuration={0}
-      onClose={() => onClose()}
+      onClose={() => onCloseRef.current()}
       customModalProps={{supportedOrientations: ['portrait', 'landscape']}}
       customAvoidingViewProps={{behavior: 'padding'}}
       customStyles={{
