@@ -1,5 +1,5 @@
 import {type ReactElement, useId} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../theme/theme';
 
@@ -20,8 +20,10 @@ interface Props {
 export function Gradient({height = HEIGHT}: Props): ReactElement {
   const {colors} = useTheme();
   const gradientId = useId();
+  // react-native-svg does not resolve a percentage again after a resize.
+  const {width} = useWindowDimensions();
   return (
-    <Svg width="100%" height={height} style={styles.backdrop}>
+    <Svg width={width} height={height} style={styles.backdrop}>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
           {STOPS.map(({y, color}) => (
@@ -29,7 +31,7 @@ export function Gradient({height = HEIGHT}: Props): ReactElement {
           ))}
         </LinearGradient>
       </Defs>
-      <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
+      <Rect width={width} height={height} fill={`url(#${gradientId})`} />
     </Svg>
   );
 }

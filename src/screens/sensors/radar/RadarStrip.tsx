@@ -44,15 +44,18 @@ function TrafficStrip({cars}: RadarState): ReactElement {
       aria-label={t(`radar.${threatLevel}`, {count: cars.length})}
       onLayout={handleLayout}
       style={styles.strip}>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0} stopColor={color} />
-            <Stop offset={1} stopColor={color} stopOpacity={0.2} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      {/* react-native-svg does not resolve a percentage again after a resize. */}
+      {size && (
+        <Svg {...size} style={StyleSheet.absoluteFill}>
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset={0} stopColor={color} />
+              <Stop offset={1} stopColor={color} stopOpacity={0.2} />
+            </LinearGradient>
+          </Defs>
+          <Rect {...size} fill={`url(#${gradientId})`} />
+        </Svg>
+      )}
       <View style={styles.icon}>
         <Icon name="navigation" color="onZone" />
       </View>
