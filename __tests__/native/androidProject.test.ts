@@ -54,6 +54,16 @@ it.each([
   expect(existsSync(path.join(SOURCE_DIRECTORY, sourcePath))).toBe(true);
 });
 
+it.each(['ACCESS_FINE_LOCATION', 'ACCESS_COARSE_LOCATION'])(
+  "removes RxAndroidBle's duplicate of %s",
+  name => {
+    expect(manifest['uses-permission-sdk-23']).toContainEqual({
+      'android:name': `android.permission.${name}`,
+      'tools:node': 'remove',
+    });
+  },
+);
+
 it('passes the Maps key to the SDK', () => {
   expect(manifest.application['meta-data']).toEqual({
     'android:name': 'com.google.android.geo.API_KEY',
