@@ -183,6 +183,15 @@ describe('ending', () => {
     ]);
   });
 
+  it('reports a speed of 0 during a manual pause', async () => {
+    await recordRide(phone, 10);
+
+    phone.runtime.recorder.pauseRecording();
+    await waitForEmptyQueue(phone);
+
+    expect(listSentPoints(phone).at(-1).speedMs).toBe(0);
+  });
+
   it('revokes the link of a discarded activity', async () => {
     await recordRide(phone, 10);
 

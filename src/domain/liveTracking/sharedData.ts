@@ -36,7 +36,9 @@ export function createLivePoint(
       ...visibility.visibleTotals,
     };
   }
-  const {lat, lon, speedMs, hr, powerW, cadence} = sample;
+  const {lat, lon, hr, powerW, cadence} = sample;
+  // A manual pause keeps the last sample, in which the athlete was moving.
+  const speedMs = status === 'paused' ? 0 : sample.speedMs;
   const totals = subtractTotals(activityStatistics, visibility.hiddenTotals);
   const point = {timeMs, status, lat, lon, ...totals};
   return isFinished ? point : {...point, speedMs, hr, powerW, cadence};
