@@ -25,6 +25,7 @@ export type Quantity =
   | 'ratio'
   | 'seconds' // s, shown as a plain number
   | 'shortDistance' // m, shown in m or ft
+  | 'shortDuration' // s, shown in whole minutes
   | 'speed' // m/s
   | 'stepRate' // steps per minute
   | 'strideLength' // m

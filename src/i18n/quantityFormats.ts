@@ -129,6 +129,11 @@ export const QUANTITY_FORMATS: Record<Quantity, QuantityFormat> = {
   ratio: {formatNumber: formatHundredths, widestText: '8.88'},
   seconds: createIntegerFormat('second'),
   shortDistance: SHORT_LENGTH_FORMAT,
+  shortDuration: {
+    formatNumber: formatInteger,
+    widestText: '88',
+    unit: {key: 'minute', size: 60},
+  },
   speed: {formatNumber: formatTenths, widestText: '88.8', ...SPEED_UNITS},
   stepRate: createIntegerFormat('stepsPerMinute'),
   strideLength: {...SHORT_LENGTH_FORMAT, formatNumber: formatHundredths},

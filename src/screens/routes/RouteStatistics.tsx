@@ -5,6 +5,7 @@ import {createStatistic} from '../../components/activity/createStatistic';
 import {useListRecentActivitiesQuery} from '../../core/queries/activities.queries';
 import {estimateDurationS} from '../../domain/routes/estimateDuration';
 import type {RouteSummary} from '../../domain/routes/route';
+import {SECONDS_PER_HOUR} from '../../domain/units';
 
 const RECENT_ACTIVITY_COUNT = 20;
 /** A shorter activity says little about the user's pace. */
@@ -24,6 +25,7 @@ export function RouteStatistics({route, sport}: Props): ReactElement {
     activity =>
       activity.sport === sport && activity.distanceM >= MIN_ACTIVITY_DISTANCE_M,
   );
+  const durationS = estimateDurationS(route, sport, activities);
   return (
     <StatisticGrid
       statistics={[
@@ -31,8 +33,9 @@ export function RouteStatistics({route, sport}: Props): ReactElement {
         createStatistic('ascent', 'elevation', route.ascentM),
         {
           label: t(activities.length > 0 ? 'atYourPace' : 'typicalTime'),
-          quantity: 'totalDuration',
-          value: estimateDurationS(route, sport, activities),
+          quantity:
+            durationS < SECONDS_PER_HOUR ? 'shortDuration' : 'totalDuration',
+          value: durationS,
         },
       ]}
     />
