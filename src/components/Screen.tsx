@@ -61,7 +61,7 @@ export function Screen({
       <View style={{paddingTop: insets.top}}>
         {header ?? <ScreenHeader {...headerProps} />}
       </View>
-      <View style={styles.body}>
+      <View style={[styles.body, footer ? styles.bodyAboveFooter : null]}>
         {typeof children === 'function' ? (
           children(scrollProps)
         ) : (
@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.m,
     overflow: 'hidden',
   },
+  bodyAboveFooter: {borderRadius: RADII.card},
   cards: {gap: SPACING.m},
   footer: {gap: SPACING.s, paddingHorizontal: SPACING.l, paddingTop: SPACING.s},
 });
