@@ -1,5 +1,6 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import type {AppDriver} from './appDriver';
+import {findTextFaults} from './findTextFaults';
 
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
 const TRANSITION_DURATION_MS = 350;
@@ -74,7 +75,7 @@ async function applyVariant(page: Page, name: VariantName) {
   await page.evaluate(scaleText, fontScale);
 }
 
-/** Writes `<name>.<variant>.png` for each of `variants`. */
+/** Writes `<name>.<variant>.png` for each of `variants`, and checks its texts. */
 export async function captureVariants(
   {page}: AppDriver,
   name: string,
@@ -88,6 +89,9 @@ export async function captureVariants(
       [...document.images].every(image => image.complete),
     );
     await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png`});
+    expect
+      .soft(await page.evaluate(findTextFaults), `${name}.${variant}`)
+      .toEqual([]);
   }
 }
 
