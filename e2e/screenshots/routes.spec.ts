@@ -134,3 +134,30 @@ test('route builder', async ({app, page}) => {
   await app.pressButton(/Cue sheet/);
   await captureScreen(app, 'routes/cue-sheet-long', ['small']);
 });
+
+test('the builder outside the region', async ({app, page}) => {
+  await page.evaluate(() =>
+    window.simulation.rider.setTrack([
+      {lat: 10, lon: 10},
+      {lat: 11, lon: 10},
+    ]),
+  );
+  await app.pressButton('Create');
+  await app.advanceUntilVisible(app.getButton(/my position/i));
+  await addPoint(app, 1, [90, 330]);
+  await addPoint(app, 2, [300, 240]);
+  await app.expectText('A point is outside our map');
+  await captureScreen(app, 'routes/builder-outside-region', ['small']);
+});
+
+test('a route that is deleted while it is open', async ({app, page}) => {
+  await app.runControl('Add demo routes');
+  await app.pressButton(/^Corvo Pass \d/);
+  await page.evaluate(async () => {
+    const {repositories, routes} = await window.simulation.loadRuntime();
+    for (const {id} of await repositories.routes.listRoutes()) {
+      await routes.deleteRoute(id);
+    }
+  });
+  await captureScreen(app, 'routes/detail-deleted');
+});
