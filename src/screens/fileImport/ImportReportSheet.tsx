@@ -38,7 +38,7 @@ export function ImportReportSheet({
       footer={<Button label={t('done')} onPress={onClose} />}>
       <ImportSummary
         icon={hasFailures ? 'tray-alert' : 'check'}
-        color={hasFailures ? 'primary' : 'success'}>
+        color={hasFailures ? 'caution' : 'success'}>
         <Text variant="heading" align="center">
           {title}
         </Text>

@@ -46,7 +46,8 @@ export function ActivityFrame({
     <ScrubContext value={{point, setPoint}}>
       <TrackScreen
         {...screenProps}
-        title={t(`sports.${activity.sport}`)}
+        // Over a map, the title appears only once the name scrolls away.
+        title={track ? activity.name : t(`sports.${activity.sport}`)}
         polylines={polylines}
         markers={markers}
       />

@@ -10,7 +10,6 @@ import type {ScreenScrollProps} from '../../../components/Screen';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {useListSegmentsQuery} from '../../../core/queries/segments.queries';
 import {useEntitlement} from '../../../hooks/useEntitlement';
-import {useIsShortWindow} from '../../../hooks/useIsShortWindow';
 import {useSignIn} from '../../../hooks/useSignIn';
 import {SPACING} from '../../../theme/sizes';
 import {SegmentMenuButton} from '../SegmentMenuButton';
@@ -59,14 +58,10 @@ function UpgradeOffer(): ReactElement {
   const {t} = useTranslation('segments');
   const {openUpgrade} = useEntitlement('liveSegments');
   const {isSignedIn, openSignIn} = useSignIn();
-  const isShortWindow = useIsShortWindow();
 
   const cause = isSignedIn ? 'locked' : 'signedOut';
   return (
-    <EmptyState
-      icon={isShortWindow ? 'flag-checkered' : undefined}
-      title={t(`${cause}.title`)}
-      message={t(`${cause}.message`)}>
+    <EmptyState title={t(`${cause}.title`)} message={t(`${cause}.message`)}>
       {!isSignedIn && (
         <Button label={t('signedOut.action')} onPress={openSignIn} />
       )}
