@@ -1,5 +1,4 @@
 import clamp from 'lodash/clamp';
-import round from 'lodash/round';
 import {type GeoPoint, measureDistanceM} from '../geo/point';
 import {type Effort, SPLIT_COUNT} from './effort';
 import {
@@ -67,6 +66,11 @@ export function interpolateStepT(
   return to.t - (1 - fraction) * movingS;
 }
 
+/** Lodash's `round` converts to a string and back, which is slow. */
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
 function getAverageSpeedMs({progressM, reached, startT}: Attempt): number {
   return Math.max(progressM / (reached.t - startT || 1), MIN_SPEED_MS);
 }
@@ -76,14 +80,14 @@ function recordProgress(
   {lengthM}: SegmentPath,
   {progressM, reached}: Pick<Attempt, 'progressM' | 'reached'>,
 ): Attempt {
-  const splitsS = [...attempt.splitsS];
+  let {splitsS} = attempt;
   const previousS = attempt.reached.t - attempt.startT;
   const secondsPerMeter =
     (reached.t - attempt.reached.t) / (progressM - attempt.progressM);
   // The last split is the result, which `finishAttempt` adds.
   while (splitsS.length < SPLIT_COUNT * (progressM / lengthM)) {
     const addedM = (lengthM * splitsS.length) / SPLIT_COUNT - attempt.progressM;
-    splitsS.push(round(previousS + addedM * secondsPerMeter, 1));
+    splitsS = [...splitsS, roundToTenth(previousS + addedM * secondsPerMeter)];
   }
   return {...attempt, progressM, reached, splitsS, missCount: 0};
 }
@@ -97,7 +101,7 @@ function finishAttempt(
     progressM: path.lengthM,
     reached: {...attempt.reached, t: endT},
   });
-  const elapsedS = round(endT - startT, 1);
+  const elapsedS = roundToTenth(endT - startT);
   return {
     status: 'finished',
     effort: {segmentId, startT, elapsedS, splitsS: [...splitsS, elapsedS]},
@@ -111,7 +115,7 @@ function locateStep(
   {from, to, lengthM}: Step,
 ): PathLocation {
   const {progressM, reached} = attempt;
-  const directM = measureDistanceM(reached, to);
+  const directM = reached === from ? lengthM : measureDistanceM(reached, to);
   // Within a GPS gap, the road can be much longer than the direct line.
   const movingS = lengthM > STOP_TOLERANCE_M ? to.t - from.t : 0;
   const possibleM = Math.max(directM, getAverageSpeedMs(attempt) * movingS);

@@ -1,7 +1,6 @@
-import clamp from 'lodash/clamp';
 import sortedIndex from 'lodash/sortedIndex';
 import type {Segment} from '../../../contract/segments';
-import {wrapAngleDeg} from '../geo/angle';
+import {unwrapAngleDeg, wrapAngleDeg} from '../geo/angle';
 import {type GeoPoint, measureBearingDeg} from '../geo/point';
 import {decodePolyline} from '../geo/polyline';
 import {projectOntoSegment} from '../geo/projectOntoSegment';
@@ -19,7 +18,20 @@ const BEARING_BASELINE_M = 10;
 const PROGRESS_WEIGHT = 0.1;
 const MAX_PROGRESS_PENALTY_M = 8;
 
+/** The line between two consecutive points of a path. */
+interface Edge {
+  from: GeoPoint;
+  fromM: number;
+  toM: number;
+  lonScale: number;
+  /** The direction of the edge, scaled to meters per degree of latitude. */
+  axisX: number;
+  axisY: number;
+}
+
 export interface SegmentPath extends RoutePath {
+  /** Each starts at the point with the same index. */
+  edges: Edge[];
   lengthM: number;
   startBearingDeg: number;
 }
@@ -46,10 +58,27 @@ type Line = Pick<Segment, 'polyline'>;
 
 const pathCache = new WeakMap<Line, SegmentPath>();
 
+function listEdges({points, distancesM}: RoutePath): Edge[] {
+  return points.slice(1).map((to, index) => {
+    const from = points[index];
+    const fromM = distancesM[index];
+    const toM = distancesM[index + 1];
+    const lonScale = getLongitudeScale(from.lat);
+    const x = wrapAngleDeg(to.lon - from.lon) * lonScale;
+    const y = to.lat - from.lat;
+    const scale = (toM - fromM) / (x ** 2 + y ** 2);
+    // Between two equal points, any direction gives the same offset.
+    const [axisX, axisY] =
+      toM > fromM ? [x * scale, y * scale] : [0, METERS_PER_DEGREE];
+    return {from, fromM, toM, lonScale, axisX, axisY};
+  });
+}
+
 function createSegmentPath({polyline}: Line): SegmentPath {
   const path = completeTask(measurePath(decodePolyline(polyline)));
   return {
     ...path,
+    edges: listEdges(path),
     lengthM: getPathLengthM(path),
     startBearingDeg: measureBearingDeg(
       path.points[0],
@@ -88,34 +117,36 @@ export function projectOntoLine(
   return {fraction, offsetM: distance * METERS_PER_DEGREE};
 }
 
-/** Finds `point` on the part of `path` within the window, and ignores all other parts. */
+/**
+ * Finds `point` on the part of the path within the window, and ignores all other parts.
+ * It runs for each attempt at each sample, so its loop avoids allocations.
+ */
 export function locateOnPath(
-  path: SegmentPath,
+  {edges, distancesM}: SegmentPath,
   point: GeoPoint,
   {startM, expectedM, endM}: SearchWindow,
 ): PathLocation {
-  const {points, distancesM, lengthM} = path;
-  let fromM = Math.max(startM, 0);
-  let from = interpolatePosition(path, fromM);
-  let location = {distanceM: fromM, offsetM: Infinity};
+  const location = {distanceM: 0, offsetM: Infinity};
   let minCost = Infinity;
   for (
-    let index = sortedIndex(distancesM, fromM);
-    fromM < Math.min(endM, lengthM);
+    let index = Math.max(sortedIndex(distancesM, startM) - 1, 0);
+    index < edges.length && distancesM[index] < endM;
     index++
   ) {
-    const toM = Math.min(distancesM[index], endM);
-    const to = toM < endM ? points[index] : interpolatePosition(path, endM);
-    const {fraction, offsetM} = projectOntoLine(point, from, to);
-    const distanceM = fromM + clamp(fraction, 0, 1) * (toM - fromM);
+    const {from, fromM, toM, lonScale, axisX, axisY} = edges[index];
+    const x = (unwrapAngleDeg(point.lon, from.lon) - from.lon) * lonScale;
+    const y = point.lat - from.lat;
+    const alongM = fromM + x * axisX + y * axisY;
+    const acrossM = x * axisY - y * axisX;
+    const distanceM = Math.min(Math.max(alongM, fromM, startM), toM, endM);
+    const offsetM = Math.hypot(acrossM, alongM - distanceM);
     const penaltyM = PROGRESS_WEIGHT * Math.abs(distanceM - expectedM);
     const cost = offsetM + Math.min(penaltyM, MAX_PROGRESS_PENALTY_M);
     if (cost < minCost) {
       minCost = cost;
-      location = {distanceM, offsetM};
+      location.distanceM = distanceM;
+      location.offsetM = offsetM;
     }
-    from = to;
-    fromM = toM;
   }
   return location;
 }
