@@ -100,6 +100,11 @@ function acceptFix(
   const isCounted =
     (isSpeedTrusted && speedMs >= CLEAR_SPEED_MS) ||
     (!isStanding && displacedCount >= DISPLACED_FIX_COUNT);
+  // In a shorter window, the error of one position would set the maximum speed.
+  const isSpeedKnown =
+    fix.speedMs !== undefined ||
+    isStanding ||
+    recentFixes.length === SPEED_WINDOW_FIX_COUNT;
 
   return {
     odometer: {
@@ -107,7 +112,7 @@ function acceptFix(
       outliers: [],
       anchor: isCounted ? fix : anchor,
       displacedCount: isCounted ? 0 : displacedCount,
-      speedMs,
+      speedMs: isSpeedKnown ? speedMs : undefined,
       isMoving: isCounted || (odometer.isMoving && !isStanding),
     },
     addedDistanceM: isCounted ? displacementM : 0,

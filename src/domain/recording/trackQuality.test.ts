@@ -132,6 +132,14 @@ it('derives 5 m/s from fixes 5 m apart that report no speed', () => {
   });
 });
 
+it('does not take the error of a first fix without speed as the maximum speed', () => {
+  const {recording} = applyFixes(
+    [-10, 3, 6, 9, 12, 15].map(northM => createFix(northM)),
+  );
+
+  expect(recording.activityStatistics.speedMs.max).toBeCloseTo(22 / 4, 1);
+});
+
 it('never decreases the distance, whatever the fixes', () => {
   const fixes = fc
     .tuple(
