@@ -3,6 +3,7 @@ import uniq from 'lodash/uniq';
 import {scaleProgress, type Task, visitItems} from '../../task';
 import {concatenateBytes} from '../concatenateBytes';
 import {ImportError} from '../importError';
+import {assertWholeRecording} from './assertWholeRecording';
 import {readFrame, writeFrame} from './fitFrame';
 import {type RawMessage, splitMessages} from './splitMessages';
 
@@ -71,8 +72,15 @@ function* decodeBatches(
  * whole input in one call, so it is given one batch at a time. Throws `ImportError`.
  */
 export function* decodeFit(bytes: Uint8Array): Task<ParsedFit[]> {
-  const {header, data} = yield* scaleProgress(readFrame(bytes), 0, 0.05);
+  const {header, data, defect} = yield* scaleProgress(
+    readFrame(bytes),
+    0,
+    0.05,
+  );
   const messages = yield* scaleProgress(splitMessages(data), 0.05, 0.1);
+  if (defect) {
+    assertWholeRecording(messages, defect);
+  }
   const batches = yield* scaleProgress(createBatches(messages), 0.1, 0.15);
   return yield* scaleProgress(decodeBatches(header, batches), 0.15, 1);
 }

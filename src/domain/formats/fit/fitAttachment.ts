@@ -1,6 +1,7 @@
 import {fit_messages, type FitWriter} from '@markw65/fit-file-writer';
 import {scaleProgress, type Task} from '../../task';
 import {concatenateBytes} from '../concatenateBytes';
+import {ImportError} from '../importError';
 import {readFrame} from './fitFrame';
 import {splitMessages} from './splitMessages';
 
@@ -33,7 +34,10 @@ export function* writeAttachment(
 
 /** Empty if the file has no attachment. Throws `ImportError`. */
 export function* readAttachment(bytes: Uint8Array): Task<Uint8Array> {
-  const {data} = yield* scaleProgress(readFrame(bytes), 0, 0.5);
+  const {data, defect} = yield* scaleProgress(readFrame(bytes), 0, 0.5);
+  if (defect) {
+    throw new ImportError(defect);
+  }
   const messages = yield* scaleProgress(splitMessages(data), 0.5, 1);
   return concatenateBytes(
     messages

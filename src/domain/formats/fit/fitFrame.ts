@@ -12,9 +12,13 @@ const CRC_BYTES = 2;
 const STEP_BYTES = 32 * 1024;
 const CRC_TABLE = times(256, byte => FitEncoder.calculateCRC([byte]));
 
+export type FrameDefect = 'truncated' | 'damaged';
+
 interface FitFrame {
   header: Uint8Array;
   data: Uint8Array;
+  /** If present, `data` extends to the end of the file. */
+  defect?: FrameDefect;
 }
 
 function* calculateCrc(bytes: Uint8Array): Task<number> {
@@ -28,7 +32,7 @@ function* calculateCrc(bytes: Uint8Array): Task<number> {
   return crc;
 }
 
-/** Verifies the size and the checksum. Throws `ImportError`. */
+/** Verifies the size and the checksum. Throws `ImportError` for another format. */
 export function* readFrame(bytes: Uint8Array): Task<FitFrame> {
   if (!FIT_FORMAT.matchesContent(bytes)) {
     throw new ImportError('wrongFormat', {format: 'FIT'});
@@ -36,17 +40,15 @@ export function* readFrame(bytes: Uint8Array): Task<FitFrame> {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const [headerSize] = bytes;
   const crcOffset = headerSize + view.getUint32(DATA_SIZE_OFFSET, true);
+  const header = bytes.subarray(0, headerSize);
   if (crcOffset + CRC_BYTES > bytes.length) {
-    throw new ImportError('truncated');
+    return {header, data: bytes.subarray(headerSize), defect: 'truncated'};
   }
   const crc = yield* calculateCrc(bytes.subarray(0, crcOffset));
   if (crc !== view.getUint16(crcOffset, true)) {
-    throw new ImportError('damaged');
+    return {header, data: bytes.subarray(headerSize), defect: 'damaged'};
   }
-  return {
-    header: bytes.subarray(0, headerSize),
-    data: bytes.subarray(headerSize, crcOffset),
-  };
+  return {header, data: bytes.subarray(headerSize, crcOffset)};
 }
 
 /** Returns a file without a checksum. */

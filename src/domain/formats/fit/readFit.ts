@@ -12,6 +12,7 @@ import {findStops} from '../activity/findStops';
 import {ImportError} from '../importError';
 import {decodeFit} from './decodeFit';
 import {DEVELOPER_FIELDS} from './fitFormat';
+import {unpackSpeedAndDistance} from './unpackSpeedAndDistance';
 
 const INDOOR_SUB_SPORTS = ['indoor_cycling', 'spin', 'virtual_activity'];
 const AUTO_TIMER_TRIGGER = 1;
@@ -33,8 +34,13 @@ type FitRecord = NonNullable<ParsedFit['records']>[number] & {
   [DEVELOPER_FIELDS.eleAccuracyM.name]?: number;
 };
 
-function convertRecord(record: FitRecord, timestamp: Date): FileRecord {
+function convertRecord(
+  record: FitRecord,
+  timestamp: Date,
+  previousDistanceM: number,
+): FileRecord {
   const {cadence, fractional_cadence: cadenceFraction = 0} = record;
+  const packedBytes = record.compressed_speed_distance;
   // FIT stores a latitude with the range of a longitude.
   const isLatitudeValid =
     Math.abs(record.position_lat ?? 0) <= MAX_LATITUDE_DEG;
@@ -49,16 +55,21 @@ function convertRecord(record: FitRecord, timestamp: Date): FileRecord {
     hr: record.heart_rate,
     powerW: record.power,
     cadence: cadence && cadence + cadenceFraction,
+    ...(Array.isArray(packedBytes) &&
+      unpackSpeedAndDistance(packedBytes, previousDistanceM)),
   };
 }
 
 function* listRecords(batches: ParsedFit[]): Task<FileRecord[]> {
   const records: FileRecord[] = [];
+  let distanceM = 0;
   for (const [index, batch] of batches.entries()) {
     yield index / batches.length;
     for (const record of batch.records ?? []) {
       if (record.timestamp) {
-        records.push(convertRecord(record, record.timestamp));
+        const fileRecord = convertRecord(record, record.timestamp, distanceM);
+        records.push(fileRecord);
+        distanceM = fileRecord.distanceM ?? distanceM;
       }
     }
   }
@@ -106,10 +117,11 @@ function getUtcOffsetMin(batches: ParsedFit[]): number | undefined {
   return Math.abs(offsetMin) <= MAX_UTC_OFFSET_MIN ? offsetMin : undefined;
 }
 
-/** A device that loses power writes no session. */
+/** A device that loses power writes no session, but may have named the sport at the start. */
 function listSessions(batches: ParsedFit[]): FitSession[] {
   const sessions = batches.flatMap(batch => batch.sessions ?? []);
-  return sessions.length > 0 ? sessions : [{}];
+  const {sport, sub_sport} = batches[0].sports?.[0] ?? {};
+  return sessions.length > 0 ? sessions : [{sport, sub_sport}];
 }
 
 function getSport({
@@ -134,7 +146,9 @@ function selectSessionRecords(
 /** Returns each session that is a ride or a run. Throws `ImportError`. */
 export function* readFit(bytes: Uint8Array): Task<FileActivity[]> {
   const batches = yield* scaleProgress(decodeFit(bytes), 0, 0.9);
-  if (batches[0].file_ids?.[0]?.type !== 'activity') {
+  // Some trainer apps leave out the file type.
+  const fileType = batches[0].file_ids?.[0]?.type ?? 'activity';
+  if (fileType !== 'activity') {
     throw new ImportError('noActivity');
   }
   const sessions = listSessions(batches);

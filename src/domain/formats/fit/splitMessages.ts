@@ -36,13 +36,6 @@ export interface RawMessage {
   hasFullTimestamp: boolean;
 }
 
-function sliceData(data: Uint8Array, start: number, end: number): Uint8Array {
-  if (end > data.length) {
-    throw new ImportError('damaged');
-  }
-  return data.subarray(start, end);
-}
-
 function readDefinition(data: Uint8Array, start: number): Definition {
   let offset = start + FIELD_COUNT_OFFSET;
 
@@ -58,7 +51,7 @@ function readDefinition(data: Uint8Array, start: number): Definition {
   const fields = readFields();
   const developerFields = header & DEVELOPER_FIELDS_FLAG ? readFields() : [];
   return {
-    bytes: sliceData(data, start, offset),
+    bytes: data.subarray(start, offset),
     messageNumber: isBigEndian ? (first << 8) | second : (second << 8) | first,
     fields,
     payloadSizeBytes: sumBy([...fields, ...developerFields], 'sizeBytes'),
@@ -66,11 +59,12 @@ function readDefinition(data: Uint8Array, start: number): Definition {
   };
 }
 
+/** Absent if `data` ends within the message. */
 function readMessage(
   data: Uint8Array,
   start: number,
   definition: Definition | undefined,
-): RawMessage {
+): RawMessage | undefined {
   if (definition === undefined) {
     throw new ImportError('damaged');
   }
@@ -81,14 +75,18 @@ function readMessage(
     isCompressed && fields[0]?.number === TIMESTAMP_FIELD_NUMBER
       ? fields[0].sizeBytes
       : 0;
+  const end = start + 1 + payloadSizeBytes - omittedBytes;
+  if (end > data.length) {
+    return undefined;
+  }
   return {
     definition,
-    bytes: sliceData(data, start, start + 1 + payloadSizeBytes - omittedBytes),
+    bytes: data.subarray(start, end),
     hasFullTimestamp: hasTimestamp && !isCompressed,
   };
 }
 
-/** Finds the messages in the data section of a FIT file. Throws `ImportError`. */
+/** Finds the complete messages in the data section of a FIT file. Throws `ImportError`. */
 export function* splitMessages(data: Uint8Array): Task<RawMessage[]> {
   const definitionsByLocalType: Definition[] = [];
   const messages: RawMessage[] = [];
@@ -106,6 +104,9 @@ export function* splitMessages(data: Uint8Array): Task<RawMessage[]> {
     } else {
       const definition = definitionsByLocalType[localType];
       const message = readMessage(data, offset, definition);
+      if (message === undefined) {
+        break;
+      }
       messages.push(message);
       offset += message.bytes.length;
     }
