@@ -1,4 +1,3 @@
-import {FitWriter} from '@markw65/fit-file-writer';
 import {gzipSync} from 'fflate';
 import {
   exportBytes,
@@ -7,36 +6,16 @@ import {
 } from '../../../__tests__/support/activityFiles';
 import {storeActivity} from '../../../__tests__/support/activityFixtures';
 import {
+  createFit,
+  createSession,
+  START_TIME,
+} from '../../../__tests__/support/fitFixtures';
+import {
   formatActivityGpx,
   formatTimedPoint,
   formatTimedPoints,
 } from '../../../__tests__/support/gpxFixtures';
 import {launchPhone} from '../../../dev/simulators/simulatedPhone';
-
-const START_TIME = 1_100_000_000;
-
-function createFit(messages, type = 'activity') {
-  const writer = new FitWriter();
-  [['file_id', {type}], ...messages].forEach(([name, fields]) =>
-    writer.writeMessage(name, fields),
-  );
-  const {buffer, byteLength} = writer.finish();
-  return Buffer.from(buffer, 0, byteLength);
-}
-
-/** Returns the messages of 100 s at 4 m/s. */
-function createSession(sport, startT = 0) {
-  return [
-    ...[0, 50, 100].map(t => [
-      'record',
-      {timestamp: START_TIME + startT + t, distance: 4 * (startT + t)},
-    ]),
-    [
-      'session',
-      {sport, start_time: START_TIME + startT, total_elapsed_time: 100},
-    ],
-  ];
-}
 
 async function importGpx(segments?, header?, chooseSport?) {
   return (
@@ -82,6 +61,26 @@ describe('GPX', () => {
     expect(activity.distanceM).toBeCloseTo(960, -1);
   });
 
+  it('keeps the order of points whose times are swapped', async () => {
+    const points = [0, 20, 10, 30].map((t, index) =>
+      formatTimedPoint(t, 100 * index),
+    );
+
+    expect((await importGpx([points.join('')])).distanceM).toBeCloseTo(300, -1);
+  });
+
+  it('starts at the oldest point of a track that lists the newest first', async () => {
+    const points = [30, 20, 10, 0].map(t =>
+      formatTimedPoint(t, 10 * t, `<ele>${500 + t}</ele>`),
+    );
+
+    const {samples} = await importOnNewPhone(
+      formatActivityGpx([points.join('')]),
+    );
+
+    expect(samples.map(({ele}) => ele)).toEqual([500, 510, 520, 530]);
+  });
+
   it('derives the speed from positions', async () => {
     expect((await importGpx()).maxSpeedMs).toBeCloseTo(8, 1);
   });
@@ -95,6 +94,12 @@ describe('GPX', () => {
       avgHr: 141,
       avgCadence: 88,
     });
+  });
+
+  it('takes a power that is always 0 as a missing meter', async () => {
+    const points = formatTimedPoints({content: '<power>0</power>'});
+
+    expect((await importGpx([points])).avgPowerW).toBeUndefined();
   });
 
   it('does not double a running cadence that is in steps', async () => {
@@ -181,7 +186,7 @@ describe('rejection', () => {
     [
       'a FIT course',
       'noActivity',
-      createFit(createSession('cycling'), 'course'),
+      createFit(createSession('cycling'), {type: 'course'}),
     ],
     ['a swim', 'unsupportedSport', createFit(createSession('swimming'))],
     [

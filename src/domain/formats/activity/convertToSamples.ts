@@ -137,12 +137,14 @@ export function* convertToSamples(
     0.2,
   );
   const isOutdoor = isOutdoorSport(sport);
+  // Some head units write 0 W throughout a ride without a power meter.
+  const hasPower = records.some(({powerW}) => powerW);
   const samples: Sample[] = [];
   const conversion = visitItems(records, record => {
     const index = samples.length;
     const position = isOutdoor && hasPosition(record) ? record : undefined;
     const hr = getReading(record, 'hr');
-    const powerW = getReading(record, 'powerW');
+    const powerW = hasPower ? getReading(record, 'powerW') : undefined;
     const cadence = getReading(record, 'cadence');
     samples.push({
       t: record.t,

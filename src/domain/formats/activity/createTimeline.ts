@@ -3,7 +3,11 @@ import sortBy from 'lodash/sortBy';
 import type {Pause} from '../../activity/activity';
 import {type Task, visitItems} from '../../task';
 import {SECONDS_PER_HOUR} from '../../units';
-import type {FileActivity, FileRecord} from './fileActivity';
+import {
+  type FileActivity,
+  type FileRecord,
+  isSortedByTime,
+} from './fileActivity';
 
 /** A longer gap between records is a pause, even if the timer kept running. */
 const MAX_GAP_S = SECONDS_PER_HOUR;
@@ -20,12 +24,8 @@ interface Timeline {
   pauses: Pause[];
 }
 
-/** Most files are in order, and checking that is much faster than sorting. */
 function sortByTime(records: FileRecord[]): FileRecord[] {
-  const isSorted = records.every(
-    ({t}, index) => index === 0 || t >= records[index - 1].t,
-  );
-  return isSorted ? records : sortBy(records, 't');
+  return isSortedByTime(records) ? records : sortBy(records, 't');
 }
 
 /** Sorts the records, merges those of one second, and drops those inside a pause. */

@@ -22,6 +22,13 @@ export interface FileActivity {
   laps: LapEnd[];
 }
 
+/** Most files are in order, and checking that is much faster than sorting. */
+export function isSortedByTime(records: FileRecord[]): boolean {
+  return records.every(
+    ({t}, index) => index === 0 || t >= records[index - 1].t,
+  );
+}
+
 export function convertToUnixS(time: string | Date): number {
   return Math.floor(new Date(time).getTime() / 1000);
 }

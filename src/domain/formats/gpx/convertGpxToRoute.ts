@@ -7,9 +7,10 @@ import {
   type RouteGeometry,
 } from '../../routes/analyzeRoute';
 import {MAX_ROUTE_NAME_LENGTH} from '../../routes/route';
-import type {Task} from '../../task';
+import {scaleProgress, type Task} from '../../task';
 import {ImportError} from '../importError';
 import type {GpxDocument} from './readGpx';
+import {removePlaceholderElevations} from './removePlaceholderElevations';
 
 const MAX_TRACK_GAP_M = 1000;
 const FOOT_TYPE_PATTERN = /run|hik|walk|jog/i;
@@ -39,14 +40,18 @@ export function* convertGpxToRoute(
 ): Task<RouteDraft> {
   // concat copies memory, whereas flatMap would block while it visits each point.
   const [firstPoints, ...otherPoints] = tracks.map(track => track.points);
-  const points = firstPoints.concat(...otherPoints);
+  const points = yield* scaleProgress(
+    removePlaceholderElevations(firstPoints.concat(...otherPoints)),
+    0,
+    0.05,
+  );
   if (
     points.every(({lat, lon}) => lat === points[0].lat && lon === points[0].lon)
   ) {
     throw new ImportError('singlePosition');
   }
   return {
-    ...(yield* analyzeRoute(points, instructions)),
+    ...(yield* scaleProgress(analyzeRoute(points, instructions), 0.05, 1)),
     name: truncate(name ?? fallbackName, {
       length: MAX_ROUTE_NAME_LENGTH,
       omission: '…',

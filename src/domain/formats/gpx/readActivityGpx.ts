@@ -9,6 +9,8 @@ import {ImportError} from '../importError';
 import {readXml} from '../readXml';
 import {ActivityGpxHandler, type TimedTrack} from './activityGpxHandler';
 import {assertGpxContent} from './gpxFormat';
+import {removePlaceholderElevations} from './removePlaceholderElevations';
+import {repairTimes} from './repairTimes';
 
 /** A track's type is free text. Strava used to write 1 for a ride and 9 for a run. */
 const SPORT_PATTERNS: [Sport, RegExp][] = [
@@ -42,14 +44,18 @@ function* inferPauses(segments: FileRecord[][]): Task<Pause[]> {
 }
 
 function* convertTrack(
-  {name, desc, type = '', segments, timer}: TimedTrack,
+  {name, desc, type = '', segments: listedSegments, timer}: TimedTrack,
   documentName?: string,
 ): Task<FileActivity> {
+  const segments: FileRecord[][] = [];
+  for (const segment of listedSegments) {
+    segments.push(yield* repairTimes(segment));
+  }
   return {
     sport: SPORT_PATTERNS.find(([, pattern]) => pattern.test(type))?.[0],
     name: name || documentName,
     notes: desc,
-    records: segments.flat(),
+    records: yield* removePlaceholderElevations(segments.flat()),
     ...(timer ?? {pauses: yield* inferPauses(segments), laps: []}),
   };
 }
