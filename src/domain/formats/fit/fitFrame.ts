@@ -10,6 +10,8 @@ import {FIT_FORMAT} from './fitFormat';
 const DATA_SIZE_OFFSET = 4;
 const CRC_BYTES = 2;
 const STEP_BYTES = 32 * 1024;
+/** A shorter run of 0x00 or 0xff can be the last fields of a message. */
+const MIN_PADDING_BYTES = 16;
 const CRC_TABLE = times(256, byte => FitEncoder.calculateCRC([byte]));
 
 export type FrameDefect = 'truncated' | 'damaged';
@@ -17,7 +19,7 @@ export type FrameDefect = 'truncated' | 'damaged';
 interface FitFrame {
   header: Uint8Array;
   data: Uint8Array;
-  /** If present, `data` extends to the end of the file. */
+  /** If present, `data` is all that was written after the header. */
   defect?: FrameDefect;
 }
 
@@ -30,6 +32,12 @@ function* calculateCrc(bytes: Uint8Array): Task<number> {
     crc = (crc >> 8) ^ CRC_TABLE[(crc ^ bytes[offset]) & 0xff];
   }
   return crc;
+}
+
+/** After a loss of power, a file can end in storage that was allocated but never written. */
+function removePadding(data: Uint8Array): Uint8Array {
+  const end = data.findLastIndex(byte => byte !== 0x00 && byte !== 0xff) + 1;
+  return data.length - end >= MIN_PADDING_BYTES ? data.subarray(0, end) : data;
 }
 
 /** Verifies the size and the checksum. Throws `ImportError` for another format. */
@@ -46,7 +54,11 @@ export function* readFrame(bytes: Uint8Array): Task<FitFrame> {
   }
   const crc = yield* calculateCrc(bytes.subarray(0, crcOffset));
   if (crc !== view.getUint16(crcOffset, true)) {
-    return {header, data: bytes.subarray(headerSize), defect: 'damaged'};
+    return {
+      header,
+      data: removePadding(bytes.subarray(headerSize)),
+      defect: 'damaged',
+    };
   }
   return {header, data: bytes.subarray(headerSize, crcOffset)};
 }

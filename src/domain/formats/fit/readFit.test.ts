@@ -65,6 +65,12 @@ describe('a recording that ended with a loss of power', () => {
     },
   );
 
+  it.each([0x00, 0xff])('ignores unwritten storage that reads as %d', byte => {
+    const bytes = Buffer.concat([withPartialRecord, Buffer.alloc(512, byte)]);
+
+    expect(readDistancesM(setDataSize(bytes, 0))).toEqual([0, 200]);
+  });
+
   it('takes the sport from the sport message', () => {
     expect(readActivity(fit).sport).toBe('run');
   });
