@@ -9,6 +9,7 @@ import {RecordingController} from './recording/recordingController';
 import {SnapshotPublisher} from './recording/snapshotPublisher';
 import {maintainStorageReserve} from './recording/storageReserve';
 import {syncActiveRecording} from './recording/syncActiveRecording';
+import {syncActivityHeader} from './recording/syncActivityHeader';
 import {syncForegroundService} from './recording/syncForegroundService';
 import {syncKeepAwake} from './recording/syncKeepAwake';
 
@@ -31,6 +32,7 @@ export function createBaseControllers(
 
   // First, because later listeners read the recorder's status from the store.
   syncActiveRecording(context, recorder);
+  syncActivityHeader(context, recorder);
   syncForegroundService(context, recorder);
   syncKeepAwake(context, recorder);
   maintainStorageReserve(context, recorder);

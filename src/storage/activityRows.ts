@@ -103,6 +103,10 @@ export function createHeaderInsert(header: ActivityHeader): SqlStatement {
   });
 }
 
+export function createHeaderUpdate(header: ActivityHeader): SqlStatement {
+  return createActivityUpdate(header.id, convertHeader(header));
+}
+
 export function createResultUpdate(
   activityId: string,
   result: ActivityResult,

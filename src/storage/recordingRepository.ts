@@ -5,6 +5,7 @@ import type {Gap, RecordingEvent} from '../domain/recording/recording';
 import {
   type ActivityResult,
   createHeaderInsert,
+  createHeaderUpdate,
   createLapInsert,
   createPauseUpsert,
   createResultUpdate,
@@ -20,6 +21,7 @@ export type Progress = Record<string, unknown>;
 export interface RecordingChanges {
   /** Present until the activity's row has been written. */
   header?: ActivityHeader;
+  updatedHeader?: ActivityHeader;
   events: RecordingEvent[];
   progress: Progress;
 }
@@ -108,10 +110,11 @@ export class RecordingRepository {
   /** Writes in one transaction, so that progress always matches the samples. */
   writeChanges(
     activityId: string,
-    {header, events, progress}: RecordingChanges,
+    {header, updatedHeader, events, progress}: RecordingChanges,
   ): Promise<void> {
     return this.database.executeBatch([
       ...(header ? [createHeaderInsert(header)] : []),
+      ...(updatedHeader ? [createHeaderUpdate(updatedHeader)] : []),
       ...events.flatMap(event => convertEvent(activityId, event)),
       ...Object.entries(progress).map(([key, value]) =>
         createUpsert('progress', {

@@ -5,6 +5,7 @@ import {
   type LiveAnalysis,
   LiveAnalyzer,
 } from '../../domain/metrics/analysis/liveAnalyzer';
+import type {Athlete} from '../../domain/profile';
 import type {Task} from '../../domain/task';
 import type {ControllerContext} from '../controllerContext';
 import type {RecorderEvent, RecorderState} from '../recording/recorderEvent';
@@ -12,6 +13,7 @@ import type {RecordingController} from '../recording/recordingController';
 
 interface AnalysisSession {
   analyzer: LiveAnalyzer;
+  athlete: Athlete;
   /** Present while the stored samples are replayed: the intervals recorded meanwhile. */
   backlog?: Interval[];
 }
@@ -27,7 +29,7 @@ function* replayIntervals(
   }
 }
 
-/** Keeps peaks, long averages and chart series in memory, and rebuilds them after a restart. */
+/** Keeps peaks, long averages and chart series in memory, and rebuilds them after a restart or a new threshold. */
 export class LiveAnalysisController {
   private session?: AnalysisSession;
 
@@ -52,15 +54,22 @@ export class LiveAnalysisController {
       this.addInterval(event.interval);
     } else if (event.type === 'closed') {
       this.session = undefined;
+    } else if (
+      event.type === 'updated' &&
+      this.session &&
+      this.session.athlete !== state.activity.athlete
+    ) {
+      this.openSession(state, true);
     }
   }
 
-  private openSession(state: RecorderState, isRecovered: boolean): void {
+  private openSession(state: RecorderState, hasSamples: boolean): void {
     const session: AnalysisSession = {
       analyzer: new LiveAnalyzer(state.activity),
+      athlete: state.activity.athlete,
     };
     this.session = session;
-    if (isRecovered) {
+    if (hasSamples) {
       this.replayStoredSamples(session, state).catch(error => {
         if (this.session === session) {
           this.session = undefined;

@@ -1,5 +1,5 @@
 import {hasEntitlement} from '../../../contract/entitlements';
-import {selectActiveBike, selectBike} from '../../core/slices/bikes.slice';
+import {selectActiveBike} from '../../core/slices/bikes.slice';
 import {selectTier} from '../../core/slices/subscription.slice';
 import {ROLLING_WINDOW_S} from '../../domain/activity/rollingWindow';
 import {createRiderModel, estimatePowerW} from '../../domain/estimatedPower';
@@ -38,7 +38,7 @@ export function recordEstimatedPower(
     if (conditions === undefined) {
       return {};
     }
-    const bike = selectBike(state, activity.bikeId) ?? selectActiveBike(state);
+    const bike = selectActiveBike(state);
     const model = createRiderModel(bike, activity.athlete.weightKg);
     return {estPowerW: Math.round(estimatePowerW(model, conditions))};
   });

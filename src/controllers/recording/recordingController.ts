@@ -1,6 +1,10 @@
 import {guardListener} from '../../core/guardListener';
 import {Emitter, type Unsubscribe} from '../../device/emitter';
-import type {ActivityDetails, LapTrigger} from '../../domain/activity/activity';
+import type {
+  ActivityDetails,
+  ActivityHeader,
+  LapTrigger,
+} from '../../domain/activity/activity';
 import {completeLap} from '../../domain/recording/laps';
 import type {SensorReadings} from '../../domain/recording/readings';
 import {INITIAL_RECORDING} from '../../domain/recording/recording';
@@ -128,6 +132,17 @@ export class RecordingController {
   setAutoLapSuspended(isSuspended: boolean): void {
     if (this.session) {
       this.session.isAutoLapSuspended = isSuspended;
+    }
+  }
+
+  updateHeader(
+    changes: Partial<Pick<ActivityHeader, 'athlete' | 'bikeId'>>,
+  ): void {
+    const session = this.getWritableSession();
+    if (session) {
+      session.activity = {...session.activity, ...changes};
+      session.writer.queueHeaderUpdate(session.activity);
+      session.commitUpdate({recording: session.recording, events: []});
     }
   }
 

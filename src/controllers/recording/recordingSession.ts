@@ -40,8 +40,8 @@ function isManualPause(event: RecordingEvent): boolean {
 
 /** Drives one recording from the clock and the location watch, and stores each step. */
 export class RecordingSession {
-  readonly activity: ActivityHeader;
   readonly writer: RecordingWriter;
+  activity: ActivityHeader;
   recording: Recording;
   isAutoLapSuspended = false;
   /** The monotonic time at which `t` was 0. */

@@ -26,6 +26,10 @@ export class RecordingWriter {
     this.getPendingChanges().header = header;
   }
 
+  queueHeaderUpdate(header: ActivityHeader): void {
+    this.getPendingChanges().updatedHeader = header;
+  }
+
   queueEvents(events: RecordingEvent[]): void {
     this.getPendingChanges().events.push(...events);
   }
@@ -70,7 +74,8 @@ export class RecordingWriter {
     } catch (error) {
       const newerChanges = this.getPendingChanges();
       this.pendingChanges = {
-        header: changes.header,
+        ...changes,
+        ...newerChanges,
         events: changes.events.concat(newerChanges.events),
         progress: {...changes.progress, ...newerChanges.progress},
       };

@@ -1,6 +1,6 @@
 import defaults from 'lodash/defaults';
 import pick from 'lodash/pick';
-import type {Activity} from '../activity/activity';
+import type {Activity, ActivityHeader} from '../activity/activity';
 import {getPowerLoad} from '../metrics/trainingLoad';
 import {type Athlete, createAthlete, type Profile} from '../profile';
 import {THRESHOLD_HR_PCT} from '../zones';
@@ -37,7 +37,10 @@ export function pickThresholds(athlete: Athlete): Partial<Athlete> {
 }
 
 /** Returns the activity's own thresholds. `profile` supplies only those that it lacks. */
-export function resolveAthlete(activity: Activity, profile: Profile): Athlete {
+export function resolveAthlete(
+  activity: ActivityHeader,
+  profile: Profile,
+): Athlete {
   const fallback = createAthlete(profile, Date.parse(activity.startedAt));
   return defaults({}, activity.athlete, fallback);
 }
