@@ -84,3 +84,20 @@ it('reports no missing weather while Indoor ride is selected', async () => {
 
   expect(screen.queryByLabelText(/^Weather/)).not.toBeOnTheScreen();
 });
+
+describe('while an indoor ride is minimized', () => {
+  beforeEach(async () => {
+    await mountApp(
+      await launchRecording('indoorRide', {settings: {sport: 'ride'}}),
+    );
+    await pressButton('Minimize');
+  });
+
+  it('shows the setup of that sport', () => {
+    expect(screen.getByText('Indoors')).toBeOnTheScreen();
+  });
+
+  it('offers no other sport', () => {
+    expect(screen.queryByRole('radio', {name: 'Run'})).toBeNull();
+  });
+});

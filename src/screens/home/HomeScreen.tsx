@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Screen} from '../../components/Screen';
 import {Wordmark} from '../../components/Wordmark';
+import {selectCurrentSport} from '../../core/selectors/recording';
 import {isOutdoorSport} from '../../domain/sport';
-import {useSettings} from '../../hooks/useSettings';
+import {useAppSelector} from '../../hooks/useStore';
 import {SPACING, TOUCH_TARGET_SIZE} from '../../theme/sizes';
 import {NextWorkoutCard} from '../training/home/NextWorkoutCard';
 import {RecentActivitiesCard} from './RecentActivitiesCard';
@@ -12,7 +13,7 @@ import {StartSection} from './StartSection';
 import {WeatherLine} from './WeatherLine';
 
 export function HomeScreen(): ReactElement {
-  const [{sport}] = useSettings();
+  const sport = useAppSelector(selectCurrentSport);
   return (
     <Screen
       header={

@@ -3,8 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {RowGroup} from '../../components/RowGroup';
 import {SportPicker} from '../../components/SportPicker';
+import {selectCurrentSport} from '../../core/selectors/recording';
+import {selectActiveRecording} from '../../core/slices/recording.slice';
 import {isCyclingSport} from '../../domain/sport';
 import {useSettings} from '../../hooks/useSettings';
+import {useAppSelector} from '../../hooks/useStore';
 import {SPACING} from '../../theme/sizes';
 import {LiveTrackingRow} from '../liveTracking/LiveTrackingRow';
 import {BikeSelector} from './BikeSelector';
@@ -13,9 +16,11 @@ import {RouteRow} from './RouteRow';
 import {SensorChips} from './SensorChips';
 import {RING_SIZE} from './StartButton';
 
-/** Everything that applies to the next recording. */
+/** Everything that applies to the open recording, or else to the next one. */
 export function SetupCard(): ReactElement {
-  const [{sport}, updateSettings] = useSettings();
+  const [, updateSettings] = useSettings();
+  const sport = useAppSelector(selectCurrentSport);
+  const recording = useAppSelector(selectActiveRecording);
   return (
     <Card>
       <View style={styles.statusRow}>
@@ -26,10 +31,12 @@ export function SetupCard(): ReactElement {
           {isCyclingSport(sport) && <BikeSelector />}
         </View>
       </View>
-      <SportPicker
-        value={sport}
-        onChange={value => updateSettings({sport: value})}
-      />
+      {recording === undefined && (
+        <SportPicker
+          value={sport}
+          onChange={value => updateSettings({sport: value})}
+        />
+      )}
       <SensorChips />
       <RowGroup>
         <RouteRow sport={sport} />
