@@ -7,8 +7,8 @@ import {useAppDispatch} from '../../hooks/useStore';
 interface RouteChoice {
   /** Says what a route does in this sport. */
   hint: string;
-  /** Calls `openPicker`, or opens the upgrade sheet if routes are locked in this sport. */
-  chooseRoute(openPicker: () => void): void;
+  /** Calls `action`, or opens the upgrade sheet if routes are locked in this sport. */
+  chooseRoute(action: () => void): void;
 }
 
 export function useRouteChoice(sport: Sport): RouteChoice {
@@ -17,14 +17,14 @@ export function useRouteChoice(sport: Sport): RouteChoice {
   const {isEntitled, runIfEntitled} = useEntitlement('routeSimulation');
 
   if (isOutdoorSport(sport)) {
-    return {hint: t('hints.outdoors'), chooseRoute: openPicker => openPicker()};
+    return {hint: t('hints.outdoors'), chooseRoute: action => action()};
   }
   return {
     hint: t(isEntitled ? 'hints.indoors' : 'hints.indoorsLocked'),
-    chooseRoute: openPicker =>
+    chooseRoute: action =>
       runIfEntitled(() => {
         dispatch(setRouteMode(true));
-        openPicker();
+        action();
       }),
   };
 }

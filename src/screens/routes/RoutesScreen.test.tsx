@@ -14,7 +14,9 @@ import {
   formatTrack,
 } from '../../../__tests__/support/routeFixtures';
 import type {SimulatedPhone} from '../../../dev/simulators/simulatedPhone';
+import {selectFollowedRoute} from '../../core/selectors/guidance';
 import {selectSelectedRouteId} from '../../core/slices/routes.slice';
+import {setSubscription} from '../../core/slices/subscription.slice';
 
 let phone: SimulatedPhone;
 let routeId: string;
@@ -112,3 +114,25 @@ it.each([
     ).toBeOnTheScreen();
   },
 );
+
+it('offers Pro for a route during an indoor ride', async () => {
+  await act(async () => phone.runtime.recorder.startRecording('indoorRide'));
+
+  await pressNavigate();
+
+  expect(await screen.findByText('Ride any route indoors')).toBeOnTheScreen();
+});
+
+it("follows a route during a Pro subscriber's indoor ride", async () => {
+  const {recorder, store} = phone.runtime;
+  await act(async () => {
+    store.dispatch(setSubscription({tier: 'tier2'}));
+    recorder.startRecording('indoorRide');
+  });
+
+  await pressNavigate();
+
+  await waitFor(() =>
+    expect(selectFollowedRoute(store.getState())?.id).toBe(routeId),
+  );
+});

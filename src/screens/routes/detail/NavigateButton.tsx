@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
+import {selectActiveRecording} from '../../../core/slices/recording.slice';
 import {setSelectedRoute} from '../../../core/slices/routes.slice';
 import type {Route} from '../../../domain/routes/route';
-import {useAppDispatch} from '../../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+import {useRouteChoice} from '../../guidance/useRouteChoice';
 import {LocationRequiredSheet} from '../../recording/LocationRequiredSheet';
 import {useStartRecording} from '../../recording/useStartRecording';
 import {useRouteSport} from './useRouteSport';
@@ -11,10 +13,12 @@ import {useRouteSport} from './useRouteSport';
 export function NavigateButton({route}: {route: Route}): ReactElement {
   const {t} = useTranslation('routes');
   const dispatch = useAppDispatch();
-  const sport = useRouteSport(route);
+  const routeSport = useRouteSport(route);
+  const sport = useAppSelector(selectActiveRecording)?.sport ?? routeSport;
+  const {chooseRoute} = useRouteChoice(sport);
   const {startRecording, locationSheetProps} = useStartRecording();
 
-  function handlePress(): void {
+  function followRoute(): void {
     dispatch(setSelectedRoute(route.id));
     startRecording(sport);
   }
@@ -24,7 +28,7 @@ export function NavigateButton({route}: {route: Route}): ReactElement {
       <Button
         icon="navigation-variant"
         label={t('detail.navigate')}
-        onPress={handlePress}
+        onPress={() => chooseRoute(followRoute)}
       />
       <LocationRequiredSheet {...locationSheetProps} />
     </>
