@@ -7,6 +7,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {DoubleTapBlockerHost} from './components/DoubleTapBlocker';
 import {showToast, ToastHost} from './components/Toast';
 import type {Runtime} from './controllers/createRuntime';
 import type {RuntimeLoader} from './controllers/createRuntimeLoader';
@@ -91,6 +92,7 @@ function RunningApp(): ReactElement {
     <ThemeContext value={themes[appearance]}>
       <UnitsContext value={units}>
         <RootNavigator />
+        <DoubleTapBlockerHost />
         <ToastHost />
       </UnitsContext>
     </ThemeContext>

@@ -3,6 +3,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {NavigationContainer} from '@react-navigation/native';
 import {fillField, pressButton} from '../../__tests__/support/renderApp';
 import {NameSheet} from './NameSheet';
 
@@ -38,6 +39,7 @@ beforeEach(async () => {
         onClose={onClose}
       />
     </SafeAreaProvider>,
+    {wrapper: NavigationContainer},
   );
 });
 

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
   type ComponentRef,
   type PropsWithChildren,
@@ -15,6 +16,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADII, SPACING} from '../theme/sizes';
 import {useTheme} from '../theme/theme';
 import {CloseButton} from './CloseButton';
+import {DoubleTapBlocker} from './DoubleTapBlocker';
 import {Text} from './Text';
 import {enqueueModal} from './modalQueue';
 
@@ -38,7 +40,9 @@ interface Props extends PropsWithChildren {
  * It waits until any other sheet has closed, so never nest one in another.
  */
 export function Sheet({isOpen, ...sheetProps}: Props): ReactElement | null {
-  return isOpen ? <OpenSheet {...sheetProps} /> : null;
+  // A modal would stay above a screen that opens by itself, as after a 401.
+  const isFocused = useIsFocused();
+  return isOpen && isFocused ? <OpenSheet {...sheetProps} /> : null;
 }
 
 function OpenSheet({
@@ -139,6 +143,7 @@ function OpenSheet({
             {footer}
           </View>
         ) : null}
+        <DoubleTapBlocker />
       </GestureHandlerRootView>
     </RawBottomSheet>
   );

@@ -1,9 +1,12 @@
 import pull from 'lodash/pull';
+import {Emitter} from '../device/emitter';
 
 /** The previous modal may still be closing. */
 const OPEN_DELAY_MS = 60;
 
 const queue: (() => void)[] = [];
+
+export const modalClosures = new Emitter<void>();
 
 /**
  * Calls `openModal` once every earlier modal has closed, because iOS never shows
@@ -21,6 +24,7 @@ export function enqueueModal(openModal: () => void): () => void {
   return () => {
     clearTimeout(timerId);
     pull(queue, startTimer);
+    modalClosures.emit();
     queue.at(0)?.();
   };
 }

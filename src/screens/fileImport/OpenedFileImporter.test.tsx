@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {openExternalFile} from '../../../__tests__/support/openExternalFile';
 import {
   fillField,
@@ -50,4 +51,15 @@ it('names the cause for a truncated file', async () => {
   await openExternalFile(await renderApp(), 'Tour.gpx', GPX.slice(0, -20));
 
   expect(await screen.findByText(/This file is incomplete/)).toBeOnTheScreen();
+});
+
+it('hides the sheet of the screen that an imported route covers', async () => {
+  const phone = await renderApp();
+  await pressButton('Bike: Road bike');
+  await screen.findByRole('button', {name: 'Close'});
+
+  await openExternalFile(phone, 'Tour.gpx', GPX);
+  await screen.findByText('Navigate', {includeHiddenElements: true});
+
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {DoubleTapBlocker} from '../../components/DoubleTapBlocker';
 import {Touchable} from '../../components/Touchable';
 import type {ActiveRecording} from '../../core/slices/recording.slice';
 import {useRuntime} from '../../hooks/useRuntime';
@@ -53,6 +54,7 @@ export function RecordingControls({recording, onFinish}: Props): ReactElement {
         hint={t('holdToFinish')}
         onHold={onFinish}
       />
+      <DoubleTapBlocker />
     </View>
   );
 }
