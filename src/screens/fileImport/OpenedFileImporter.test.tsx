@@ -3,7 +3,9 @@ import {Modal} from 'react-native';
 import {openExternalFile} from '../../../__tests__/support/openExternalFile';
 import {
   fillField,
+  holdButton,
   mountApp,
+  openTab,
   pressButton,
   renderApp,
 } from '../../../__tests__/support/renderApp';
@@ -62,4 +64,20 @@ it('hides the sheet of the screen that an imported route covers', async () => {
   await screen.findByText('Navigate', {includeHiddenElements: true});
 
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+it('returns to an edited form after the ride of a route that covered it', async () => {
+  const phone = await renderApp({tier: 'tier1'});
+  await openTab('Training');
+  await pressButton('Add a workout');
+  await pressButton(/ride workout/i);
+  await fillField('Name', 'Hills');
+  await openExternalFile(phone, 'Tour.gpx', GPX);
+  await pressButton('Navigate');
+
+  await holdButton('Finish');
+  await pressButton('Save activity');
+  await pressButton('Keep editing');
+
+  expect(screen.getByDisplayValue('Hills')).toBeOnTheScreen();
 });

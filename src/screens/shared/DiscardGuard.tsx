@@ -1,7 +1,9 @@
 import {
   type NavigationAction,
+  StackActions,
   useNavigation,
   usePreventRemove,
+  useRoute,
 } from '@react-navigation/native';
 import {type ReactElement, type RefObject, useState} from 'react';
 import {DiscardSheet} from '../../components/DiscardSheet';
@@ -18,12 +20,19 @@ export function DiscardGuard({
   bypassRef,
 }: Props): ReactElement {
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasUnsavedChanges, ({data}) =>
-    bypassRef?.current
-      ? navigation.dispatch(data.action)
-      : setBlockedAction(data.action),
-  );
+  usePreventRemove(hasUnsavedChanges, ({data}) => {
+    if (bypassRef?.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    // A screen above this one can close both, and the question needs its form in view.
+    if (!navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
+    }
+    setBlockedAction(data.action);
+  });
 
   return (
     <DiscardSheet
