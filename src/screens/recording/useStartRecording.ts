@@ -22,16 +22,20 @@ export function useStartRecording(): StartFlow {
   const permissions = useAppSelector(selectPermissions);
   const {openSheet, sheetProps} = useSheet();
 
+  /** Closes a route or a workout first, because only the tabs show a minimized recording. */
+  function openScreen(name: 'Recording' | 'SaveActivity'): void {
+    navigation.navigate('Tabs', undefined, {pop: true});
+    navigation.navigate(name, undefined, {pop: true});
+  }
+
   function startRecording(sport: Sport): void {
     if (activeRecording) {
-      navigation.navigate(getRecordingRouteName(activeRecording), undefined, {
-        pop: true,
-      });
+      openScreen(getRecordingRouteName(activeRecording));
     } else if (isOutdoorSport(sport) && permissions.location !== 'granted') {
       openSheet();
     } else {
       recorder.startRecording(sport);
-      navigation.navigate('Recording');
+      openScreen('Recording');
     }
   }
 

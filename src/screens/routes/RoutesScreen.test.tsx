@@ -136,3 +136,13 @@ it("follows a route during a Pro subscriber's indoor ride", async () => {
     expect(selectFollowedRoute(store.getState())?.id).toBe(routeId),
   );
 });
+
+it('minimizes a navigated ride to the bar above the tabs', async () => {
+  await pressNavigate();
+
+  await pressButton('Minimize');
+
+  expect(
+    screen.getByRole('button', {name: 'Open the current activity'}),
+  ).toBeOnTheScreen();
+});
