@@ -68,3 +68,13 @@ it('turns to the interval page when a workout starts during a ride', async () =>
 
   expect(screen.getByLabelText('1 of 4')).toBeOnTheScreen();
 });
+
+it('reopens a minimized recording on the same data screen', async () => {
+  await renderRecording();
+  await pressButton('Next data screen');
+
+  await pressButton('Minimize');
+  await pressButton('Open the current activity');
+
+  expect(screen.getByLabelText('2 of 3')).toBeOnTheScreen();
+});

@@ -1,16 +1,16 @@
-import {useState} from 'react';
+import {selectPageKey, setPageKey} from '../../core/slices/recording.slice';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {Page} from './Pager';
 
-/** Holds the index of the visible page. A new first page, such as a workout's, is shown at once. */
+/** Returns the index of the visible page, which outlasts minimizing the recording. */
 export function usePageIndex(
   pages: Page[],
 ): [number, (pageIndex: number) => void] {
-  const [selectedIndex, setSelectedIndex] = useState(0);
-  const [firstPageKey, setFirstPageKey] = useState(pages[0].key);
-
-  if (pages[0].key !== firstPageKey) {
-    setFirstPageKey(pages[0].key);
-    setSelectedIndex(0);
-  }
-  return [Math.min(selectedIndex, pages.length - 1), setSelectedIndex];
+  const dispatch = useAppDispatch();
+  const pageKey = useAppSelector(selectPageKey);
+  const pageIndex = pages.findIndex(({key}) => key === pageKey);
+  return [
+    Math.max(0, pageIndex),
+    index => dispatch(setPageKey(pages[index].key)),
+  ];
 }
