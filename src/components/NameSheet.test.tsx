@@ -1,9 +1,9 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {act, renderAsync, screen} from '@testing-library/react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import {NavigationContainer} from '@react-navigation/native';
 import {fillField, pressButton} from '../../__tests__/support/renderApp';
 import {NameSheet} from './NameSheet';
 
