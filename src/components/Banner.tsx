@@ -33,6 +33,7 @@ export function Banner({
   return (
     <View
       role="alert"
+      aria-live="polite"
       style={[styles.banner, {backgroundColor: colors[background]}]}>
       <Icon name={icon} size={24} color={content} />
       <View style={styles.body}>
