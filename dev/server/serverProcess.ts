@@ -6,24 +6,26 @@ import {findFreePort, type LocalServer, LOOPBACK_HOST} from './loopback';
 import {createDevEnvironment} from './standIns';
 import type {TestServer} from './testServer';
 
-const ENTRY_POINT_PATH = path.join(__dirname, '../../server/src/main.ts');
+const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
 export interface ServerProcess extends LocalServer {
   child: ChildProcess;
 }
 
-/** Runs the production entry point in its own process, on the database and stand-ins of a test server. */
+/** Runs `npm run server` on the database and stand-ins of a test server. */
 export async function startServerProcess(
   {databaseUrl, standIns}: TestServer,
   environment: Environment = {},
 ): Promise<ServerProcess> {
   const port = await findFreePort();
   const url = `http://${LOOPBACK_HOST}:${port}`;
-  const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_POINT_PATH], {
+  const child = spawn('npm', ['run', '--silent', 'server'], {
+    cwd: ROOT_DIRECTORY,
     env: {
       ...createDevEnvironment(standIns),
       DATABASE_URL: databaseUrl,
       NODE_ENV: 'production',
+      PATH: process.env.PATH,
       PORT: String(port),
       PUBLIC_URL: url,
       ...environment,
