@@ -28,8 +28,8 @@ module.exports = {
   // The first test of a file that renders the app also compiles React Native.
   testTimeout: 180_000,
   transform: {'\\.mjs$': 'babel-jest'},
-  // Also keeps tests in a worker on two cores, where Jest would wait for the app's timers.
-  workerIdleMemoryLimit: '2GB',
+  // Jest gives a worker 500 ms to exit, and releasing 1 GB takes about 200 ms.
+  workerIdleMemoryLimit: '1GB',
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],
