@@ -96,7 +96,9 @@ it('offers the upgrade for Trends below Pro', async () => {
 
   await pressButton('Trends');
 
-  expect(await screen.findByText('Adds fitness trends')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: 'Continue with Pro'}),
+  ).toBeOnTheScreen();
 });
 
 it('shows the power curve to a Pro subscriber', async () => {
