@@ -13,11 +13,7 @@ declare module 'easysax' {
   }
 
   export default class Parser {
-    constructor(options: {autoEntity: boolean; on: Partial<Listeners>});
-    on<Name extends keyof Listeners>(
-      name: Name,
-      listener: Listeners[Name],
-    ): void;
+    constructor(options: {autoEntity: boolean; on: Listeners});
     write(chunk: string): void;
     end(): void;
   }

@@ -35,6 +35,12 @@ export function readRootElementName(bytes: Uint8Array): string | undefined {
     : undefined;
 }
 
+function hasRootEndTag(bytes: Uint8Array): boolean {
+  const tail = createTextDecoder(bytes).decode(bytes.subarray(-CHUNK_BYTES));
+  const name = tail.match(LAST_END_TAG_PATTERN)?.[1];
+  return name !== undefined && name === readRootElementName(bytes);
+}
+
 function createParser(handler: XmlHandler): Parser {
   const ancestorNames: (string | undefined)[] = [];
   let currentName: string | undefined;
@@ -83,22 +89,15 @@ function createParser(handler: XmlHandler): Parser {
 export function* readXml(bytes: Uint8Array, handler: XmlHandler): Task<void> {
   const decoder = createTextDecoder(bytes);
   const parser = createParser(handler);
-  let chunk = '';
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     yield offset / bytes.length;
-    chunk = decoder.decode(bytes.subarray(offset, offset + CHUNK_BYTES), {
-      stream: true,
-    });
-    parser.write(chunk);
+    const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
+    parser.write(decoder.decode(chunk, {stream: true}));
   }
-  // After an unclosed quote, the parser waits for more even if the document is whole.
-  if (
-    chunk.match(LAST_END_TAG_PATTERN)?.[1] !==
-    (readRootElementName(bytes) ?? '')
-  ) {
-    parser.on('error', () => {
-      throw new ImportError('truncated');
-    });
+  try {
+    parser.end();
+  } catch (error) {
+    // After an unclosed quote, the parser waits for more even if the document is whole.
+    throw hasRootEndTag(bytes) ? error : new ImportError('truncated');
   }
-  parser.end();
 }
