@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {dragAcross, openDemoHistory} from './support/historyActions';
+import {dragAcrossChart, openDemoHistory} from './support/historyActions';
 
 test.beforeEach(async ({app}) => {
   await openDemoHistory(app);
@@ -12,10 +12,10 @@ test('dragging across the charts moves the marker on the map', async ({
   await app.pressButton(/Corvo Pass/);
   const charts = page.getByLabel('Position in the activity');
   const marker = page.getByLabel('Selected position').first();
-  await dragAcross(charts, 0.3, 0.1);
+  await dragAcrossChart(charts, 0.3, 0.1);
   const {x: initialX} = await marker.boundingBox();
 
-  await dragAcross(charts, 0.1, 0.5);
+  await dragAcrossChart(charts, 0.1, 0.5);
 
   await expect
     .poll(async () => (await marker.boundingBox()).x)
@@ -28,7 +28,7 @@ test('dragging across the last chart pins a map with the marker', async ({
 }) => {
   await app.pressButton(/Corvo Pass/);
 
-  await dragAcross(page.getByLabel('Cadence chart'), 0.1, 0.5);
+  await dragAcrossChart(page.getByLabel('Cadence chart'), 0.1, 0.5);
 
   await expect(page.getByLabel('Selected position').nth(1)).toBeInViewport();
 });
@@ -41,7 +41,7 @@ test('dragging the end handle to the middle keeps half of a ride', async ({
   await app.pressButton('Activity options');
   await app.pressButton('Trim start or end');
 
-  await dragAcross(
+  await dragAcrossChart(
     page.getByLabel('Profile with start and end handles'),
     0.99,
     0.5,

@@ -1,7 +1,7 @@
 import type {AppDriver} from '../support/appDriver';
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {dragAcross, openDemoHistory} from '../support/historyActions';
+import {dragAcrossChart, openDemoHistory} from '../support/historyActions';
 import {LONG_NAME, selectImperialUnits} from '../support/screenStates';
 import {stallStorageReads} from '../support/stallStorageReads';
 
@@ -116,7 +116,11 @@ test('an analysis that cannot be stored', async ({app}) => {
 test('ride detail', async ({app}) => {
   await openDemoHistory(app);
   await app.pressButton(/Corvo Pass/);
-  await dragAcross(app.page.getByLabel('Position in the activity'), 0.1, 0.3);
+  await dragAcrossChart(
+    app.page.getByLabel('Position in the activity'),
+    0.1,
+    0.3,
+  );
   await app.page.mouse.wheel(0, -1000);
   await captureScreen(app, 'history/detail', DENSE_VARIANTS);
   for (const panel of ['Charts', 'Zones', 'Splits', 'Stats']) {
@@ -126,7 +130,7 @@ test('ride detail', async ({app}) => {
   }
   await app.selectOption('Charts');
   await scrollToText(app, 'Charts');
-  await dragAcross(app.page.getByLabel('Heart rate chart'), 0.3, 0.5);
+  await dragAcrossChart(app.page.getByLabel('Heart rate chart'), 0.3, 0.5);
   await captureScreen(app, 'history/scrubbing');
   await scrollToText(app, 'Best efforts');
   await captureScreen(app, 'history/best-efforts', DENSE_VARIANTS);
@@ -198,7 +202,7 @@ test('changing an activity', async ({app}) => {
   await app.pressButton('Cancel');
   await app.pressButton('Activity options');
   await app.pressButton('Trim start or end');
-  await dragAcross(
+  await dragAcrossChart(
     app.page.getByLabel('Profile with start and end handles'),
     0.99,
     0.7,

@@ -6,6 +6,8 @@ import {importGpxFile} from '../support/routeActions';
 import {stallStorageReads} from '../support/stallStorageReads';
 
 async function addPoint(app, pointNumber: number, [x, y]) {
+  // Unlike the mouse, a locator waits until no `DoubleTapBlocker` covers the screen.
+  await app.getButton('Back').hover();
   await app.page.mouse.click(x, y);
   await app.getButton(`Point ${pointNumber}`).waitFor();
 }

@@ -1,6 +1,6 @@
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {dragAcross} from '../support/historyActions';
+import {dragAcrossChart} from '../support/historyActions';
 import {openMapPage, waitForTiles} from '../support/mapDriver';
 import {LONG_NAME, selectImperialUnits} from '../support/screenStates';
 import {openSegments} from '../support/segmentActions';
@@ -95,8 +95,8 @@ test('creating a segment', async ({app, page}) => {
   await app.pressButton('Activity options');
   await app.pressButton('Create segment');
   const chart = page.getByLabel('Profile with start and end handles');
-  await dragAcross(chart, 0.02, 0.2);
-  await dragAcross(chart, 0.98, 0.62);
+  await dragAcrossChart(chart, 0.02, 0.2);
+  await dragAcrossChart(chart, 0.98, 0.62);
   await captureScreen(app, 'segments/create', ['small']);
   await app.pressButton('Continue');
   await app.fillField('Name', 'The hairpins');

@@ -12,7 +12,11 @@ export async function openDemoHistory(
 }
 
 /** Drags across `chart` between two fractions of its width. */
-export async function dragAcross(chart: Locator, from: number, to: number) {
+export async function dragAcrossChart(
+  chart: Locator,
+  from: number,
+  to: number,
+) {
   const {mouse} = chart.page();
   const {width} = await chart.boundingBox();
   await chart.hover({position: {x: from * width, y: 40}});
