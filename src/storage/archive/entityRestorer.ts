@@ -44,7 +44,8 @@ function listInserts({table, columns, rows}: RowsLine): SqlStatement[] {
   const placeholders = `(${columns.map(() => '?').join()})`;
   return chunk(rows, ROWS_PER_INSERT).map(batch => ({
     sql: `INSERT INTO ${table} (${columns.join()}) VALUES ${batch.map(() => placeholders).join()}`,
-    parameters: batch.flat(),
+    // `concat` copies memory, whereas `flat` visits each value.
+    parameters: ([] as SqlValue[]).concat(...batch),
   }));
 }
 
