@@ -14,13 +14,22 @@ jest.mock('react-native-safe-area-context', () => ({
 
 // Queries and animations settle between a test's steps, outside act().
 const ACT_WARNING_PATTERN = /not wrapped in act|not configured to support act/;
+// Jest has no native views, and react-native-sortables passes dependencies that only the web uses.
+const REANIMATED_WARNING_PATTERN =
+  /animatedRef is not initialized|Dependencies should only be used on the web/;
 
+const printWarning = console.warn;
 let errorMessages: string[] = [];
 
 beforeEach(() => {
   errorMessages = [];
   jest.spyOn(console, 'error').mockImplementation((...values) => {
     errorMessages.push(format(...values));
+  });
+  jest.spyOn(console, 'warn').mockImplementation((...values) => {
+    if (!REANIMATED_WARNING_PATTERN.test(format(...values))) {
+      printWarning(...values);
+    }
   });
 });
 
