@@ -5,8 +5,8 @@ import {ImportError} from './importError';
 import {unescapeXml} from './xmlText';
 
 const CHUNK_BYTES = 16 * 1024;
-/** Declarations, processing instructions and comments, which may precede the root. */
-const PROLOG_PATTERN = /<!--[^]*?-->|<[?!][^>]*>/g;
+/** A comment, a declaration or processing instruction, or a start tag's captured name. */
+const MARKUP_PATTERN = /<!--[^]*?-->|<[?!][^>]*>|<(?:[\w.-]+:)?([\w.-]+)/g;
 const LAST_END_TAG_PATTERN = /<\/(?:[\w.-]+:)?([\w.-]+)\s*>\s*$/;
 
 /** Element names have no namespace prefix. */
@@ -30,9 +30,14 @@ export function readRootElementName(bytes: Uint8Array): string | undefined {
   const head = createTextDecoder(bytes)
     .decode(bytes.subarray(0, CHUNK_BYTES))
     .trimStart();
-  return head.startsWith('<')
-    ? head.replace(PROLOG_PATTERN, '').match(/<(?:[\w.-]+:)?([\w.-]+)/)?.[1]
-    : undefined;
+  if (head.startsWith('<')) {
+    for (const [, name] of head.matchAll(MARKUP_PATTERN)) {
+      if (name !== undefined) {
+        return name;
+      }
+    }
+  }
+  return undefined;
 }
 
 function hasRootEndTag(bytes: Uint8Array): boolean {
@@ -46,23 +51,24 @@ function createParser(handler: XmlHandler): Parser {
   let currentName: string | undefined;
   let isLeaf = false;
   let text = '';
+  let parseAttributes: () => Record<string, string> | true;
+
+  function getAttributes(): Record<string, string> {
+    const attributes = parseAttributes();
+    return attributes === true ? {} : attributes;
+  }
+
   return new Parser({
     autoEntity: false,
     on: {
-      openTag(qualifiedName, getAttributes) {
+      openTag(qualifiedName, getTagAttributes) {
         const parentName = currentName;
         ancestorNames.push(parentName);
         currentName = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
         isLeaf = true;
         text = '';
-        handler.onOpenElement(
-          currentName,
-          () => {
-            const attributes = getAttributes();
-            return attributes === true ? {} : attributes;
-          },
-          parentName,
-        );
+        parseAttributes = getTagAttributes;
+        handler.onOpenElement(currentName, getAttributes, parentName);
       },
       text(escapedText) {
         if (isLeaf) {

@@ -13,5 +13,7 @@ export function unwrapAngleDeg(angleDeg: number, referenceDeg: number): number {
 
 /** Returns the equivalent angle from -180 up to 180. */
 export function wrapAngleDeg(angleDeg: number): number {
-  return unwrapAngleDeg(angleDeg, 0);
+  return angleDeg >= -180 && angleDeg < 180
+    ? angleDeg
+    : unwrapAngleDeg(angleDeg, 0);
 }

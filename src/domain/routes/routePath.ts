@@ -1,6 +1,4 @@
 import CheapRuler from 'cheap-ruler';
-import clamp from 'lodash/clamp';
-import sortedIndex from 'lodash/sortedIndex';
 import {wrapAngleDeg} from '../geo/angle';
 import type {GeoPoint} from '../geo/point';
 import type {Task} from '../task';
@@ -48,18 +46,36 @@ export function getPathLengthM({distancesM}: RoutePath): number {
   return distancesM[distancesM.length - 1];
 }
 
+/**
+ * Returns the index of the point that ends the segment at `distanceM`. Lodash's
+ * `sortedIndex` checks the type of every value that it visits, which is slow.
+ */
+function findEndIndex(distancesM: number[], distanceM: number): number {
+  let lowIndex = 1;
+  let highIndex = distancesM.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (distancesM[middleIndex] < distanceM) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  return lowIndex;
+}
+
 /** Returns the position at `distanceM` from the start, or the nearer end. */
 export function interpolatePosition(
   {points, distancesM}: RoutePath,
   distanceM: number,
 ): GeoPoint {
-  const index = clamp(sortedIndex(distancesM, distanceM), 1, points.length - 1);
+  const index = findEndIndex(distancesM, distanceM);
   const from = points[index - 1];
   const to = points[index];
   const startM = distancesM[index - 1];
   const lengthM = distancesM[index] - startM;
   const fraction =
-    lengthM > 0 ? clamp((distanceM - startM) / lengthM, 0, 1) : 0;
+    distanceM > startM ? Math.min((distanceM - startM) / lengthM, 1) : 0;
   return {
     lat: from.lat + fraction * (to.lat - from.lat),
     lon: from.lon + fraction * wrapAngleDeg(to.lon - from.lon),

@@ -1,6 +1,6 @@
 import {hasPosition, measureDistanceM} from '../../geo/point';
-import type {RoutePoint} from '../../routes/routePath';
-import {type Task, visitItems} from '../../task';
+import {POINT_BATCH_SIZE, type RoutePoint} from '../../routes/routePath';
+import type {Task} from '../../task';
 
 /** Exceeds the noise of GPS altitude between two points at sea level. */
 const MIN_JUMP_M = 30;
@@ -23,13 +23,15 @@ export function* removePlaceholderElevations<Item extends Point>(
   points: Item[],
 ): Task<Item[]> {
   let hasPlaceholders = false;
-  let [previous] = points;
-  yield* visitItems(points, point => {
-    if (point.ele === 0 || previous.ele === 0) {
-      hasPlaceholders ||= isElevationJump(previous, point);
+  for (let index = 1; index < points.length && !hasPlaceholders; index++) {
+    const from = points[index - 1];
+    const to = points[index];
+    hasPlaceholders =
+      (from.ele === 0 || to.ele === 0) && isElevationJump(from, to);
+    if (index % POINT_BATCH_SIZE === 0) {
+      yield index / points.length;
     }
-    previous = point;
-  });
+  }
   return hasPlaceholders
     ? points.map(point =>
         point.ele === 0 ? {...point, ele: undefined} : point,
