@@ -85,6 +85,26 @@ describe('GPX', () => {
     expect((await importGpx()).maxSpeedMs).toBeCloseTo(8, 1);
   });
 
+  it('does not derive the speed of a run from a jump of 30 m', async () => {
+    const points =
+      formatTimedPoints({speedMs: 3}) +
+      formatTimedPoints({startT: 61, startM: 210, speedMs: 3});
+
+    const activity = await importGpx([points], '<type>running</type>');
+
+    expect(activity.maxSpeedMs).toBeCloseTo(3, 1);
+  });
+
+  it('does not derive a speed from a stale position after a pause', async () => {
+    const activity = await importGpx([
+      formatTimedPoints(),
+      formatTimedPoint(600, 480) +
+        formatTimedPoints({startT: 601, startM: 530}),
+    ]);
+
+    expect(activity.maxSpeedMs).toBeCloseTo(8, 1);
+  });
+
   it('reads sensor extensions under any prefix', async () => {
     const content =
       '<extensions><power>210</power><ns3:TrackPointExtension><ns3:hr>141</ns3:hr><ns3:cad>88</ns3:cad></ns3:TrackPointExtension></extensions>';

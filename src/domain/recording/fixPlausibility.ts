@@ -6,8 +6,12 @@ const MIN_POSITION_TOLERANCE_M = 25;
 /** How fast the average speed between two fixes can depart from both speeds. */
 const MAX_ACCELERATION_MS2 = 1;
 
-const RUNNING_LIMITS = {peakSpeedMs: 12.5, sustainedSpeedMs: 7};
-const CYCLING_LIMITS = {peakSpeedMs: 40, sustainedSpeedMs: 22};
+const RUNNING_LIMITS = {
+  peakSpeedMs: 12.5,
+  jumpSpeedMs: 10,
+  sustainedSpeedMs: 7,
+};
+const CYCLING_LIMITS = {peakSpeedMs: 40, jumpSpeedMs: 30, sustainedSpeedMs: 22};
 
 function getSpeedLimits(sport: Sport): typeof CYCLING_LIMITS {
   return sport === 'run' ? RUNNING_LIMITS : CYCLING_LIMITS;
@@ -22,6 +26,15 @@ export function removeImplausibleSpeed(fix: TimedFix, sport: Sport): TimedFix {
   return (fix.speedMs ?? 0) > getSpeedLimits(sport).peakSpeedMs
     ? {...fix, speedMs: undefined}
     : fix;
+}
+
+/** Returns whether a step is so fast that it is more likely a correction of the position. */
+export function isPositionJump(
+  distanceM: number,
+  durationS: number,
+  sport: Sport,
+): boolean {
+  return distanceM > getSpeedLimits(sport).jumpSpeedMs * durationS;
 }
 
 /** Returns whether an athlete can have traveled between the two fixes. */

@@ -4,6 +4,7 @@ import {isUsableFix, type TimedFix} from './fix';
 import {
   getPositionToleranceM,
   isPlausibleMove,
+  isPositionJump,
   removeImplausibleSpeed,
 } from './fixPlausibility';
 
@@ -79,11 +80,23 @@ function deriveSpeedMs(fixes: readonly TimedFix[]): number {
   return isDrift ? 0 : displacementM / (lastFix.timeS - firstFix.timeS);
 }
 
+function hasPositionJump(fixes: readonly TimedFix[], sport: Sport): boolean {
+  return fixes.slice(1).some((to, index) => {
+    const from = fixes[index];
+    return isPositionJump(
+      measureDistanceM(from, to),
+      to.timeS - from.timeS,
+      sport,
+    );
+  });
+}
+
 function acceptFix(
   odometer: GpsOdometer,
-  anchor: TimedFix,
   fix: TimedFix,
+  sport: Sport,
 ): OdometerUpdate {
+  const {anchor = fix} = odometer;
   const recentFixes = [...odometer.recentFixes, fix].slice(
     -SPEED_WINDOW_FIX_COUNT,
   );
@@ -100,11 +113,12 @@ function acceptFix(
   const isCounted =
     (isSpeedTrusted && speedMs >= CLEAR_SPEED_MS) ||
     (!isStanding && displacedCount >= DISPLACED_FIX_COUNT);
-  // In a shorter window, the error of one position would set the maximum speed.
+  // In a short window or across a jump, a position error would set the maximum speed.
   const isSpeedKnown =
     fix.speedMs !== undefined ||
     isStanding ||
-    recentFixes.length === SPEED_WINDOW_FIX_COUNT;
+    (recentFixes.length === SPEED_WINDOW_FIX_COUNT &&
+      !hasPositionJump(recentFixes, sport));
 
   return {
     odometer: {
@@ -159,6 +173,6 @@ export function updateGpsOdometer(
     return {odometer, addedDistanceM: 0};
   }
   return isPlausibleMove(lastFix, fix, sport)
-    ? acceptFix(odometer, odometer.anchor, fix)
+    ? acceptFix(odometer, fix, sport)
     : rejectFix(odometer, fix, sport);
 }

@@ -140,6 +140,15 @@ it('does not take the error of a first fix without speed as the maximum speed', 
   expect(recording.activityStatistics.speedMs.max).toBeCloseTo(22 / 4, 1);
 });
 
+it('does not derive the speed of a run from a jump of 25 m', () => {
+  const {recording} = applyFixes(
+    [0, 3, 6, 9, 12, 37, 40, 43, 46, 49].map(northM => createFix(northM)),
+    {sport: 'run'},
+  );
+
+  expect(recording.activityStatistics.speedMs.max).toBeCloseTo(3, 1);
+});
+
 it('never decreases the distance, whatever the fixes', () => {
   const fixes = fc
     .tuple(

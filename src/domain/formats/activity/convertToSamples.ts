@@ -5,13 +5,12 @@ import {type GeoPoint, hasPosition, measureDistanceM} from '../../geo/point';
 import {isOutdoorSport, type Sport} from '../../sport';
 import {scaleProgress, type Task, visitItems} from '../../task';
 import type {TimelineRecord} from './createTimeline';
+import {deriveSpeedsMs} from './deriveSpeedsMs';
 import {STEPS_PER_STRIDE} from './fileActivity';
 
 const MAX_SPEED_MS = 60;
 /** A higher average is already in steps per minute. */
 const MAX_STRIDES_PER_MINUTE = 130;
-/** Smooths the noise of positions out of a derived speed. */
-const SPEED_WINDOW_SAMPLE_COUNT = 5;
 
 /** Values outside these ranges mark missing data. */
 const READING_RANGES = {
@@ -102,28 +101,6 @@ function getCadenceFactor(records: TimelineRecord[], sport: Sport): number {
   return mean(cadences) < MAX_STRIDES_PER_MINUTE ? STEPS_PER_STRIDE : 1;
 }
 
-/** Absent if the file states speeds, or has no distance to derive them from. */
-function* deriveSpeedsMs(
-  records: TimelineRecord[],
-  distancesM: number[],
-): Task<(number | undefined)[] | undefined> {
-  if (records.some(({speedMs}) => speedMs) || distancesM.at(-1) === 0) {
-    return undefined;
-  }
-  const speedsMs: (number | undefined)[] = [];
-  let resumeIndex = 0;
-  yield* visitItems(records, ({t, pauseTrigger}) => {
-    const index = speedsMs.length;
-    resumeIndex = pauseTrigger ? index : resumeIndex;
-    const startIndex = Math.max(resumeIndex, index - SPEED_WINDOW_SAMPLE_COUNT);
-    const speedMs =
-      (distancesM[index] - distancesM[startIndex]) /
-      (t - records[startIndex].t);
-    speedsMs.push(speedMs <= MAX_SPEED_MS ? speedMs : undefined);
-  });
-  return speedsMs;
-}
-
 /** Drops the positions of an indoor ride, which lie in a virtual world. */
 export function* convertToSamples(
   records: TimelineRecord[],
@@ -131,11 +108,11 @@ export function* convertToSamples(
   sport: Sport,
 ): Task<Sample[]> {
   const cadenceFactor = getCadenceFactor(records, sport);
-  const speedsMs = yield* scaleProgress(
-    deriveSpeedsMs(records, distancesM),
-    0,
-    0.2,
-  );
+  const isSpeedDerived =
+    !records.some(({speedMs}) => speedMs) && distancesM.at(-1) !== 0;
+  const speedsMs = isSpeedDerived
+    ? yield* scaleProgress(deriveSpeedsMs(records, distancesM, sport), 0, 0.2)
+    : undefined;
   const isOutdoor = isOutdoorSport(sport);
   // Some head units write 0 W throughout a ride without a power meter.
   const hasPower = records.some(({powerW}) => powerW);
