@@ -1,4 +1,9 @@
+import {
+  formatActivityGpx,
+  formatTimedPoints,
+} from '../../__tests__/support/gpxFixtures';
 import {captureScreen, DENSE_VARIANTS} from '../support/captureScreen';
+import {pickFiles} from '../support/fileActions';
 import {test} from '../support/fixtures';
 import {dragAcrossChart} from '../support/historyActions';
 import {openMapPage, waitForTiles} from '../support/mapDriver';
@@ -125,6 +130,24 @@ test('creating a segment', async ({app, page}) => {
   await app.pressButton('Delete');
   await app.pressButton('Delete segment');
   await app.expectText('Segment deleted');
+});
+
+test('creating a segment across a gap', async ({app}) => {
+  const gpx = formatActivityGpx(
+    [formatTimedPoints(), formatTimedPoints({startT: 600, startM: 1000})],
+    '<name>Ferry ride</name>',
+  );
+  await app.openHome('Sign in with Plus');
+  await app.openTab('History');
+  await pickFiles(app, 'Import FIT or GPX files', [
+    {name: 'ride.gpx', buffer: Buffer.from(gpx)},
+  ]);
+  await app.pressButton('Done');
+  await app.pressButton(/^Ferry ride/);
+  await app.pressButton('Activity options');
+  await app.pressButton('Create segment');
+  await app.expectText(/has a gap/);
+  await captureScreen(app, 'segments/create-gap', ['small', 'largeText']);
 });
 
 test('racing a segment', async ({app}) => {

@@ -1,13 +1,18 @@
-import {hasPosition} from '../geo/point';
+import {type GeoPoint, hasPosition} from '../geo/point';
 import type {RoutePoint} from '../routes/routePath';
 import type {Sample} from './activity';
 
 /** Leaves out positions that added no distance, which are GPS drift at a stop. */
-export function listTrackPoints(samples: readonly Sample[]): RoutePoint[] {
+export function listTrackSamples(
+  samples: readonly Sample[],
+): (Sample & GeoPoint)[] {
   return samples
     .filter(hasPosition)
     .filter(
       ({distanceM}, index, track) => distanceM !== track[index - 1]?.distanceM,
-    )
-    .map(({lat, lon, ele}) => ({lat, lon, ele}));
+    );
+}
+
+export function listTrackPoints(samples: readonly Sample[]): RoutePoint[] {
+  return listTrackSamples(samples).map(({lat, lon, ele}) => ({lat, lon, ele}));
 }

@@ -109,13 +109,17 @@ describe('the list', () => {
 });
 
 describe('creating a segment', () => {
-  async function submitSegment(phone) {
-    await importTrack(phone, createTrackSamples(ROAD, 10, 5));
+  async function openCreateSegment(phone, samples) {
+    await importTrack(phone, samples);
     await mountApp(phone);
     await openTab('History');
     await openActivity('Morning ride');
     await pressButton('Activity options');
     await pressButton('Create segment');
+  }
+
+  async function submitSegment(phone) {
+    await openCreateSegment(phone, createTrackSamples(ROAD, 10, 5));
     await pressButton('Continue');
     await fillField('Name', 'Whole road');
     await pressButton('Save segment');
@@ -125,6 +129,25 @@ describe('creating a segment', () => {
     await submitSegment(await launchSignedInPhone());
 
     expect(await screen.findByLabelText('Best: 5:50')).toBeVisible();
+  });
+
+  describe('from a track that jumps by 111 m after 2 km', () => {
+    beforeEach(async () => {
+      const samples = createTrackSamples(ROAD, 10, 5).map(sample =>
+        sample.distanceM > 2000 ? {...sample, lat: sample.lat + 0.001} : sample,
+      );
+      await openCreateSegment(await launchSignedInPhone(), samples);
+    });
+
+    it('says where the gap is', async () => {
+      expect(await screen.findByText(/gap at 2.00 km/)).toBeVisible();
+    });
+
+    it('disables Continue', async () => {
+      expect(
+        await screen.findByRole('button', {name: 'Continue'}),
+      ).toBeDisabled();
+    });
   });
 
   it('keeps the name after a failed save', async () => {

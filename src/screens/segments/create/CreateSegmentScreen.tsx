@@ -1,4 +1,4 @@
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   MAX_SEGMENT_DISTANCE_M,
@@ -9,6 +9,7 @@ import {Text} from '../../../components/Text';
 import {showToast} from '../../../components/Toast';
 import {useGetTrackQuery} from '../../../core/queries/activities.queries';
 import type {Sample} from '../../../domain/activity/activity';
+import {listTrackGaps} from '../../../domain/activity/listTrackGaps';
 import type {
   RangeTotals,
   SampleRange,
@@ -44,6 +45,28 @@ export function CreateSegmentScreen({
   const {openSheet, sheetProps} = useSheet();
   const [selectedRange, setSelectedRange] = useState<SampleRange>();
   const isSavedRef = useRef(false);
+  const gaps = useMemo(() => listTrackGaps(track?.samples ?? []), [track]);
+
+  function getSelectionError(
+    samples: Sample[],
+    distanceM: number,
+  ): string | undefined {
+    if (
+      distanceM < MIN_SEGMENT_DISTANCE_M ||
+      distanceM > MAX_SEGMENT_DISTANCE_M
+    ) {
+      return formatLengthError(units);
+    }
+    const startT = samples[0].t;
+    const endT = samples[samples.length - 1].t;
+    const gap = gaps.find(({from, to}) => from.t < endT && to.t > startT);
+    return (
+      gap &&
+      t('create.trackGap', {
+        distance: formatQuantity('distance', gap.from.distanceM, units),
+      })
+    );
+  }
 
   function handleSaved(segmentId: string): void {
     isSavedRef.current = true;
@@ -61,8 +84,7 @@ export function CreateSegmentScreen({
   };
   const samples = track.samples.slice(range.startIndex, range.endIndex + 1);
   const {distanceM, elapsedS} = measureSegment(samples);
-  const isValid =
-    distanceM >= MIN_SEGMENT_DISTANCE_M && distanceM <= MAX_SEGMENT_DISTANCE_M;
+  const selectionError = getSelectionError(samples, distanceM);
   const summary = t('create.selection', {
     distance: formatQuantity('distance', distanceM, units),
     time: formatQuantity('duration', elapsedS, units),
@@ -80,12 +102,12 @@ export function CreateSegmentScreen({
             <Text
               variant="label"
               align="center"
-              color={isValid ? 'text' : 'danger'}>
-              {isValid ? summary : formatLengthError(units)}
+              color={selectionError ? 'danger' : 'text'}>
+              {selectionError ?? summary}
             </Text>
             <Button
               label={t('create.continue')}
-              isDisabled={!isValid}
+              isDisabled={selectionError !== undefined}
               onPress={openSheet}
             />
           </>
