@@ -44,8 +44,8 @@ export function* deriveSpeedsMs(
     if (stepM > 0) {
       lastChange = end;
     }
-    measurements.push(end);
-    const start = measurements.at(-1 - WINDOW_STEP_COUNT) ?? measurements[0];
+    measurements = [...measurements.slice(-WINDOW_STEP_COUNT), end];
+    const start = measurements[0];
     const durationS = end.t - start.t;
     speedsMs.push(
       durationS >= MIN_WINDOW_S && start.t >= lastJumpT
