@@ -8,7 +8,7 @@ function readTexts(content: string | Buffer) {
   completeTask(
     readXml(Buffer.from(content), {
       onOpenElement() {},
-      onCloseElement: (name, text) => (texts[name] = text),
+      onCloseElement: (name, getText) => (texts[name] = getText()),
     }),
   );
   return texts;
@@ -20,7 +20,7 @@ function listEvents(content: string) {
     readXml(Buffer.from(content), {
       onOpenElement: (name, getAttributes) =>
         events.push([name, getAttributes()]),
-      onCloseElement: (name, text) => events.push([name, text]),
+      onCloseElement: (name, getText) => events.push([name, getText()]),
     }),
   );
   return events;
@@ -38,6 +38,12 @@ it.each([
   ],
 ])('decodes %s', (_encoding, bytes) => {
   expect(readTexts(bytes)).toEqual({a: 'Über'});
+});
+
+it('reads UTF-16, whose chunks end within a character', () => {
+  const content = `\ufeff<a>${'<b/>'.repeat(5000)}<c>Über</c></a>`;
+
+  expect(readTexts(Buffer.from(content, 'utf16le')).c).toBe('Über');
 });
 
 it('keeps a character that spans two chunks', () => {

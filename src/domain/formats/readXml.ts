@@ -2,9 +2,10 @@ import Parser from 'easysax';
 import type {Task} from '../task';
 import {createTextDecoder} from './createTextDecoder';
 import {ImportError} from './importError';
-import {unescapeXml} from './xmlText';
+import {escapeXml, unescapeXml} from './xmlText';
 
 const CHUNK_BYTES = 16 * 1024;
+const TAG_END_BYTE = '>'.charCodeAt(0);
 /** A comment, a declaration or processing instruction, or a start tag's captured name. */
 const MARKUP_PATTERN = /<!--[^]*?-->|<[?!][^>]*>|<(?:[\w.-]+:)?([\w.-]+)/g;
 const LAST_END_TAG_PATTERN = /<\/(?:[\w.-]+:)?([\w.-]+)\s*>\s*$/;
@@ -17,10 +18,10 @@ export interface XmlHandler {
     getAttributes: () => Partial<Record<string, string>>,
     parentName: string | undefined,
   ): void;
-  /** `text` is unescaped and trimmed, and empty for an element with children. */
+  /** The text is unescaped and trimmed, and empty for an element with children. */
   onCloseElement(
     name: string,
-    text: string,
+    getText: () => string,
     parentName: string | undefined,
   ): void;
 }
@@ -50,12 +51,16 @@ function createParser(handler: XmlHandler): Parser {
   const ancestorNames: (string | undefined)[] = [];
   let currentName: string | undefined;
   let isLeaf = false;
-  let text = '';
+  let escapedText = '';
   let parseAttributes: () => Record<string, string> | true;
 
   function getAttributes(): Record<string, string> {
     const attributes = parseAttributes();
     return attributes === true ? {} : attributes;
+  }
+
+  function getText(): string {
+    return isLeaf ? unescapeXml(escapedText).trim() : '';
   }
 
   return new Parser({
@@ -66,22 +71,22 @@ function createParser(handler: XmlHandler): Parser {
         ancestorNames.push(parentName);
         currentName = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
         isLeaf = true;
-        text = '';
+        escapedText = '';
         parseAttributes = getTagAttributes;
         handler.onOpenElement(currentName, getAttributes, parentName);
       },
-      text(escapedText) {
+      text(text) {
         if (isLeaf) {
-          text += unescapeXml(escapedText);
+          escapedText += text;
         }
       },
-      cdata(literalText) {
-        text += literalText;
+      cdata(text) {
+        escapedText += escapeXml(text);
       },
       closeTag() {
         const name = currentName as string;
         currentName = ancestorNames.pop();
-        handler.onCloseElement(name, isLeaf ? text.trim() : '', currentName);
+        handler.onCloseElement(name, getText, currentName);
         isLeaf = false;
       },
       error() {
@@ -91,14 +96,23 @@ function createParser(handler: XmlHandler): Parser {
   });
 }
 
+/** Ends after a tag if it can, because the parser is slower once it has joined two chunks. */
+function sliceChunk(bytes: Uint8Array, offset: number): Uint8Array {
+  const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
+  const tagEndIndex = chunk.lastIndexOf(TAG_END_BYTE);
+  return tagEndIndex === -1 ? chunk : chunk.subarray(0, tagEndIndex + 1);
+}
+
 /** Streams the elements of a document to `handler`, without building a tree. */
 export function* readXml(bytes: Uint8Array, handler: XmlHandler): Task<void> {
   const decoder = createTextDecoder(bytes);
   const parser = createParser(handler);
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+  let offset = 0;
+  while (offset < bytes.length) {
     yield offset / bytes.length;
-    const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
+    const chunk = sliceChunk(bytes, offset);
     parser.write(decoder.decode(chunk, {stream: true}));
+    offset += chunk.length;
   }
   try {
     parser.end();

@@ -82,7 +82,12 @@ export class ActivityGpxHandler implements XmlHandler {
     }
   };
 
-  onCloseElement: XmlHandler['onCloseElement'] = (name, text, parentName) => {
+  onCloseElement: XmlHandler['onCloseElement'] = (
+    name,
+    getText,
+    parentName,
+  ) => {
+    const text = getText();
     if (this.point) {
       this.readPointElement(this.point, name, text);
     } else if (name === 'name' && parentName === 'metadata') {

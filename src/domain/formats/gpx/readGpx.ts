@@ -73,18 +73,22 @@ class GpxHandler implements XmlHandler {
     }
   };
 
-  onCloseElement: XmlHandler['onCloseElement'] = (name, text, parentName) => {
+  onCloseElement: XmlHandler['onCloseElement'] = (
+    name,
+    getText,
+    parentName,
+  ) => {
     if (this.point === undefined) {
-      this.readHeaderField(name, text, parentName);
+      this.readHeaderField(name, getText(), parentName);
     } else if (name === 'ele') {
-      const ele = parseGpxNumber(text);
+      const ele = parseGpxNumber(getText());
       if (ele >= MIN_ELEVATION_M && ele <= MAX_ELEVATION_M) {
         this.point.ele = ele;
       }
     } else if (isPointElement(name)) {
       this.finishPoint(name, this.point);
     } else if (INSTRUCTION_FIELDS.has(name)) {
-      this.fields = {...this.fields, [name]: text};
+      this.fields = {...this.fields, [name]: getText()};
     }
   };
 

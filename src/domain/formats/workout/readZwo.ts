@@ -50,9 +50,9 @@ function* readDocument(bytes: Uint8Array): Task<ZwoDocument> {
         messageElements.push({stepIndex, attributes: readAttributes()});
       }
     },
-    onCloseElement(name, text, parentName) {
+    onCloseElement(name, getText, parentName) {
       if (parentName === 'workout_file') {
-        header.set(name.toLowerCase(), text);
+        header.set(name.toLowerCase(), getText());
       }
     },
   });
