@@ -13,7 +13,7 @@ interface TrackGap {
 
 /**
  * Returns the steps of the track that the athlete did not travel: a jump of the
- * receiver, or a move during a pause. A tunnel is none, because its distance counts.
+ * receiver, or a move during a pause. A tunnel is not a gap: its distance is counted.
  */
 export function listTrackGaps(samples: readonly Sample[]): TrackGap[] {
   const track = listTrackSamples(samples);

@@ -13,6 +13,7 @@ export function unwrapAngleDeg(angleDeg: number, referenceDeg: number): number {
 
 /** Returns the equivalent angle from -180 up to 180. */
 export function wrapAngleDeg(angleDeg: number): number {
+  // An import calls this for every point, nearly always with an angle in range.
   return angleDeg >= -180 && angleDeg < 180
     ? angleDeg
     : unwrapAngleDeg(angleDeg, 0);

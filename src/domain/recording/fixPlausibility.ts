@@ -6,14 +6,27 @@ const MIN_POSITION_TOLERANCE_M = 25;
 /** How fast the average speed between two fixes can depart from both speeds. */
 const MAX_ACCELERATION_MS2 = 1;
 
-const RUNNING_LIMITS = {
+interface SpeedLimits {
+  /** The highest speed that is accepted from the receiver. */
+  peakSpeedMs: number;
+  /** No speed is derived from a faster step between two positions. */
+  jumpSpeedMs: number;
+  /** The highest average speed across a GPS gap. */
+  sustainedSpeedMs: number;
+}
+
+const RUNNING_LIMITS: SpeedLimits = {
   peakSpeedMs: 12.5,
   jumpSpeedMs: 10,
   sustainedSpeedMs: 7,
 };
-const CYCLING_LIMITS = {peakSpeedMs: 40, jumpSpeedMs: 30, sustainedSpeedMs: 22};
+const CYCLING_LIMITS: SpeedLimits = {
+  peakSpeedMs: 40,
+  jumpSpeedMs: 30,
+  sustainedSpeedMs: 22,
+};
 
-function getSpeedLimits(sport: Sport): typeof CYCLING_LIMITS {
+function getSpeedLimits(sport: Sport): SpeedLimits {
   return sport === 'run' ? RUNNING_LIMITS : CYCLING_LIMITS;
 }
 
